@@ -1,0 +1,2 @@
+export { NoConnectionError, createApiClient } from './api-client.ts'
+export type { ApiClient, ApiTarget } from './api-client.ts'

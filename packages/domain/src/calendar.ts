@@ -1,0 +1,84 @@
+import { addDays } from 'date-fns/addDays'
+import { addMonths } from 'date-fns/addMonths'
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
+import { endOfMonth } from 'date-fns/endOfMonth'
+import { format } from 'date-fns/format'
+import { lightFormat } from 'date-fns/lightFormat'
+import { parseISO } from 'date-fns/parseISO'
+
+import { invalidInput } from './refusal.ts'
+
+// Dates are `2027-03-31` strings and weeks `2027-W02`, so that no time zone can shift them.
+
+export interface DateRange {
+  from: string
+  to: string
+}
+
+/** The date on this device's own calendar. */
+export function localDateOf(moment: Date): string {
+  return lightFormat(moment, 'yyyy-MM-dd')
+}
+
+export function noonOn(date: string): Date {
+  return new Date(`${date}T12:00:00`)
+}
+
+export function shiftDate(date: string, days: number): string {
+  return localDateOf(addDays(noonOn(date), days))
+}
+
+export function shiftMonths(date: string, months: number): string {
+  return localDateOf(addMonths(noonOn(date), months))
+}
+
+export function daysFrom(from: string, to: string): number {
+  return differenceInCalendarDays(noonOn(to), noonOn(from))
+}
+
+export function weekOf(date: string): string {
+  return format(noonOn(date), "RRRR-'W'II")
+}
+
+export function weekRange(week: string): DateRange {
+  const from = localDateOf(parseISO(`${week}-1T12:00`))
+  if (weekOf(from) !== week) throw invalidInput(`There is no week ${week}`)
+  return { from, to: shiftDate(from, 6) }
+}
+
+export function datesOfWeek(week: string): string[] {
+  const { from } = weekRange(week)
+  return Array.from({ length: 7 }, (_, index) => shiftDate(from, index))
+}
+
+export function shiftWeek(week: string, weeks: number): string {
+  return weekOf(shiftDate(weekRange(week).from, weeks * 7))
+}
+
+export function monthRange(date: string): DateRange {
+  return {
+    from: `${date.slice(0, 7)}-01`,
+    to: localDateOf(endOfMonth(noonOn(date))),
+  }
+}
+
+/** Takes a date-fns pattern; the default reads "31 Mar 2027". */
+export function spellDate(date: string, pattern = 'd MMM yyyy'): string {
+  return format(noonOn(date), pattern)
+}
+
+export function spellDay(date: string): string {
+  return spellDate(date, 'EEE d MMM')
+}
+
+export function spellRange({ from, to }: DateRange): string {
+  const sameYear = from.slice(0, 4) === to.slice(0, 4)
+  const sameMonth = from.slice(0, 7) === to.slice(0, 7)
+  const first = sameMonth ? 'd' : sameYear ? 'd MMM' : 'd MMM yyyy'
+  return `${spellDate(from, first)} – ${spellDate(to)}`
+}
+
+/** An instant on this device's own clock. */
+export function spellMoment(instant: string): string {
+  return format(new Date(instant), 'd MMM yyyy, HH:mm')
+}

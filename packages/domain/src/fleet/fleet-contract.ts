@@ -1,0 +1,2 @@
+export const fleetOps = {}
+export const fleetReads = {}

@@ -1,0 +1,172 @@
+import { z } from 'zod'
+
+import { spellDay } from '../calendar.ts'
+import { defineOp } from '../contract.ts'
+import {
+  dateField,
+  idField,
+  instantField,
+  nameField,
+  textField,
+  weekField,
+} from '../fields.ts'
+import { spellShift } from './figures.ts'
+import { MEAL_LIMIT_MINUTES, MEAL_RANGE_MESSAGE } from './shift-rules.ts'
+import { dateOfStamp } from './stamp.ts'
+import type { ReadDefinition } from '../contract.ts'
+
+/** The part of a day that its history records. */
+export const dayFactsSchema = z.object({
+  shootId: z.string(),
+  shootName: z.string(),
+  date: z.string(),
+  startAt: z.string(),
+  endAt: z.string(),
+  mealMinutes: z.number(),
+  note: z.string(),
+  standardDayMinutes: z.number(),
+  minTurnaroundMinutes: z.number(),
+  workedMinutes: z.number(),
+  overtimeMinutes: z.number(),
+})
+export type DayFacts = z.infer<typeof dayFactsSchema>
+
+export const workDaySchema = dayFactsSchema.extend({
+  id: z.string(),
+  userId: z.string(),
+  turnaroundMinutes: z.number().nullable(),
+  turnaroundShort: z.boolean(),
+  correctedAt: z.string().nullable(),
+  deletedAt: z.string().nullable(),
+})
+export type WorkDay = z.infer<typeof workDaySchema>
+
+export const REVISION_KINDS = [
+  'logged',
+  'corrected',
+  'recalculated',
+  'deleted',
+] as const
+
+export const revisionSchema = z.object({
+  kind: z.enum(REVISION_KINDS),
+  at: z.string(),
+  /** Null when the office made the change from the command line. */
+  userId: z.string().nullable(),
+  userName: z.string().nullable(),
+  before: dayFactsSchema.nullable(),
+  after: dayFactsSchema.nullable(),
+})
+export type Revision = z.infer<typeof revisionSchema>
+
+const totalsSchema = z.array(
+  z.object({
+    shootId: z.string(),
+    shootName: z.string(),
+    dayCount: z.number(),
+    workedMinutes: z.number(),
+    overtimeMinutes: z.number(),
+  }),
+)
+
+export const savedDaySchema = z.object({ day: workDaySchema })
+
+export const timesheetQuerySchema = z.object({
+  from: dateField.optional(),
+  to: dateField.optional(),
+  shootId: idField.optional(),
+  format: z.enum(['csv', 'pdf']).default('csv'),
+})
+export type TimesheetQuery = z.infer<typeof timesheetQuerySchema>
+
+const access = ['hours'] as const
+
+export const hoursReads = {
+  workdays: {
+    path: '/workdays',
+    summary:
+      'Your days in an ISO week (by default this one), with totals per shoot',
+    access,
+    input: z.object({ week: weekField.optional() }),
+    reply: z.object({
+      days: z.array(workDaySchema),
+      totals: totalsSchema,
+      deleted: z.array(workDaySchema),
+      /** The last day before this week, which the first turnaround is counted from. */
+      previous: workDaySchema.nullable(),
+    }),
+  },
+  recentWorkdays: {
+    path: '/workdays/recent',
+    summary: 'Your latest 30 days, newest first',
+    access,
+    input: z.object({}),
+    reply: z.object({ days: z.array(workDaySchema) }),
+  },
+  workdayTotals: {
+    path: '/workdays/totals',
+    summary: 'Your totals per shoot between two dates, or for all time',
+    access,
+    input: z.object({ from: dateField.optional(), to: dateField.optional() }),
+    reply: z.object({ totals: totalsSchema }),
+  },
+  workday: {
+    path: '/workdays/{id}',
+    summary: 'One of your days, deleted or not',
+    access,
+    input: z.object({ id: idField }),
+    reply: savedDaySchema,
+  },
+  workdayRevisions: {
+    path: '/workdays/{id}/revisions',
+    summary: 'Every change to one of your days, oldest first',
+    access,
+    input: z.object({ id: idField }),
+    reply: z.object({ revisions: z.array(revisionSchema) }),
+  },
+} satisfies Record<string, ReadDefinition>
+
+export const mealField = z
+  .int(MEAL_RANGE_MESSAGE)
+  .min(0, MEAL_RANGE_MESSAGE)
+  .max(MEAL_LIMIT_MINUTES, MEAL_RANGE_MESSAGE)
+
+const LAST_SHOOT = 'workday:last-shoot'
+
+export const hoursOps = {
+  'workday.save': defineOp({
+    payload: z
+      .object({
+        id: idField,
+        startAt: instantField,
+        endAt: instantField,
+        mealMinutes: mealField,
+        date: dateField.nullish(),
+        note: textField.nullish(),
+        shootId: idField.nullish(),
+        shootName: nameField.nullish(),
+        sameShootAsLast: z.boolean().nullish(),
+      })
+      .refine(
+        (day) =>
+          [day.shootId, day.shootName, day.sameShootAsLast].filter(Boolean)
+            .length === 1,
+        'Give exactly one of shootId, shootName and sameShootAsLast',
+      ),
+    access,
+    describe: (day) =>
+      `${spellDay(day.date ?? dateOfStamp(day.startAt))}, ${spellShift(day)}`,
+    touches: ({ id }) => [`workday:${id}`, LAST_SHOOT],
+    needs: ({ id, sameShootAsLast }) => [
+      `workday:${id}`,
+      ...(sameShootAsLast ? [LAST_SHOOT] : []),
+    ],
+  }),
+  'workday.delete': defineOp({
+    payload: z.object({ id: idField }),
+    access,
+    describe: () => 'Delete a day',
+    touches: ({ id }) => [`workday:${id}`, LAST_SHOOT],
+    needs: ({ id }) => [`workday:${id}`],
+  }),
+}

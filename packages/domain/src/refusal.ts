@@ -1,0 +1,66 @@
+import { z } from 'zod'
+
+export type RefusalStatus = 400 | 401 | 403 | 404 | 409 | 413 | 429
+
+export const refusalBodySchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  /** The record that stands in the way, where the user can act on it. */
+  recordId: z.string().optional(),
+})
+export type RefusalBody = z.infer<typeof refusalBodySchema>
+
+/** A deliberate "no", with a message for the person who asked. */
+export class RefusalError extends Error {
+  constructor(
+    readonly status: RefusalStatus,
+    readonly code: string,
+    message: string,
+    readonly recordId?: string,
+  ) {
+    super(message)
+    this.name = 'RefusalError'
+  }
+
+  get body(): RefusalBody {
+    return { code: this.code, message: this.message, recordId: this.recordId }
+  }
+}
+
+export function invalidInput(message: string): RefusalError {
+  return new RefusalError(400, 'invalid_input', message)
+}
+
+export function notAllowed(): RefusalError {
+  return new RefusalError(403, 'not_allowed', 'Not allowed')
+}
+
+export function noSuch(what: string): RefusalError {
+  return new RefusalError(404, 'not_found', `${what} not found`)
+}
+
+export function brokenRule(
+  code: string,
+  message: string,
+  recordId?: string,
+): RefusalError {
+  return new RefusalError(409, code, message, recordId)
+}
+
+export function explainIssues(error: z.ZodError): string {
+  return error.issues
+    .slice(0, 5)
+    .map(({ path, message }) =>
+      path.length ? `${path.join('.')}: ${message}` : message,
+    )
+    .join('; ')
+}
+
+export function parseOrRefuse<TSchema extends z.ZodType>(
+  schema: TSchema,
+  value: unknown,
+): z.output<TSchema> {
+  const parsed = schema.safeParse(value)
+  if (!parsed.success) throw invalidInput(explainIssues(parsed.error))
+  return parsed.data
+}
