@@ -1,0 +1,126 @@
+import { OpenAPIHono } from '@hono/zod-openapi'
+import { cors } from 'hono/cors'
+import type { Logger } from 'pino'
+
+import { healthSchema } from '@film-crew/domain/accounts/account-contract'
+import { INSTALLATION_HEADER } from '@film-crew/domain/contract'
+import { RefusalError, noSuch } from '@film-crew/domain/refusal'
+
+import {
+  accountOpHandlers,
+  addAccountRoutes,
+  authenticateRequest,
+} from '#/features/accounts/account-router.ts'
+import {
+  addFleetRoutes,
+  fleetOpHandlers,
+} from '#/features/fleet/fleet-router.ts'
+import {
+  addHoursRoutes,
+  hoursOpHandlers,
+} from '#/features/hours/hours-router.ts'
+import { addOpRoutes } from '#/features/ops/op-router.ts'
+import { addShootRoutes } from '#/features/shoots/shoot-router.ts'
+import {
+  addWarehouseRoutes,
+  warehouseOpHandlers,
+} from '#/features/warehouse/warehouse-router.ts'
+import { servePublic } from '#/lib/http.ts'
+import { addWebBuild } from '#/lib/web-build.ts'
+import type { Company } from '#/lib/company.ts'
+import type { Api } from '#/lib/http.ts'
+import type { OpHandlers } from '#/lib/op-handlers.ts'
+import { version } from '../package.json'
+
+export const OP_HANDLERS: OpHandlers = {
+  ...accountOpHandlers,
+  ...hoursOpHandlers,
+  ...fleetOpHandlers,
+  ...warehouseOpHandlers,
+}
+
+export function createApp(
+  company: Company,
+  { log, proxyCount }: { log: Logger; proxyCount: number },
+): OpenAPIHono {
+  const hono = new OpenAPIHono()
+  const api: Api = {
+    hono,
+    authenticate: (request) => authenticateRequest(company, request),
+  }
+
+  hono.use(async (request, next) => {
+    const startedAt = performance.now()
+    request.header(INSTALLATION_HEADER, company.installationId)
+    request.header('Cache-Control', 'no-store')
+    request.header('X-Content-Type-Options', 'nosniff')
+    await next()
+    const { method, path } = request.req
+    log.info(
+      {
+        method,
+        path,
+        status: request.res.status,
+        ms: Math.round(performance.now() - startedAt),
+      },
+      'request',
+    )
+  })
+  // Sessions are bearer tokens and never cookies, so another origin has nothing to borrow.
+  const allowOrigins = cors({
+    exposeHeaders: [INSTALLATION_HEADER],
+    maxAge: 7200,
+  })
+  hono.use((request, next) =>
+    request.req.header('Origin') ? allowOrigins(request, next) : next(),
+  )
+
+  servePublic(
+    api,
+    {
+      method: 'get',
+      path: '/health',
+      summary: 'Ready, and which installation this is',
+      reply: healthSchema,
+    },
+    async (request) => {
+      await company.pool.query('select 1')
+      return request.json({
+        status: 'ok',
+        installationId: company.installationId,
+      })
+    },
+  )
+  addAccountRoutes(api, company, proxyCount)
+  addShootRoutes(api)
+  addHoursRoutes(api)
+  addFleetRoutes(api)
+  addWarehouseRoutes(api)
+  addOpRoutes(api, OP_HANDLERS)
+
+  hono.openAPIRegistry.registerComponent('securitySchemes', 'session', {
+    type: 'http',
+    scheme: 'bearer',
+  })
+  hono.doc31('/openapi.json', {
+    openapi: '3.1.0',
+    info: { title: 'Film Crew', version },
+  })
+  addWebBuild(hono)
+
+  hono.notFound((request) => request.json(noSuch('Route').body, 404))
+  hono.onError((error, request) => {
+    if (error instanceof RefusalError)
+      return request.json(error.body, error.status)
+    // Drizzle's own message lists the query's values, which may be private.
+    log.error(
+      { err: error.cause ?? error, path: request.req.path },
+      'request failed',
+    )
+    return request.json(
+      { code: 'server_error', message: 'The server had a problem' },
+      500,
+    )
+  })
+  return hono
+}

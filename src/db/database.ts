@@ -1,0 +1,113 @@
+import { drizzle } from 'drizzle-orm/node-postgres'
+import { migrate } from 'drizzle-orm/node-postgres/migrator'
+import pg from 'pg'
+import type { NodePgQueryResultHKT } from 'drizzle-orm/node-postgres'
+import type { PgDatabase } from 'drizzle-orm/pg-core'
+
+import { MIGRATIONS_FOLDER } from '#/lib/package-files.ts'
+import { openEmbedded } from './embedded/folder-owner.ts'
+
+/** The database, or a transaction on it. Inside a transaction use only that one: the embedded database has one session. */
+export type Db = PgDatabase<NodePgQueryResultHKT>
+
+export interface DatabaseOptions {
+  dataFolder: string
+  databaseUrl?: string
+  /** A server must own the embedded database; a command may borrow it from one. */
+  mustOwn?: boolean
+  inMemory?: boolean
+}
+
+export interface OpenDatabase {
+  db: Db
+  pool: pg.Pool
+  isEmbedded: boolean
+  close: () => Promise<void>
+}
+
+const MIGRATION_LOCK = 7_141_027
+const OWNER_HANDOVER_TRIES = 20
+
+function poolFor(config: pg.PoolConfig): pg.Pool {
+  const pool = new pg.Pool(config)
+  // A dropped connection fails its query and is replaced; unheard, the event would end the process.
+  const ignore = (): void => undefined
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore))
+  return pool
+}
+
+async function connectEmbedded(
+  options: DatabaseOptions,
+  triesLeft: number,
+): Promise<Omit<OpenDatabase, 'db'>> {
+  const embedded = await openEmbedded(options.dataFolder, {
+    mustOwn: options.mustOwn ?? false,
+    inMemory: options.inMemory ?? false,
+  })
+  const pool = poolFor({
+    host: embedded.socketFolder,
+    port: 5432,
+    user: 'postgres',
+    ssl: false,
+    max: 1,
+    idleTimeoutMillis: 0,
+  })
+  const close = (): Promise<void> => pool.end().then(embedded.close)
+  try {
+    await pool.query('select 1')
+    return { pool, isEmbedded: true, close }
+  } catch (error) {
+    await close()
+    // The owner was another command, and has just finished.
+    if (triesLeft === 0) throw error
+    await new Promise((resume) => setTimeout(resume, 250))
+    return connectEmbedded(options, triesLeft - 1)
+  }
+}
+
+export async function connectDatabase(
+  options: DatabaseOptions,
+): Promise<OpenDatabase> {
+  const pool = options.databaseUrl
+    ? poolFor({
+        connectionString: options.databaseUrl,
+        connectionTimeoutMillis: 15_000,
+      })
+    : null
+  const connection = pool
+    ? { pool, isEmbedded: false, close: () => pool.end() }
+    : await connectEmbedded(options, OWNER_HANDOVER_TRIES)
+  return {
+    ...connection,
+    db: drizzle(connection.pool, { casing: 'snake_case' }),
+  }
+}
+
+export async function migrateDatabase(
+  { pool }: OpenDatabase,
+  migrationsFolder = MIGRATIONS_FOLDER,
+): Promise<void> {
+  const client = await pool.connect()
+  try {
+    // Servers that start together take turns. The migrator's own COMMIT ends this transaction.
+    await client.query(`begin; select pg_advisory_xact_lock(${MIGRATION_LOCK})`)
+    await migrate(drizzle(client), { migrationsFolder })
+    client.release()
+  } catch (error) {
+    client.release(true)
+    throw error
+  }
+}
+
+/** PostgreSQL's own error behind one that Drizzle threw. */
+export function postgresErrorOf(error: unknown): pg.DatabaseError | null {
+  const cause = error instanceof Error && error.cause ? error.cause : error
+  return cause instanceof pg.DatabaseError ? cause : null
+}
+
+/** The row of a statement that always yields one. */
+export function onlyRow<TRow>(rows: TRow[]): TRow {
+  const [row] = rows
+  if (row === undefined) throw new Error('The statement returned no row')
+  return row
+}

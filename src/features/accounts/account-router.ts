@@ -1,0 +1,134 @@
+import { z } from 'zod'
+import type { HttpBindings } from '@hono/node-server'
+import type { Context } from 'hono'
+
+import {
+  credentialsSchema,
+  passwordChangeSchema,
+  signedInSchema,
+} from '@film-crew/domain/accounts/account-contract'
+
+import { scopeOf } from '#/lib/company.ts'
+import {
+  jsonContent,
+  limitJsonBody,
+  readJsonBody,
+  serveGuarded,
+  servePublic,
+  serveRead,
+} from '#/lib/http.ts'
+import { createPasswordGate } from '#/lib/password-gate.ts'
+import type { Company, UserScope } from '#/lib/company.ts'
+import type { Api } from '#/lib/http.ts'
+import type { OpHandlers } from '#/lib/op-handlers.ts'
+import { listPeople, noteBiometricOffer } from './person-service.ts'
+import {
+  changeOwnPassword,
+  closeSession,
+  openSession,
+  userOfToken,
+} from './session-service.ts'
+
+function tokenOf(request: Context): string {
+  return (
+    /^Bearer +(\S+)$/i.exec(request.req.header('Authorization') ?? '')?.[1] ??
+    ''
+  )
+}
+
+/** Anyone can send X-Forwarded-For, so only the entries that our own proxies added count. */
+function addressOf(request: Context, proxyCount: number): string {
+  const forwarded = request.req.header('X-Forwarded-For')?.split(',') ?? []
+  const peer =
+    (request.env as HttpBindings | undefined)?.incoming.socket.remoteAddress ??
+    'local'
+  return ([...forwarded, peer].at(-1 - proxyCount) ?? peer).trim().slice(0, 64)
+}
+
+export async function authenticateRequest(
+  company: Company,
+  request: Context,
+): Promise<UserScope> {
+  const scope = scopeOf(company)
+  return { ...scope, user: await userOfToken(scope, tokenOf(request)) }
+}
+
+export const accountOpHandlers = {
+  'biometric.offered': noteBiometricOffer,
+} satisfies Partial<OpHandlers>
+
+export function addAccountRoutes(
+  api: Api,
+  company: Company,
+  proxyCount: number,
+): void {
+  const gate = createPasswordGate(company.db)
+
+  servePublic(
+    api,
+    {
+      method: 'post',
+      path: '/auth/sign-in',
+      summary: 'Trade an email and password for a session token',
+      request: { body: jsonContent(credentialsSchema) },
+      reply: signedInSchema,
+      limit: limitJsonBody,
+    },
+    async (request) => {
+      const credentials = await readJsonBody(request, credentialsSchema)
+      return request.json(
+        await openSession(
+          scopeOf(company),
+          gate,
+          credentials,
+          addressOf(request, proxyCount),
+        ),
+      )
+    },
+  )
+
+  serveGuarded(
+    api,
+    {
+      method: 'post',
+      path: '/auth/sign-out',
+      summary: 'End this session',
+      access: 'signed-in',
+      reply: z.object({}),
+    },
+    async (scope, request) => {
+      await closeSession(scope, tokenOf(request))
+      return request.json({})
+    },
+  )
+
+  serveGuarded(
+    api,
+    {
+      method: 'post',
+      path: '/auth/password',
+      summary: 'Change your password, which ends your other sessions',
+      access: 'signed-in',
+      request: { body: jsonContent(passwordChangeSchema) },
+      reply: z.object({}),
+      limit: limitJsonBody,
+    },
+    async (scope, request) => {
+      const change = await readJsonBody(request, passwordChangeSchema)
+      await changeOwnPassword(
+        scope,
+        tokenOf(request),
+        change,
+        addressOf(request, proxyCount),
+      )
+      return request.json({})
+    },
+  )
+
+  serveRead(api, 'me', async ({ user }) => ({ user }))
+  serveRead(api, 'people', async (scope) => ({
+    people: (await listPeople(scope))
+      .filter(({ disabled }) => !disabled)
+      .map(({ id, name }) => ({ id, name })),
+  }))
+}

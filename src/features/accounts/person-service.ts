@@ -1,0 +1,150 @@
+import { randomInt } from 'node:crypto'
+import { hashPassword } from 'better-auth/crypto'
+import { z } from 'zod'
+
+import { PERMISSIONS } from '@film-crew/domain/access'
+import {
+  emailField,
+  newPasswordField,
+} from '@film-crew/domain/accounts/account-contract'
+import { nameField } from '@film-crew/domain/fields'
+import {
+  brokenRule,
+  invalidInput,
+  noSuch,
+  parseOrRefuse,
+} from '@film-crew/domain/refusal'
+import type { Permission } from '@film-crew/domain/access'
+
+import { inTransaction } from '#/lib/company.ts'
+import type { Scope, UserScope } from '#/lib/company.ts'
+import { clearAttempts } from './attempt-store.ts'
+import {
+  insertPerson,
+  selectPeople,
+  selectPerson,
+  updatePasswordHash,
+  updatePerson,
+} from './person-store.ts'
+import { deleteSessionsOf } from './session-store.ts'
+import type { Person } from './person-store.ts'
+
+export type { Person }
+export type PersonDetails = Pick<Person, 'email' | 'name' | 'permissions'>
+
+// No 0/o or 1/l/i: these are read off paper and typed with one thumb.
+const PASSWORD_LETTERS = 'abcdefghjkmnpqrstuvwxyz23456789'
+
+export function inventPassword(): string {
+  const group = (): string =>
+    Array.from(
+      { length: 4 },
+      () => PASSWORD_LETTERS[randomInt(PASSWORD_LETTERS.length)],
+    ).join('')
+  return [group(), group(), group()].join('-')
+}
+
+/** Slow on purpose: call it before opening a transaction. */
+export function sealPassword(password: string): Promise<string> {
+  return hashPassword(
+    parseOrRefuse(z.object({ password: newPasswordField }), { password })
+      .password,
+  )
+}
+
+/** Reads `hours|fleet` or `Hours, fleet`; `none` and nothing both mean no permission. */
+export function readPermissionList(typed: string): Permission[] {
+  const words = typed
+    .toLowerCase()
+    .split(/[\s|,;]+/)
+    .filter((word) => word !== '' && word !== 'none')
+  const unknown = words.find(
+    (word) => !PERMISSIONS.some((permission) => permission === word),
+  )
+  if (unknown)
+    throw invalidInput(
+      `"${unknown}" is not a permission. Use ${PERMISSIONS.join(', ')}.`,
+    )
+  return PERMISSIONS.filter((permission) => words.includes(permission))
+}
+
+export function listPeople({ db }: Scope): Promise<Person[]> {
+  return selectPeople(db)
+}
+
+export async function requirePerson(
+  { db }: Scope,
+  id: string,
+): Promise<Person> {
+  const found = await selectPerson(db, { id })
+  if (!found) throw noSuch('Person')
+  return found
+}
+
+export async function requirePersonByEmail(
+  { db }: Scope,
+  email: string,
+): Promise<Person> {
+  const found = await selectPerson(db, {
+    email: parseOrRefuse(emailField, email),
+  })
+  if (!found) throw noSuch(`Person ${email}`)
+  return found
+}
+
+export async function addPerson(
+  { db }: Scope,
+  details: PersonDetails,
+  sealedPassword: string,
+): Promise<Person> {
+  const { email, name } = parseOrRefuse(
+    z.object({ email: emailField, name: nameField }),
+    details,
+  )
+  if (await selectPerson(db, { email }))
+    throw brokenRule('email_taken', `${email} already has an account`)
+  return insertPerson(
+    db,
+    { email, name, permissions: details.permissions },
+    sealedPassword,
+  )
+}
+
+export function changePerson(
+  { db }: Scope,
+  id: string,
+  changes: Partial<Pick<Person, 'name' | 'permissions'>>,
+): Promise<void> {
+  return updatePerson(db, id, changes)
+}
+
+export function setPersonDisabled(
+  scope: Scope,
+  id: string,
+  disabled: boolean,
+): Promise<void> {
+  return inTransaction(scope, async ({ db }) => {
+    await updatePerson(db, id, { disabled })
+    // A lost phone must stay signed out when its owner is enabled again.
+    if (disabled) await deleteSessionsOf(db, id)
+  })
+}
+
+/** Ends the person's sessions, all but the one that asked. */
+export async function replacePassword(
+  scope: Scope,
+  owner: Pick<Person, 'id' | 'email'>,
+  password: string,
+  keptTokenDigest?: string,
+): Promise<void> {
+  const sealed = await sealPassword(password)
+  await inTransaction(scope, async ({ db }) => {
+    await updatePasswordHash(db, owner.id, sealed)
+    await deleteSessionsOf(db, owner.id, keptTokenDigest)
+    await clearAttempts(db, { email: owner.email })
+  })
+}
+
+export function noteBiometricOffer({ db, user }: UserScope): Promise<void> {
+  return updatePerson(db, user.id, { biometricOffered: true })
+}

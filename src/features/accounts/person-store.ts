@@ -1,0 +1,89 @@
+import { asc, eq } from 'drizzle-orm'
+
+import type { Permission } from '@film-crew/domain/access'
+
+import { onlyRow } from '#/db/database.ts'
+import { credential, person } from '#/db/schema/accounts.ts'
+import type { Db } from '#/db/database.ts'
+
+export interface Person {
+  id: string
+  email: string
+  name: string
+  permissions: Permission[]
+  biometricOffered: boolean
+  disabled: boolean
+}
+
+export const userColumns = {
+  id: person.id,
+  email: person.email,
+  name: person.name,
+  permissions: person.permissions,
+  biometricOffered: person.biometricOffered,
+}
+const personColumns = { ...userColumns, disabled: person.disabled }
+
+export function selectPeople(db: Db): Promise<Person[]> {
+  return db.select(personColumns).from(person).orderBy(asc(person.name))
+}
+
+export async function selectPerson(
+  db: Db,
+  by: { id: string } | { email: string },
+): Promise<Person | undefined> {
+  const [found] = await db
+    .select(personColumns)
+    .from(person)
+    .where('id' in by ? eq(person.id, by.id) : eq(person.email, by.email))
+  return found
+}
+
+export function insertPerson(
+  db: Db,
+  details: Pick<Person, 'email' | 'name' | 'permissions'>,
+  passwordHash: string,
+): Promise<Person> {
+  return db.transaction(async (transaction) => {
+    const added = onlyRow(
+      await transaction.insert(person).values(details).returning(personColumns),
+    )
+    await transaction.insert(credential).values({
+      userId: added.id,
+      accountId: added.id,
+      providerId: 'credential',
+      password: passwordHash,
+    })
+    return added
+  })
+}
+
+export async function updatePerson(
+  db: Db,
+  id: string,
+  changes: Partial<Omit<Person, 'id'>>,
+): Promise<void> {
+  await db.update(person).set(changes).where(eq(person.id, id))
+}
+
+export async function selectPasswordHash(
+  db: Db,
+  userId: string,
+): Promise<string> {
+  const rows = await db
+    .select({ hash: credential.password })
+    .from(credential)
+    .where(eq(credential.userId, userId))
+  return onlyRow(rows).hash ?? ''
+}
+
+export async function updatePasswordHash(
+  db: Db,
+  userId: string,
+  password: string,
+): Promise<void> {
+  await db
+    .update(credential)
+    .set({ password })
+    .where(eq(credential.userId, userId))
+}

@@ -1,0 +1,41 @@
+import { and, eq, ne } from 'drizzle-orm'
+
+import type { User } from '@film-crew/domain/accounts/account-contract'
+
+import { person, session } from '#/db/schema/accounts.ts'
+import type { Db } from '#/db/database.ts'
+import { userColumns } from './person-store.ts'
+
+export async function selectSession(
+  db: Db,
+  digest: string,
+): Promise<{ user: User; expiresAt: Date } | undefined> {
+  const [found] = await db
+    .select({ user: userColumns, expiresAt: session.expiresAt })
+    .from(session)
+    .innerJoin(person, eq(person.id, session.userId))
+    .where(and(eq(session.token, digest), eq(person.disabled, false)))
+  return found
+}
+
+export async function updateSession(
+  db: Db,
+  token: string,
+  changes: { token?: string; expiresAt: Date },
+): Promise<void> {
+  await db.update(session).set(changes).where(eq(session.token, token))
+}
+
+export async function deleteSession(db: Db, digest: string): Promise<void> {
+  await db.delete(session).where(eq(session.token, digest))
+}
+
+export async function deleteSessionsOf(
+  db: Db,
+  userId: string,
+  keptDigest = '',
+): Promise<void> {
+  await db
+    .delete(session)
+    .where(and(eq(session.userId, userId), ne(session.token, keptDigest)))
+}

@@ -1,0 +1,73 @@
+import { mayAccess } from '@film-crew/domain/access'
+import { isOpType, opDefinition } from '@film-crew/domain/ops'
+import {
+  RefusalError,
+  brokenRule,
+  invalidInput,
+  notAllowed,
+  parseOrRefuse,
+} from '@film-crew/domain/refusal'
+import type { OpEnvelope } from '@film-crew/domain/ops'
+
+import { postgresErrorOf } from '#/db/database.ts'
+import { inTransaction } from '#/lib/company.ts'
+import type { UserScope } from '#/lib/company.ts'
+import type { OpHandlers } from '#/lib/op-handlers.ts'
+import { findAnswer, recordAnswer } from './op-store.ts'
+import type { OpAnswer } from './op-store.ts'
+
+class RepeatedOpError extends Error {
+  override name = 'RepeatedOpError'
+}
+
+/** A constraint that caught what a rule missed is still a refusal: retrying would block the phone's queue for good. */
+function asRefusal(error: unknown): RefusalError | null {
+  if (error instanceof RefusalError) return error
+  const errorClass = postgresErrorOf(error)?.code?.slice(0, 2)
+  if (errorClass === '23')
+    return brokenRule('conflict', 'This conflicts with another record')
+  if (errorClass === '22') return invalidInput('A value is out of range')
+  return null
+}
+
+function applyOnce(
+  scope: UserScope,
+  handlers: OpHandlers,
+  { opId, type, payload }: OpEnvelope,
+): Promise<OpAnswer> {
+  if (!isOpType(type))
+    throw invalidInput(
+      `This server does not know the op ${JSON.stringify(type)}`,
+    )
+  const definition = opDefinition(type)
+  if (!mayAccess(scope.user.permissions, definition.access)) throw notAllowed()
+  const input = parseOrRefuse(definition.payload, payload)
+  return inTransaction(scope, async (transaction) => {
+    const result = (await handlers[type](transaction, input as never)) ?? null
+    const answer = { status: 200, body: { opId, result } }
+    if (!(await recordAnswer(transaction, opId, answer)))
+      throw new RepeatedOpError()
+    return answer
+  })
+}
+
+/** Applies an op and stores its answer in one commit. A repeat gets the first answer, a refusal too. */
+export async function answerOp(
+  scope: UserScope,
+  handlers: OpHandlers,
+  op: OpEnvelope,
+): Promise<OpAnswer> {
+  try {
+    return await applyOnce(scope, handlers, op)
+  } catch (error) {
+    const refusal = asRefusal(error)
+    if (refusal)
+      await recordAnswer(scope, op.opId, {
+        status: refusal.status,
+        body: refusal.body,
+      })
+    const first = await findAnswer(scope, op.opId)
+    if (!first) throw error
+    return first
+  }
+}

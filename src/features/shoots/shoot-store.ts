@@ -1,0 +1,79 @@
+import { asc, eq } from 'drizzle-orm'
+
+import { foldText } from '@film-crew/domain/text'
+import type { Shoot, Subproject } from '@film-crew/domain/shoots/shoot-contract'
+
+import { onlyRow } from '#/db/database.ts'
+import { shoot, subproject } from '#/db/schema/shoots.ts'
+import type { Db } from '#/db/database.ts'
+
+export type ShootDetails = Pick<Shoot, 'name'> & Partial<Omit<Shoot, 'id'>>
+
+const shootColumns = {
+  id: shoot.id,
+  name: shoot.name,
+  standardDayHours: shoot.standardDayHours,
+  minTurnaroundHours: shoot.minTurnaroundHours,
+  active: shoot.active,
+}
+
+export function selectShoots(db: Db): Promise<Shoot[]> {
+  return db.select(shootColumns).from(shoot).orderBy(asc(shoot.foldedName))
+}
+
+export async function selectShoot(
+  db: Db,
+  by: { id: string } | { name: string },
+): Promise<Shoot | undefined> {
+  const [found] = await db
+    .select(shootColumns)
+    .from(shoot)
+    .where(
+      'id' in by
+        ? eq(shoot.id, by.id)
+        : eq(shoot.foldedName, foldText(by.name)),
+    )
+  return found
+}
+
+export async function upsertShoot(
+  db: Db,
+  details: ShootDetails,
+): Promise<Shoot> {
+  return onlyRow(
+    await db
+      .insert(shoot)
+      .values({ ...details, foldedName: foldText(details.name) })
+      .onConflictDoUpdate({ target: shoot.foldedName, set: details })
+      .returning(shootColumns),
+  )
+}
+
+export function selectSubprojects(
+  db: Db,
+  shootId?: string,
+): Promise<Subproject[]> {
+  return db
+    .select({
+      id: subproject.id,
+      shootId: subproject.shootId,
+      name: subproject.name,
+    })
+    .from(subproject)
+    .where(shootId ? eq(subproject.shootId, shootId) : undefined)
+    .orderBy(asc(subproject.foldedName))
+}
+
+export async function insertSubprojects(
+  db: Db,
+  shootId: string,
+  names: string[],
+): Promise<void> {
+  if (names.length === 0) return
+  await db
+    .insert(subproject)
+    .values(
+      names.map((name) => ({ shootId, name, foldedName: foldText(name) })),
+    )
+    .onConflictDoNothing()
+}

@@ -1,0 +1,120 @@
+import { existsSync } from 'node:fs'
+import { join } from 'node:path'
+import { TZDate } from '@date-fns/tz'
+import { sql } from 'drizzle-orm'
+
+import { localDateOf } from '@film-crew/domain/calendar'
+import { invalidInput } from '@film-crew/domain/refusal'
+import type { User } from '@film-crew/domain/accounts/account-contract'
+
+import { connectDatabase, migrateDatabase, onlyRow } from '#/db/database.ts'
+import { installation } from '#/db/schema/installation.ts'
+import type { DatabaseOptions, Db, OpenDatabase } from '#/db/database.ts'
+
+/** One installation: its database, its folder and its clock. */
+export interface Company extends OpenDatabase {
+  dataFolder: string
+  installationId: string
+  timeZone: string
+  clock: () => Date
+}
+
+/** What a service works with: the database or an open transaction, at one moment. */
+export interface Scope {
+  db: Db
+  dataFolder: string
+  timeZone: string
+  now: Date
+}
+
+export interface UserScope extends Scope {
+  user: User
+}
+
+export interface CompanyOptions extends DatabaseOptions {
+  timeZone?: string
+  /** For commands that only read: an empty answer from a mistyped folder would look like a true one. */
+  mustExist?: boolean
+  clock?: () => Date
+}
+
+export function scopeOf({ db, dataFolder, timeZone, clock }: Company): Scope {
+  return { db, dataFolder, timeZone, now: clock() }
+}
+
+export function inTransaction<TScope extends Scope, TResult>(
+  scope: TScope,
+  work: (scope: TScope) => Promise<TResult>,
+): Promise<TResult> {
+  return scope.db.transaction((db) => work({ ...scope, db }))
+}
+
+/** The date in the company's time zone, now or at another moment. */
+export function companyDate(
+  { timeZone, now }: Pick<Scope, 'timeZone' | 'now'>,
+  moment: Date = now,
+): string {
+  return localDateOf(new TZDate(moment, timeZone))
+}
+
+/** The instant at which a date begins in the company's time zone. */
+export function companyMidnight(
+  { timeZone }: Pick<Scope, 'timeZone'>,
+  date: string,
+): Date {
+  const [year = 0, month = 1, day = 1] = date.split('-').map(Number)
+  return new Date(new TZDate(year, month - 1, day, timeZone).getTime())
+}
+
+async function hasTables(db: Db): Promise<boolean> {
+  const { rows } = await db.execute(
+    sql`select 1 where to_regclass('installation') is not null`,
+  )
+  return rows.length > 0
+}
+
+async function settleInstallation(
+  db: Db,
+  timeZone?: string,
+): Promise<typeof installation.$inferSelect> {
+  await db
+    .insert(installation)
+    .values({
+      timeZone: timeZone ?? Intl.DateTimeFormat().resolvedOptions().timeZone,
+    })
+    .onConflictDoNothing()
+  const stored = onlyRow(await db.select().from(installation))
+  if (!timeZone || timeZone === stored.timeZone) return stored
+  return onlyRow(await db.update(installation).set({ timeZone }).returning())
+}
+
+export async function openCompany(options: CompanyOptions): Promise<Company> {
+  const {
+    dataFolder,
+    databaseUrl,
+    mustExist,
+    clock = () => new Date(),
+  } = options
+  if (mustExist && !databaseUrl && !existsSync(join(dataFolder, 'database'))) {
+    throw invalidInput(
+      `There is no database in ${dataFolder}. Set FILM_CREW_DATA to the company’s data folder.`,
+    )
+  }
+  const database = await connectDatabase(options)
+  try {
+    if (mustExist && !(await hasTables(database.db))) {
+      throw invalidInput(
+        'That database holds no company. Check DATABASE_URL and FILM_CREW_DATA.',
+      )
+    }
+    await migrateDatabase(database)
+    const { id, timeZone } = await settleInstallation(
+      database.db,
+      options.timeZone,
+    )
+    return { ...database, dataFolder, installationId: id, timeZone, clock }
+  } catch (error) {
+    await database.close()
+    throw error
+  }
+}

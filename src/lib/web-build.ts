@@ -1,0 +1,35 @@
+import { existsSync } from 'node:fs'
+import { serveStatic } from '@hono/node-server/serve-static'
+import type { OpenAPIHono } from '@hono/zod-openapi'
+import type { MiddlewareHandler } from 'hono'
+
+import { WEB_BUILD_FOLDER } from './package-files.ts'
+
+// connect-src is open because the server's address can be changed at sign-in.
+const PAGE_POLICY =
+  "default-src 'self'; script-src 'self' 'wasm-unsafe-eval'; style-src 'self' 'unsafe-inline'; " +
+  "img-src 'self' blob: data:; connect-src * blob: data:; worker-src 'self' blob:; frame-ancestors 'none'"
+
+const pageHeaders: MiddlewareHandler = async (request, next) => {
+  request.header('Content-Security-Policy', PAGE_POLICY)
+  await next()
+}
+
+/** Serves the app's web build on every path that the API left free. */
+export function addWebBuild(hono: OpenAPIHono): void {
+  if (!existsSync(WEB_BUILD_FOLDER)) return
+  const page = serveStatic({ root: WEB_BUILD_FOLDER, path: 'index.html' })
+  const files = serveStatic({ root: WEB_BUILD_FOLDER, precompressed: true })
+  hono.get('*', pageHeaders, async (request, next) => {
+    // These files have their digest in their names.
+    if (/^\/(_expo|assets)\//.test(request.req.path))
+      request.header('Cache-Control', 'public, max-age=31536000, immutable')
+    return files(request, next)
+  })
+  hono.get('*', (request, next) => {
+    request.header('Cache-Control', 'no-store')
+    return request.req.header('Accept')?.includes('text/html')
+      ? page(request, next)
+      : next()
+  })
+}

@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto'
+
+import { noonOn } from '@film-crew/domain/calendar'
+import { dateOfStamp } from '@film-crew/domain/hours/stamp'
+
+import { saveDay } from '#/features/hours/workday-service.ts'
+import type { Scope } from '#/lib/company.ts'
+import { sampleStamp } from './sample-cast.ts'
+import type { SampleCast } from './sample-cast.ts'
+
+const DAYS_BACK = 35
+const SUNDAY = 0
+const SHIFTS = [
+  { start: '08:00', end: '19:00', mealMinutes: 60 },
+  { start: '08:00', end: '20:30', mealMinutes: 30 },
+  {
+    start: '11:00',
+    end: '23:00',
+    mealMinutes: 45,
+    note: 'Dusk exteriors at the harbour',
+  },
+  { start: '07:30', end: '18:00', mealMinutes: 60 },
+  { start: '09:00', end: '18:30', mealMinutes: 60 },
+]
+
+export async function addSampleHours(
+  scope: Scope,
+  { people, shoots }: SampleCast,
+): Promise<void> {
+  for (const user of [people.all, people.crew, people.fleet]) {
+    for (let daysAgo = DAYS_BACK; daysAgo >= 1; daysAgo -= 1) {
+      const shift = SHIFTS[daysAgo % SHIFTS.length]
+      const weekday = noonOn(
+        dateOfStamp(sampleStamp(scope, daysAgo, '12:00')),
+      ).getDay()
+      if (!shift || weekday === SUNDAY) continue
+      const entry = {
+        id: randomUUID(),
+        startAt: sampleStamp(scope, daysAgo, shift.start),
+        endAt: sampleStamp(scope, daysAgo, shift.end),
+        mealMinutes: shift.mealMinutes,
+        note: shift.note,
+        shootId: (daysAgo > 24
+          ? shoots.closed
+          : daysAgo % 9 > 6
+            ? shoots.spot
+            : shoots.feature
+        ).id,
+      }
+      const atWrap = { ...scope, user, now: new Date(entry.endAt) }
+      // One day was first logged with the wrong meal, so that there is a correction to look at.
+      if (daysAgo === 2) await saveDay(atWrap, { ...entry, mealMinutes: 0 })
+      await saveDay(atWrap, entry)
+    }
+  }
+}
