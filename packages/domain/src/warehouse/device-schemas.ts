@@ -1,0 +1,34 @@
+import { z } from 'zod'
+
+import { NAME_LIMIT, nameField, textField } from '../fields.ts'
+import { labelCodeField } from './label-codes.ts'
+
+export const DEVICE_TYPES = ['hotspot', 'laptop', 'phone'] as const
+export type DeviceType = (typeof DEVICE_TYPES)[number]
+
+export const DEVICE_STATUSES = ['in_stock', 'assigned', 'lost'] as const
+export type DeviceStatus = (typeof DEVICE_STATUSES)[number]
+
+export const deviceDetailsSchema = z.object({
+  type: z.enum(DEVICE_TYPES, 'Pick hotspot, laptop or phone'),
+  name: nameField,
+  serial: textField
+    .max(NAME_LIMIT, `At most ${NAME_LIMIT} characters`)
+    .default(''),
+  code: labelCodeField,
+})
+export type DeviceDetails = z.infer<typeof deviceDetailsSchema>
+
+export const deviceSchema = z.object({
+  id: z.string(),
+  type: z.enum(DEVICE_TYPES),
+  name: z.string(),
+  serial: z.string(),
+  code: z.string(),
+  status: z.enum(DEVICE_STATUSES),
+  assignedUserId: z.string().nullable(),
+  assignedShootId: z.string().nullable(),
+  /** The name of the person or shoot that has it. */
+  holderName: z.string().nullable(),
+})
+export type Device = z.infer<typeof deviceSchema>

@@ -1,0 +1,49 @@
+import { nameField } from '../fields.ts'
+import type { Permission } from '../access.ts'
+
+export const LABELLED_TYPES = ['item', 'device', 'vehicle'] as const
+export type LabelledType = (typeof LABELLED_TYPES)[number]
+
+export const PERMISSION_FOR_LABEL: Record<LabelledType, Permission> = {
+  item: 'warehouse',
+  device: 'tech',
+  vehicle: 'fleet',
+}
+
+export const labelCodeField = nameField
+
+/** What the spellings of one code have in common: no case or outer spaces, and an EAN-13 as its UPC-A. */
+export function codeKey(code: string): string {
+  return code
+    .trim()
+    .normalize()
+    .toLowerCase()
+    .replace(/^0(?=\d{12}$)/, '')
+}
+
+/** The last part of a scanned URL's path, or null for any other code. */
+export function urlTail(scanned: string): string | null {
+  const [, path = ''] =
+    /^[a-z][a-z\d+.-]*:\/\/[^/?#]*(\/[^?#]*)/i.exec(scanned.trim()) ?? []
+  const tail = path.split('/').filter(Boolean).pop()
+  if (!tail) return null
+  try {
+    return decodeURIComponent(tail).replaceAll('\0', '')
+  } catch {
+    return tail
+  }
+}
+
+/** The labels that a scan means: exact ones if there are any, else the loose ones, else those that its URL ends in. */
+export function labelsMeantBy<TLabel extends { code: string }>(
+  scanned: string,
+  labels: TLabel[],
+): TLabel[] {
+  for (const text of [scanned, urlTail(scanned)]) {
+    if (text === null) continue
+    const loose = labels.filter(({ code }) => codeKey(code) === codeKey(text))
+    const exact = loose.filter(({ code }) => code === text)
+    if (loose.length > 0) return exact.length > 0 ? exact : loose
+  }
+  return []
+}

@@ -1,0 +1,33 @@
+import { sql } from 'drizzle-orm'
+import {
+  boolean,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core'
+
+import type { LabelledType } from '@film-crew/domain/warehouse/label-codes'
+
+/** Every code that a scan can find, so that one index keeps codes unique across items, devices and vehicles. */
+export const labelCode = pgTable(
+  'label_code',
+  {
+    targetId: uuid().notNull(),
+    targetType: text().$type<LabelledType>().notNull(),
+    legacy: boolean().notNull(),
+    code: text().notNull(),
+    /** codeKey(code) */
+    key: text().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.targetId, table.targetType, table.legacy] }),
+    // Records may share a legacy code: a maker's barcode is the same on every unit.
+    uniqueIndex('label_code_once').on(
+      table.key,
+      table.code,
+      sql`(case when ${table.legacy} then ${table.targetId}::text else '' end)`,
+    ),
+  ],
+)
