@@ -1,3 +1,40 @@
+import { writeFile } from 'node:fs/promises'
+import { Option } from 'commander'
 import type { Command } from 'commander'
 
-export function addLabelsCommand(_program: Command): void {}
+import { counted } from '@film-crew/domain/text'
+import { LABELLED_TYPES } from '@film-crew/domain/warehouse/label-codes'
+import type { LabelledType } from '@film-crew/domain/warehouse/label-codes'
+
+import { chooseLabels } from '#/features/labels/label-service.ts'
+import { withCompany } from './with-company.ts'
+
+interface LabelOptions {
+  out: string
+  type?: LabelledType
+}
+
+export function addLabelsCommand(program: Command): void {
+  program
+    .command('labels')
+    .description('make A4 sheets of QR labels, 63.5 × 38.1 mm')
+    .argument('[codes...]', 'only the records with these codes')
+    .requiredOption('--out <file>', 'the PDF to write')
+    .addOption(
+      new Option('--type <type>', 'only records of this type').choices(
+        LABELLED_TYPES,
+      ),
+    )
+    .action((codes: string[], { out, type }: LabelOptions, command: Command) =>
+      withCompany(command, 'reads', async (scope) => {
+        const labels = await chooseLabels(scope, codes, type)
+        const { LABELS_PER_SHEET, drawLabelSheets } =
+          await import('#/features/labels/label-sheet.ts')
+        await writeFile(out, await drawLabelSheets(labels))
+        const sheets = Math.ceil(labels.length / LABELS_PER_SHEET)
+        console.log(
+          `Wrote ${counted(labels.length, 'label')} on ${counted(sheets, 'sheet')} to ${out}. Print at actual size.`,
+        )
+      }),
+    )
+}

@@ -1,5 +1,6 @@
-import { asc, eq, getTableColumns, sql } from 'drizzle-orm'
+import { and, asc, eq, getTableColumns, sql } from 'drizzle-orm'
 import type { SQL } from 'drizzle-orm'
+import type { PgColumn } from 'drizzle-orm/pg-core'
 
 import type { Item, Piece } from '@film-crew/domain/warehouse/item-schemas'
 
@@ -28,13 +29,11 @@ const pieceColumns = {
   weighedWithContents: item.weighedWithContents,
 }
 
-const idsOf = (ids: string[]): SQL => sql`any(${sql.param(ids)}::uuid[])`
+const isOneOf = (column: PgColumn, ids: string[]): SQL =>
+  sql`${column} = any(${sql.param(ids)}::uuid[])`
 
 export function selectItems(db: Db, ids: string[]): Promise<Item[]> {
-  return db
-    .select(itemColumns)
-    .from(item)
-    .where(sql`${item.id} = ${idsOf(ids)}`)
+  return db.select(itemColumns).from(item).where(isOneOf(item.id, ids))
 }
 
 export function selectContents(db: Db, parentId: string): Promise<Item[]> {
@@ -45,12 +44,54 @@ export function selectContents(db: Db, parentId: string): Promise<Item[]> {
     .orderBy(asc(item.code))
 }
 
-/** What lies directly inside these items. */
-export function selectPiecesIn(db: Db, parentIds: string[]): Promise<Piece[]> {
-  return db
-    .select(pieceColumns)
-    .from(item)
-    .where(sql`${item.parentId} = ${idsOf(parentIds)}`)
+function selectPieces(db: Db, where?: SQL): Promise<Piece[]> {
+  return db.select(pieceColumns).from(item).where(where).orderBy(asc(item.code))
+}
+
+export function selectPiecesOfShoot(
+  db: Db,
+  shootId: string,
+  subprojectId?: string,
+): Promise<Piece[]> {
+  return selectPieces(
+    db,
+    and(
+      eq(item.shootId, shootId),
+      subprojectId ? eq(item.subprojectId, subprojectId) : undefined,
+    ),
+  )
+}
+
+/** Follows a link from level to level. */
+async function selectLevels(
+  db: Db,
+  firstIds: string[],
+  column: PgColumn,
+  nextIds: (level: Piece[]) => string[],
+): Promise<Piece[]> {
+  const found = new Map<string, Piece>()
+  let ids = firstIds
+  while (ids.length > 0) {
+    const rows = await selectPieces(db, isOneOf(column, ids))
+    const level = rows.filter(({ id }) => !found.has(id))
+    for (const piece of level) found.set(piece.id, piece)
+    ids = nextIds(level)
+  }
+  return [...found.values()]
+}
+
+/** What lies inside these pieces, at any depth. */
+export function selectPiecesWithin(db: Db, pieces: Piece[]): Promise<Piece[]> {
+  const containerIds = (level: Piece[]): string[] =>
+    level.filter(({ kind }) => kind !== 'item').map(({ id }) => id)
+  return selectLevels(db, containerIds(pieces), item.parentId, containerIds)
+}
+
+/** The boxes and groups that these pieces lie in, at any depth. */
+export function selectPiecesAround(db: Db, pieces: Piece[]): Promise<Piece[]> {
+  const parentIds = (level: Piece[]): string[] =>
+    level.flatMap(({ parentId }) => parentId ?? [])
+  return selectLevels(db, parentIds(pieces), item.id, parentIds)
 }
 
 export async function insertItem(db: Db, values: NewItem): Promise<string> {
@@ -67,7 +108,7 @@ export async function lockItem(db: Db, id: string): Promise<void> {
     .for('no key update')
 }
 
-export async function updateItem(
+export async function amendItem(
   db: Db,
   id: string,
   changes: Partial<NewItem>,

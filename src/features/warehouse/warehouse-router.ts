@@ -1,6 +1,36 @@
+import { readCodeMatches } from '#/features/codes/scan-service.ts'
+import { serveRead } from '#/lib/http.ts'
 import type { Api } from '#/lib/http.ts'
 import type { OpHandlers } from '#/lib/op-handlers.ts'
+import { listCategories } from './catalogue-service.ts'
+import {
+  assignDevice,
+  listDevices,
+  recoverDevice,
+  registerDevice,
+} from './device-service.ts'
+import { readItem, readItemByCode, searchItems } from './inventory-service.ts'
+import { setItemStatus } from './gear-service.ts'
+import { readMeasuringRun, saveMeasurement } from './measuring-service.ts'
 
-export const warehouseOpHandlers = {} satisfies Partial<OpHandlers>
+export const warehouseOpHandlers = {
+  'item.status': setItemStatus,
+  'measurement.save': saveMeasurement,
+  'device.register': registerDevice,
+  'device.assign': assignDevice,
+  'device.recover': recoverDevice,
+} satisfies Partial<OpHandlers>
 
-export function addWarehouseRoutes(_api: Api): void {}
+export function addWarehouseRoutes(api: Api): void {
+  serveRead(api, 'codeMatches', readCodeMatches)
+  serveRead(api, 'categories', async (scope) => ({
+    categories: await listCategories(scope),
+  }))
+  serveRead(api, 'items', searchItems)
+  serveRead(api, 'itemByCode', readItemByCode)
+  serveRead(api, 'item', readItem)
+  serveRead(api, 'measuringRun', readMeasuringRun)
+  serveRead(api, 'devices', async (scope) => ({
+    devices: await listDevices(scope),
+  }))
+}

@@ -1,2 +1,146 @@
-export const warehouseOps = {}
-export const warehouseReads = {}
+import { z } from 'zod'
+
+import { defineOp } from '../contract.ts'
+import { TEXT_LIMIT, idField, textField } from '../fields.ts'
+import { deviceDetailsSchema, deviceSchema } from './device-schemas.ts'
+import {
+  ITEM_STATUSES,
+  ITEM_STATUS_LABELS,
+  categorySchema,
+  itemSchema,
+  measurementSchema,
+  pieceSchema,
+} from './item-schemas.ts'
+import { LABELLED_TYPES, PERMISSION_FOR_LABEL } from './label-codes.ts'
+import type { ReadDefinition } from '../contract.ts'
+
+const warehouse = ['warehouse'] as const
+const tech = ['tech'] as const
+
+// Not trimmed, since an exact match comes first. Some scanners pad with NULs.
+const scannedField = z
+  .string()
+  .max(TEXT_LIMIT, 'At most 4,000 characters')
+  .overwrite((code) => code.replaceAll('\0', ''))
+
+export const codeMatchSchema = z.object({
+  targetType: z.enum(LABELLED_TYPES),
+  targetId: z.string(),
+  name: z.string(),
+  /** The record's own code, whichever was scanned. */
+  code: z.string(),
+})
+export type CodeMatch = z.infer<typeof codeMatchSchema>
+
+export const warehouseReads = {
+  codeMatches: {
+    path: '/codes/{code}',
+    summary:
+      'The items, devices and vehicles that a scanned code can mean, of those that you may see',
+    access: Object.values(PERMISSION_FOR_LABEL),
+    input: z.object({ code: scannedField }),
+    reply: z.object({ matches: z.array(codeMatchSchema) }),
+  },
+  categories: {
+    path: '/categories',
+    summary: 'The whole category tree',
+    access: warehouse,
+    input: z.object({}),
+    reply: z.object({ categories: z.array(categorySchema) }),
+  },
+  items: {
+    path: '/items',
+    summary:
+      'Items whose name, codes or serial hold every word of q, in a category or below it',
+    access: warehouse,
+    input: z.object({
+      q: textField.optional(),
+      categoryId: idField.optional(),
+      cursor: idField.optional(),
+    }),
+    reply: z.object({
+      items: z.array(itemSchema),
+      total: z.number(),
+      nextCursor: z.string().nullable(),
+    }),
+  },
+  itemByCode: {
+    path: '/items/by-code/{code}',
+    summary:
+      'The item with this code or legacy code; 409 when several share it',
+    access: warehouse,
+    input: z.object({ code: scannedField }),
+    reply: z.object({ item: itemSchema }),
+  },
+  item: {
+    path: '/items/{id}',
+    summary: 'An item, with what it is in and what is in it',
+    access: warehouse,
+    input: z.object({ id: idField }),
+    reply: z.object({
+      item: itemSchema,
+      parent: itemSchema.nullable(),
+      contents: z.array(itemSchema),
+    }),
+  },
+  measuringRun: {
+    path: '/measuring-run',
+    summary:
+      "A shoot's or subproject's gear and its contents, less what lies in a box weighed whole",
+    access: warehouse,
+    input: z.object({ shootId: idField, subprojectId: idField.optional() }),
+    reply: z.object({ pieces: z.array(pieceSchema) }),
+  },
+  devices: {
+    path: '/devices',
+    summary: 'All hotspots, laptops and phones',
+    access: tech,
+    input: z.object({}),
+    reply: z.object({ devices: z.array(deviceSchema) }),
+  },
+} satisfies Record<string, ReadDefinition>
+
+export const warehouseOps = {
+  'item.status': defineOp({
+    payload: z.object({ itemId: idField, status: z.enum(ITEM_STATUSES) }),
+    access: warehouse,
+    describe: ({ status }) =>
+      `Mark an item as ${ITEM_STATUS_LABELS[status].toLowerCase()}`,
+    touches: ({ itemId }) => [`item:${itemId}`],
+  }),
+  'measurement.save': defineOp({
+    payload: measurementSchema.extend({ itemId: idField }),
+    access: warehouse,
+    describe: ({ lengthCm, widthCm, heightCm, weightKg }) =>
+      `Measured ${lengthCm} × ${widthCm} × ${heightCm} cm, ${weightKg} kg`,
+    touches: ({ itemId }) => [`item:${itemId}`],
+  }),
+  'device.register': defineOp({
+    payload: deviceDetailsSchema.extend({ id: idField }),
+    access: tech,
+    describe: ({ name }) => `Register ${name}`,
+    touches: ({ id }) => [`device:${id}`],
+  }),
+  'device.assign': defineOp({
+    payload: z
+      .object({
+        deviceId: idField,
+        userId: idField.nullish(),
+        shootId: idField.nullish(),
+      })
+      .refine(
+        ({ userId, shootId }) => !userId !== !shootId,
+        'Give exactly one of userId and shootId',
+      ),
+    access: tech,
+    describe: ({ userId }) =>
+      `Hand a device to a ${userId ? 'person' : 'shoot'}`,
+    touches: ({ deviceId }) => [`device:${deviceId}`],
+  }),
+  'device.recover': defineOp({
+    payload: z.object({ deviceId: idField }),
+    access: tech,
+    describe: () => 'Recover a device',
+    touches: ({ deviceId }) => [`device:${deviceId}`],
+  }),
+}

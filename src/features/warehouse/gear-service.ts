@@ -5,7 +5,7 @@ import { assignLabelCodes } from '#/features/codes/code-service.ts'
 import { inTransaction } from '#/lib/company.ts'
 import type { Scope, UserScope } from '#/lib/company.ts'
 import { markCatalogueChanged } from './catalogue-service.ts'
-import { insertItem, lockItem, selectItems, updateItem } from './item-store.ts'
+import { insertItem, lockItem, selectItems, amendItem } from './item-store.ts'
 import type { NewItem } from './item-store.ts'
 
 export type { NewItem }
@@ -37,7 +37,7 @@ export async function setItemStatus(
   await lockItem(scope.db, itemId)
   const { holderUserId, holderShootId } = await requireItem(scope, itemId)
   const isHeld = holderUserId !== null || holderShootId !== null
-  await updateItem(scope.db, itemId, {
+  await amendItem(scope.db, itemId, {
     status,
     ...(status === 'out' && !isHeld && { holderUserId: scope.user.id }),
     ...(status === 'available' && { holderUserId: null, holderShootId: null }),

@@ -1,0 +1,53 @@
+import { piecesByParent } from './weights.ts'
+import type { Measurement, Piece } from './item-schemas.ts'
+
+export function lacksMeasurements(piece: Piece): boolean {
+  return (
+    piece.kind !== 'group' &&
+    [piece.lengthCm, piece.widthCm, piece.heightCm, piece.weightKg].includes(
+      null,
+    )
+  )
+}
+
+export function isWeighedWhole(piece: Piece): boolean {
+  return (
+    piece.kind === 'box' && piece.weighedWithContents && piece.weightKg !== null
+  )
+}
+
+export function withMeasurement<TPiece extends Piece>(
+  piece: TPiece,
+  { lengthCm, widthCm, heightCm, weightKg, weighedWithContents }: Measurement,
+): TPiece {
+  return {
+    ...piece,
+    lengthCm,
+    widthCm,
+    heightCm,
+    weightKg,
+    weighedWithContents: weighedWithContents ?? false,
+  }
+}
+
+/**
+ * The order in which pieces are met. A box comes before its contents, which weighing it whole
+ * takes out, and a group after its pieces, when its weight is known.
+ */
+export function walkPieces(pieces: Piece[]): Piece[] {
+  const byParent = piecesByParent(pieces)
+  const ids = new Set<string | null>(pieces.map(({ id }) => id))
+  function walk(piece: Piece): Piece[] {
+    if (isWeighedWhole(piece)) return [piece]
+    const inside = (byParent.get(piece.id) ?? []).flatMap(walk)
+    return piece.kind === 'group' ? [...inside, piece] : [piece, ...inside]
+  }
+  return pieces.filter(({ parentId }) => !ids.has(parentId)).flatMap(walk)
+}
+
+/** What a run still has to show: each piece that lacks a measurement, and each group. */
+export function stepsOfRun(pieces: Piece[]): Piece[] {
+  return walkPieces(pieces).filter(
+    (piece) => piece.kind === 'group' || lacksMeasurements(piece),
+  )
+}

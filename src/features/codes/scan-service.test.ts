@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto'
+import { beforeAll, expect, test } from 'vitest'
+
+import { addItem } from '#/features/warehouse/gear-service.ts'
+import { serverForFile } from '#/testing/test-server.ts'
+import type { TestPerson } from '#/testing/test-server.ts'
+
+const server = serverForFile()
+let staff: TestPerson
+
+const stock = (code: string, legacyCode?: string) =>
+  addItem(server.scope(), { code, legacyCode, name: `Gear ${code}` })
+const register = (code: string, id: string = randomUUID()) =>
+  staff.op('device.register', { id, type: 'phone', name: 'Phone', code })
+const scan = (code: string, who = staff) =>
+  who.get(`/codes/${encodeURIComponent(code)}`)
+const byCode = (code: string) =>
+  staff.get(`/items/by-code/${encodeURIComponent(code)}`)
+const codesFound = async (code: string) =>
+  (await scan(code)).body.matches.map((match: any) => match.code).sort()
+
+beforeAll(async () => {
+  staff = await server.hire(['warehouse', 'tech', 'fleet'])
+  await stock('CAM-001', '012345678905')
+  await stock('EAN-001', '0098765432109')
+  await stock('50%/Ñ #1?')
+})
+
+test.each([
+  ['CAM-001', 'CAM-001'],
+  ['cam-001', 'CAM-001'],
+  [' CAM-001\n', 'CAM-001'],
+  ['CAM-001\0', 'CAM-001'],
+  ['012345678905', 'CAM-001'],
+  ['0012345678905', 'CAM-001'],
+  ['098765432109', 'EAN-001'],
+  ['https://old.example/ht/CAM-001', 'CAM-001'],
+  ['https://old.example/ht/cam-001/?utm=1', 'CAM-001'],
+  ['50%/ñ #1?', '50%/Ñ #1?'],
+])('scanning %j finds %s', async (scanned, code) => {
+  expect(await codesFound(scanned)).toEqual([code])
+  expect((await byCode(scanned)).body.item.code).toBe(code)
+})
+
+test('an unknown code is not found, and an endless one is refused', async () => {
+  for (const code of ['CAM-00', 'CAM-%', 'https://old.example/%00', ' ']) {
+    expect((await scan(code)).status).toBe(404)
+    expect((await byCode(code)).status).toBe(404)
+  }
+  expect((await scan('x'.repeat(4001))).status).toBe(400)
+})
+
+test('an exact match wins, and two loose ones are both offered', async () => {
+  await stock('mic-1')
+  await stock('MIC-1')
+
+  expect(await codesFound('mic-1')).toEqual(['mic-1'])
+  expect(await codesFound('Mic-1')).toEqual(['MIC-1', 'mic-1'])
+  expect((await byCode('Mic-1')).body.code).toBe('ambiguous_code')
+})
+
+test('records that share an old label are all offered, each once', async () => {
+  await stock('BAT-1', 'BAT-1')
+  await stock('BAT-2', 'BAT-1')
+
+  expect(await codesFound('BAT-1')).toEqual(['BAT-1', 'BAT-2'])
+  expect((await byCode('BAT-1')).body.item.code).toBe('BAT-1')
+})
+
+test('a code is unique across kinds of record, and free again once changed', async () => {
+  const id = randomUUID()
+  expect(await register('CAM-001')).toMatchObject({
+    status: 409,
+    body: { message: 'The code “CAM-001” is already on an item' },
+  })
+  await register('TEC-1', id)
+  await expect(stock('TEC-1')).rejects.toThrow('already on a device')
+  await register('TEC-2', id)
+  await stock('TEC-1')
+
+  expect((await scan('TEC-2')).body.matches).toMatchObject([
+    { targetType: 'device', targetId: id },
+  ])
+})
+
+test('of several who claim one code at once, one gets it', async () => {
+  const answers = await Promise.all([1, 2, 3, 4].map(() => register('RACE')))
+  expect(answers.map(({ status }) => status).sort()).toEqual([
+    200, 409, 409, 409,
+  ])
+})
+
+test('a code needs the permission of what it is on', async () => {
+  const storekeeper = await server.hire(['warehouse'])
+  await register('HOT-1')
+  await stock('hot-1')
+
+  expect((await scan('HOT-1', storekeeper)).status).toBe(403)
+  expect((await scan('Hot-1', storekeeper)).body.matches).toMatchObject([
+    { targetType: 'item', code: 'hot-1' },
+  ])
+})

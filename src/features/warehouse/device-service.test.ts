@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto'
+import { beforeAll, expect, test } from 'vitest'
+
+import { serverForFile } from '#/testing/test-server.ts'
+import type { TestPerson } from '#/testing/test-server.ts'
+
+const server = serverForFile()
+let tech: TestPerson
+beforeAll(async () => {
+  tech = await server.hire(['tech'], 'Test Technician')
+})
+
+async function register() {
+  const id = randomUUID()
+  const details = { id, type: 'laptop', name: 'Laptop', serial: 'S1', code: id }
+  await tech.op('device.register', details)
+  return id
+}
+const read = async (id: string) =>
+  (await tech.get('/devices')).body.devices.find((one: any) => one.id === id)
+
+test('an assigned device is handed on only after its recovery', async () => {
+  const [deviceId, shoot] = [await register(), await server.addShoot()]
+  const toShoot = { deviceId, shootId: shoot.id }
+  expect((await read(deviceId)).status).toBe('in_stock')
+  await tech.op('device.assign', { deviceId, userId: tech.id })
+
+  expect(await tech.op('device.assign', toShoot)).toMatchObject({
+    status: 409,
+    body: { message: expect.stringContaining('with Test Technician') },
+  })
+  await tech.op('device.recover', { deviceId })
+  expect(await read(deviceId)).toMatchObject({
+    status: 'in_stock',
+    assignedUserId: null,
+  })
+  await tech.op('device.assign', toShoot)
+  expect(await read(deviceId)).toMatchObject({
+    status: 'assigned',
+    assignedShootId: shoot.id,
+    holderName: shoot.name,
+  })
+})
+
+test('of several handovers at once, one succeeds', async () => {
+  const deviceId = await register()
+  const answers = await Promise.all(
+    [1, 2, 3, 4].map(() =>
+      tech.op('device.assign', { deviceId, userId: tech.id }),
+    ),
+  )
+  expect(answers.filter(({ status }) => status === 200)).toHaveLength(1)
+})
+
+test('a handover needs exactly one holder, who exists', async () => {
+  const [deviceId, shoot] = [await register(), await server.addShoot()]
+  const assign = async (holder: object) =>
+    (await tech.op('device.assign', { deviceId, ...holder })).status
+
+  expect(await assign({})).toBe(400)
+  expect(await assign({ userId: tech.id, shootId: shoot.id })).toBe(400)
+  expect(await assign({ userId: randomUUID() })).toBe(404)
+  expect(await assign({ shootId: randomUUID() })).toBe(404)
+  expect((await read(deviceId)).status).toBe('in_stock')
+})

@@ -1,0 +1,58 @@
+import { brokenRule, noSuch } from '@film-crew/domain/refusal'
+import { piecesByParent, weightOf } from '@film-crew/domain/warehouse/weights'
+import type { ReadQuery, ReadReply } from '@film-crew/domain/reads'
+import type { Item } from '@film-crew/domain/warehouse/item-schemas'
+
+import { findLabels } from '#/features/codes/code-service.ts'
+import { onlyRow } from '#/db/database.ts'
+import type { Scope } from '#/lib/company.ts'
+import { requireItem } from './gear-service.ts'
+import {
+  selectContents,
+  selectItems,
+  selectPiecesWithin,
+} from './item-store.ts'
+import { searchCatalogue } from './search-service.ts'
+
+async function withGroupWeights({ db }: Scope, items: Item[]): Promise<Item[]> {
+  const groups = items.filter(({ kind }) => kind === 'group')
+  const byParent = piecesByParent(await selectPiecesWithin(db, groups))
+  return items.map((item) => ({ ...item, weightKg: weightOf(item, byParent) }))
+}
+
+async function readOneItem(scope: Scope, id: string): Promise<Item> {
+  return onlyRow(await withGroupWeights(scope, [await requireItem(scope, id)]))
+}
+
+export async function searchItems(
+  scope: Scope,
+  query: ReadQuery<'items'>,
+): Promise<ReadReply<'items'>> {
+  const { ids, total, nextCursor } = await searchCatalogue(scope, query)
+  const items = await selectItems(scope.db, ids)
+  items.sort((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id))
+  return { items: await withGroupWeights(scope, items), total, nextCursor }
+}
+
+export async function readItemByCode(
+  scope: Scope,
+  { code }: ReadQuery<'itemByCode'>,
+): Promise<ReadReply<'itemByCode'>> {
+  const [best, rival] = await findLabels(scope, code, ['item'])
+  if (!best) throw noSuch('Item')
+  if (rival?.legacy === best.legacy)
+    throw brokenRule('ambiguous_code', 'More than one item has this code')
+  return { item: await readOneItem(scope, best.targetId) }
+}
+
+export async function readItem(
+  scope: Scope,
+  { id }: ReadQuery<'item'>,
+): Promise<ReadReply<'item'>> {
+  const item = await readOneItem(scope, id)
+  return {
+    item,
+    parent: item.parentId ? await readOneItem(scope, item.parentId) : null,
+    contents: await withGroupWeights(scope, await selectContents(scope.db, id)),
+  }
+}
