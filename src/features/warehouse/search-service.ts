@@ -48,7 +48,23 @@ async function loadEntries(db: Db): Promise<SearchEntry[]> {
     entries.push(...batch.map(entryOf))
     afterCode = batch[LOAD_BATCH - 1]?.code
   }
-  return entries.sort((one, other) => (one.text < other.text ? -1 : 1))
+  return packed(entries.sort((one, other) => (one.text < other.text ? -1 : 1)))
+}
+
+/** The same entries, laid out in memory in the order in which they are scanned, which is several times quicker. */
+function packed(entries: SearchEntry[]): SearchEntry[] {
+  const texts = entries
+    .map(({ text }) => text)
+    .join('\0')
+    .split('\0')
+  const categoryIds = new Map(
+    entries.map(({ categoryId }) => [categoryId, categoryId]),
+  )
+  return entries.map(({ id, categoryId }, index) => ({
+    id,
+    categoryId: categoryIds.get(categoryId) ?? null,
+    text: texts[index] ?? '',
+  }))
 }
 
 async function currentEntries(db: Db): Promise<SearchEntry[]> {
@@ -68,7 +84,10 @@ export async function searchCatalogue(
   { q = '', categoryId, cursor }: ReadQuery<'items'>,
 ): Promise<SearchPage> {
   const query = foldText(q)
-  const words = [...new Set(query.split(' '))]
+  // The longest word is likely the rarest.
+  const words = [...new Set(query.split(' '))].sort(
+    (one, other) => other.length - one.length,
+  )
   const wholeField = `\n${query}\n`
   const branch = categoryId
     ? new Set<string | null>(
