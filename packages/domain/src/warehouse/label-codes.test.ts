@@ -21,6 +21,15 @@ test('only an EAN-13 loses its leading zero', () => {
   expect(codeKey('012345678905')).not.toBe(codeKey('12345678905'))
 })
 
+test.each([
+  ['04252614', '0042100005264'],
+  ['01234531', '0012300000451'],
+  ['01234543', '0012340000053'],
+  ['01234565', '0012345000065'],
+])('the UPC-E %s is the EAN-13 %s', (short, full) => {
+  expect(codeKey(short)).toBe(codeKey(full))
+})
+
 test('any scanned text finds the label that holds exactly it', () => {
   const anyScan = fc.oneof(
     fc.string({ unit: 'binary' }),

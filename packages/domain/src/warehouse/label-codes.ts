@@ -12,13 +12,25 @@ export const PERMISSION_FOR_LABEL: Record<LabelledType, Permission> = {
 
 export const labelCodeField = nameField
 
-/** What the spellings of one code have in common: no case or outer spaces, and an EAN-13 as its UPC-A. */
+/** A UPC-E is a UPC-A with a run of zeros left out, and its seventh digit says where. Browsers scan it in full. */
+function expandUpcE(code: string): string {
+  if (!/^0\d{7}$/.test(code)) return code
+  const [digits, rule, check] = [
+    code.slice(0, 6),
+    code.charAt(6),
+    code.charAt(7),
+  ]
+  if (rule > '4') return `${digits}0000${rule}${check}`
+  if (rule < '3')
+    return `${digits.slice(0, 3)}${rule}0000${digits.slice(3)}${check}`
+  const cut = Number(rule) + 1
+  return `${digits.slice(0, cut)}00000${digits.slice(cut)}${check}`
+}
+
+/** What the spellings of one code have in common: no case or outer spaces, and a retail barcode as its UPC-A. */
 export function codeKey(code: string): string {
-  return code
-    .trim()
-    .normalize()
-    .toLowerCase()
-    .replace(/^0(?=\d{12}$)/, '')
+  const folded = code.trim().normalize().toLowerCase()
+  return expandUpcE(folded).replace(/^0(?=\d{12}$)/, '')
 }
 
 /** The last part of a scanned URL's path, or null for any other code. */
