@@ -1,6 +1,86 @@
+import { addFaultRoutes, faultOpHandlers } from '../faults/fault-router.ts'
+import { addPhotoRoutes, photoOpHandlers } from '../photos/photo-router.ts'
+import { companyDate } from '#/lib/company.ts'
+import { serveRead } from '#/lib/http.ts'
+import type { Scope } from '#/lib/company.ts'
 import type { Api } from '#/lib/http.ts'
 import type { OpHandlers } from '#/lib/op-handlers.ts'
+import { bookDay, cancelBooking, listBookings } from './booking-service.ts'
+import {
+  listDocuments,
+  removeDocument,
+  setDocumentRequired,
+  saveDocument,
+} from './document-service.ts'
+import { readHistoryPage, readTripsOn } from './history-service.ts'
+import { retireVehicle, saveVehicle } from './identity-service.ts'
+import {
+  logMileage,
+  readDistancePerMonth,
+  voidReading,
+} from './reading-service.ts'
+import { readVehicleRecord } from './record-service.ts'
+import { returnVehicle, takeVehicle } from './trip-service.ts'
+import { listVehicles, requireVehicle } from './vehicle-service.ts'
 
-export const fleetOpHandlers = {} satisfies Partial<OpHandlers>
+export const fleetOpHandlers = {
+  ...faultOpHandlers,
+  ...photoOpHandlers,
+  'vehicle.save': saveVehicle,
+  'vehicle.retire': retireVehicle,
+  'vehicle.take': takeVehicle,
+  'vehicle.return': returnVehicle,
+  'document.save': saveDocument,
+  'document.remove': removeDocument,
+  'document.require': setDocumentRequired,
+  'mileage.log': logMileage,
+  'mileage.void': voidReading,
+  'booking.create': bookDay,
+  'booking.workshop': bookDay,
+  'booking.cancel': cancelBooking,
+} satisfies Partial<OpHandlers>
 
-export function addFleetRoutes(_api: Api): void {}
+/** An unknown vehicle is a 404, never an empty list. */
+function ofKnownVehicle<TInput extends { id: string }, TReply>(
+  answer: (scope: Scope, input: TInput) => Promise<TReply>,
+): (scope: Scope, input: TInput) => Promise<TReply> {
+  return async (scope, input) => {
+    await requireVehicle(scope, { vehicleId: input.id })
+    return answer(scope, input)
+  }
+}
+
+export function addFleetRoutes(api: Api): void {
+  addFaultRoutes(api)
+  addPhotoRoutes(api)
+  serveRead(api, 'vehicles', async (scope) => ({
+    vehicles: await listVehicles(scope),
+    today: companyDate(scope),
+  }))
+  serveRead(api, 'vehicle', readVehicleRecord)
+  serveRead(api, 'vehicleHistory', ofKnownVehicle(readHistoryPage))
+  serveRead(
+    api,
+    'vehicleDocuments',
+    ofKnownVehicle(async (scope, { id }) => ({
+      documents: await listDocuments(scope, id),
+    })),
+  )
+  serveRead(
+    api,
+    'vehicleTrips',
+    ofKnownVehicle(async (scope, { id, date }) => ({
+      trips: await readTripsOn(scope, id, date),
+    })),
+  )
+  serveRead(
+    api,
+    'vehicleDistance',
+    ofKnownVehicle(async (scope, { id }) => ({
+      months: await readDistancePerMonth(scope, id),
+    })),
+  )
+  serveRead(api, 'bookings', async (scope, { week }) => ({
+    bookings: await listBookings(scope, week),
+  }))
+}

@@ -7,6 +7,7 @@ import {
   nameField,
   textField,
 } from '../fields.ts'
+import { labelCodeField } from '../warehouse/label-codes.ts'
 import { DOCUMENT_KINDS, documentSchema } from './documents.ts'
 import { kmField } from './odometer.ts'
 import { plateField } from './plate.ts'
@@ -33,7 +34,7 @@ export const vehicleEntrySchema = z.object({
   plate: plateField,
   model: nameField,
   type: nameField,
-  code: shortTextField.nullish(),
+  code: labelCodeField.or(z.literal('')).nullish(),
   vin: shortTextField.nullish(),
   firstRegistration: dateField.nullish(),
   fuel: shortTextField.nullish(),

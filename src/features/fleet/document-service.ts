@@ -1,0 +1,116 @@
+import { isDeepStrictEqual } from 'node:util'
+
+import { stateOn } from '@film-crew/domain/fleet/documents'
+import { brokenRule, noSuch } from '@film-crew/domain/refusal'
+import type { VehicleDocument } from '@film-crew/domain/fleet/documents'
+import type { OpPayload } from '@film-crew/domain/ops'
+
+import { claimPhotos } from '#/features/photos/photo-service.ts'
+import { companyDate } from '#/lib/company.ts'
+import type { Scope } from '#/lib/company.ts'
+import {
+  selectDocument,
+  selectDocuments,
+  upsertDocument,
+} from './document-store.ts'
+import { recordHappening } from './history-service.ts'
+import { alreadySaved, lockVehicle } from './vehicle-service.ts'
+import { updateVehicle } from './vehicle-store.ts'
+import type { DocumentRow } from './document-store.ts'
+import type { ActorScope } from './history-service.ts'
+
+export async function listDocuments(
+  scope: Scope,
+  vehicleId: string,
+): Promise<VehicleDocument[]> {
+  const today = companyDate(scope)
+  return (await selectDocuments(scope.db, vehicleId)).map(
+    ({ filedAt: _filedAt, removedAt: _removedAt, ...document }) => ({
+      ...document,
+      state: stateOn(today, document.expiresOn),
+    }),
+  )
+}
+
+/** A new id files or renews; a known one corrects, and keeps what is left out. Call it in a transaction. */
+export async function saveDocument(
+  scope: ActorScope,
+  entry: OpPayload<'document.save'>,
+): Promise<void> {
+  const { db, now } = scope
+  const { id, vehicleId, kind, expiresOn } = entry
+  await lockVehicle(scope, { vehicleId })
+  const stored = await selectDocument(db, id)
+  if (stored && stored.vehicleId !== vehicleId) throw alreadySaved('document')
+  if (stored?.removedAt)
+    throw brokenRule('document_removed', 'This document was removed')
+
+  const row: DocumentRow = {
+    id,
+    vehicleId,
+    kind,
+    expiresOn,
+    number: entry.number ?? stored?.number ?? '',
+    issuer: entry.issuer ?? stored?.issuer ?? '',
+    photoIds: entry.photoIds ?? stored?.photoIds ?? [],
+    filedAt: stored?.filedAt ?? now,
+    removedAt: null,
+  }
+  if (isDeepStrictEqual(row, stored)) return
+  const owner = { type: 'vehicle', id: vehicleId } as const
+  await claimPhotos(scope, owner, row.photoIds, 'attached')
+  const previous =
+    stored ??
+    (await selectDocuments(db, vehicleId)).find(
+      (other) => other.kind === kind && other.expiresOn < expiresOn,
+    )
+  await upsertDocument(db, row)
+  if (!stored) await setDocumentRequired(scope, { vehicleId, kind, required: true })
+  await recordHappening(scope, vehicleId, {
+    kind: 'document',
+    documentKind: kind,
+    action: stored ? 'corrected' : previous ? 'renewed' : 'filed',
+    expiresOn,
+    previousExpiry: previous?.expiresOn ?? null,
+  })
+}
+
+export async function removeDocument(
+  scope: ActorScope,
+  { id }: OpPayload<'document.remove'>,
+): Promise<void> {
+  const { db, now } = scope
+  const found = await selectDocument(db, id)
+  if (!found) throw noSuch('Document')
+  await lockVehicle(scope, found)
+  const stored = await selectDocument(db, id)
+  if (!stored || stored.removedAt) return
+  await upsertDocument(db, { ...stored, removedAt: now })
+  await recordHappening(scope, stored.vehicleId, {
+    kind: 'document',
+    documentKind: stored.kind,
+    action: 'removed',
+    expiresOn: stored.expiresOn,
+    previousExpiry: null,
+  })
+}
+
+export async function setDocumentRequired(
+  scope: ActorScope,
+  { vehicleId, kind, required }: OpPayload<'document.require'>,
+): Promise<void> {
+  const { notRequired } = await lockVehicle(scope, { vehicleId })
+  if (required !== notRequired.includes(kind)) return
+  await updateVehicle(scope.db, vehicleId, {
+    notRequired: required
+      ? notRequired.filter((other) => other !== kind)
+      : [...notRequired, kind],
+  })
+  await recordHappening(scope, vehicleId, {
+    kind: 'document',
+    documentKind: kind,
+    action: required ? 'required' : 'waived',
+    expiresOn: null,
+    previousExpiry: null,
+  })
+}

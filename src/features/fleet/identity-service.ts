@@ -1,0 +1,86 @@
+import { vehicleEntrySchema } from '@film-crew/domain/fleet/vehicle'
+import { brokenRule, parseOrRefuse } from '@film-crew/domain/refusal'
+import type { OpInput, OpPayload } from '@film-crew/domain/ops'
+
+import { assignLabelCodes } from '#/features/codes/code-service.ts'
+import type { Scope, UserScope } from '#/lib/company.ts'
+import { cancelBookingsAhead } from './booking-service.ts'
+import { recordHappening } from './history-service.ts'
+import { recordOpeningReading } from './reading-service.ts'
+import { lockVehicle, readVehicle } from './vehicle-service.ts'
+import {
+  selectVehicleRow,
+  updateVehicle,
+  upsertVehicle,
+} from './vehicle-store.ts'
+import type { ActorScope } from './history-service.ts'
+
+function withBlanksAsNull<TDetails extends object>(
+  details: TDetails,
+): TDetails {
+  return Object.fromEntries(
+    Object.entries(details).map(([name, value]) => [
+      name,
+      value === '' ? null : value,
+    ]),
+  ) as TDetails
+}
+
+/** Adds a vehicle or updates the one of that id. Call it in a transaction. */
+export async function saveVehicle(
+  scope: ActorScope,
+  input: OpInput<'vehicle.save'>,
+): Promise<void> {
+  const { db } = scope
+  const { odometerKm, ...details } = withBlanksAsNull(
+    parseOrRefuse(vehicleEntrySchema, input),
+  )
+  const { id, plate, code } = details
+  const stored = await selectVehicleRow(db, { id }, { lock: true })
+  const twin = await selectVehicleRow(db, { plate }, { lock: false })
+  if (twin && twin.id !== id) {
+    throw brokenRule(
+      'duplicate_plate',
+      `${twin.plate} is already in the fleet${twin.retiredAt ? ', retired' : ''}`,
+      twin.id,
+    )
+  }
+  await upsertVehicle(db, details)
+  if (code !== undefined && code !== (stored?.code ?? null)) {
+    await assignLabelCodes(
+      scope,
+      { targetType: 'vehicle', targetId: id },
+      { code },
+    )
+  }
+  if (!stored && typeof odometerKm === 'number')
+    await recordOpeningReading(scope, id, odometerKm)
+}
+
+export function setPortrait(
+  { db }: Scope,
+  vehicleId: string,
+  photoId: string,
+): Promise<void> {
+  return updateVehicle(db, vehicleId, { photoId })
+}
+
+export async function retireVehicle(
+  scope: UserScope,
+  { vehicleId, retired }: OpPayload<'vehicle.retire'>,
+): Promise<void> {
+  const { retiredAt } = await lockVehicle(scope, { vehicleId })
+  if (retired === (retiredAt !== null)) return
+  if (retired) {
+    const { trip } = await readVehicle(scope, vehicleId)
+    if (trip)
+      throw brokenRule('in_use', `${trip.driverName} has not returned it yet`)
+    await cancelBookingsAhead(scope, vehicleId)
+  }
+  await updateVehicle(scope.db, vehicleId, {
+    retiredAt: retired ? scope.now : null,
+  })
+  await recordHappening(scope, vehicleId, {
+    kind: retired ? 'retired' : 'restored',
+  })
+}

@@ -1,0 +1,142 @@
+import { randomUUID } from 'node:crypto'
+
+import { shiftMonths, spellDate } from '@film-crew/domain/calendar'
+import { spellKm } from '@film-crew/domain/fleet/odometer'
+import { brokenRule, noSuch } from '@film-crew/domain/refusal'
+import type { OpPayload } from '@film-crew/domain/ops'
+
+import { companyDate, companyMidnight } from '#/lib/company.ts'
+import type { Scope, UserScope } from '#/lib/company.ts'
+import {
+  amendHappening,
+  happenedAt,
+  recordHappening,
+  retractionBy,
+} from './history-service.ts'
+import { selectEntry } from './history-store.ts'
+import {
+  OPENING_READING_AT,
+  insertReading,
+  selectNearestReading,
+  selectOdometerAt,
+  selectReading,
+  updateReading,
+} from './reading-store.ts'
+import { alreadySaved, lockVehicle } from './vehicle-service.ts'
+import type { ActorScope } from './history-service.ts'
+import type { ReadingRow } from './reading-store.ts'
+
+const CHARTED_MONTHS = 12
+
+/** Readings wait in queues, so one must fit between its neighbours in time. The vehicle must be locked. */
+export async function addReading(
+  scope: UserScope,
+  reading: Omit<ReadingRow, 'userId' | 'voidedAt'>,
+): Promise<void> {
+  const { db, user } = scope
+  const { vehicleId, km, at } = reading
+  const before = await selectNearestReading(db, vehicleId, 'before', at)
+  if (before && km < before.km) {
+    throw brokenRule(
+      'mileage_too_low',
+      `${spellKm(km)} is lower than the last reading, ${spellKm(before.km)}`,
+      before.id,
+    )
+  }
+  const after = await selectNearestReading(db, vehicleId, 'after', at)
+  if (after && km > after.km) {
+    throw brokenRule(
+      'mileage_too_high',
+      `${spellKm(km)} is higher than a later reading, ${spellKm(after.km)} on ${spellDate(companyDate(scope, after.at))}`,
+      after.id,
+    )
+  }
+  await insertReading(db, { ...reading, userId: user.id })
+}
+
+export async function recordOpeningReading(
+  scope: ActorScope,
+  vehicleId: string,
+  km: number,
+): Promise<void> {
+  const id = randomUUID()
+  await insertReading(scope.db, {
+    id,
+    entryId: id,
+    vehicleId,
+    km,
+    at: OPENING_READING_AT,
+    userId: scope.user?.id ?? null,
+  })
+  await recordHappening(
+    scope,
+    vehicleId,
+    { kind: 'reading', km, voided: null, opening: true },
+    { id },
+  )
+}
+
+export async function logMileage(
+  scope: UserScope,
+  entry: OpPayload<'mileage.log'>,
+): Promise<void> {
+  const { id, km } = entry
+  const { id: vehicleId } = await lockVehicle(scope, entry)
+  const stored = await selectReading(scope.db, id)
+  if (stored?.vehicleId === vehicleId && stored.km === km) return
+  if (stored) throw alreadySaved('reading')
+  const at = happenedAt(scope, entry.at)
+  await addReading(scope, { id, entryId: id, vehicleId, km, at })
+  await recordHappening(
+    scope,
+    vehicleId,
+    { kind: 'reading', km, voided: null, opening: false },
+    { id, at },
+  )
+}
+
+export async function voidReading(
+  scope: UserScope,
+  { id, reason }: OpPayload<'mileage.void'>,
+): Promise<void> {
+  const { db, now } = scope
+  const found = await selectReading(db, id)
+  if (!found) throw noSuch('Reading')
+  await lockVehicle(scope, found)
+  const stored = await selectReading(db, id)
+  if (!stored || stored.voidedAt) return
+  await updateReading(db, stored, { voidedAt: now })
+
+  const voided = retractionBy(scope, reason)
+  const shownIn = await selectEntry(db, stored.entryId)
+  const ofTrip = { id, km: stored.km, voided }
+  await amendHappening(
+    scope,
+    stored.entryId,
+    shownIn?.kind !== 'trip'
+      ? { voided }
+      : shownIn.start.id === id
+        ? { start: ofTrip }
+        : { end: ofTrip },
+  )
+}
+
+/** Distance counts in the month of the reading that shows it. */
+export async function readDistancePerMonth(
+  scope: Scope,
+  vehicleId: string,
+): Promise<{ month: string; km: number }[]> {
+  const thisMonth = `${companyDate(scope).slice(0, 7)}-01`
+  const firstDays = Array.from({ length: CHARTED_MONTHS + 1 }, (_, index) =>
+    shiftMonths(thisMonth, index + 1 - CHARTED_MONTHS),
+  )
+  const odometer = await selectOdometerAt(
+    scope.db,
+    vehicleId,
+    firstDays.map((date) => companyMidnight(scope, date)),
+  )
+  return firstDays.slice(0, -1).map((date, index) => ({
+    month: date.slice(0, 7),
+    km: (odometer[index + 1] ?? 0) - (odometer[index] ?? 0),
+  }))
+}

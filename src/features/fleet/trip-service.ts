@@ -1,0 +1,177 @@
+import { randomUUID } from 'node:crypto'
+
+import { spellDay } from '@film-crew/domain/calendar'
+import { brokenRule, noSuch } from '@film-crew/domain/refusal'
+import type { OpPayload } from '@film-crew/domain/ops'
+import type { RefusalError } from '@film-crew/domain/refusal'
+
+import { requireShoot } from '#/features/shoots/shoot-service.ts'
+import { companyDate } from '#/lib/company.ts'
+import type { Scope, UserScope } from '#/lib/company.ts'
+import { selectBookingOn } from './booking-store.ts'
+import {
+  amendHappening,
+  happenedAt,
+  recordHappening,
+} from './history-service.ts'
+import { insertEvent, selectEntry } from './history-store.ts'
+import { addReading } from './reading-service.ts'
+import { updateReading } from './reading-store.ts'
+import {
+  endTrip,
+  insertTrip,
+  selectTrip,
+  selectTripAfter,
+  selectTripBegunBy,
+} from './trip-store.ts'
+import { lockVehicle, refuseIfRetired } from './vehicle-service.ts'
+import type { DrivenTrip } from './trip-store.ts'
+
+/** A take this shortly before an open trip lost the race for the vehicle; it is no earlier trip of its own. */
+const SAME_MOMENT_MS = 5 * 60_000
+
+function inUse(scope: Scope, trip: DrivenTrip): RefusalError {
+  return brokenRule(
+    'in_use',
+    `Already taken by ${trip.driverName} on ${spellDay(companyDate(scope, trip.takenAt))}`,
+    trip.id,
+  )
+}
+
+async function refuseIfBooked(
+  scope: Scope,
+  { vehicleId, shootId }: OpPayload<'vehicle.take'>,
+  at: Date,
+): Promise<void> {
+  const date = companyDate(scope, at)
+  const booking = await selectBookingOn(scope.db, vehicleId, date)
+  if (booking?.kind === 'workshop')
+    throw brokenRule('in_workshop', `In the workshop on ${spellDay(date)}`)
+  if (booking && booking.shootId !== shootId) {
+    throw brokenRule(
+      'booked_for_another_shoot',
+      `Booked for ${booking.shootName} on ${spellDay(date)}`,
+    )
+  }
+}
+
+export async function takeVehicle(
+  scope: UserScope,
+  entry: OpPayload<'vehicle.take'>,
+): Promise<{ tripId: string }> {
+  const { db, user } = scope
+  const { vehicleId, km, shootId = null } = entry
+  const at = happenedAt(scope, entry.at)
+  refuseIfRetired(await lockVehicle(scope, { vehicleId }), at)
+  const shoot = shootId ? await requireShoot(scope, shootId) : null
+
+  const before = await selectTripBegunBy(db, vehicleId, at)
+  if (before && (!before.endsAt || before.endsAt > at))
+    throw inUse(scope, before)
+  const after = await selectTripAfter(db, vehicleId, at)
+  if (
+    after?.endsAt === null &&
+    after.takenAt.getTime() - at.getTime() < SAME_MOMENT_MS
+  )
+    throw inUse(scope, after)
+  await refuseIfBooked(scope, entry, at)
+
+  const id = randomUUID()
+  const start = { id: randomUUID(), km }
+  await addReading(scope, { ...start, entryId: id, vehicleId, at })
+  await insertTrip(db, {
+    id,
+    vehicleId,
+    shootId,
+    driverId: user.id,
+    takenAt: at,
+    endsAt: after?.takenAt,
+  })
+  await recordHappening(
+    scope,
+    vehicleId,
+    {
+      kind: 'trip',
+      shootId,
+      shootName: shoot?.name ?? null,
+      start: { ...start, voided: null },
+      end: null,
+      returnedAt: null,
+      overtakenAt: after?.takenAt.toISOString() ?? null,
+      closedByName: null,
+    },
+    { id, at },
+  )
+  return { tripId: id }
+}
+
+/** The trip that a return closes, as things stood at the time of the return. */
+async function findTripToClose(
+  scope: UserScope,
+  { vehicleId, tripId }: OpPayload<'vehicle.return'>,
+  at: Date,
+): Promise<DrivenTrip> {
+  const { db, user } = scope
+  const trip = tripId
+    ? await selectTrip(db, vehicleId, tripId)
+    : await selectTripBegunBy(db, vehicleId, at, user.id)
+  if (!trip && tripId) throw noSuch('Trip')
+  if (!trip || trip.takenAt > at)
+    throw brokenRule('no_open_trip', 'You had no open trip with this vehicle')
+
+  const hadEnded = trip.endsAt !== null && trip.endsAt < at
+  // A colleague may have closed the trip while the driver's own, earlier return waited in a queue.
+  const driverKnowsBetter =
+    trip.driverId === user.id && trip.returnedBy !== user.id && !hadEnded
+  if (trip.returnedBy && !driverKnowsBetter)
+    throw brokenRule('already_returned', 'Already returned', trip.id)
+  if (hadEnded) {
+    throw brokenRule(
+      'taken_again',
+      'The vehicle was taken again before this return',
+      trip.id,
+    )
+  }
+  return trip
+}
+
+/** The colleague's reading was a true one, so it stays, as an entry of its own. */
+async function detachClosingReading(
+  { db }: Scope,
+  { id, vehicleId, endsAt, returnedBy }: DrivenTrip,
+): Promise<void> {
+  const entry = await selectEntry(db, id)
+  if (entry?.kind !== 'trip' || !entry.end || !endsAt) return
+  const { id: readingId, km, voided } = entry.end
+  await updateReading(db, { id: readingId, vehicleId }, { entryId: readingId })
+  await insertEvent(db, {
+    id: readingId,
+    vehicleId,
+    at: endsAt,
+    userId: returnedBy,
+    happening: { kind: 'reading', km, voided, opening: false },
+  })
+}
+
+export async function returnVehicle(
+  scope: UserScope,
+  entry: OpPayload<'vehicle.return'>,
+): Promise<{ tripId: string }> {
+  const { db, user } = scope
+  const { vehicleId, km } = entry
+  const at = happenedAt(scope, entry.at)
+  await lockVehicle(scope, { vehicleId })
+  const trip = await findTripToClose(scope, entry, at)
+  if (trip.returnedBy) await detachClosingReading(scope, trip)
+
+  const end = { id: randomUUID(), km }
+  await addReading(scope, { ...end, entryId: trip.id, vehicleId, at })
+  await endTrip(db, trip.id, { endsAt: at, returnedBy: user.id })
+  await amendHappening(scope, trip.id, {
+    end: { ...end, voided: null },
+    returnedAt: at.toISOString(),
+    overtakenAt: null,
+    closedByName: trip.driverId === user.id ? null : user.name,
+  })
+  return { tripId: trip.id }
+}

@@ -1,0 +1,121 @@
+import { asc, eq, getTableColumns, sql } from 'drizzle-orm'
+
+import { DOCUMENT_KINDS, stateOn } from '@film-crew/domain/fleet/documents'
+import { foldPlate } from '@film-crew/domain/fleet/plate'
+import { FAULT_COUNT_LIMIT, statusOn } from '@film-crew/domain/fleet/vehicle'
+import type { VehicleDocument } from '@film-crew/domain/fleet/documents'
+import type {
+  Booking,
+  OpenTrip,
+  Vehicle,
+} from '@film-crew/domain/fleet/vehicle'
+
+import { vehicle } from '#/db/schema/fleet.ts'
+import type { Db } from '#/db/database.ts'
+
+export type VehicleRow = typeof vehicle.$inferSelect
+export type VehicleKey = { id: string } | { plate: string }
+
+const { foldedPlate: _foldedPlate, ...storedColumns } = getTableColumns(vehicle)
+
+// Each part is a short walk along an index, so one query reads the fleet however long its history is.
+
+const openTrip = sql<OpenTrip | null>`(
+  select json_build_object(
+    'id', trip.id, 'driverId', driver_id, 'takenAt', taken_at,
+    'driverName', (select name from person where person.id = driver_id),
+    'shootName', (select name from shoot where shoot.id = shoot_id))
+  from trip where vehicle_id = vehicle.id and ends_at is null)`
+
+const bookingFrom = (today: string) => sql<Booking | null>`(
+  select json_build_object(
+    'id', booking.id, 'vehicleId', vehicle_id, 'shootId', shoot_id,
+    'date', date, 'kind', kind, 'createdBy', created_by,
+    'shootName', (select name from shoot where shoot.id = shoot_id))
+  from booking
+  where vehicle_id = vehicle.id and date >= ${today} and cancelled_at is null
+  order by date limit 1)`
+
+const currentDocuments = sql<Omit<VehicleDocument, 'state'>[] | null>`(
+  select json_agg(latest)
+  from unnest(${sql.param(DOCUMENT_KINDS)}::text[]) as wanted, lateral (
+    select id, vehicle_id as "vehicleId", kind, expires_on as "expiresOn",
+      number, issuer, photo_ids as "photoIds"
+    from vehicle_document
+    where vehicle_id = vehicle.id and kind = wanted and removed_at is null
+    order by expires_on desc, filed_at desc limit 1) as latest)`
+
+const urgencyOfOpenFaults = sql<boolean[]>`array(
+  select severity = 'urgent' from fault
+  where target_id = vehicle.id and state <> 'closed'
+  order by 1 desc limit ${FAULT_COUNT_LIMIT})`
+
+export async function selectVehicles(
+  db: Db,
+  today: string,
+  id?: string,
+): Promise<Vehicle[]> {
+  const rows = await db
+    .select({
+      ...storedColumns,
+      trip: openTrip,
+      nextBooking: bookingFrom(today),
+      documents: currentDocuments,
+      urgencies: urgencyOfOpenFaults,
+    })
+    .from(vehicle)
+    .where(id ? eq(vehicle.id, id) : undefined)
+    .orderBy(asc(vehicle.foldedPlate))
+  return rows.map(({ retiredAt, urgencies, documents, ...row }) => ({
+    ...row,
+    retired: retiredAt !== null,
+    status: statusOn(today, row),
+    currentDriverId: row.trip?.driverId ?? null,
+    trip: row.trip && {
+      ...row.trip,
+      takenAt: new Date(row.trip.takenAt).toISOString(),
+    },
+    documents: (documents ?? []).map((document) => ({
+      ...document,
+      state: stateOn(today, document.expiresOn),
+    })),
+    openFaultCount: urgencies.length,
+    hasUrgentFault: urgencies.includes(true),
+  }))
+}
+
+/** With `lock`, the vehicle's other changes wait for this transaction, since each rule looks at its neighbours. */
+export async function selectVehicleRow(
+  db: Db,
+  key: VehicleKey,
+  { lock }: { lock: boolean },
+): Promise<VehicleRow | undefined> {
+  const query = db
+    .select()
+    .from(vehicle)
+    .where(
+      'id' in key
+        ? eq(vehicle.id, key.id)
+        : eq(vehicle.foldedPlate, foldPlate(key.plate)),
+    )
+  return (await (lock ? query.for('no key update') : query))[0]
+}
+
+export async function upsertVehicle(
+  db: Db,
+  details: Omit<typeof vehicle.$inferInsert, 'foldedPlate'>,
+): Promise<void> {
+  const row = { ...details, foldedPlate: foldPlate(details.plate) }
+  await db
+    .insert(vehicle)
+    .values(row)
+    .onConflictDoUpdate({ target: vehicle.id, set: row })
+}
+
+export async function updateVehicle(
+  db: Db,
+  id: string,
+  changes: Partial<Pick<VehicleRow, 'photoId' | 'notRequired' | 'retiredAt'>>,
+): Promise<void> {
+  await db.update(vehicle).set(changes).where(eq(vehicle.id, id))
+}

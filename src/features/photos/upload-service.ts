@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto'
+
+import { brokenRule } from '@film-crew/domain/refusal'
+import type { OpPayload } from '@film-crew/domain/ops'
+import type {
+  Owner,
+  PhotoUpload,
+} from '@film-crew/domain/photos/photo-contract'
+
+import {
+  happenedAt,
+  recordHappening,
+} from '#/features/fleet/history-service.ts'
+import { setPortrait } from '#/features/fleet/identity-service.ts'
+import { inTransaction } from '#/lib/company.ts'
+import type { UserScope } from '#/lib/company.ts'
+import { requireOwner } from './owner-service.ts'
+import { writePhotoFiles } from './photo-files.ts'
+import { developPhoto } from './photo-image.ts'
+import { claimPhotos } from './photo-service.ts'
+import { insertPhoto, selectPhotos, updateHeldPhotos } from './photo-store.ts'
+import type { PhotoRow } from './photo-store.ts'
+
+/** A held photo follows its entry, which may have been refused and then edited to name another vehicle. */
+async function acceptRepeat(
+  { db, user }: UserScope,
+  stored: PhotoRow,
+  owner: Owner,
+): Promise<void> {
+  if (stored.ownerId === owner.id && stored.ownerType === owner.type) return
+  if (stored.place !== 'held' || stored.userId !== user.id)
+    throw brokenRule('photo_taken', 'This photo belongs to another record')
+  await updateHeldPhotos(db, [stored.id], {
+    ownerType: owner.type,
+    ownerId: owner.id,
+  })
+}
+
+/** The same id twice stores one photo. Its files are written first, so that no row lacks them. */
+export async function storePhoto(
+  scope: UserScope,
+  { id = randomUUID(), ownerType, ownerId, plate, forEntry }: PhotoUpload,
+  bytes: Uint8Array,
+): Promise<{ id: string }> {
+  const owner = await requireOwner(scope, ownerType, ownerId, plate)
+  const [stored] = await selectPhotos(scope.db, [id])
+  if (stored) {
+    await acceptRepeat(scope, stored, owner)
+    return { id }
+  }
+  await writePhotoFiles(scope.dataFolder, id, await developPhoto(bytes))
+  await inTransaction(scope, async (transaction) => {
+    const isNew = await insertPhoto(transaction.db, {
+      id,
+      ownerType,
+      ownerId: owner.id,
+      place: forEntry ? 'held' : 'shown',
+      userId: scope.user.id,
+      takenAt: scope.now,
+    })
+    if (!isNew || forEntry || ownerType !== 'vehicle') return
+    await recordHappening(transaction, owner.id, {
+      kind: 'photo',
+      photoIds: [id],
+      caption: '',
+    })
+  })
+  return { id }
+}
+
+export async function addPhotos(
+  scope: UserScope,
+  entry: OpPayload<'photo.add'>,
+): Promise<void> {
+  const owner = await requireOwner(scope, entry.ownerType, entry.ownerId)
+  const photoIds = await claimPhotos(scope, owner, entry.photoIds, 'shown')
+  if (owner.type !== 'vehicle') return
+  const [first] = photoIds
+  if (entry.asPortrait && first) await setPortrait(scope, owner.id, first)
+  await recordHappening(
+    scope,
+    owner.id,
+    { kind: 'photo', photoIds, caption: entry.caption ?? '' },
+    { at: happenedAt(scope, entry.at) },
+  )
+}
