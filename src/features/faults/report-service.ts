@@ -10,7 +10,7 @@ import {
 import { alreadySaved } from '#/features/fleet/vehicle-service.ts'
 import { requireOwner } from '#/features/photos/owner-service.ts'
 import { claimPhotos } from '#/features/photos/photo-service.ts'
-import { setItemStatus } from '#/features/warehouse/item-service.ts'
+import { setItemStatus } from '#/features/warehouse/gear-service.ts'
 import type { UserScope } from '#/lib/company.ts'
 import { requireFault } from './fault-service.ts'
 import { insertFault, selectFault, updateFault } from './fault-store.ts'

@@ -65,7 +65,8 @@ export async function saveDocument(
       (other) => other.kind === kind && other.expiresOn < expiresOn,
     )
   await upsertDocument(db, row)
-  if (!stored) await setDocumentRequired(scope, { vehicleId, kind, required: true })
+  if (!stored)
+    await setDocumentRequired(scope, { vehicleId, kind, required: true })
   await recordHappening(scope, vehicleId, {
     kind: 'document',
     documentKind: kind,

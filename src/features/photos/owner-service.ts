@@ -1,12 +1,9 @@
 import { invalidInput } from '@film-crew/domain/refusal'
-import type {
-  Owner,
-  OwnerType,
-} from '@film-crew/domain/photos/photo-contract'
+import type { Owner, OwnerType } from '@film-crew/domain/photos/photo-contract'
 
 import { requireVehicle } from '#/features/fleet/vehicle-service.ts'
 import { requireDevice } from '#/features/warehouse/device-service.ts'
-import { requireItem } from '#/features/warehouse/item-service.ts'
+import { requireItem } from '#/features/warehouse/gear-service.ts'
 import type { UserScope } from '#/lib/company.ts'
 import { requireOwnerPermission } from './photo-service.ts'
 

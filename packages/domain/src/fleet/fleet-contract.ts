@@ -32,7 +32,10 @@ const historyQuerySchema = z.object({
   date: dateField.optional(),
   cursor: z
     .string()
-    .regex(/^-?\d{1,13}_\d{1,15}$/, 'Must be a nextCursor from an earlier reply')
+    .regex(
+      /^-?\d{1,13}_\d{1,15}$/,
+      'Must be a nextCursor from an earlier reply',
+    )
     .optional(),
 })
 export type HistoryQuery = z.infer<typeof historyQuerySchema>
@@ -142,7 +145,10 @@ export const fleetOps = {
     touches: ({ id }) => [vehicleKey(id)],
   }),
   'vehicle.retire': defineOp({
-    payload: z.object({ vehicleId: idField, retired: z.boolean().default(true) }),
+    payload: z.object({
+      vehicleId: idField,
+      retired: z.boolean().default(true),
+    }),
     access,
     describe: ({ retired }) => `${retired ? 'Retire' : 'Restore'} a vehicle`,
     touches: ({ vehicleId }) => [`retirement:${vehicleId}`],

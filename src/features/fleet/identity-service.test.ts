@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto'
+import { expect, test } from 'vitest'
+
+import { serverForFile } from '#/testing/test-server.ts'
+import { addVan, driverWithVan } from './testing/test-fleet.ts'
+
+const server = serverForFile()
+
+test('adding 1234-bcd when 1234 BCD exists is refused as a duplicate', async () => {
+  const { driver, van } = await driverWithVan(server, { plate: '1234 BCD' })
+  for (const plate of ['1234-bcd', ' 1234bcd', '1234\u00a0–BCD']) {
+    expect(
+      await driver.op('vehicle.save', { ...van.entry, id: randomUUID(), plate }),
+    ).toMatchObject({
+      status: 409,
+      body: { code: 'duplicate_plate', recordId: van.id },
+    })
+  }
+})
+
+test('a save keeps what it leaves out, clears what is blank, and never moves the odometer', async () => {
+  const { driver, van } = await driverWithVan(server, {
+    heightCm: 262,
+    fuel: 'Diesel',
+    notes: 'Shelves',
+    odometerKm: 1000,
+  })
+  const { id, plate, type } = van.entry
+  const changes = { model: 'Sprinter', fuel: '', notes: null, odometerKm: 5 }
+  await driver.op('vehicle.save', { id, plate, type, ...changes })
+
+  expect((await van.record()).vehicle).toMatchObject({
+    model: 'Sprinter',
+    heightCm: 262,
+    fuel: null,
+    notes: null,
+    odometerKm: 1000,
+    status: 'available',
+  })
+})
+
+test('a height in metres is refused', async () => {
+  const { driver, van } = await driverWithVan(server)
+  for (const heightCm of [2.62, 3]) {
+    const { status, body } = await driver.op('vehicle.save', {
+      ...van.entry,
+      heightCm,
+    })
+    expect([status, body.message]).toEqual([
+      400,
+      expect.stringContaining('centimetres'),
+    ])
+  }
+})
+
+test('a label code finds its van, and no other can have it until it is cleared', async () => {
+  const { driver, van } = await driverWithVan(server, { code: 'VAN-77' })
+  const other = await addVan(driver)
+  const claim = () =>
+    driver.op('vehicle.save', { ...other.entry, code: 'VAN-77' })
+
+  expect((await driver.get('/codes/van-77')).body.matches).toMatchObject([
+    { targetType: 'vehicle', targetId: van.id },
+  ])
+  expect((await claim()).status).toBe(409)
+  await driver.op('vehicle.save', { ...van.entry, code: '' })
+  expect((await claim()).status).toBe(200)
+})
+
+test('a retired van keeps its record, loses its bookings ahead, and can be restored', async () => {
+  const { van } = await driverWithVan(server)
+  await van.op('booking.workshop', { date: '2027-01-15' })
+  await van.op('vehicle.take', { km: 10 })
+  expect((await van.op('vehicle.retire', {})).body.code).toBe('in_use')
+  await van.op('vehicle.return', { km: 20 })
+  await van.op('vehicle.retire', {})
+
+  const { vehicle, history } = await van.record()
+  expect(vehicle).toMatchObject({ retired: true, nextBooking: null })
+  expect(history).toMatchObject([
+    { kind: 'retired', userName: 'Ana' },
+    { kind: 'trip' },
+    { kind: 'workshop', cancelled: { reason: 'The vehicle was retired' } },
+  ])
+  expect((await van.op('vehicle.take', { km: 20 })).body.code).toBe('retired')
+  expect(
+    (await van.op('booking.workshop', { date: '2027-01-16' })).body.code,
+  ).toBe('retired')
+  await van.op('vehicle.retire', { retired: false })
+  expect((await van.op('vehicle.take', { km: 20 })).status).toBe(200)
+})
