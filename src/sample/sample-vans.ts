@@ -30,7 +30,8 @@ export const SAMPLE_VANS = {
       cargoLengthCm: 430,
       cargoWidthCm: 178,
       cargoHeightCm: 200,
-      notes: 'Camera van. Shelving on the left; the fuel card is in the glovebox.',
+      notes:
+        'Camera van. Shelving on the left; the fuel card is in the glovebox.',
       odometerKm: 118_400,
     },
     picture: ['van', '#f8fafc'],

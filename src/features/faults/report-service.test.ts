@@ -67,7 +67,8 @@ test('an item’s fault sets its status, and needs the warehouse permission', as
   const keeper = await server.hire(['warehouse'])
   const targetId = await addItem(server.scope(), { code: 'A1', name: 'Lamp' })
   const fault = faultOn('item', { targetId })
-  const status = async () => (await requireItem(server.scope(), targetId)).status
+  const status = async () =>
+    (await requireItem(server.scope(), targetId)).status
 
   expect((await driver.op('fault.create', fault)).status).toBe(403)
   await keeper.op('fault.create', fault)

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 
 import { shiftDate } from '@film-crew/domain/calendar'
 import { HISTORY_PAGE_SIZE } from '@film-crew/domain/fleet/history'
+import { invalidInput } from '@film-crew/domain/refusal'
 import type {
   HistoryPage,
   HistoryQuery,
@@ -22,6 +23,7 @@ export type ActorScope = Scope & Partial<Pick<UserScope, 'user'>>
 
 /** When Save was tapped. A time that is missing or in the future counts as now. */
 export function happenedAt({ now }: Scope, at?: string | null): Date {
+  if (at && at < '2000') throw invalidInput('at: Must be in 2000 or later')
   return at && Date.parse(at) < now.getTime() ? new Date(at) : now
 }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 
+import { findLabels } from '#/features/codes/code-service.ts'
 import { serverForFile } from '#/testing/test-server.ts'
 import { addVan, driverWithVan } from './testing/test-fleet.ts'
 
@@ -10,7 +11,11 @@ test('adding 1234-bcd when 1234 BCD exists is refused as a duplicate', async () 
   const { driver, van } = await driverWithVan(server, { plate: '1234 BCD' })
   for (const plate of ['1234-bcd', ' 1234bcd', '1234\u00a0–BCD']) {
     expect(
-      await driver.op('vehicle.save', { ...van.entry, id: randomUUID(), plate }),
+      await driver.op('vehicle.save', {
+        ...van.entry,
+        id: randomUUID(),
+        plate,
+      }),
     ).toMatchObject({
       status: 409,
       body: { code: 'duplicate_plate', recordId: van.id },
@@ -59,9 +64,9 @@ test('a label code finds its van, and no other can have it until it is cleared',
   const claim = () =>
     driver.op('vehicle.save', { ...other.entry, code: 'VAN-77' })
 
-  expect((await driver.get('/codes/van-77')).body.matches).toMatchObject([
-    { targetType: 'vehicle', targetId: van.id },
-  ])
+  expect(await findLabels(server.scope(), 'van-77', ['vehicle'])).toMatchObject(
+    [{ targetType: 'vehicle', targetId: van.id }],
+  )
   expect((await claim()).status).toBe(409)
   await driver.op('vehicle.save', { ...van.entry, code: '' })
   expect((await claim()).status).toBe(200)

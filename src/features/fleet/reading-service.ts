@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 
 import { shiftMonths, spellDate } from '@film-crew/domain/calendar'
-import { spellKm } from '@film-crew/domain/fleet/odometer'
+import { OPENING_READING_AT, spellKm } from '@film-crew/domain/fleet/odometer'
 import { brokenRule, noSuch } from '@film-crew/domain/refusal'
 import type { OpPayload } from '@film-crew/domain/ops'
 
@@ -15,7 +15,6 @@ import {
 } from './history-service.ts'
 import { selectEntry } from './history-store.ts'
 import {
-  OPENING_READING_AT,
   insertReading,
   selectNearestReading,
   selectOdometerAt,

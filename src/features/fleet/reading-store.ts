@@ -1,12 +1,11 @@
 import { and, asc, desc, eq, gt, isNull, lte, sql } from 'drizzle-orm'
 
+import { OPENING_READING_AT } from '@film-crew/domain/fleet/odometer'
+
 import { odometerReading, vehicle } from '#/db/schema/fleet.ts'
 import type { Db } from '#/db/database.ts'
 
 export type ReadingRow = typeof odometerReading.$inferSelect
-
-/** Earlier than any time that a phone can send. */
-export const OPENING_READING_AT = new Date('1899-01-01T00:00:00Z')
 
 export async function selectReading(
   db: Db,

@@ -26,7 +26,9 @@ test('a sideways photo is stored upright, with no location or other metadata', a
   const { driver, id, upload } = await uploader()
   const sideways = await flatImage(1200, 800)
     .withMetadata({ orientation: 6 })
-    .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '40/1 25/1 0/1' } })
+    .withExifMerge({
+      IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '40/1 25/1 0/1' },
+    })
     .jpeg()
     .toBuffer()
   expect((await upload(sideways)).body).toEqual({ id })
@@ -78,7 +80,8 @@ test('a photo for an entry shows only once its op arrives', async () => {
 test('what is not a whole raster image is refused, and nothing is stored', async () => {
   const { driver, id, upload } = await uploader()
   const jpeg = await flatImage(900, 900).jpeg().toBuffer()
-  const drawing = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'
+  const drawing =
+    '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'
 
   for (const bytes of ['', 'notes', drawing, jpeg.subarray(0, 2000)]) {
     expect(await upload(bytes)).toMatchObject({
