@@ -1,0 +1,108 @@
+import { useLocalSearchParams, useNavigation, usePathname } from 'expo-router'
+import { usePreventRemove } from 'expo-router/react-navigation'
+import { useEffect, useRef, useState } from 'react'
+
+import { RefusalError } from '@film-crew/domain/refusal'
+import type { OpType } from '@film-crew/domain/ops'
+
+import { leaveScreen } from '../navigate.ts'
+import { askToConfirm } from '../prompts.ts'
+import { useSignedIn } from '../session/use-session.ts'
+import type { NewEntry, QueueEntry } from './queue-entry.ts'
+
+/** The failed entry that "Edit and retry" opened this form for, as it was then. */
+export function useRetriedEntry<TType extends OpType>(
+  ...types: TType[]
+): QueueEntry<TType> | undefined {
+  const { retry } = useLocalSearchParams<{ retry?: string }>()
+  const { outbox } = useSignedIn()
+  const [entry] = useState(() =>
+    outbox.contents
+      .get()
+      .entries.find(
+        ({ slot, state, type }) =>
+          slot === retry &&
+          state === 'failed' &&
+          (types.length === 0 || types.includes(type as TType)),
+      ),
+  )
+  return entry as QueueEntry<TType> | undefined
+}
+
+export function useLeaveGuard(hasUnsavedChanges: boolean): void {
+  const navigation = useNavigation()
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    void askToConfirm({
+      title: 'Discard your changes?',
+      label: 'Discard',
+      kind: 'danger',
+      cancelLabel: 'Keep editing',
+    }).then((discard) => discard && navigation.dispatch(data.action))
+  })
+}
+
+export function explainSaveError(error: unknown): string {
+  return error instanceof RefusalError
+    ? error.message
+    : 'This could not be saved on the phone. Free some space and try again.'
+}
+
+export interface EntryForm {
+  /** Queues the entry and leaves the form. However often it is called, the form makes one op. */
+  submit: (entry: NewEntry) => Promise<boolean>
+  saving: boolean
+  /** Why the last save failed, or why the entry being retried did. */
+  problem: string | undefined
+}
+
+export function useEntryForm({
+  dirty,
+  onSaved = leaveScreen,
+}: {
+  dirty: boolean
+  onSaved?: () => void
+}): EntryForm {
+  const { outbox } = useSignedIn()
+  const retried = useRetriedEntry()
+  const pathname = usePathname()
+  const { retry: _retry, ...params } =
+    useLocalSearchParams<Record<string, string>>()
+  const [phase, setPhase] = useState<'editing' | 'saving' | 'saved'>('editing')
+  const [problem, setProblem] = useState(retried?.failure?.message)
+  const submitted = useRef(false)
+  const afterSave = useRef(onSaved)
+  afterSave.current = onSaved
+
+  useLeaveGuard(dirty && phase === 'editing')
+  // In an effect, so that the guard has been lifted by then.
+  useEffect(() => {
+    if (phase === 'saved') afterSave.current()
+  }, [phase])
+
+  async function submit(entry: NewEntry): Promise<boolean> {
+    if (submitted.current) return false
+    submitted.current = true
+    setPhase('saving')
+    const query = Object.entries(params).map(
+      ([name, value]) => `${name}=${encodeURIComponent(value)}`,
+    )
+    try {
+      await outbox.add(
+        {
+          formPath: query.length ? `${pathname}?${query.join('&')}` : pathname,
+          ...entry,
+        },
+        retried?.slot,
+      )
+      setPhase('saved')
+      return true
+    } catch (error) {
+      submitted.current = false
+      setPhase('editing')
+      setProblem(explainSaveError(error))
+      return false
+    }
+  }
+
+  return { submit, saving: phase !== 'editing', problem }
+}

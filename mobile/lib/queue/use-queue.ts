@@ -1,0 +1,31 @@
+import { useMemo } from 'react'
+
+import type { OpType } from '@film-crew/domain/ops'
+
+import { useSignedIn } from '../session/use-session.ts'
+import { useSignal } from '../signal.ts'
+import type { QueueEntry } from './queue-entry.ts'
+import type { QueueContents } from './queue-shelf.ts'
+
+export function useQueueContents(): QueueContents {
+  return useSignal(useSignedIn().outbox.contents)
+}
+
+/** The user's entries of some types, in order, whatever their state. */
+export function useQueued<TType extends OpType>(
+  ...types: TType[]
+): QueueEntry<TType>[] {
+  const { entries } = useQueueContents()
+  const wanted = types.join(' ')
+  return useMemo(
+    () =>
+      entries.filter(({ type }) =>
+        wanted.split(' ').includes(type),
+      ) as unknown as QueueEntry<TType>[],
+    [entries, wanted],
+  )
+}
+
+export function isUnsent({ state }: Pick<QueueEntry, 'state'>): boolean {
+  return state === 'waiting' || state === 'held'
+}
