@@ -51,6 +51,8 @@ export default [
     plugins: { 'react-hooks': reactHooks },
     rules: reactHooks.configs.recommended.rules,
   },
+  // Metro, Babel and Jest load their settings as CommonJS.
+  { files: ['mobile/**/*.js'], rules: { 'import/no-commonjs': 'off' } },
   layer(['packages/domain/**'], above('^(#/|@/|@film-crew/|node:)')),
   layer(['packages/api-client/**'], above('^(#/|@/|node:)')),
   layer(['mobile/lib/**'], above('^(#/|@/(app|features|components)/)')),

@@ -2,11 +2,15 @@ import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { mkdtempSync } from 'node:fs'
 import { tmpdir } from 'node:os'
-import { join } from 'node:path'
+import { basename, join, resolve } from 'node:path'
 import { text } from 'node:stream/consumers'
 
 // These drive the built command, as users do.
-const BIN = join(import.meta.dirname, '../../dist/film-crew.js')
+// Jest runs in mobile/, and has no import.meta.
+const BIN = resolve(
+  basename(process.cwd()) === 'mobile' ? '..' : '.',
+  'dist/film-crew.js',
+)
 
 export type CommandEnv = Record<string, string | undefined>
 

@@ -1,0 +1,138 @@
+import { rmSync } from 'node:fs'
+import { join } from 'node:path'
+import { AxeBuilder } from '@axe-core/playwright'
+import { test as base, expect } from '@playwright/test'
+import type { Page } from '@playwright/test'
+
+import {
+  prepareCompanyFolder,
+  serveCompany,
+} from '../src/testing/served-company.ts'
+import type { Role, ServedCompany } from '../src/testing/served-company.ts'
+
+export { expect }
+
+interface Fixtures {
+  /** `test.use({ sample: true })` serves the sample company instead of an empty one. */
+  sample: boolean
+  company: ServedCompany
+  signIn: (role: Role) => Promise<void>
+}
+
+/** Each test has its own real server, and ends by checking what the phone kept and whom it called. */
+export const test = base.extend<Fixtures, { preparedFolder: string }>({
+  sample: [false, { option: true }],
+  preparedFolder: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern
+    async ({}, use) => {
+      const folder = await prepareCompanyFolder()
+      await use(folder)
+      rmSync(folder, { recursive: true })
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+  company: async ({ sample, preparedFolder }, use) => {
+    const company = await serveCompany(sample ? undefined : preparedFolder)
+    await use(company)
+    await company.stop()
+  },
+  baseURL: ({ company }, use) => use(company.url),
+  page: async ({ page, company }, use) => {
+    const problems: string[] = []
+    page.on('pageerror', (error) => problems.push(error.message))
+    page.on('request', (request) => {
+      if (
+        /^https?:/.test(request.url()) &&
+        !request.url().startsWith(company.url)
+      )
+        problems.push(`Called ${request.url()}`)
+    })
+    await use(page)
+    expect(problems).toEqual([])
+    if (!page.url().startsWith(company.url)) return
+    const keys = await page.evaluate(() => [
+      ...Object.keys(localStorage),
+      ...Object.keys(sessionStorage),
+      document.cookie,
+    ])
+    expect(keys.filter((key) => !/^(session|queue\/.*|)$/.test(key))).toEqual(
+      [],
+    )
+  },
+  signIn: ({ page, company }, use) =>
+    use(async (role) => {
+      const { email, password } = company.credentials(role)
+      if (!page.url().endsWith('/sign-in')) await page.goto('/')
+      await page.getByLabel('Email').fill(email)
+      await page.getByLabel('Password').fill(password)
+      await button(page, 'Sign in').click()
+      await expect(button(page, 'Settings')).toBeVisible()
+    }),
+})
+
+export function button(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true })
+}
+
+/** Text on the screen in front; the screens beneath stay in the page. */
+export function shown(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({ visible: true })
+}
+
+/** No signal, while the page itself still loads as an installed app would. Returns how to reconnect. */
+export async function cutOffApi(page: Page) {
+  await page.route('**/*', (route) => {
+    const request = route.request()
+    const isApi =
+      ['fetch', 'xhr'].includes(request.resourceType()) &&
+      !/\/(_expo|assets)\//.test(request.url())
+    return isApi ? route.abort('internetdisconnected') : route.continue()
+  })
+  return async () => {
+    await page.unrouteAll()
+    await page.context().setOffline(true)
+    await page.context().setOffline(false)
+  }
+}
+
+/** Checks the screen in both themes. With SCREENSHOTS set to a folder, it also saves them there, and narrow and large-text ones. */
+export async function expectAccessible(page: Page, name: string) {
+  const folder = process.env.SCREENSHOTS
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme })
+    await page.evaluate(
+      () =>
+        new Promise((painted) =>
+          requestAnimationFrame(() => requestAnimationFrame(painted)),
+        ),
+    )
+    if (folder)
+      await page.screenshot({
+        path: join(folder, `${name}-${colorScheme}.png`),
+      })
+    const { violations } = await new AxeBuilder({ page })
+      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+      .analyze()
+    expect(
+      violations.flatMap(({ id, nodes }) =>
+        nodes.map((node) => `${name}, ${colorScheme}: ${id} ${node.html}`),
+      ),
+    ).toEqual([])
+  }
+  if (!folder) return
+  const size = page.viewportSize()!
+  const doubled = Object.entries({
+    caption: 24,
+    label: 28,
+    body: 32,
+    title: 40,
+    figure: 56,
+  }).map(([kind, px]) => `--text-${kind}:${px}px`)
+  await page.screenshot({
+    path: join(folder, `${name}-large.png`),
+    style: `:root{${doubled.join(';')}}`,
+  })
+  await page.setViewportSize({ width: 320, height: 568 })
+  await page.screenshot({ path: join(folder, `${name}-narrow.png`) })
+  await page.setViewportSize(size)
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react'
+
+import { Button } from '@/components/ui/button.tsx'
+import { FieldError } from '@/components/ui/field.tsx'
+import { Page } from './page.tsx'
+import type { PageProps } from './page.tsx'
+
+interface Props extends Omit<PageProps, 'blue' | 'footer' | 'add'> {
+  submitLabel?: string
+  onSubmit: () => unknown
+  saving?: boolean
+  problem?: string
+  /** Live figures, kept in view above the button. */
+  summary?: ReactNode
+}
+
+export function FormPage({
+  submitLabel = 'Save',
+  onSubmit,
+  saving,
+  problem,
+  summary,
+  ...page
+}: Props): ReactNode {
+  return (
+    <Page
+      {...page}
+      blue
+      footer={
+        <>
+          {summary}
+          {problem ? <FieldError message={problem} /> : null}
+          <Button label={submitLabel} disabled={saving} onPress={onSubmit} />
+        </>
+      }
+    />
+  )
+}

@@ -1,0 +1,173 @@
+import { clsx } from 'clsx'
+import { useIsFocused } from 'expo-router'
+import { StatusBar } from 'expo-status-bar'
+import { useState } from 'react'
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  RefreshControl,
+  ScrollView,
+  View,
+} from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import type { ReactNode, Ref } from 'react'
+
+import { IconButton } from '@/components/ui/button.tsx'
+import { Icon } from '@/components/ui/icon.tsx'
+import { Text } from '@/components/ui/text.tsx'
+import { leaveScreen } from '@/lib/navigate.ts'
+
+export interface PageProps {
+  title: string
+  subtitle?: string
+  /** Entry forms have the blue header. */
+  blue?: boolean
+  /** False on the screens that the app starts on. */
+  back?: boolean
+  /** Icon buttons at the header's end. */
+  actions?: ReactNode
+  /** Stays put under the header: tabs, a search box. */
+  pinned?: ReactNode
+  /** Stays put above the keyboard. */
+  footer?: ReactNode
+  /** The round + button. */
+  add?: { label: string; onPress: () => void }
+  /** False when the children bring their own list or fill the screen. */
+  scroll?: boolean
+  scrollRef?: Ref<ScrollView>
+  onRefresh?: () => Promise<unknown>
+  children: ReactNode
+}
+
+function PageHeader({
+  title,
+  subtitle,
+  blue,
+  back = true,
+  actions,
+}: PageProps): ReactNode {
+  const ink = blue ? 'on-primary' : 'ink'
+  return (
+    <View
+      className={blue ? 'bg-primary' : 'bg-canvas'}
+      style={{ paddingTop: useSafeAreaInsets().top }}
+    >
+      {useIsFocused() && <StatusBar style={blue ? 'light' : 'auto'} />}
+      <View
+        className={clsx(
+          'min-h-16 flex-row items-center gap-1 py-2 pr-2',
+          back ? 'pl-1' : 'pl-4',
+        )}
+      >
+        {back && (
+          <IconButton
+            icon="chevron-back"
+            label="Back"
+            ink={ink}
+            onPress={leaveScreen}
+          />
+        )}
+        <View className="flex-1">
+          <Text
+            role="heading"
+            kind="title"
+            ink={ink}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.5}
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text
+              kind="small"
+              ink={blue ? 'on-primary' : 'muted'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.5}
+            >
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {actions}
+      </View>
+    </View>
+  )
+}
+
+function PageBody({
+  scrollRef,
+  onRefresh,
+  add,
+  footer,
+  children,
+}: PageProps): ReactNode {
+  const [refreshing, setRefreshing] = useState(false)
+  const { bottom } = useSafeAreaInsets()
+
+  function refresh(): void {
+    setRefreshing(true)
+    void onRefresh?.().finally(() => setRefreshing(false))
+  }
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      tabIndex={process.env.EXPO_OS === 'web' ? 0 : undefined}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={
+        onRefresh && (
+          <RefreshControl refreshing={refreshing} onRefresh={refresh} />
+        )
+      }
+      contentContainerStyle={{
+        flexGrow: 1,
+        gap: 24,
+        padding: 16,
+        paddingBottom: (footer ? 0 : bottom) + (add ? 96 : 24),
+      }}
+    >
+      {children}
+    </ScrollView>
+  )
+}
+
+export function Page(props: PageProps): ReactNode {
+  const { pinned, footer, add, scroll = true, children } = props
+  const { bottom } = useSafeAreaInsets()
+  return (
+    // Padding on Android too, where an edge-to-edge window no longer shrinks for the keyboard.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={{ flex: 1 }}
+    >
+      <View className="flex-1 bg-canvas">
+        <PageHeader {...props} />
+        {pinned ? <View className="gap-3 px-4 pb-2">{pinned}</View> : null}
+        <View className="flex-1">
+          {scroll ? <PageBody {...props} /> : children}
+        </View>
+        {footer ? (
+          <View
+            className="border-t border-hairline bg-canvas"
+            style={{ paddingBottom: bottom }}
+          >
+            <View className="gap-3 px-4 py-3">{footer}</View>
+          </View>
+        ) : null}
+        {add && (
+          <View className="absolute right-4" style={{ bottom: bottom + 16 }}>
+            <Pressable
+              role="button"
+              aria-label={add.label}
+              onPress={add.onPress}
+              className="size-14 items-center justify-center rounded-pill bg-primary active:opacity-70"
+            >
+              <Icon name="add" ink="on-primary" size={30} />
+            </Pressable>
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  )
+}

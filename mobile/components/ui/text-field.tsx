@@ -1,0 +1,58 @@
+import { clsx } from 'clsx'
+import { TextInput } from 'react-native'
+import type { ReactNode, Ref } from 'react'
+import type { TextInputProps } from 'react-native'
+
+import { usePalette } from '@/lib/palette.ts'
+import { Field, controlFrame } from './field.tsx'
+import type { FieldProps } from './field.tsx'
+
+interface BoxProps extends TextInputProps {
+  label: string
+  error?: string
+  large?: boolean
+  ref?: Ref<TextInput>
+}
+
+/** The input alone; its label is only spoken. */
+export function TextBox({
+  label,
+  error,
+  large,
+  className,
+  ...input
+}: BoxProps): ReactNode {
+  const palette = usePalette()
+  return (
+    <TextInput
+      aria-label={label}
+      aria-invalid={Boolean(error)}
+      placeholderTextColor={palette.muted}
+      textAlignVertical={input.multiline ? 'top' : 'center'}
+      {...input}
+      className={clsx(
+        controlFrame(error),
+        'w-full text-ink',
+        large ? 'font-strong text-figure' : 'font-regular text-body',
+        className,
+      )}
+    />
+  )
+}
+
+export function TextField({
+  hint,
+  className,
+  ...box
+}: FieldProps & BoxProps): ReactNode {
+  return (
+    <Field
+      label={box.label}
+      error={box.error}
+      hint={hint}
+      className={className}
+    >
+      <TextBox {...box} className={box.multiline ? 'h-24' : undefined} />
+    </Field>
+  )
+}

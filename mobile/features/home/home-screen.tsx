@@ -1,0 +1,80 @@
+import { router } from 'expo-router'
+import { Pressable, View } from 'react-native'
+import type { ReactNode } from 'react'
+
+import { localDateOf, spellDate } from '@film-crew/domain/calendar'
+
+import { NothingHere } from '@/components/data/nothing-here.tsx'
+import { Page } from '@/components/layout/page.tsx'
+import { IconButton } from '@/components/ui/button.tsx'
+import { Icon } from '@/components/ui/icon.tsx'
+import { Text } from '@/components/ui/text.tsx'
+import { SECTIONS } from '@/lib/sections.ts'
+import { useSignedIn } from '@/lib/session/use-session.ts'
+import { useNow } from '@/lib/use-now.ts'
+import { useRead } from '@/lib/use-read.ts'
+import { FleetBanner } from '../fleet/fleet-banner.tsx'
+import { useBiometricOffer } from '../sign-in/use-biometric-offer.ts'
+import { FailedNotice, QueueBadge } from './queue-badge.tsx'
+
+function SectionTile({
+  path,
+  label,
+  icon,
+}: (typeof SECTIONS)[number]): ReactNode {
+  return (
+    <Pressable
+      role="link"
+      onPress={() => router.push(`/${path}`)}
+      className="min-w-1/3 items-center gap-2 p-2 active:opacity-60"
+    >
+      <View className="size-16 items-center justify-center rounded-card bg-accent-tint">
+        <Icon name={icon} ink="accent" size={28} />
+      </View>
+      <Text kind="label">{label}</Text>
+    </Pressable>
+  )
+}
+
+export function HomeScreen(): ReactNode {
+  const { stored, queries } = useSignedIn()
+  const name = useRead('me', {}).data?.user.name
+  const sections = SECTIONS.filter(({ permission }) =>
+    stored.permissions.includes(permission),
+  )
+  useBiometricOffer()
+
+  return (
+    <Page
+      title={name ?? 'Film Crew'}
+      subtitle={spellDate(localDateOf(useNow()), 'EEEE d MMMM')}
+      back={false}
+      onRefresh={() => queries.invalidateQueries()}
+      actions={
+        <>
+          <QueueBadge />
+          <IconButton
+            icon="settings-outline"
+            label="Settings"
+            onPress={() => router.push('/settings')}
+          />
+        </>
+      }
+    >
+      {stored.permissions.includes('fleet') && <FleetBanner />}
+      <FailedNotice />
+      {sections.length > 0 ? (
+        <View className="flex-row flex-wrap gap-y-2">
+          {sections.map((section) => (
+            <SectionTile key={section.path} {...section} />
+          ))}
+        </View>
+      ) : (
+        <NothingHere
+          icon="lock-closed-outline"
+          message="Your account has no sections yet. Ask the office."
+        />
+      )}
+    </Page>
+  )
+}

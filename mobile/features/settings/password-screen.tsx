@@ -1,0 +1,77 @@
+import { useState } from 'react'
+import type { ReactNode } from 'react'
+
+import { passwordChangeSchema } from '@film-crew/domain/accounts/account-contract'
+
+import { FormPage } from '@/components/layout/form-page.tsx'
+import { TextField } from '@/components/ui/text-field.tsx'
+import { errorsByField } from '@/lib/field-errors.ts'
+import { leaveScreen } from '@/lib/navigate.ts'
+import { announce } from '@/lib/prompts.ts'
+import { useSignedIn } from '@/lib/session/use-session.ts'
+
+const FIELDS = [
+  {
+    name: 'currentPassword',
+    label: 'Current password',
+    autoComplete: 'current-password',
+  },
+  { name: 'newPassword', label: 'New password', autoComplete: 'new-password' },
+  {
+    name: 'repeated',
+    label: 'Repeat new password',
+    autoComplete: 'new-password',
+  },
+] as const
+
+// Not queued like other writes: a password must never be written to the phone.
+export function PasswordScreen(): ReactNode {
+  const { api } = useSignedIn()
+  const [typed, setTyped] = useState({
+    currentPassword: '',
+    newPassword: '',
+    repeated: '',
+  })
+  const [errors, setErrors] = useState<Partial<Record<string, string>>>({})
+  const [busy, setBusy] = useState(false)
+
+  async function submit(): Promise<void> {
+    const change = passwordChangeSchema.safeParse(typed)
+    const matches = typed.repeated === typed.newPassword
+    setErrors({
+      ...errorsByField(change.error),
+      repeated: matches ? undefined : 'The two don’t match',
+    })
+    if (!change.success || !matches) return
+    setBusy(true)
+    try {
+      await api.changePassword(change.data)
+      announce('Password changed. Your other phones are signed out.')
+      leaveScreen()
+    } catch (error) {
+      setErrors({ form: (error as Error).message })
+      setBusy(false)
+    }
+  }
+
+  return (
+    <FormPage
+      title="Change password"
+      saving={busy}
+      problem={errors.form}
+      onSubmit={submit}
+    >
+      {FIELDS.map(({ name, ...field }) => (
+        <TextField
+          key={name}
+          {...field}
+          secureTextEntry
+          autoCapitalize="none"
+          value={typed[name]}
+          error={errors[name]}
+          onChangeText={(text) => setTyped({ ...typed, [name]: text })}
+        />
+      ))}
+    </FormPage>
+  )
+}

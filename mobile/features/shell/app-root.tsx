@@ -1,0 +1,67 @@
+import { IBMPlexSans_400Regular } from '@expo-google-fonts/ibm-plex-sans/400Regular'
+import { IBMPlexSans_600SemiBold } from '@expo-google-fonts/ibm-plex-sans/600SemiBold'
+import Ionicons from '@expo/vector-icons/Ionicons'
+import { useFonts } from 'expo-font'
+import { Stack } from 'expo-router'
+import * as SplashScreen from 'expo-splash-screen'
+import { useEffect } from 'react'
+import { View } from 'react-native'
+import type { ReactNode } from 'react'
+
+import { Announcer } from '@/components/layout/announcer.tsx'
+import { QuestionSheet } from '@/components/layout/question-sheet.tsx'
+import { usePalette } from '@/lib/palette.ts'
+import {
+  fallBackToPassword,
+  resumeSession,
+  sessionState,
+} from '@/lib/session/session.ts'
+import { useSignal } from '@/lib/signal.ts'
+import { LockScreen } from '../sign-in/lock-screen.tsx'
+
+void SplashScreen.preventAutoHideAsync()
+
+export function AppRoot(): ReactNode {
+  const { phase } = useSignal(sessionState)
+  const { canvas } = usePalette()
+  const [fontsLoaded, fontError] = useFonts({
+    IBMPlexSans_400Regular,
+    IBMPlexSans_600SemiBold,
+    ...Ionicons.font,
+  })
+  const ready = phase !== 'starting' && (fontsLoaded || fontError !== null)
+
+  useEffect(() => {
+    resumeSession().catch(() =>
+      fallBackToPassword(
+        'The phone’s storage could not be read. Sign in to try again.',
+      ),
+    )
+  }, [])
+  useEffect(() => {
+    if (ready) SplashScreen.hide()
+  }, [ready])
+
+  if (!ready) return null
+  // In place of the stack, so that a link or a tapped reminder still opens after unlocking.
+  if (phase === 'locked') return <LockScreen />
+  return (
+    <View className="flex-1 bg-canvas">
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          contentStyle: { backgroundColor: canvas },
+        }}
+      >
+        <Stack.Protected guard={phase === 'signed-in'}>
+          <Stack.Screen name="(app)" />
+        </Stack.Protected>
+        <Stack.Protected guard={phase === 'signed-out'}>
+          <Stack.Screen name="(auth)/sign-in" />
+        </Stack.Protected>
+      </Stack>
+      <Announcer />
+      <QuestionSheet />
+    </View>
+  )
+}

@@ -1,0 +1,74 @@
+import { QueryClientProvider } from '@tanstack/react-query'
+import { Stack, router, useFocusEffect } from 'expo-router'
+import { useCallback, useEffect } from 'react'
+import type { ReactNode } from 'react'
+
+import type { Access } from '@film-crew/domain/access'
+
+import { usePalette } from '@/lib/palette.ts'
+import { announceProblem } from '@/lib/prompts.ts'
+import { accessForRoute } from '@/lib/sections.ts'
+import { amendSession, sessionState } from '@/lib/session/session.ts'
+import {
+  SignedInContext,
+  useMayAccess,
+  useSignedIn,
+} from '@/lib/session/use-session.ts'
+import { useSignal } from '@/lib/signal.ts'
+import { useRead } from '@/lib/use-read.ts'
+
+function SectionGuard({
+  access,
+  children,
+}: {
+  access: Access
+  children: ReactNode
+}): ReactNode {
+  const allowed = useMayAccess(access)
+  useFocusEffect(
+    useCallback(() => {
+      if (allowed) return
+      announceProblem('Not allowed')
+      router.dismissTo('/')
+    }, [allowed]),
+  )
+  return allowed ? children : null
+}
+
+function GuardedStack(): ReactNode {
+  const { canvas } = usePalette()
+  const { stored } = useSignedIn()
+  const present = useRead('me', {}).data?.user.permissions
+  useEffect(() => {
+    if (present && present.join() !== stored.permissions.join())
+      void amendSession({ permissions: present })
+  }, [present, stored.permissions])
+  // Read now, so that the pickers have it if the signal drops.
+  useRead('shoots', {}, { forPicker: true })
+
+  return (
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        contentStyle: { backgroundColor: canvas },
+      }}
+      screenLayout={({ route, children }) => (
+        <SectionGuard access={accessForRoute(route.name, route.params)}>
+          {children}
+        </SectionGuard>
+      )}
+    />
+  )
+}
+
+export function SignedInStack(): ReactNode {
+  const session = useSignal(sessionState)
+  if (session.phase !== 'signed-in') return null
+  return (
+    <SignedInContext value={session}>
+      <QueryClientProvider client={session.queries}>
+        <GuardedStack />
+      </QueryClientProvider>
+    </SignedInContext>
+  )
+}

@@ -1,0 +1,31 @@
+const UNTRANSFORMED_EXCEPT = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  'standard-navigation',
+  'uuid',
+]
+
+const onPlatform = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  // All that has no screen (*.test.ts) runs under Vitest instead.
+  testMatch: ['**/*.test.tsx'],
+  setupFilesAfterEnv: ['./testing/phone-mocks.ts'],
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/testing/no-styles.js',
+    '^@/(.*)$': '<rootDir>/$1',
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNTRANSFORMED_EXCEPT.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+})
+
+module.exports = {
+  projects: [onPlatform('ios'), onPlatform('android')],
+  testTimeout: 120_000,
+  maxWorkers: 2,
+  // The query cache's clean-up timers would keep Jest waiting for half an hour.
+  forceExit: true,
+}

@@ -1,0 +1,16 @@
+import { expect, test } from 'vitest'
+
+import { readServerAddress } from './server-address.ts'
+
+test.each([
+  ['crew.example.com', 'https://crew.example.com'],
+  [' HTTPS://crew.example.com/ ', 'https://crew.example.com'],
+  ['192.168.1.20:3000', 'http://192.168.1.20:3000'],
+  ['localhost.example.com', 'https://localhost.example.com'],
+  ['http://office:3000', 'http://office:3000'],
+  ['ftp://example.com', null],
+  ['two words', null],
+  ['', null],
+])('%s is %s', (typed, address) => {
+  expect(readServerAddress(typed)).toBe(address)
+})

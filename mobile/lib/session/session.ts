@@ -1,0 +1,129 @@
+import { createApiClient } from '@film-crew/api-client'
+import type { Credentials } from '@film-crew/domain/accounts/account-contract'
+
+import { announcement, openQuestion } from '../prompts.ts'
+import { createSignal } from '../signal.ts'
+import { openLiveSession } from './live-session.ts'
+import { loadStoredSession, saveStoredSession } from './stored-session.ts'
+import type { LiveSession } from './live-session.ts'
+import type { StoredSession } from './stored-session.ts'
+
+export interface SignedInSession extends LiveSession {
+  phase: 'signed-in'
+  stored: StoredSession & { token: string }
+  mayOfferBiometrics: boolean
+}
+
+export type SessionState =
+  | { phase: 'starting'; stored?: undefined }
+  | { phase: 'signed-out'; stored: StoredSession | null; notice?: string }
+  | { phase: 'locked'; stored: StoredSession & { token: string } }
+  | SignedInSession
+
+export const sessionState = createSignal<SessionState>({ phase: 'starting' })
+
+async function enter(
+  stored: StoredSession & { token: string },
+  mayOfferBiometrics = false,
+): Promise<SignedInSession> {
+  const entering = openLiveSession(
+    stored,
+    () =>
+      void entering.then(() =>
+        leave(stored.token, 'Your session ended. Sign in again.'),
+      ),
+  )
+  const session: SignedInSession = {
+    ...(await entering),
+    phase: 'signed-in',
+    stored,
+    mayOfferBiometrics,
+  }
+  sessionState.set(session)
+  return session
+}
+
+/** Takes the token, so that a late 401 for an earlier session can't end this one. */
+async function leave(token: string, reason?: string): Promise<void> {
+  const session = sessionState.get()
+  if (session.phase !== 'signed-in' || session.stored.token !== token) return
+  const keptEntries = session.outbox.contents
+    .get()
+    .entries.some(({ state }) => state !== 'sent')
+  const kept = keptEntries
+    ? 'Your unsent entries are kept on this phone until you sign in.'
+    : undefined
+  const stored = { ...session.stored, token: null, permissions: [] }
+  session.close()
+  openQuestion.get()?.settle(null)
+  announcement.set(null)
+  sessionState.set({
+    phase: 'signed-out',
+    stored,
+    notice: [reason, kept].filter(Boolean).join(' ') || undefined,
+  })
+  await saveStoredSession(stored)
+}
+
+export async function resumeSession(): Promise<void> {
+  const stored = await loadStoredSession()
+  const token = stored?.token
+  if (!token) sessionState.set({ phase: 'signed-out', stored })
+  else if (stored.biometric)
+    sessionState.set({ phase: 'locked', stored: { ...stored, token } })
+  else await enter({ ...stored, token })
+}
+
+export async function unlockSession(): Promise<void> {
+  const session = sessionState.get()
+  if (session.phase === 'locked') await enter(session.stored)
+}
+
+export function fallBackToPassword(notice?: string): void {
+  sessionState.set({
+    phase: 'signed-out',
+    stored: sessionState.get().stored ?? null,
+    notice,
+  })
+}
+
+export async function signInAt(
+  serverUrl: string,
+  credentials: Credentials,
+): Promise<void> {
+  const api = createApiClient({ baseUrl: serverUrl })
+  // Asked first, so that the password goes only to a Film Crew server.
+  const installationId = await api.installationId()
+  const { token, user } = await api.signIn(credentials)
+  const earlier = sessionState.get().stored
+  const biometric = earlier?.userId === user.id && earlier.biometric
+  const stored = {
+    token,
+    userId: user.id,
+    permissions: user.permissions,
+    serverUrl,
+    installationId,
+    biometric,
+  }
+  await saveStoredSession(stored)
+  const { queries } = await enter(stored, !user.biometricOffered && !biometric)
+  queries.setQueryData(['me', {}], { user })
+}
+
+export async function signOutHere(): Promise<void> {
+  const session = sessionState.get()
+  if (session.phase !== 'signed-in') return
+  await leave(session.stored.token)
+  // With no signal the token is only forgotten, and runs out by itself.
+  await session.api.signOut().catch(() => undefined)
+}
+
+export async function amendSession(
+  changes: Partial<Pick<StoredSession, 'permissions' | 'biometric'>>,
+): Promise<void> {
+  const session = sessionState.get()
+  if (session.phase !== 'signed-in') return
+  const stored = { ...session.stored, ...changes }
+  sessionState.set({ ...session, stored })
+  await saveStoredSession(stored)
+}

@@ -1,0 +1,29 @@
+import { z } from 'zod'
+
+import { PERMISSIONS } from '@film-crew/domain/access'
+
+import { readVault, writeVault } from './session-vault'
+
+// All that the phone keeps beside the queue. The flags are here so that Home can open with no signal.
+const storedSessionSchema = z.object({
+  token: z.string().nullable(),
+  userId: z.string(),
+  permissions: z.array(z.enum(PERMISSIONS)),
+  serverUrl: z.string(),
+  installationId: z.string(),
+  biometric: z.boolean(),
+})
+export type StoredSession = z.infer<typeof storedSessionSchema>
+
+/** One that can't be read only costs a sign-in. */
+export async function loadStoredSession(): Promise<StoredSession | null> {
+  try {
+    return storedSessionSchema.parse(JSON.parse((await readVault()) ?? ''))
+  } catch {
+    return null
+  }
+}
+
+export function saveStoredSession(session: StoredSession): Promise<void> {
+  return writeVault(JSON.stringify(session))
+}

@@ -1,0 +1,116 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query'
+import { useFocusEffect } from 'expo-router'
+import { useCallback, useRef } from 'react'
+import type { UseQueryResult } from '@tanstack/react-query'
+
+import { RefusalError } from '@film-crew/domain/refusal'
+import type { ReadInput, ReadName, ReadReply } from '@film-crew/domain/reads'
+
+import { useSignedIn } from './session/use-session.ts'
+
+export interface Reading<TData> {
+  state: 'loading' | 'ready' | 'offline' | 'refused'
+  /** Only what the server has just confirmed: with no connection, screens show nothing. */
+  data: TData | undefined
+  /** The last answer, still in memory. For pickers and forms. */
+  remembered: TData | undefined
+  refusal: RefusalError | null
+  reload: () => Promise<unknown>
+}
+
+export interface ReadOptions {
+  enabled?: boolean
+  /** Keeps the last answer in view while the next loads, as a search does. */
+  keepPrevious?: boolean
+  /** Keeps the answer in memory for as long as the app runs, for a form with no signal. */
+  forPicker?: boolean
+}
+
+type QueryView<TData> = Pick<
+  UseQueryResult<TData>,
+  'data' | 'error' | 'errorUpdatedAt' | 'dataUpdatedAt' | 'isStale'
+> & {
+  refetch: (options?: { cancelRefetch: boolean }) => Promise<unknown>
+}
+
+function useReading<TData>(query: QueryView<TData>): Reading<TData> {
+  const latest = useRef(query)
+  latest.current = query
+  // Screens stay mounted under the ones above them, so coming back has to refresh them.
+  useFocusEffect(
+    useCallback(() => {
+      if (latest.current.isStale)
+        void latest.current.refetch({ cancelRefetch: false })
+    }, []),
+  )
+  const refusal = query.error instanceof RefusalError ? query.error : null
+  // By the times too, since a retry clears the error while it is under way.
+  const failed =
+    query.error !== null || query.errorUpdatedAt > query.dataUpdatedAt
+  const state = refusal
+    ? 'refused'
+    : failed
+      ? 'offline'
+      : query.data === undefined
+        ? 'loading'
+        : 'ready'
+  return {
+    state,
+    data: failed ? undefined : query.data,
+    remembered: query.data,
+    refusal,
+    reload: () => query.refetch(),
+  }
+}
+
+export function useRead<TName extends ReadName>(
+  name: TName,
+  input: ReadInput<TName>,
+  options: ReadOptions = {},
+): Reading<ReadReply<TName>> {
+  const { api } = useSignedIn()
+  const query = useQuery<unknown>({
+    queryKey: [name, input],
+    queryFn: () => api.read(name, input),
+    enabled: options.enabled,
+    placeholderData: options.keepPrevious ? keepPreviousData : undefined,
+    ...(options.forPicker ? { gcTime: Infinity } : {}),
+  })
+  return useReading(query) as Reading<ReadReply<TName>>
+}
+
+export interface PagedReading<TPage> extends Reading<TPage[]> {
+  hasMore: boolean
+  loadMore: () => void
+}
+
+/** For reads that take `cursor` and answer with `nextCursor`. */
+export function usePagedRead<TName extends ReadName>(
+  name: TName,
+  input: ReadInput<TName>,
+  options: ReadOptions = {},
+): PagedReading<ReadReply<TName>> {
+  const { api } = useSignedIn()
+  const query = useInfiniteQuery({
+    queryKey: [name, input, 'paged'],
+    queryFn: ({ pageParam }): Promise<unknown> =>
+      api.read(name, { ...input, cursor: pageParam }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) =>
+      (page as { nextCursor?: string | null }).nextCursor,
+    select: ({ pages }) => pages as ReadReply<TName>[],
+    enabled: options.enabled,
+    placeholderData: options.keepPrevious ? keepPreviousData : undefined,
+  })
+  return {
+    ...useReading(query),
+    hasMore: query.hasNextPage,
+    loadMore: () => {
+      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage()
+    },
+  }
+}
