@@ -1,0 +1,56 @@
+import type { Slice } from '#/db/long-write.ts'
+import type { Scope } from '#/lib/company.ts'
+import type { Columns, Sheet, SheetLayout } from './sheet.ts'
+
+const SLICE_RECORDS = 400
+
+export type Progress = (stage: string, done: number, total: number) => void
+
+/** What a file would change, worked out with nothing stored yet. */
+export interface ImportPlan {
+  added: number
+  changed: number
+  /** Called only for a file with no problems, and never in a dry run. */
+  prepare: (progress: Progress) => Promise<Slice[]> | Slice[]
+  /** What the file says and the import leaves as it is. */
+  notes?: string[]
+  /** Lines to print once it is stored. */
+  receipt?: string[]
+}
+
+export interface Importer<TColumns extends Columns> {
+  noun: [one: string, many: string]
+  layout: SheetLayout<TColumns>
+  /** Adds what it finds wrong to the sheet's problems. */
+  plan: (scope: Scope, sheet: Sheet<TColumns>) => Promise<ImportPlan>
+}
+
+export function inSlices<TRecord>(
+  records: TRecord[],
+  write: (some: TRecord[]) => Slice,
+  size = SLICE_RECORDS,
+): Slice[] {
+  const slices: Slice[] = []
+  for (let start = 0; start < records.length; start += size)
+    slices.push(write(records.slice(start, start + size)))
+  return slices
+}
+
+/** The given fields that differ from the stored ones. */
+export function differences<TFields extends object>(
+  stored: { [TKey in keyof TFields]?: unknown },
+  given: TFields,
+): Partial<TFields> {
+  const changes: Partial<TFields> = {}
+  for (const key in given) {
+    const value = given[key]
+    if (value === undefined || value === stored[key]) continue
+    if (JSON.stringify(value) !== JSON.stringify(stored[key]))
+      changes[key] = value
+  }
+  return changes
+}
+
+export function hasFields(changes: object): boolean {
+  return Object.keys(changes).length > 0
+}

@@ -1,0 +1,207 @@
+import { randomUUID } from 'node:crypto'
+
+import { codeKey } from '@film-crew/domain/warehouse/label-codes'
+
+import { differences, hasFields, inSlices } from './import-plan.ts'
+import {
+  addCategories,
+  renewCatalogue,
+  saveItems,
+  selectAllItems,
+  selectOwnCodes,
+} from './import-store.ts'
+import { itemColumns } from './item-columns.ts'
+import { loadItemReferences } from './item-references.ts'
+import { quoted } from './problems.ts'
+import type { Importer } from './import-plan.ts'
+import type { ItemChange, StoredItem } from './import-store.ts'
+import type { ItemRow } from './item-columns.ts'
+import type { ItemReferences } from './item-references.ts'
+import type { Problems } from './problems.ts'
+
+/** An item as it will be once the file is in. */
+interface Placed {
+  id: string
+  code: string
+  kind: StoredItem['kind']
+  stored?: StoredItem
+  row?: ItemRow
+  parent?: Placed
+  depth?: number
+}
+
+/** Finds items by code: exactly, or else by the one that differs only as a scan may. */
+class ItemIndex {
+  readonly exact = new Map<string, Placed>()
+  private readonly loose = new Map<string, Placed | null>()
+
+  add(placed: Placed): void {
+    const key = codeKey(placed.code)
+    this.exact.set(placed.code, placed)
+    this.loose.set(key, this.loose.has(key) ? null : placed)
+  }
+
+  find(code: string): Placed | undefined {
+    return this.exact.get(code) ?? this.loose.get(codeKey(code)) ?? undefined
+  }
+}
+
+function placeItems(
+  storedItems: StoredItem[],
+  rows: ItemRow[],
+  problems: Problems,
+): Placed[] {
+  const index = new ItemIndex()
+  const byId = new Map<string, Placed>()
+  for (const stored of storedItems) {
+    const placed = {
+      id: stored.id,
+      code: stored.code,
+      kind: stored.kind,
+      stored,
+    }
+    index.add(placed)
+    byId.set(placed.id, placed)
+  }
+  const fileCodes = new Set(rows.map(({ key }) => key))
+  for (const row of rows) {
+    const near = index.find(row.key)
+    const isSame =
+      near && !near.row && (near.code === row.key || !fileCodes.has(near.code))
+    const placed: Placed = isSame
+      ? near
+      : { id: randomUUID(), code: row.key, kind: 'item' }
+    placed.row = row
+    placed.kind = row.values.kind ?? placed.kind
+    if (!isSame) index.add(placed)
+  }
+
+  for (const placed of index.exact.values()) {
+    const { row, stored } = placed
+    const typed = row?.values.parent
+    if (typed === undefined) placed.parent = byId.get(stored?.parentId ?? '')
+    else if (typed) placed.parent = index.find(typed)
+    const { parent } = placed
+    if (row && typed && parent?.kind !== 'box' && parent?.kind !== 'group') {
+      const cause = parent
+        ? 'is neither a box nor a group'
+        : 'is no item’s code'
+      problems.add(row.number, 'parent', `${quoted(typed)} ${cause}`)
+    } else if (parent?.kind === 'item' && parent.row) {
+      const cause = `Must be box or group, since ${quoted(placed.code)} is inside it`
+      problems.add(parent.row.number, 'kind', cause)
+    }
+  }
+  return [...index.exact.values()]
+}
+
+/** Walks up from each item once, without recursion, since a file can chain any number of them. */
+function measureDepths(items: Placed[], problems: Problems): void {
+  for (const start of items) {
+    const path = new Set<Placed>()
+    let at: Placed | undefined = start
+    for (; at && at.depth === undefined && !path.has(at); at = at.parent)
+      path.add(at)
+    const climbed = [...path]
+    const loop = at && path.has(at) ? climbed.slice(climbed.indexOf(at)) : []
+    for (const { row } of loop)
+      if (row) problems.add(row.number, 'parent', 'Puts the item inside itself')
+    let depth = at?.depth ?? 0
+    for (const placed of climbed.reverse()) placed.depth = ++depth
+  }
+}
+
+function mergeSpecs(
+  stored: Record<string, string>,
+  given: ItemRow['others'],
+): Record<string, string> {
+  const specs = new Map(Object.entries(stored))
+  for (const [header, text] of given) {
+    const name =
+      Object.keys(stored).find(
+        (known) => known.toLowerCase() === header.toLowerCase(),
+      ) ?? header
+    if (text === null) specs.delete(name)
+    else specs.set(name, text)
+  }
+  return Object.fromEntries(specs)
+}
+
+function changeOf(
+  { id, code, kind, stored, parent }: Placed,
+  row: ItemRow,
+  references: ItemReferences,
+): ItemChange | null {
+  const { values } = row
+  const given = {
+    name: values.name ?? undefined,
+    legacyCode: values.legacy_code,
+    serial: values.serial,
+    categoryId: references.categoryOf(row),
+    kind,
+    ...references.shootOf(row, stored),
+    parentId: parent?.id ?? null,
+    // An empty cell must not wipe what a measuring run has found since.
+    lengthCm: values.length_cm ?? undefined,
+    widthCm: values.width_cm ?? undefined,
+    heightCm: values.height_cm ?? undefined,
+    weightKg: values.weight_kg ?? undefined,
+    specs: mergeSpecs(stored?.specs ?? {}, row.others),
+  }
+  if (!stored) {
+    const status = values.status ?? (values.holder ? 'out' : 'available')
+    const live = { status, ...references.holderOf(row) }
+    return { added: { id, code, ...given, name: given.name ?? '', ...live } }
+  }
+  const changes = differences(stored, given)
+  if (!hasFields(changes)) return null
+  const emptied = 'weightKg' in changes && { weighedWithContents: false }
+  return { changed: { id, ...changes, ...emptied } }
+}
+
+export const itemImporter: Importer<typeof itemColumns> = {
+  noun: ['item', 'items'],
+  layout: {
+    columns: itemColumns,
+    key: 'code',
+    identify: (code) => code,
+    keepsOthers: true,
+  },
+  plan: async (scope, { rows, problems }) => {
+    const references = await loadItemReferences(scope, problems)
+    const taken = await selectOwnCodes(scope.db, {
+      types: ['device', 'vehicle'],
+    })
+    const items = placeItems(await selectAllItems(scope.db), rows, problems)
+    measureDepths(items, problems)
+    // A box goes in before its contents.
+    items.sort((one, other) => (one.depth ?? 0) - (other.depth ?? 0))
+
+    const changes: ItemChange[] = []
+    for (const placed of items) {
+      const { row, stored, code } = placed
+      if (!row) continue
+      if (!stored && !row.values.name)
+        problems.add(row.number, 'name', 'Required for a new item')
+      const owner = taken.get(code)
+      if (owner)
+        problems.add(
+          row.number,
+          'code',
+          `${quoted(code)} is already on a ${owner.targetType}`,
+        )
+      const change = changeOf(placed, row, references)
+      if (change) changes.push(change)
+    }
+    const added = changes.filter((change) => change.added).length
+    return {
+      added,
+      changed: changes.length - added,
+      prepare: () => [
+        ...inSlices(references.newCategories, addCategories),
+        ...inSlices(changes, saveItems),
+        ...(changes.length > 0 ? [renewCatalogue()] : []),
+      ],
+    }
+  },
+}

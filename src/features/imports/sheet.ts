@@ -1,0 +1,217 @@
+import { nameField, textField } from '@film-crew/domain/fields'
+
+import {
+  BadCell,
+  bareWord,
+  cellText,
+  lineColumn,
+  textColumn,
+} from './columns.ts'
+import { Problems, quoted } from './problems.ts'
+import { readTableFile } from './table-file.ts'
+import type { Column, Habits } from './columns.ts'
+import type { Cell, Table, TableRow } from './table-file.ts'
+
+export type Columns = Record<string, Column<unknown>>
+
+/** A value is null for an empty cell, and undefined where the column is left out or the cell is wrong. */
+export type Values<TColumns extends Columns> = {
+  [TName in keyof TColumns]?: TColumns[TName] extends Column<infer TValue>
+    ? TValue | null
+    : never
+}
+
+export interface SheetLayout<TColumns extends Columns> {
+  columns: TColumns
+  key: keyof TColumns & string
+  /** The form in which two keys are the same record. */
+  identify: (key: string) => string
+  /** Whether columns that are not listed are read, as text. */
+  keepsOthers?: boolean
+}
+
+export interface SheetRow<TColumns extends Columns> {
+  number: number
+  key: string
+  values: Values<TColumns>
+  others: [header: string, text: string | null][]
+}
+
+export interface Sheet<TColumns extends Columns> {
+  /** Each has a key that no other has. */
+  rows: SheetRow<TColumns>[]
+  otherHeaders: string[]
+  problems: Problems
+}
+
+export interface SheetOptions extends Habits {
+  encoding?: string
+}
+
+interface Field {
+  index: number
+  name: string
+  column: Column<unknown>
+  listed: boolean
+}
+
+const NOTHING = /^(|[-–—]+|n\/a)$/i
+const FORMULA_ERROR = /^#(N\/[AD]|[¡¿]?[A-Z/0]{3,7}[!?])$/
+const TOTALS = /^(grand|sub)?total(s|es|general)?$/
+
+function namesByHeader(columns: Columns): Map<string, string> {
+  return new Map(
+    Object.entries(columns).flatMap(([name, { aliases = [] }]) =>
+      [name, ...aliases].map((header) => [bareWord(header), name] as const),
+    ),
+  )
+}
+
+function readHeader(
+  { number, cells }: TableRow,
+  columns: Columns,
+  problems: Problems,
+): Field[] {
+  const names = namesByHeader(columns)
+  const fields = new Map<string, Field>()
+  cells.forEach((cell, index) => {
+    if (cellText(cell) === '') return
+    const header = lineColumn(nameField).read(cell, {})
+    if (header instanceof BadCell)
+      return problems.add(number, String(index + 1), header.cause)
+    const name = names.get(bareWord(header)) ?? header
+    const listed = names.has(bareWord(header))
+    const column = (listed && columns[name]) || textColumn(textField)
+    if (fields.has(name.toLowerCase()))
+      problems.add(number, name, 'Is in the header twice')
+    fields.set(name.toLowerCase(), { index, name, column, listed })
+  })
+  return [...fields.values()]
+}
+
+/** A habit counts only when every cell that shows it agrees. */
+function learnHabits(rows: TableRow[], fields: Field[]): Habits {
+  const shown = new Map<string, Habits>()
+  for (const { index, column } of fields) {
+    if (!column.reveals) continue
+    for (const cell of new Set(rows.map(({ cells }) => cells[index]))) {
+      const habit = typeof cell === 'string' && column.reveals(cell)
+      if (habit) shown.set(habit.dateOrder ?? habit.decimalMark ?? '', habit)
+    }
+  }
+  const agreed = (one: string, other: string): Habits | undefined =>
+    shown.has(one) && shown.has(other)
+      ? undefined
+      : (shown.get(one) ?? shown.get(other))
+  return { ...agreed('dmy', 'mdy'), ...agreed('.', ',') }
+}
+
+/** A stray separator or quote moves the cells after it into the wrong columns. */
+function checkShape({ header, rows }: Table, problems: Problems): void {
+  const named = header.cells.map((cell) => cellText(cell) !== '')
+  const narrowest = rows.reduce(
+    (least, { cells }) => Math.min(least, cells.length),
+    Infinity,
+  )
+  // Some exports end every row but the header with a separator.
+  const width =
+    named.length + (rows.length > 1 && narrowest > named.length ? 1 : 0)
+  for (const { number, cells } of rows) {
+    const unnamed = cells.findIndex(
+      (cell, index) => !named[index] && cellText(cell) !== '',
+    )
+    if (cells.length > width || unnamed >= named.length)
+      problems.add(
+        number,
+        null,
+        'Has more cells than the header. A value that holds the separator needs quotes around it',
+      )
+    else if (unnamed >= 0)
+      problems.add(number, String(unnamed + 1), 'The column has no header')
+  }
+}
+
+function readCell(
+  { name, column }: Field,
+  cell: Cell,
+  habits: Habits,
+  complain: (column: string, cause: string) => void,
+): unknown {
+  const text = cellText(cell)
+  if (column.secret ? text === '' : NOTHING.test(text)) return null
+  const value = FORMULA_ERROR.test(text)
+    ? new BadCell('Is a formula’s error')
+    : column.read(cell, habits)
+  if (!(value instanceof BadCell)) return value
+  complain(
+    name,
+    column.secret ? value.cause : `${quoted(text)}: ${value.cause}`,
+  )
+  return undefined
+}
+
+/** Reads a file into typed rows. What is wrong with it is gathered in `problems`, for the caller to add to. */
+export async function readSheetFile<TColumns extends Columns>(
+  path: string,
+  { columns, key: keyName, identify, keepsOthers }: SheetLayout<TColumns>,
+  options: SheetOptions,
+): Promise<Sheet<TColumns>> {
+  const names = namesByHeader(columns)
+  const table = await readTableFile(path, {
+    encoding: options.encoding,
+    keyName,
+    scoreHeader: (cells) => {
+      const found = new Set(
+        cells.map((cell) => names.get(bareWord(cellText(cell)))),
+      )
+      found.delete(undefined)
+      return found.has(keyName) ? found.size : 0
+    },
+  })
+  const problems = new Problems()
+  const allFields = readHeader(table.header, columns, problems)
+  problems.refuseIfAny()
+  checkShape(table, problems)
+  const fields = allFields.filter(({ listed }) => listed || keepsOthers)
+  const learned = learnHabits(table.rows, fields)
+  const habits = {
+    dateOrder: options.dateOrder ?? learned.dateOrder,
+    decimalMark: options.decimalMark ?? learned.decimalMark,
+  }
+
+  const rows: SheetRow<TColumns>[] = []
+  const firstRowOf = new Map<string, number>()
+  for (const { number, cells } of table.rows) {
+    // Printed lists repeat their header on each page.
+    if (cells.every((cell, index) => cell === table.header.cells[index]))
+      continue
+    const complain = problems.add.bind(problems, number)
+    const values: Record<string, unknown> = {}
+    const others: SheetRow<TColumns>['others'] = []
+    for (const field of fields) {
+      const cell = cells[field.index]
+      if (cell === undefined) continue
+      const value = readCell(field, cell, habits, complain)
+      if (field.listed) values[field.name] = value
+      else if (value !== undefined)
+        others.push([field.name, value as string | null])
+    }
+    const key = values[keyName]
+    if (typeof key !== 'string') {
+      complain(keyName, 'Required')
+      continue
+    }
+    const twin = firstRowOf.get(identify(key))
+    if (twin) complain(keyName, `${quoted(key)} is also in row ${twin}`)
+    else if (/total/i.test(key) && TOTALS.test(bareWord(key)))
+      complain(keyName, 'This looks like a row of totals. Remove it')
+    else {
+      firstRowOf.set(identify(key), number)
+      rows.push({ number, key, values: values as Values<TColumns>, others })
+    }
+  }
+  const otherHeaders = allFields
+    .filter(({ listed }) => !listed)
+    .map(({ name }) => name)
+  return { rows, otherHeaders, problems }
+}
