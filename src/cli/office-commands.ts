@@ -1,3 +1,9 @@
 import type { Command } from 'commander'
 
-export function addOfficeCommands(_program: Command): void {}
+import { addBackupCommands } from './backup-commands.ts'
+import { addImportCommand } from './import-command.ts'
+
+export function addOfficeCommands(program: Command): void {
+  addImportCommand(program)
+  addBackupCommands(program)
+}

@@ -5,6 +5,7 @@ import type { Server } from 'node:http'
 import type { AddressInfo } from 'node:net'
 import type { Command } from 'commander'
 
+import { startUpkeep } from '#/features/upkeep/upkeep-service.ts'
 import { openCompany } from '#/lib/company.ts'
 import { isDemo, settingsFor } from './with-company.ts'
 
@@ -42,6 +43,9 @@ async function runServer(
         : settings.logLevel,
   })
   const company = await openCompany({ ...settings, mustOwn: true })
+  const upkeep = startUpkeep(company, (err) =>
+    log.error({ err }, 'upkeep failed'),
+  )
   try {
     const signIns = isDemo(command)
       ? await (
@@ -50,6 +54,7 @@ async function runServer(
       : []
     const app = createApp(company, { log, proxyCount: settings.proxyCount })
     const server = createAdaptorServer({ fetch: app.fetch }) as Server
+    server.on('request', upkeep.noteRequest)
     // Longer than a proxy's idle time, or it would reuse connections that we have just closed.
     server.keepAliveTimeout = 125_000
     await once(server.listen({ port, host, backlog: 2048 }), 'listening')
@@ -75,6 +80,7 @@ async function runServer(
     await stopAsked
     await drain(server)
   } finally {
+    await upkeep.stop()
     await company.close()
   }
 }
