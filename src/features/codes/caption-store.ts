@@ -1,23 +1,37 @@
-import { asc, inArray } from 'drizzle-orm'
+import { and, asc, inArray, isNotNull, isNull, sql } from 'drizzle-orm'
 
 import type { LabelledType } from '@film-crew/domain/warehouse/label-codes'
 import type { CodeMatch } from '@film-crew/domain/warehouse/warehouse-contract'
 
+import { vehicle } from '#/db/schema/fleet.ts'
 import { device, item } from '#/db/schema/warehouse.ts'
 import type { Db } from '#/db/database.ts'
 
-/** The name and code of these records, or of all that are of this type. */
+const SOURCES = {
+  item: { table: item, name: sql<string>`${item.name}`, inUse: undefined },
+  device: {
+    table: device,
+    name: sql<string>`${device.name}`,
+    inUse: undefined,
+  },
+  vehicle: {
+    table: vehicle,
+    name: sql<string>`${vehicle.plate} || ' · ' || ${vehicle.model}`,
+    inUse: and(isNotNull(vehicle.code), isNull(vehicle.retiredAt)),
+  },
+}
+
+/** The name and code of these records, or of all of this type that need a label. */
 export async function selectCaptions(
   db: Db,
   targetType: LabelledType,
   ids?: string[],
 ): Promise<CodeMatch[]> {
-  if (targetType === 'vehicle') return []
-  const table = { item, device }[targetType]
+  const { table, name, inUse } = SOURCES[targetType]
   const rows = await db
-    .select({ targetId: table.id, name: table.name, code: table.code })
+    .select({ targetId: table.id, name, code: sql<string>`${table.code}` })
     .from(table)
-    .where(ids && inArray(table.id, ids))
+    .where(ids ? inArray(table.id, ids) : inUse)
     .orderBy(asc(table.code))
   return rows.map((row) => ({ targetType, ...row }))
 }

@@ -100,3 +100,13 @@ test('a code needs the permission of what it is on', async () => {
     { targetType: 'item', code: 'hot-1' },
   ])
 })
+
+test('a vehicle’s code finds it, and is taken for devices', async () => {
+  const van = { plate: '1234 BCD', model: 'Sprinter', type: 'van' }
+  await staff.op('vehicle.save', { ...van, id: randomUUID(), code: 'VAN-1' })
+
+  expect((await scan('van-1')).body.matches).toMatchObject([
+    { targetType: 'vehicle', name: '1234 BCD · Sprinter' },
+  ])
+  expect((await register('VAN-1')).status).toBe(409)
+})

@@ -1,8 +1,6 @@
+import { OWNER_PERMISSION } from '@film-crew/domain/photos/photo-contract'
 import { noSuch, notAllowed } from '@film-crew/domain/refusal'
-import {
-  LABELLED_TYPES,
-  PERMISSION_FOR_LABEL,
-} from '@film-crew/domain/warehouse/label-codes'
+import { LABELLED_TYPES } from '@film-crew/domain/warehouse/label-codes'
 import type { ReadQuery, ReadReply } from '@film-crew/domain/reads'
 import type { LabelledType } from '@film-crew/domain/warehouse/label-codes'
 import type { CodeMatch } from '@film-crew/domain/warehouse/warehouse-contract'
@@ -36,7 +34,7 @@ export async function readCodeMatches(
   const labels = await findLabels(scope, code, LABELLED_TYPES)
   if (labels.length === 0) throw noSuch('Code')
   const allowed = LABELLED_TYPES.filter((type) =>
-    scope.user.permissions.includes(PERMISSION_FOR_LABEL[type]),
+    scope.user.permissions.includes(OWNER_PERMISSION[type]),
   )
   const matches = await listCaptions(scope, allowed, labels)
   if (matches.length === 0) throw notAllowed()

@@ -1,4 +1,5 @@
 import { brokenRule, noSuch } from '@film-crew/domain/refusal'
+import { explainNoHandover } from '@film-crew/domain/warehouse/device-schemas'
 import type { OpPayload } from '@film-crew/domain/ops'
 import type { Device } from '@film-crew/domain/warehouse/device-schemas'
 
@@ -41,12 +42,9 @@ export async function assignDevice(
   { deviceId, userId, shootId }: OpPayload<'device.assign'>,
 ): Promise<void> {
   await lockDevice(scope.db, deviceId)
-  const { name, status, holderName } = await requireDevice(scope, deviceId)
-  if (status !== 'in_stock')
-    throw brokenRule(
-      'already_assigned',
-      `Already assigned: ${name} is ${holderName ? `with ${holderName}` : 'lost'}. Recover it first.`,
-    )
+  const obstacle = explainNoHandover(await requireDevice(scope, deviceId))
+  if (obstacle)
+    throw brokenRule('already_assigned', `Already assigned: ${obstacle}`)
   if (shootId) await requireShoot(scope, shootId)
   if (userId && (await requirePerson(scope, userId)).disabled)
     throw brokenRule('person_disabled', 'That person’s account is disabled')

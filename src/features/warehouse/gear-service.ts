@@ -1,16 +1,19 @@
 import { noSuch } from '@film-crew/domain/refusal'
-import type { Item, ItemStatus } from '@film-crew/domain/warehouse/item-schemas'
+import type { ItemStatus } from '@film-crew/domain/warehouse/item-schemas'
 
 import { assignLabelCodes } from '#/features/codes/code-service.ts'
 import { inTransaction } from '#/lib/company.ts'
 import type { Scope, UserScope } from '#/lib/company.ts'
 import { markCatalogueChanged } from './catalogue-service.ts'
 import { insertItem, lockItem, selectItems, amendItem } from './item-store.ts'
-import type { NewItem } from './item-store.ts'
+import type { NewItem, StoredItem } from './item-store.ts'
 
 export type { NewItem }
 
-export async function requireItem({ db }: Scope, id: string): Promise<Item> {
+export async function requireItem(
+  { db }: Scope,
+  id: string,
+): Promise<StoredItem> {
   const [found] = await selectItems(db, [id])
   if (!found) throw noSuch('Item')
   return found

@@ -4,6 +4,8 @@ import type { ReadQuery, ReadReply } from '@film-crew/domain/reads'
 import type { Item } from '@film-crew/domain/warehouse/item-schemas'
 
 import { findLabels } from '#/features/codes/code-service.ts'
+import { listOpenFaults } from '#/features/faults/fault-service.ts'
+import { listPhotoIdsOfEach } from '#/features/photos/photo-service.ts'
 import { onlyRow } from '#/db/database.ts'
 import type { Scope } from '#/lib/company.ts'
 import { requireItem } from './gear-service.ts'
@@ -12,16 +14,31 @@ import {
   selectItems,
   selectPiecesWithin,
 } from './item-store.ts'
+import type { StoredItem } from './item-store.ts'
 import { searchCatalogue } from './search-service.ts'
 
-async function withGroupWeights({ db }: Scope, items: Item[]): Promise<Item[]> {
+/** Adds what is not in an item's own row: a group's weight, and photos. */
+async function completeItems(
+  scope: Scope,
+  items: StoredItem[],
+): Promise<Item[]> {
+  if (items.length === 0) return []
   const groups = items.filter(({ kind }) => kind === 'group')
-  const byParent = piecesByParent(await selectPiecesWithin(db, groups))
-  return items.map((item) => ({ ...item, weightKg: weightOf(item, byParent) }))
+  const byParent = piecesByParent(await selectPiecesWithin(scope.db, groups))
+  const photoIds = await listPhotoIdsOfEach(
+    scope,
+    'item',
+    items.map(({ id }) => id),
+  )
+  return items.map((item) => ({
+    ...item,
+    weightKg: weightOf(item, byParent),
+    photoIds: photoIds.get(item.id) ?? [],
+  }))
 }
 
 async function readOneItem(scope: Scope, id: string): Promise<Item> {
-  return onlyRow(await withGroupWeights(scope, [await requireItem(scope, id)]))
+  return onlyRow(await completeItems(scope, [await requireItem(scope, id)]))
 }
 
 export async function searchItems(
@@ -31,7 +48,7 @@ export async function searchItems(
   const { ids, total, nextCursor } = await searchCatalogue(scope, query)
   const items = await selectItems(scope.db, ids)
   items.sort((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id))
-  return { items: await withGroupWeights(scope, items), total, nextCursor }
+  return { items: await completeItems(scope, items), total, nextCursor }
 }
 
 export async function readItemByCode(
@@ -53,6 +70,7 @@ export async function readItem(
   return {
     item,
     parent: item.parentId ? await readOneItem(scope, item.parentId) : null,
-    contents: await withGroupWeights(scope, await selectContents(scope.db, id)),
+    contents: await completeItems(scope, await selectContents(scope.db, id)),
+    openFaults: await listOpenFaults(scope, { type: 'item', id }),
   }
 }

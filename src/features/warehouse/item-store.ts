@@ -9,6 +9,7 @@ import { item } from '#/db/schema/warehouse.ts'
 import type { Db } from '#/db/database.ts'
 import { holderNameOf } from './holder-store.ts'
 
+export type StoredItem = Omit<Item, 'photoIds'>
 export type NewItem = typeof item.$inferInsert
 
 const itemColumns = {
@@ -32,11 +33,14 @@ const pieceColumns = {
 const isOneOf = (column: PgColumn, ids: string[]): SQL =>
   sql`${column} = any(${sql.param(ids)}::uuid[])`
 
-export function selectItems(db: Db, ids: string[]): Promise<Item[]> {
+export function selectItems(db: Db, ids: string[]): Promise<StoredItem[]> {
   return db.select(itemColumns).from(item).where(isOneOf(item.id, ids))
 }
 
-export function selectContents(db: Db, parentId: string): Promise<Item[]> {
+export function selectContents(
+  db: Db,
+  parentId: string,
+): Promise<StoredItem[]> {
   return db
     .select(itemColumns)
     .from(item)

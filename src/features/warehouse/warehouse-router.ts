@@ -1,4 +1,5 @@
 import { readCodeMatches } from '#/features/codes/scan-service.ts'
+import { listOpenFaults } from '#/features/faults/fault-service.ts'
 import { serveRead } from '#/lib/http.ts'
 import type { Api } from '#/lib/http.ts'
 import type { OpHandlers } from '#/lib/op-handlers.ts'
@@ -8,6 +9,7 @@ import {
   listDevices,
   recoverDevice,
   registerDevice,
+  requireDevice,
 } from './device-service.ts'
 import { readItem, readItemByCode, searchItems } from './inventory-service.ts'
 import { setItemStatus } from './gear-service.ts'
@@ -33,4 +35,8 @@ export function addWarehouseRoutes(api: Api): void {
   serveRead(api, 'devices', async (scope) => ({
     devices: await listDevices(scope),
   }))
+  serveRead(api, 'deviceFaults', async (scope, { id }) => {
+    await requireDevice(scope, id)
+    return { openFaults: await listOpenFaults(scope, { type: 'device', id }) }
+  })
 }

@@ -32,3 +32,13 @@ export const deviceSchema = z.object({
   holderName: z.string().nullable(),
 })
 export type Device = z.infer<typeof deviceSchema>
+
+/** Why a device can't be handed out, or null when it can. */
+export function explainNoHandover({
+  name,
+  status,
+  holderName,
+}: Device): string | null {
+  if (status === 'in_stock') return null
+  return `${name} is ${status === 'lost' ? 'lost' : `with ${holderName}`}. Recover it first.`
+}

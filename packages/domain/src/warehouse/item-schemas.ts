@@ -75,5 +75,6 @@ export const itemSchema = pieceSchema.extend({
   shootId: z.string().nullable(),
   subprojectId: z.string().nullable(),
   specs: z.record(z.string(), z.string()),
+  photoIds: z.array(z.string()),
 })
 export type Item = z.infer<typeof itemSchema>

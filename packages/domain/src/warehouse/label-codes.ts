@@ -1,14 +1,7 @@
 import { nameField } from '../fields.ts'
-import type { Permission } from '../access.ts'
 
 export const LABELLED_TYPES = ['item', 'device', 'vehicle'] as const
 export type LabelledType = (typeof LABELLED_TYPES)[number]
-
-export const PERMISSION_FOR_LABEL: Record<LabelledType, Permission> = {
-  item: 'warehouse',
-  device: 'tech',
-  vehicle: 'fleet',
-}
 
 export const labelCodeField = nameField
 

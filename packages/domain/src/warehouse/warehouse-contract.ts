@@ -1,7 +1,9 @@
 import { z } from 'zod'
 
 import { defineOp } from '../contract.ts'
+import { faultSchema } from '../faults/fault-contract.ts'
 import { TEXT_LIMIT, idField, textField } from '../fields.ts'
+import { ANY_OWNER_ACCESS } from '../photos/photo-contract.ts'
 import { deviceDetailsSchema, deviceSchema } from './device-schemas.ts'
 import {
   ITEM_STATUSES,
@@ -11,7 +13,7 @@ import {
   measurementSchema,
   pieceSchema,
 } from './item-schemas.ts'
-import { LABELLED_TYPES, PERMISSION_FOR_LABEL } from './label-codes.ts'
+import { LABELLED_TYPES } from './label-codes.ts'
 import type { ReadDefinition } from '../contract.ts'
 
 const warehouse = ['warehouse'] as const
@@ -37,7 +39,7 @@ export const warehouseReads = {
     path: '/codes/{code}',
     summary:
       'The items, devices and vehicles that a scanned code can mean, of those that you may see',
-    access: Object.values(PERMISSION_FOR_LABEL),
+    access: ANY_OWNER_ACCESS,
     input: z.object({ code: scannedField }),
     reply: z.object({ matches: z.array(codeMatchSchema) }),
   },
@@ -74,13 +76,14 @@ export const warehouseReads = {
   },
   item: {
     path: '/items/{id}',
-    summary: 'An item, with what it is in and what is in it',
+    summary: 'An item, with what it is in, what is in it and its open faults',
     access: warehouse,
     input: z.object({ id: idField }),
     reply: z.object({
       item: itemSchema,
       parent: itemSchema.nullable(),
       contents: z.array(itemSchema),
+      openFaults: z.array(faultSchema),
     }),
   },
   measuringRun: {
@@ -97,6 +100,13 @@ export const warehouseReads = {
     access: tech,
     input: z.object({}),
     reply: z.object({ devices: z.array(deviceSchema) }),
+  },
+  deviceFaults: {
+    path: '/devices/{id}/faults',
+    summary: "A device's open faults",
+    access: tech,
+    input: z.object({ id: idField }),
+    reply: z.object({ openFaults: z.array(faultSchema) }),
   },
 } satisfies Record<string, ReadDefinition>
 
