@@ -1,10 +1,48 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+
+import { idField } from '@film-crew/domain/fields'
+import { invalidInput } from '@film-crew/domain/refusal'
 import type { ApiClient } from '@film-crew/api-client'
 
+import {
+  listDrawer,
+  readFromDrawer,
+  removeFromDrawer,
+} from './photos/photo-drawer'
 import type { QueuedPhoto } from './queue/queue-entry.ts'
 
-export async function uploadHeldPhoto(
-  _api: ApiClient,
-  _photo: QueuedPhoto,
-): Promise<void> {}
+const ABANDONED_AFTER_MS = 24 * 3_600_000
 
-export async function deleteHeldPhoto(_id: string): Promise<void> {}
+export const deleteHeldPhoto = removeFromDrawer
+
+/** For a vehicle that was typed in with no list at hand, the photo's ownerId holds the plate. */
+export async function uploadHeldPhoto(
+  api: ApiClient,
+  { id, ownerType, ownerId }: QueuedPhoto,
+): Promise<void> {
+  const file = await readFromDrawer(id)
+  if (!file)
+    throw invalidInput(
+      'A photo is no longer on this phone. Remove it and retry.',
+    )
+  const form = new FormData()
+  form.append('id', id)
+  form.append('ownerType', ownerType)
+  form.append(idField.safeParse(ownerId).success ? 'ownerId' : 'plate', ownerId)
+  form.append('forEntry', 'true')
+  form.append('file', file)
+  await api.uploadPhoto(form)
+}
+
+/** Clears what a form left when the app was killed. Any user's entry keeps its photos, an unreadable one too. */
+export async function sweepAbandonedPhotos(): Promise<void> {
+  const old = (await listDrawer()).filter(
+    ({ savedAt }) => Date.now() - savedAt > ABANDONED_AFTER_MS,
+  )
+  if (old.length === 0) return
+  const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())
+  for (const { id } of old) {
+    if (!stored.some(([, text]) => text?.includes(id)))
+      await removeFromDrawer(id)
+  }
+}

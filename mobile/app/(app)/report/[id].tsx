@@ -1,0 +1,1 @@
+export { FaultScreen as default } from '@/features/faults/fault-screen.tsx'
