@@ -1,0 +1,1 @@
+export { GearRecordScreen as default } from '@/features/inventory/gear-record-screen.tsx'

@@ -1,0 +1,1 @@
+export { GearSearchScreen as default } from '@/features/inventory/gear-search-screen.tsx'

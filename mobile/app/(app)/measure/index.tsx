@@ -1,0 +1,1 @@
+export { RunSetupScreen as default } from '@/features/measuring/run-setup-screen.tsx'

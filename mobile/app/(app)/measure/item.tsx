@@ -1,0 +1,1 @@
+export { RemeasureScreen as default } from '@/features/measuring/remeasure-screen.tsx'

@@ -1,0 +1,1 @@
+export { RunScreen as default } from '@/features/measuring/run-screen.tsx'

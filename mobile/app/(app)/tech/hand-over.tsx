@@ -1,0 +1,1 @@
+export { HandOverScreen as default } from '@/features/devices/hand-over-screen.tsx'

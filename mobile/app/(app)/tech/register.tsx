@@ -1,0 +1,1 @@
+export { RegisterDeviceScreen as default } from '@/features/devices/register-device-screen.tsx'

@@ -1,0 +1,172 @@
+import { router, useLocalSearchParams } from 'expo-router'
+import { View } from 'react-native'
+import type { ReactNode } from 'react'
+
+import { categoryPath } from '@film-crew/domain/warehouse/category-tree'
+import { spellSize, spellWeight } from '@film-crew/domain/warehouse/weights'
+import type { ReadReply } from '@film-crew/domain/reads'
+import type { Item } from '@film-crew/domain/warehouse/item-schemas'
+
+import { Figure, FigureRow } from '@/components/data/figure.tsx'
+import { FactRow } from '@/components/data/list-row.tsx'
+import { QueuedRows } from '@/components/data/queued-rows.tsx'
+import { WhenRead } from '@/components/data/when-read.tsx'
+import { Page } from '@/components/layout/page.tsx'
+import { Card, Section } from '@/components/layout/section.tsx'
+import { Button, IconButton } from '@/components/ui/button.tsx'
+import { Text } from '@/components/ui/text.tsx'
+import { useRead } from '@/lib/use-read.ts'
+import { KIND_LOOKS } from './gear-looks.ts'
+import { GearRow } from './gear-row.tsx'
+import { StatusChips } from './status-chips.tsx'
+import {
+  entriesAbout,
+  useGearEntries,
+  withEntries,
+} from './use-gear-entries.ts'
+import type { GearEntry } from './use-gear-entries.ts'
+
+function Measurements({ item }: { item: Item }): ReactNode {
+  const isGroup = item.kind === 'group'
+  return (
+    <Card tinted>
+      <View className="flex-row items-center">
+        <View className="flex-1">
+          <FigureRow>
+            {!isGroup && <Figure label="Dimensions" value={spellSize(item)} />}
+            <Figure label="Weight" value={spellWeight(item)} />
+          </FigureRow>
+        </View>
+        {!isGroup && (
+          <IconButton
+            icon="create-outline"
+            ink="accent"
+            label="Measure"
+            onPress={() => router.push(`/measure/item?itemId=${item.id}`)}
+          />
+        )}
+      </View>
+    </Card>
+  )
+}
+
+function Facts({
+  title,
+  facts,
+}: {
+  title: string
+  facts: [string, string | null][]
+}): ReactNode {
+  if (facts.length === 0) return null
+  return (
+    <Section title={title}>
+      <View>
+        {facts.map(([label, value]) =>
+          value ? <FactRow key={label} label={label} value={value} /> : null,
+        )}
+      </View>
+    </Section>
+  )
+}
+
+function RelatedGear({
+  title,
+  items,
+  entries,
+}: {
+  title: string
+  items: Item[]
+  entries: GearEntry[]
+}): ReactNode {
+  return (
+    <Section title={title}>
+      <View>
+        {items.length === 0 && (
+          <Text ink="muted">Nothing is listed in it.</Text>
+        )}
+        {items.map((item) => (
+          <GearRow key={item.id} item={item} entries={entries} withWeight />
+        ))}
+      </View>
+    </Section>
+  )
+}
+
+function GearRecord({
+  record: { item: stored, parent, contents },
+  entries,
+}: {
+  record: ReadReply<'item'>
+  entries: GearEntry[]
+}): ReactNode {
+  const item = withEntries(stored, entries)
+  const categories = useRead('categories', {}, { forPicker: true }).remembered
+  const path = categoryPath(categories?.categories ?? [], item.categoryId)
+  return (
+    <>
+      <Measurements item={item} />
+      <Section title="Status">
+        <StatusChips item={item} status={item.status} />
+        <FactRow label="Holder" value={item.holderName ?? 'Nobody'} />
+      </Section>
+      {item.kind !== 'item' && (
+        <RelatedGear
+          title={item.kind === 'box' ? 'Contents' : 'Pieces'}
+          items={contents}
+          entries={entries}
+        />
+      )}
+      <Facts title="Technical specs" facts={Object.entries(item.specs)} />
+      <Facts
+        title="Details"
+        facts={[
+          ['Kind', KIND_LOOKS[item.kind].label],
+          ['Category', path.map(({ name }) => name).join(' › ')],
+          ['Serial', item.serial],
+          ['Old label', item.legacyCode],
+        ]}
+      />
+      {parent && (
+        <RelatedGear title="Part of" items={[parent]} entries={entries} />
+      )}
+    </>
+  )
+}
+
+export function GearRecordScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>()
+  const reading = useRead('item', { id })
+  const entries = useGearEntries()
+  const known = reading.remembered?.item
+  const report = (name: string): void =>
+    router.push({
+      pathname: '/report',
+      params: { targetType: 'item', targetId: id, name },
+    })
+  return (
+    <Page
+      title={known?.name ?? 'Item'}
+      subtitle={known?.code}
+      onRefresh={reading.reload}
+      footer={
+        known && (
+          <Button
+            label="Report damage"
+            icon="warning-outline"
+            onPress={() => report(known.name)}
+          />
+        )
+      }
+    >
+      <WhenRead reading={reading}>
+        {(record) => <GearRecord record={record} entries={entries} />}
+      </WhenRead>
+      {known && reading.state === 'offline' && (
+        <Section title="Status">
+          <StatusChips item={known} />
+        </Section>
+      )}
+      <QueuedRows entries={entriesAbout(entries, id)} />
+    </Page>
+  )
+}

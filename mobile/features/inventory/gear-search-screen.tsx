@@ -1,0 +1,111 @@
+import { useLocalSearchParams } from 'expo-router'
+import { useEffect, useState } from 'react'
+import { FlatList, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import type { ReactNode } from 'react'
+
+import { NAME_LIMIT } from '@film-crew/domain/fields'
+import { counted } from '@film-crew/domain/text'
+
+import { NothingHere } from '@/components/data/nothing-here.tsx'
+import { QueuedRows } from '@/components/data/queued-rows.tsx'
+import { Spinner, WhenRead } from '@/components/data/when-read.tsx'
+import { Page } from '@/components/layout/page.tsx'
+import { Button } from '@/components/ui/button.tsx'
+import { TextBox } from '@/components/ui/text-field.tsx'
+import { usePagedRead, useRead } from '@/lib/use-read.ts'
+import { CategoryPicker } from './category-picker.tsx'
+import { GearRow } from './gear-row.tsx'
+import { useGearEntries } from './use-gear-entries.ts'
+
+const TYPING_PAUSE_MS = 80
+
+function useAfterPause(typed: string): string {
+  const [settled, setSettled] = useState(typed)
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(typed), TYPING_PAUSE_MS)
+    return () => clearTimeout(timer)
+  }, [typed])
+  return settled
+}
+
+export function GearSearchScreen(): ReactNode {
+  const params = useLocalSearchParams<{ q?: string }>()
+  const [typed, setTyped] = useState(params.q?.slice(0, NAME_LIMIT) ?? '')
+  const [categoryId, setCategoryId] = useState<string | null>(null)
+  const q = useAfterPause(typed.trim())
+  const categories = useRead('categories', {}, { forPicker: true }).remembered
+  const results = usePagedRead(
+    'items',
+    { q, categoryId: categoryId ?? undefined },
+    { keepPrevious: true },
+  )
+  const entries = useGearEntries()
+  const { bottom } = useSafeAreaInsets()
+  const total = results.data?.[0]?.total
+
+  const whenEmpty = (
+    <View className="gap-4 pt-2">
+      <WhenRead reading={results}>
+        {() => (
+          <NothingHere icon="search-outline" message="No matches.">
+            {categoryId && (
+              <Button
+                label="Search all categories"
+                kind="quiet"
+                onPress={() => setCategoryId(null)}
+              />
+            )}
+          </NothingHere>
+        )}
+      </WhenRead>
+      {results.state === 'offline' && <QueuedRows entries={entries} />}
+    </View>
+  )
+
+  return (
+    <Page
+      title="Inventory"
+      subtitle={total === undefined ? ' ' : counted(total, 'item')}
+      scroll={false}
+      pinned={
+        <>
+          <TextBox
+            label="Search"
+            placeholder="Name, code or serial"
+            value={typed}
+            onChangeText={setTyped}
+            maxLength={NAME_LIMIT}
+            autoCapitalize="none"
+            autoCorrect={false}
+            clearButtonMode="while-editing"
+            enterKeyHint="search"
+          />
+          <CategoryPicker
+            categories={categories?.categories ?? []}
+            value={categoryId}
+            onChange={setCategoryId}
+          />
+        </>
+      }
+    >
+      <FlatList
+        // A new search starts from the top.
+        key={`${categoryId} ${q}`}
+        data={results.data?.flatMap(({ items }) => items)}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <GearRow item={item} entries={entries} />}
+        ListEmptyComponent={whenEmpty}
+        ListFooterComponent={
+          results.data && results.hasMore ? <Spinner /> : null
+        }
+        onEndReached={results.loadMore}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          paddingHorizontal: 16,
+          paddingBottom: bottom + 24,
+        }}
+      />
+    </Page>
+  )
+}

@@ -1,0 +1,66 @@
+import { View } from 'react-native'
+import type { ReactNode } from 'react'
+
+import { lacksMeasurements } from '@film-crew/domain/warehouse/measuring-run'
+import { spellSize, spellWeight } from '@film-crew/domain/warehouse/weights'
+import type { Piece } from '@film-crew/domain/warehouse/item-schemas'
+
+import { ListRow } from '@/components/data/list-row.tsx'
+import { EntryTag } from '@/components/data/queued-rows.tsx'
+import { Page } from '@/components/layout/page.tsx'
+import { Card } from '@/components/layout/section.tsx'
+import { Button } from '@/components/ui/button.tsx'
+import { Icon } from '@/components/ui/icon.tsx'
+import { Text } from '@/components/ui/text.tsx'
+import { leaveScreen } from '@/lib/navigate.ts'
+import { useQueued } from '@/lib/queue/use-queue.ts'
+import type { StatusLook } from '@/components/ui/status-tag.tsx'
+
+function outcomeOf(
+  piece: Piece,
+): Omit<StatusLook, 'tone'> & { ink: 'good' | 'muted' } {
+  if (piece.kind === 'group')
+    return { icon: 'layers-outline', ink: 'muted', label: spellWeight(piece) }
+  if (lacksMeasurements(piece))
+    return { icon: 'play-skip-forward-outline', ink: 'muted', label: 'Skipped' }
+  const label = `${spellSize(piece)} · ${spellWeight(piece)}`
+  return { icon: 'checkmark-circle-outline', ink: 'good', label }
+}
+
+export function RunSummary({ steps }: { steps: Piece[] }): ReactNode {
+  const unsent = useQueued('measurement.save').filter(
+    ({ state }) => state !== 'sent',
+  )
+  const asked = steps.filter(({ kind }) => kind !== 'group').length
+  const skipped = steps.filter(lacksMeasurements).length
+  return (
+    <Page
+      title="Summary"
+      footer={<Button label="Done" onPress={leaveScreen} />}
+    >
+      <Card tinted>
+        <View>
+          <Text kind="figure">{asked - skipped} done</Text>
+          {skipped > 0 && <Text ink="muted">{skipped} skipped</Text>}
+        </View>
+      </Card>
+      <View>
+        {steps.map((piece) => {
+          const { icon, ink, label } = outcomeOf(piece)
+          const entry = unsent.find(
+            ({ payload }) => payload.itemId === piece.id,
+          )
+          return (
+            <ListRow
+              key={piece.id}
+              title={piece.name}
+              detail={`${piece.code} · ${label}`}
+              leading={<Icon name={icon} ink={ink} />}
+              tags={entry && <EntryTag entry={entry} />}
+            />
+          )
+        })}
+      </View>
+    </Page>
+  )
+}

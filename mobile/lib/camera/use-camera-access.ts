@@ -1,0 +1,31 @@
+import { Camera } from 'expo-camera'
+import { useEffect, useState } from 'react'
+import { AppState } from 'react-native'
+
+import { prepareDecoder } from './camera-platform'
+
+export type CameraAccess = 'asking' | 'granted' | 'denied' | 'broken'
+
+/** Asks for the camera, and looks again when the user comes back from the system's settings. */
+export function useCameraAccess(): CameraAccess {
+  const [access, setAccess] = useState<CameraAccess>('asking')
+
+  useEffect(() => {
+    Promise.all([Camera.requestCameraPermissionsAsync(), prepareDecoder()])
+      .then(([{ granted }]) => setAccess(granted ? 'granted' : 'denied'))
+      .catch(() => setAccess('broken'))
+  }, [])
+
+  useEffect(() => {
+    if (access !== 'denied') return
+    const foreground = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') return
+      Camera.getCameraPermissionsAsync()
+        .then(({ granted }) => granted && setAccess('granted'))
+        .catch(() => setAccess('broken'))
+    })
+    return () => foreground.remove()
+  }, [access])
+
+  return access
+}
