@@ -25,6 +25,7 @@ import {
   addWarehouseRoutes,
   warehouseOpHandlers,
 } from '#/features/warehouse/warehouse-router.ts'
+import { addTimesheetRoutes } from '#/features/timesheets/timesheet-router.ts'
 import { servePublic } from '#/lib/http.ts'
 import { addWebBuild } from '#/lib/web-build.ts'
 import type { Company } from '#/lib/company.ts'
@@ -94,6 +95,7 @@ export function createApp(
   addAccountRoutes(api, company, proxyCount)
   addShootRoutes(api)
   addHoursRoutes(api)
+  addTimesheetRoutes(api)
   addFleetRoutes(api)
   addWarehouseRoutes(api)
   addOpRoutes(api, OP_HANDLERS)

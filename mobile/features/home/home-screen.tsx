@@ -14,6 +14,7 @@ import { useSignedIn } from '@/lib/session/use-session.ts'
 import { useNow } from '@/lib/use-now.ts'
 import { useRead } from '@/lib/use-read.ts'
 import { FleetBanner } from '../fleet/fleet-banner.tsx'
+import { HoursCard } from '../hours/hours-card.tsx'
 import { useBiometricOffer } from '../sign-in/use-biometric-offer.ts'
 import { FailedNotice, QueueBadge } from './queue-badge.tsx'
 
@@ -63,6 +64,7 @@ export function HomeScreen(): ReactNode {
     >
       {stored.permissions.includes('fleet') && <FleetBanner />}
       <FailedNotice />
+      {stored.permissions.includes('hours') && <HoursCard />}
       {sections.length > 0 ? (
         <View className="flex-row flex-wrap gap-y-2">
           {sections.map((section) => (

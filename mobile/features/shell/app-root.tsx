@@ -16,6 +16,7 @@ import {
   resumeSession,
   sessionState,
 } from '@/lib/session/session.ts'
+import { forgetSharedFiles } from '@/lib/share-file'
 import { useSignal } from '@/lib/signal.ts'
 import { LockScreen } from '../sign-in/lock-screen.tsx'
 
@@ -32,6 +33,7 @@ export function AppRoot(): ReactNode {
   const ready = phase !== 'starting' && (fontsLoaded || fontError !== null)
 
   useEffect(() => {
+    forgetSharedFiles()
     resumeSession().catch(() =>
       fallBackToPassword(
         'The phone’s storage could not be read. Sign in to try again.',

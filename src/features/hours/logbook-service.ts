@@ -1,17 +1,20 @@
 import { weekOf, weekRange } from '@film-crew/domain/calendar'
 import { totalsByShoot } from '@film-crew/domain/hours/figures'
+import type { WorkDay } from '@film-crew/domain/hours/hours-contract'
 import type { ReadQuery, ReadReply } from '@film-crew/domain/reads'
 
 import { companyDate } from '#/lib/company.ts'
-import type { UserScope } from '#/lib/company.ts'
+import type { Scope, UserScope } from '#/lib/company.ts'
 import { requireOwnDay } from './workday-service.ts'
 import {
   selectDayDatedBefore,
   selectDaysDated,
+  selectDaysFiltered,
   selectLatestDays,
   selectRevisions,
   selectTotals,
 } from './workday-store.ts'
+import type { DayFilter } from './workday-store.ts'
 
 const RECENT_DAYS = 30
 
@@ -55,4 +58,12 @@ export async function readRevisions(
       (await requireOwnDay(scope, id)).id,
     ),
   }
+}
+
+export function listDays(
+  { db }: Scope,
+  userId: string,
+  filter: DayFilter,
+): Promise<WorkDay[]> {
+  return selectDaysFiltered(db, userId, filter)
 }

@@ -1,0 +1,1 @@
+export { DayEditorScreen as default } from '@/features/hours/editor/day-editor-screen.tsx'

@@ -1,0 +1,1 @@
+export { DayHistoryScreen as default } from '@/features/hours/day-history-screen.tsx'

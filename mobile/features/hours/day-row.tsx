@@ -1,0 +1,198 @@
+import { clsx } from 'clsx'
+import { router } from 'expo-router'
+import { Pressable, View } from 'react-native'
+import type { ReactNode } from 'react'
+
+import { spellDate, spellDay } from '@film-crew/domain/calendar'
+import { spellDuration, spellShift } from '@film-crew/domain/hours/figures'
+import { DAY_MINUTES, spellClock } from '@film-crew/domain/hours/stamp'
+
+import { Icon } from '@/components/ui/icon.tsx'
+import { StatusTag, WAITING_LOOK } from '@/components/ui/status-tag.tsx'
+import { Text } from '@/components/ui/text.tsx'
+import { spanOfDay, ticksOf } from '@/lib/hours/clock-axis.ts'
+import type { ClockSpan } from '@/lib/hours/clock-axis.ts'
+import type { WeekDay } from './use-logged-days.ts'
+
+function shareOf(axis: ClockSpan, minutes: number): `${number}%` {
+  return `${(100 * minutes) / (axis.to - axis.from)}%`
+}
+
+export function ClockAxis({ axis }: { axis: ClockSpan }): ReactNode {
+  return (
+    <View
+      aria-hidden
+      className="ml-14 flex-row justify-between border-b border-hairline pb-1"
+    >
+      {ticksOf(axis).map((tick) => (
+        <Text key={tick} kind="caption" ink="muted" maxFontSizeMultiplier={1.3}>
+          {spellClock(tick === DAY_MINUTES ? tick : tick % DAY_MINUTES).slice(
+            0,
+            2,
+          )}
+        </Text>
+      ))}
+    </View>
+  )
+}
+
+function ShiftBar({ day, axis }: { day: WeekDay; axis: ClockSpan }): ReactNode {
+  const { from, to } = spanOfDay(day)
+  const overtime = day.overtimeMinutes ?? 0
+  return (
+    <View className="h-3 flex-row overflow-hidden rounded-bar bg-sunken">
+      {ticksOf(axis)
+        .slice(1, -1)
+        .map((tick) => (
+          <View
+            key={tick}
+            className="absolute h-3 w-px bg-hairline"
+            style={{ left: shareOf(axis, tick - axis.from) }}
+          />
+        ))}
+      <View style={{ width: shareOf(axis, from - axis.from) }} />
+      <View
+        className="min-w-1 flex-row gap-0.5 overflow-hidden rounded-bar"
+        style={{ width: shareOf(axis, Math.max(0, to - from)) }}
+      >
+        <View
+          className={
+            day.waiting
+              ? 'rounded-bar border border-accent bg-accent-tint'
+              : 'bg-primary'
+          }
+          style={{ flex: Math.max(1, to - from - overtime) }}
+        />
+        {overtime > 0 && (
+          <View className="bg-warn-fill" style={{ flex: overtime }} />
+        )}
+      </View>
+    </View>
+  )
+}
+
+function DateMark({
+  date,
+  isToday,
+  inline,
+}: {
+  date: string
+  isToday: boolean
+  inline?: boolean
+}): ReactNode {
+  return (
+    <View
+      className={clsx(
+        'min-w-12 items-start',
+        inline && 'flex-row flex-wrap items-baseline gap-x-1',
+      )}
+    >
+      <Text
+        kind={isToday ? 'tag' : 'caption'}
+        ink={isToday ? 'accent' : 'muted'}
+        maxFontSizeMultiplier={1.3}
+      >
+        {isToday && !inline ? 'Today' : spellDate(date, 'EEE')}
+      </Text>
+      <Text
+        kind={inline ? 'label' : 'title'}
+        ink={isToday ? 'accent' : inline ? 'muted' : 'ink'}
+        maxFontSizeMultiplier={1.3}
+      >
+        {spellDate(date, 'd')}
+      </Text>
+    </View>
+  )
+}
+
+function DayTags({ day }: { day: WeekDay }): ReactNode {
+  const { overtimeMinutes, turnaroundMinutes, turnaroundShort } = day
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      {day.waiting && <StatusTag {...WAITING_LOOK} />}
+      {overtimeMinutes === undefined && (
+        <StatusTag
+          icon="hourglass-outline"
+          tone="neutral"
+          label="Overtime when sent"
+        />
+      )}
+      {overtimeMinutes ? (
+        <StatusTag
+          icon="trending-up-outline"
+          tone="warn"
+          label={`Overtime ${spellDuration(overtimeMinutes)}`}
+        />
+      ) : null}
+      {typeof turnaroundMinutes === 'number' && (
+        <StatusTag
+          icon={turnaroundShort ? 'alert-circle' : 'bed-outline'}
+          tone={turnaroundShort ? 'urgent' : 'neutral'}
+          label={`${turnaroundShort ? 'Short turnaround' : 'Turnaround'} ${spellDuration(turnaroundMinutes)}`}
+        />
+      )}
+      {day.corrected && (
+        <StatusTag icon="create-outline" tone="neutral" label="Corrected" />
+      )}
+    </View>
+  )
+}
+
+export function DayRow({
+  day,
+  axis,
+  today,
+}: {
+  day: WeekDay
+  axis: ClockSpan
+  today: string
+}): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      onPress={() => router.push(`/hours/day?id=${day.id}&date=${day.date}`)}
+      className="flex-row gap-2 border-b border-hairline py-3 active:opacity-60"
+    >
+      <DateMark date={day.date} isToday={day.date === today} />
+      <View className="flex-1 gap-2">
+        <View className="flex-row items-start gap-3">
+          <View className="flex-1">
+            <Text kind="strong" numberOfLines={2}>
+              {day.shoot.name}
+            </Text>
+            <Text kind="small" ink="muted">
+              {spellShift(day)} ·{' '}
+              {day.mealMinutes > 0 ? `${day.mealMinutes} min meal` : 'no meal'}
+            </Text>
+          </View>
+          <Text kind="title">{spellDuration(day.workedMinutes)}</Text>
+        </View>
+        <ShiftBar day={day} axis={axis} />
+        <DayTags day={day} />
+      </View>
+    </Pressable>
+  )
+}
+
+export function FreeDayRow({
+  date,
+  today,
+}: {
+  date: string
+  today: string
+}): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Log ${spellDay(date)}`}
+      onPress={() => router.push(`/hours/day?date=${date}`)}
+      className="min-h-11 flex-row items-center gap-2 border-b border-hairline active:opacity-60"
+    >
+      <DateMark date={date} isToday={date === today} inline />
+      <Icon name="add" ink="accent" size={18} />
+      <Text kind="label" ink="accent">
+        {date === today ? 'Log today' : 'Log'}
+      </Text>
+    </Pressable>
+  )
+}

@@ -1,0 +1,53 @@
+import { useState } from 'react'
+import type { ReactNode } from 'react'
+
+import { ChipGroup } from '@/components/ui/chip.tsx'
+import { Field } from '@/components/ui/field.tsx'
+import { TextBox } from '@/components/ui/text-field.tsx'
+
+const USUAL = ['0', '30', '45', '60']
+const CHOICES = [
+  ...USUAL.map((value) => ({ value, label: value })),
+  { value: 'other', label: 'Other' },
+]
+
+export function MealField({
+  typed,
+  error,
+  onChange,
+}: {
+  typed: string
+  error?: string
+  onChange: (typed: string) => void
+}): ReactNode {
+  const [choseOther, setChoseOther] = useState(false)
+  const isOther = choseOther || !USUAL.includes(typed)
+  return (
+    <Field label="Meal break, in minutes" error={error}>
+      <ChipGroup
+        label="Meal break"
+        choices={CHOICES}
+        value={isOther ? 'other' : typed}
+        onChange={(value) => {
+          setChoseOther(value === 'other')
+          if (value !== 'other') onChange(value)
+        }}
+      />
+      {isOther && (
+        <TextBox
+          label="Meal minutes"
+          value={typed}
+          error={error}
+          inputMode="numeric"
+          autoFocus={choseOther}
+          selectTextOnFocus
+          onChangeText={(text) => {
+            // Or the box would vanish on the way to typing 300.
+            setChoseOther(true)
+            onChange(text)
+          }}
+        />
+      )}
+    </Field>
+  )
+}

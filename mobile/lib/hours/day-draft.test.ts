@@ -1,0 +1,278 @@
+import { afterEach, describe, expect, test, vi } from 'vitest'
+
+import { spellDuration, workedIn } from '@film-crew/domain/hours/figures'
+
+import {
+  draftOfDay,
+  payloadOfDraft,
+  readDraft,
+  stepClock,
+} from './day-draft.ts'
+import { proposeDate, proposeDraft, restedAt } from './day-proposal.ts'
+import type { DayDraft } from './day-draft.ts'
+import type { LoggedDay } from './logged-days.ts'
+
+afterEach(() => vi.unstubAllEnvs())
+
+const SHOOT = { kind: 'listed', id: 'a', name: 'Faro' } as const
+const now = new Date('2027-01-06T12:00:00Z')
+
+function logged(
+  startAt: string,
+  endAt: string,
+  more: Partial<LoggedDay> = {},
+): LoggedDay {
+  const terms = { standardDayMinutes: 600, minTurnaroundMinutes: 720 }
+  return {
+    id: 'day',
+    date: startAt.slice(0, 10),
+    startAt,
+    endAt,
+    mealMinutes: 0,
+    note: '',
+    shoot: SHOOT,
+    terms,
+    corrected: false,
+    waiting: false,
+    ...more,
+  }
+}
+
+function typed(
+  startDate: string,
+  start: string,
+  end: string,
+  more: Partial<DayDraft> = {},
+  knownDays: LoggedDay[] = [],
+) {
+  const draft = {
+    startDate,
+    start,
+    end,
+    countsForDayBefore: false,
+    meal: '0',
+    shoot: SHOOT,
+    note: '',
+    ...more,
+  }
+  const read = readDraft(draft, { id: 'new', now, knownDays })
+  return {
+    ...read,
+    worked: read.shift && spellDuration(workedIn(read.shift)),
+    payload: payloadOfDraft('new', draft, read),
+  }
+}
+
+function corrected(day: LoggedDay, changes: Partial<DayDraft>) {
+  return readDraft(
+    { ...draftOfDay(day), ...changes },
+    { id: day.id, now, knownDays: [day], kept: day },
+  )
+}
+
+describe.each([
+  {
+    zone: 'Europe/Madrid',
+    forward: ['2026-03-28', '2026-03-29'],
+    back: '2026-10-25',
+    twice: '02:30',
+    offsets: [120, 60],
+  },
+  {
+    zone: 'America/Los_Angeles',
+    forward: ['2026-03-07', '2026-03-08'],
+    back: '2026-11-01',
+    twice: '01:30',
+    offsets: [-420, -480],
+  },
+  {
+    zone: 'Australia/Adelaide',
+    forward: ['2026-10-03', '2026-10-04'],
+    back: '2026-04-05',
+    twice: '02:30',
+    offsets: [630, 570],
+  },
+])(
+  'in $zone',
+  ({ zone, forward: [eve = '', forward = ''], back, twice, offsets }) => {
+    const inZone = (name: string, body: () => void) =>
+      test(name, () => {
+        vi.stubEnv('TZ', zone)
+        body()
+      })
+
+    inZone(
+      '10:30 to 01:15 ends the next day and stays on its start’s date',
+      () => {
+        expect(
+          typed('2026-06-10', '1030', '115', { meal: '60' }),
+        ).toMatchObject({
+          worked: '13:45',
+          payload: {
+            date: '2026-06-10',
+            endAt: expect.stringMatching(/^2026-06-11T01:15/),
+          },
+        })
+      },
+    )
+
+    inZone(
+      'a night when the clocks go forward is an hour shorter, and its skipped time is refused',
+      () => {
+        expect(typed(eve, '20:00', '08:00', { meal: '30' }).worked).toBe(
+          '10:30',
+        )
+        expect(typed(forward, '02:30', '10:00').errors.start).toMatch(
+          /^The clocks skipped 02:30/,
+        )
+        expect(typed(eve, '20:00', '02:30').errors.end).toMatch(
+          /^The clocks skipped 02:30/,
+        )
+        expect(typed(forward, '01:00', '02:30').errors.end).toMatch(
+          /^The clocks skipped 02:30/,
+        )
+      },
+    )
+
+    inZone('a time that came twice is asked about', () => {
+      expect(typed(back, '00:30', twice)).toMatchObject({
+        payload: null,
+        errors: { end: expect.stringContaining('came twice') },
+      })
+      const [first, second] = offsets.map((endOffset) =>
+        workedIn(typed(back, '00:30', twice, { endOffset }).shift!),
+      )
+      expect(second! - first!).toBe(60)
+    })
+
+    inZone(
+      'correcting only the end of a Madrid day leaves its start where it was',
+      () => {
+        const { shift } = corrected(
+          logged('2026-10-25T02:05:00+02:00', '2026-10-25T04:00:00+01:00'),
+          { end: '05:00' },
+        )
+        expect(shift).toMatchObject({
+          startAt: '2026-10-25T02:05:00+02:00',
+          endAt: '2026-10-25T05:00:00+01:00',
+        })
+        expect(spellDuration(workedIn(shift!))).toBe('3:55')
+      },
+    )
+
+    inZone(
+      'a day logged elsewhere keeps its offset, and an untouched 24-hour day its length',
+      () => {
+        expect(
+          corrected(
+            logged('2026-06-10T08:00:00+05:45', '2026-06-10T18:00:00+05:45'),
+            { start: '7' },
+          ).shift?.startAt,
+        ).toBe('2026-06-10T07:00:00+05:45')
+        expect(
+          corrected(
+            logged('2026-06-10T08:00:00+02:00', '2026-06-11T08:00:00+02:00'),
+            { meal: '60' },
+          ).shift?.endAt,
+        ).toBe('2026-06-11T08:00:00+02:00')
+      },
+    )
+
+    inZone('mistakes are named beside their field', () => {
+      expect(typed('2026-06-10', '8.5', '25:00').errors).toMatchObject({
+        start: expect.any(String),
+        end: expect.any(String),
+      })
+      expect(typed('2026-06-10', '9', '10', { meal: '90' }).errors.meal).toBe(
+        'The meal break must be shorter than the shift',
+      )
+      expect(typed('2026-06-10', '9', '9').errors.end).toBe(
+        'The end must be after the start',
+      )
+      expect(typed('2026-06-10', '9', '20', { meal: '241' }).payload).toBeNull()
+      expect(typed('', '9', '20').errors.date).toBe('Choose the date')
+    })
+
+    inZone('an overlap names the first day, and a twin is found', () => {
+      const { startAt, endAt } = typed('2026-06-10', '8', '14').shift!
+      const first = logged(startAt, endAt)
+      expect(
+        typed('2026-06-10', '13', '18', { shoot: { ...SHOOT, id: 'b' } }, [
+          first,
+        ]).errors.start,
+      ).toBe('Overlaps Faro, Wed 10 Jun 08:00–14:00')
+      expect(typed('2026-06-10', '15', '18', {}, [first])).toMatchObject({
+        twin: first,
+        payload: null,
+      })
+    })
+
+    inZone('only a start before 06:00 can count for the day before', () => {
+      expect(
+        typed('2026-06-10', '5:59', '12', { countsForDayBefore: true }).date,
+      ).toBe('2026-06-09')
+      expect(
+        typed('2026-06-10', '6', '12', { countsForDayBefore: true }).date,
+      ).toBe('2026-06-10')
+    })
+
+    inZone(
+      'the proposal is the latest shift like the last whose start has passed',
+      () => {
+        const night = [
+          logged('2026-06-08T20:00:00+02:00', '2026-06-09T08:00:00+02:00'),
+        ]
+        expect(proposeDate(night, new Date('2026-06-10T08:00:00'))).toBe(
+          '2026-06-09',
+        )
+        expect(proposeDate(night, new Date('2026-06-10T20:00:00'))).toBe(
+          '2026-06-10',
+        )
+
+        const afterMidnight = [
+          logged('2026-06-09T01:00:00+02:00', '2026-06-09T09:00:00+02:00', {
+            date: '2026-06-08',
+            note: 'Rain',
+          }),
+        ]
+        const date = proposeDate(afterMidnight, new Date('2026-06-10T09:00:00'))
+        expect(proposeDraft(date, afterMidnight, undefined)).toMatchObject({
+          startDate: '2026-06-10',
+          countsForDayBefore: true,
+          start: '01:00',
+          note: '',
+        })
+        expect(Date.parse(restedAt(night)!)).toBe(
+          Date.parse('2026-06-09T20:00:00+02:00'),
+        )
+      },
+    )
+  },
+)
+
+test('a closed shoot is not proposed', () => {
+  const shoots = ['a', 'b', 'c'].map((id) => ({
+    id,
+    name: id,
+    standardDayHours: 10,
+    minTurnaroundHours: 12,
+    active: id !== 'a',
+  }))
+  expect(
+    proposeDraft(
+      '2026-06-10',
+      [logged('2026-06-08T08:00:00+02:00', '2026-06-08T18:00:00+02:00')],
+      shoots,
+    ).shoot,
+  ).toBeNull()
+})
+
+test('steps land on quarters and wrap at midnight', () => {
+  expect([
+    stepClock(487, 1),
+    stepClock(487, -1),
+    stepClock(480, -1),
+    stepClock(0, -1),
+    stepClock(1425, 1),
+  ]).toEqual(['08:15', '08:00', '07:45', '23:45', '00:00'])
+})

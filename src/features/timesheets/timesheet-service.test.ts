@@ -1,0 +1,131 @@
+import { randomUUID } from 'node:crypto'
+import { parse } from 'csv-parse/sync'
+import { extractText } from 'unpdf'
+import { expect, test } from 'vitest'
+
+import { shiftDate } from '@film-crew/domain/calendar'
+
+import { serverForFile } from '#/testing/test-server.ts'
+import type { TestPerson } from '#/testing/test-server.ts'
+import { makeTimesheet } from './timesheet-service.ts'
+
+const server = serverForFile()
+
+async function log(crew: TestPerson, shootId: string, date: string, more = {}) {
+  const day = {
+    id: randomUUID(),
+    shootId,
+    startAt: `${date}T08:00+02:00`,
+    endAt: `${date}T18:50+02:00`,
+    mealMinutes: 30,
+    ...more,
+  }
+  expect((await crew.op('workday.save', day)).status).toBe(200)
+  return day.id
+}
+const rowsOf = (csv: Buffer) =>
+  parse<Record<string, string>>(csv, { bom: true, columns: true })
+const pagesOf = async (pdf: Buffer) =>
+  (await extractText(new Uint8Array(pdf))).text
+
+test('three days of 10:20 are 31:00 with 1:00 overtime, on one’s own sheet only', async () => {
+  const [crew, other, shoot] = [
+    await server.hire(['hours'], 'Łukasz Peña'),
+    await server.hire(['hours']),
+    await server.addShoot(),
+  ]
+  for (const date of ['2026-05-04', '2026-05-05', '2026-05-06', '2026-05-11'])
+    await log(crew, shoot.id, date)
+  await log(other, shoot.id, '2026-05-04')
+  const week = '/timesheet?from=2026-05-04&to=2026-05-10'
+
+  const rows = rowsOf((await crew.get(week)).body)
+  expect(rows).toHaveLength(3)
+  expect(rows[1]).toMatchObject({
+    person: 'Łukasz Peña',
+    date: '2026-05-05',
+    start: '08:00',
+    end: '18:50',
+    worked: '10:20',
+    worked_minutes: '620',
+    overtime: '0:20',
+    turnaround: '13:10',
+    turnaround_short: 'no',
+  })
+  const [page] = await pagesOf((await crew.get(`${week}&format=pdf`)).body)
+  expect(page).toContain('All shoots 3 31:00 (1860) 1:00 (60)')
+  expect(page).toContain('Łukasz Peña: signature and date')
+  expect(
+    (await crew.get('/timesheet?from=2026-05-10&to=2026-05-04')).status,
+  ).toBe(400)
+})
+
+test('names and notes stay one text cell in a spreadsheet', async () => {
+  const crew = await server.hire(['hours'])
+  await log(
+    crew,
+    (await server.addShoot({ name: 'Muñoz; Día 1' })).id,
+    '2026-05-04',
+    { note: 'Said "cut",\nthen left' },
+  )
+  await log(crew, (await server.addShoot({ name: '=1+1' })).id, '2026-05-05', {
+    note: '@SUM(A1)',
+  })
+  const csv = (await crew.get('/timesheet')).body
+
+  expect(csv.toString()).toMatch(/^\ufeffperson,.*"Muñoz; Día 1"/s)
+  expect(rowsOf(csv)).toMatchObject([
+    { shoot: 'Muñoz; Día 1', note: 'Said "cut",\nthen left' },
+    { shoot: "'=1+1", note: "'@SUM(A1)" },
+  ])
+})
+
+test('a long sheet has every day once, and a heading on every page', async () => {
+  const [crew, shoot] = [
+    await server.hire(['hours']),
+    await server.addShoot({ name: 'Largo' }),
+  ]
+  for (let day = 0; day < 60; day += 1)
+    await log(crew, shoot.id, shiftDate('2026-04-01', day), {
+      note: day === 17 ? 'W\n'.repeat(2000) : '',
+    })
+  const pages = await pagesOf(
+    (await crew.get(`/timesheet?format=pdf&shootId=${shoot.id}`)).body,
+  )
+
+  expect(pages.length).toBeGreaterThan(2)
+  for (const page of pages)
+    expect(page).toMatch(/Timesheet: Test Person.*Worked Overtime/s)
+  expect(pages.join('\n').match(/Largo 08:00 18:50/g)).toHaveLength(60)
+})
+
+test('changes after payday include deletions, moved days and changed turnarounds', async () => {
+  server.setClock('2026-06-01T10:00:00Z')
+  const [crew, shoot] = [await server.hire(['hours']), await server.addShoot()]
+  await log(crew, shoot.id, '2026-05-04')
+  const deleted = await log(crew, shoot.id, '2026-05-05')
+  await log(crew, shoot.id, '2026-05-06')
+  await log(crew, shoot.id, '2026-05-07')
+  const moved = await log(crew, shoot.id, '2026-05-31')
+  // Already 2 June in Madrid.
+  server.setClock('2026-06-01T22:30:00Z')
+  await crew.op('workday.delete', { id: deleted })
+  await log(crew, shoot.id, '2026-06-01', { id: moved })
+
+  const query = {
+    from: '2026-05-01',
+    to: '2026-05-31',
+    changedSince: '2026-06-02',
+    format: 'csv',
+  } as const
+  expect(
+    rowsOf(
+      await makeTimesheet(server.scope(), [{ ...crew, name: 'Crew' }], query),
+    ),
+  ).toMatchObject([
+    { date: '2026-05-05', deleted: 'yes', worked_minutes: '0' },
+    { date: '2026-05-06', corrected: 'no', turnaround: '37:10' },
+    { date: '2026-06-01', corrected: 'yes' },
+  ])
+  server.setClock()
+})
