@@ -1,0 +1,1 @@
+export { DocumentsTab as default } from '@/features/fleet/record/documents-tab.tsx'

@@ -1,0 +1,1 @@
+export { IdentityTab as default } from '@/features/fleet/record/identity-tab.tsx'

@@ -1,0 +1,1 @@
+export { IdentityScreen as default } from '@/features/fleet/forms/identity-screen.tsx'

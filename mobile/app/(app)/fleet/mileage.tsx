@@ -1,0 +1,1 @@
+export { MileageScreen as default } from '@/features/fleet/forms/mileage-screen.tsx'

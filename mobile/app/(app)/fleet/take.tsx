@@ -1,0 +1,1 @@
+export { TakeScreen as default } from '@/features/fleet/forms/take-screen.tsx'

@@ -1,0 +1,1 @@
+export { VoidScreen as default } from '@/features/fleet/forms/void-screen.tsx'

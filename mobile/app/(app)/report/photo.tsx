@@ -1,0 +1,1 @@
+export { AddPhotoScreen as default } from '@/features/photos/add-photo-screen.tsx'

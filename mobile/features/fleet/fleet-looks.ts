@@ -1,0 +1,67 @@
+import { spellDay } from '@film-crew/domain/calendar'
+import { DOCUMENT_NAMES } from '@film-crew/domain/fleet/documents'
+import { bookingToday } from '@film-crew/domain/fleet/vehicle'
+import type { DocumentKind, Standing } from '@film-crew/domain/fleet/documents'
+import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
+
+import type { IconName } from '@/components/ui/icon.tsx'
+import type { StatusLook } from '@/components/ui/status-tag.tsx'
+
+const STATUS_LOOKS: Record<Vehicle['status'], StatusLook> = {
+  available: {
+    icon: 'checkmark-circle-outline',
+    label: 'Available',
+    tone: 'good',
+  },
+  booked: { icon: 'calendar-outline', label: 'Booked', tone: 'accent' },
+  in_use: { icon: 'key-outline', label: 'In use', tone: 'accent' },
+  workshop: { icon: 'build-outline', label: 'Workshop', tone: 'neutral' },
+}
+
+export function statusLook({ status, retired }: Vehicle): StatusLook {
+  return retired
+    ? { icon: 'archive-outline', label: 'Retired', tone: 'neutral' }
+    : STATUS_LOOKS[status]
+}
+
+/** Who has it, who has booked it, or when it is next wanted. */
+export function spellAvailability(today: string, vehicle: Vehicle): string {
+  const { trip, nextBooking } = vehicle
+  if (trip) return [trip.driverName, trip.shootName].filter(Boolean).join(' · ')
+  if (!nextBooking) return ''
+  if (bookingToday(today, vehicle)) return nextBooking.shootName ?? ''
+  return `${nextBooking.shootName ?? 'Workshop'} on ${spellDay(nextBooking.date)}`
+}
+
+export const DOCUMENT_ICONS: Record<DocumentKind, IconName> = {
+  inspection: 'clipboard-outline',
+  insurance: 'shield-checkmark-outline',
+  transport_card: 'card-outline',
+}
+
+export const STANDING_LOOKS: Record<Standing['state'], StatusLook> = {
+  valid: { icon: 'checkmark-circle-outline', label: 'Valid', tone: 'good' },
+  soon: { icon: 'time-outline', label: 'Expires soon', tone: 'warn' },
+  expired: { icon: 'alert-circle-outline', label: 'Expired', tone: 'urgent' },
+  missing: { icon: 'help-circle-outline', label: 'Missing', tone: 'warn' },
+  not_required: {
+    icon: 'remove-circle-outline',
+    label: 'Not required',
+    tone: 'neutral',
+  },
+}
+
+/** Names the document too: "Insurance expires soon". */
+export function warningLook({ kind, state }: Standing): StatusLook {
+  const look = STANDING_LOOKS[state]
+  return {
+    ...look,
+    label: `${DOCUMENT_NAMES[kind]} ${look.label.toLowerCase()}`,
+  }
+}
+
+export const URGENT_FAULT_LOOK: StatusLook = {
+  icon: 'warning-outline',
+  label: 'Urgent fault',
+  tone: 'urgent',
+}

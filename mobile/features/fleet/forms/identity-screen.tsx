@@ -1,0 +1,154 @@
+import { useLocalSearchParams } from 'expo-router'
+import { useState } from 'react'
+import { View } from 'react-native'
+import type { TextInputProps } from 'react-native'
+import type { ReactNode } from 'react'
+
+import { foldPlate } from '@film-crew/domain/fleet/plate'
+import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
+
+import { WhenRead } from '@/components/data/when-read.tsx'
+import { FormPage } from '@/components/layout/form-page.tsx'
+import { Page } from '@/components/layout/page.tsx'
+import { Section } from '@/components/layout/section.tsx'
+import { Chip } from '@/components/ui/chip.tsx'
+import { CalendarField } from '@/components/ui/calendar-field.tsx'
+import {
+  IDENTITY_GROUPS,
+  readIdentityForm,
+  textsOf,
+} from '@/lib/fleet/identity-form.ts'
+import type { IdentityField, IdentityTexts } from '@/lib/fleet/identity-form.ts'
+import { useKnownFleet } from '@/lib/fleet/use-fleet.ts'
+import { newId } from '@/lib/new-id.ts'
+import { useEntryForm, useRetriedEntry } from '@/lib/queue/use-entry-form.ts'
+import { isUnsent, useQueued } from '@/lib/queue/use-queue.ts'
+import { useRead } from '@/lib/use-read.ts'
+import { SuggestedField } from './suggested-field.tsx'
+
+const KEYBOARDS: Partial<Record<string, TextInputProps>> = {
+  capitals: { autoCapitalize: 'characters', autoCorrect: false },
+  whole: { inputMode: 'numeric' },
+  phone: { inputMode: 'tel' },
+  long: { multiline: true },
+}
+
+interface InputProps {
+  field: IdentityField
+  value: string
+  error: string | undefined
+  onChange: (value: string) => void
+}
+
+function IdentityInput({ field, onChange, ...shown }: InputProps): ReactNode {
+  const { label, unit, input, suggestions } = field
+  return (
+    <View
+      className={
+        input === 'whole' && unit !== 'km' ? 'grow basis-32' : 'w-full gap-2'
+      }
+    >
+      {input === 'date' ? (
+        <CalendarField {...shown} label={label} onChange={onChange} />
+      ) : (
+        <SuggestedField
+          {...shown}
+          {...KEYBOARDS[input ?? '']}
+          label={unit ? `${label} (${unit})` : label}
+          suggestions={suggestions}
+          onChangeText={onChange}
+        />
+      )}
+      {input === 'date' && shown.value ? (
+        <View className="items-start">
+          <Chip icon="close" label="Clear date" onPress={() => onChange('')} />
+        </View>
+      ) : null}
+    </View>
+  )
+}
+
+function IdentityForm({ vehicle }: { vehicle?: Vehicle }): ReactNode {
+  const earlier = useRetriedEntry('vehicle.save')?.payload
+  const { vehicles, live } = useKnownFleet()
+  const [id] = useState(vehicle?.id ?? earlier?.id ?? newId)
+  const waiting = useQueued('vehicle.save')
+    .filter((entry) => isUnsent(entry) && entry.payload.id === id)
+    .map(({ payload }) => payload)
+  const stored = textsOf(Object.assign({}, vehicle, ...waiting))
+  // Only the edits are state, so that the other fields follow a fresher read.
+  const [edits, setEdits] = useState<Partial<IdentityTexts>>({})
+  const [tried, setTried] = useState(false)
+  const form = useEntryForm({ dirty: Object.keys(edits).length > 0 })
+
+  const typed = {
+    ...(earlier ? textsOf({ ...stored, ...earlier }) : stored),
+    ...edits,
+  }
+  const { entry, errors } = readIdentityForm(id, typed, stored)
+  const twin = vehicles?.find(
+    (other) =>
+      live &&
+      other.id !== id &&
+      foldPlate(other.plate) === foldPlate(typed.plate),
+  )
+  if (twin)
+    errors.plate = `${twin.plate} is already in the fleet${twin.retired ? ', retired' : ''}`
+  const toCheck = IDENTITY_GROUPS.flatMap(({ fields }) => fields)
+    .filter(({ name }) => tried && errors[name])
+    .map(({ label }) => label)
+
+  async function save(): Promise<void> {
+    setTried(true)
+    if (entry && !twin)
+      await form.submit({ type: 'vehicle.save', payload: entry })
+  }
+
+  return (
+    <FormPage
+      title={vehicle ? 'Edit vehicle' : 'Add vehicle'}
+      subtitle={vehicle?.plate ?? 'Plate, model and type are enough'}
+      onSubmit={save}
+      saving={form.saving}
+      problem={
+        toCheck.length > 0 ? `Check: ${toCheck.join(', ')}` : form.problem
+      }
+    >
+      {IDENTITY_GROUPS.map(({ title, fields }) => (
+        <Section key={title} title={title}>
+          <View className="flex-row flex-wrap gap-x-3 gap-y-4">
+            {fields
+              .filter(({ name }) => !vehicle || name !== 'odometerKm')
+              .map((field) => (
+                <IdentityInput
+                  key={field.name}
+                  field={field}
+                  value={typed[field.name]}
+                  error={tried ? errors[field.name] : undefined}
+                  onChange={(value) =>
+                    setEdits((before) => ({ ...before, [field.name]: value }))
+                  }
+                />
+              ))}
+          </View>
+        </Section>
+      ))}
+    </FormPage>
+  )
+}
+
+function EditedVehicle({ id }: { id: string }): ReactNode {
+  const reading = useRead('vehicle', { id })
+  if (reading.remembered)
+    return <IdentityForm vehicle={reading.remembered.vehicle} />
+  return (
+    <Page blue title="Edit vehicle">
+      <WhenRead reading={reading} />
+    </Page>
+  )
+}
+
+export function IdentityScreen(): ReactNode {
+  const { vehicleId } = useLocalSearchParams<{ vehicleId?: string }>()
+  return vehicleId ? <EditedVehicle id={vehicleId} /> : <IdentityForm />
+}

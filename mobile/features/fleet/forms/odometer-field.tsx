@@ -1,0 +1,63 @@
+import { router } from 'expo-router'
+import { View } from 'react-native'
+import type { ReactNode } from 'react'
+
+import { spellKm } from '@film-crew/domain/fleet/odometer'
+
+import { Chip } from '@/components/ui/chip.tsx'
+import { TextField } from '@/components/ui/text-field.tsx'
+import type { Odometer } from '@/lib/fleet/use-odometer.ts'
+
+interface Props {
+  odometer: Odometer
+  vehicleId: string | undefined
+  showError: boolean
+  /** A van that has stood still shows its last reading, so taking it needs no typing. */
+  offerLast?: boolean
+}
+
+export function OdometerField({
+  odometer,
+  vehicleId,
+  showError,
+  offerLast,
+}: Props): ReactNode {
+  const { typed, setTyped, km = 0, lastKm, error, isTooLow } = odometer
+  const hint =
+    lastKm === undefined
+      ? undefined
+      : km > lastKm
+        ? `${spellKm(km - lastKm)} since the last reading, ${spellKm(lastKm)}`
+        : `Last reading ${spellKm(lastKm)}`
+  const offersLast = offerLast && lastKm !== undefined && !typed
+  return (
+    <View className="items-start gap-2">
+      <TextField
+        large
+        label="Odometer (km)"
+        className="w-full"
+        inputMode="numeric"
+        autoFocus={!offerLast && vehicleId !== undefined}
+        maxLength={12}
+        value={typed}
+        onChangeText={setTyped}
+        hint={offersLast ? undefined : hint}
+        error={showError ? error : undefined}
+      />
+      {offersLast && (
+        <Chip
+          icon="speedometer-outline"
+          label={`Still ${spellKm(lastKm)}`}
+          onPress={() => setTyped(String(lastKm))}
+        />
+      )}
+      {showError && isTooLow && (
+        <Chip
+          icon="time-outline"
+          label="Void a wrong reading in History"
+          onPress={() => router.push(`/fleet/${vehicleId}/history`)}
+        />
+      )}
+    </View>
+  )
+}

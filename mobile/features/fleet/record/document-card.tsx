@@ -1,0 +1,169 @@
+import { useState } from 'react'
+import { View } from 'react-native'
+import type { ReactNode } from 'react'
+
+import { spellDate } from '@film-crew/domain/calendar'
+import {
+  DOCUMENT_NAMES,
+  spellDaysLeft,
+} from '@film-crew/domain/fleet/documents'
+import type {
+  DocumentKind,
+  Standing,
+  VehicleDocument,
+} from '@film-crew/domain/fleet/documents'
+import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
+
+import { Figure, FigureRow } from '@/components/data/figure.tsx'
+import { Card } from '@/components/layout/section.tsx'
+import { Button, IconButton } from '@/components/ui/button.tsx'
+import { Icon } from '@/components/ui/icon.tsx'
+import { StatusTag } from '@/components/ui/status-tag.tsx'
+import { Text } from '@/components/ui/text.tsx'
+import { TONES } from '@/components/ui/tones.ts'
+import { PhotoStrip } from '@/features/photos/photo-strip.tsx'
+import { DOCUMENT_ICONS, STANDING_LOOKS } from '../fleet-looks.ts'
+import { useDocumentActions } from './use-document-actions.ts'
+
+interface Props {
+  vehicle: Vehicle
+  today: string
+  kind: DocumentKind
+  state: Standing['state']
+  current: VehicleDocument | undefined
+  earlier: VehicleDocument[]
+}
+
+function CurrentDocument({
+  today,
+  document,
+}: {
+  today: string
+  document: VehicleDocument
+}): ReactNode {
+  const { kind, state, expiresOn, number, issuer, photoIds } = document
+  const { ink } =
+    TONES[state === 'valid' ? 'neutral' : STANDING_LOOKS[state].tone]
+  return (
+    <>
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <Text kind="title">{spellDate(expiresOn)}</Text>
+        <Text kind="label" ink={ink}>
+          {spellDaysLeft(today, expiresOn)}
+        </Text>
+      </View>
+      {number || issuer ? (
+        <FigureRow>
+          {number ? (
+            <Figure label="Number" size="small" value={number} />
+          ) : null}
+          {issuer ? (
+            <Figure label="Issuer" size="small" value={issuer} />
+          ) : null}
+        </FigureRow>
+      ) : null}
+      <PhotoStrip photos={photoIds} title={DOCUMENT_NAMES[kind]} />
+    </>
+  )
+}
+
+function EarlierDocument({
+  document,
+  onChange,
+}: {
+  document: VehicleDocument
+  onChange: () => Promise<void>
+}): ReactNode {
+  const { kind, expiresOn, number, issuer, photoIds } = document
+  const until = `until ${spellDate(expiresOn)}`
+  return (
+    <View className="gap-2 border-t border-hairline pt-2">
+      <View className="flex-row items-center">
+        <View className="flex-1">
+          <Text kind="label">Valid {until}</Text>
+          {number || issuer ? (
+            <Text kind="small" ink="muted">
+              {[number, issuer].filter(Boolean).join(' · ')}
+            </Text>
+          ) : null}
+        </View>
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={`Change the one ${until}`}
+          onPress={onChange}
+        />
+      </View>
+      <PhotoStrip
+        photos={photoIds}
+        title={`${DOCUMENT_NAMES[kind]} ${until}`}
+      />
+    </View>
+  )
+}
+
+export function DocumentCard(props: Props): ReactNode {
+  const { vehicle, today, kind, state, current, earlier } = props
+  const { file, setRequired, offerChanges } = useDocumentActions(vehicle, kind)
+  const [showsEarlier, setShowsEarlier] = useState(false)
+  const name = DOCUMENT_NAMES[kind].toLowerCase()
+  const isWaived = state === 'not_required'
+  const verb = current ? 'Renew' : 'Add'
+  const isDue = state === 'soon' || state === 'expired'
+
+  return (
+    <Card>
+      <View className="flex-row flex-wrap items-center gap-2">
+        <Icon name={DOCUMENT_ICONS[kind]} ink="muted" />
+        <Text role="heading" aria-level={2} kind="strong" className="grow">
+          {DOCUMENT_NAMES[kind]}
+        </Text>
+        <StatusTag {...STANDING_LOOKS[state]} />
+      </View>
+      {current && <CurrentDocument today={today} document={current} />}
+      <View className="flex-row flex-wrap items-center gap-2">
+        {!isWaived && (
+          <Button
+            label={verb}
+            spokenLabel={`${verb} ${name}`}
+            kind={isDue ? 'primary' : 'secondary'}
+            className="grow"
+            onPress={file}
+          />
+        )}
+        {!current && (
+          <Button
+            label={isWaived ? 'Mark as required' : 'Not required'}
+            spokenLabel={`${isWaived ? 'Mark as required' : 'Not required'}: ${name}`}
+            kind="secondary"
+            className="grow"
+            onPress={() => setRequired(isWaived)}
+          />
+        )}
+        {earlier.length > 0 && (
+          <Button
+            label={`Earlier (${earlier.length})`}
+            spokenLabel={`Earlier (${earlier.length}): ${name}`}
+            icon={showsEarlier ? 'chevron-up' : 'chevron-down'}
+            kind="quiet"
+            onPress={() => setShowsEarlier(!showsEarlier)}
+          />
+        )}
+        {current && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={`Change ${name}`}
+            onPress={() => offerChanges(current, true)}
+          />
+        )}
+      </View>
+      {showsEarlier &&
+        earlier.map((document) => (
+          <EarlierDocument
+            key={document.id}
+            document={document}
+            onChange={() => offerChanges(document, false)}
+          />
+        ))}
+    </Card>
+  )
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react'
+
+import { spellDay, spellMoment } from '@film-crew/domain/calendar'
+
+import { Notice } from '@/components/data/notice.tsx'
+import { useRead } from '@/lib/use-read.ts'
+
+/** Answers "who had it on the 14th?", also in the middle of a long trip. */
+export function DriversOnDate({
+  id,
+  date,
+}: {
+  id: string
+  date: string
+}): ReactNode {
+  const trips = useRead('vehicleTrips', { id, date }).data?.trips
+  if (trips?.length === 0) {
+    return (
+      <Notice
+        tone="neutral"
+        icon="person-outline"
+        label={`Nobody had it on ${spellDay(date)}`}
+      />
+    )
+  }
+  return trips?.map(
+    (trip) =>
+      trip.kind === 'trip' && (
+        <Notice
+          key={trip.id}
+          tone="accent"
+          icon="person-outline"
+          label={`${trip.userName} had it on ${spellDay(date)}`}
+          detail={[
+            trip.shootName,
+            `Taken ${spellMoment(trip.at)}`,
+            trip.returnedAt
+              ? `Returned ${spellMoment(trip.returnedAt)}`
+              : 'Not returned',
+          ]
+            .filter(Boolean)
+            .join('\n')}
+        />
+      ),
+  )
+}

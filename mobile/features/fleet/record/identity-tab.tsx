@@ -1,0 +1,212 @@
+import { openURL } from 'expo-linking'
+import { router } from 'expo-router'
+import { View } from 'react-native'
+import type { ReactNode } from 'react'
+
+import { spellDate } from '@film-crew/domain/calendar'
+import { standingsOn } from '@film-crew/domain/fleet/documents'
+import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
+
+import { Figure, FigureRow } from '@/components/data/figure.tsx'
+import { FactRow } from '@/components/data/list-row.tsx'
+import { Notice } from '@/components/data/notice.tsx'
+import { Card, Section } from '@/components/layout/section.tsx'
+import { Button } from '@/components/ui/button.tsx'
+import { Text } from '@/components/ui/text.tsx'
+import { PhotoStrip } from '@/features/photos/photo-strip.tsx'
+import { IDENTITY_GROUPS, spellIdentity } from '@/lib/fleet/identity-form.ts'
+import { announceProblem, askToConfirm } from '@/lib/prompts.ts'
+import { useSignedIn } from '@/lib/session/use-session.ts'
+import { warningLook } from '../fleet-looks.ts'
+import { openVehicleReport } from '../fleet-routes.ts'
+import { VehicleCautions } from '../vehicle-cautions.tsx'
+import { TabBody } from './tab-body.tsx'
+import type { VehicleRecord } from './record-context.ts'
+
+/** These have a place of their own on the page. */
+const SHOWN_APART = ['plate', 'heightCm', 'payloadKg', 'notes']
+
+/** Answers "is it legal today?" when nothing has expired. */
+function PapersNotice({ vehicle, today }: VehicleRecord): ReactNode {
+  const standings = standingsOn(today, vehicle)
+  if (standings.some(({ state }) => state === 'expired')) return null
+  const [first] = standings
+    .filter(({ expiresOn }) => expiresOn)
+    .sort((one, other) =>
+      String(one.expiresOn).localeCompare(String(other.expiresOn)),
+    )
+  const missing = standings.filter(({ state }) => state === 'missing')
+  const open = (): void => router.navigate(`/fleet/${vehicle.id}/documents`)
+  if (missing[0]) {
+    const look = warningLook(missing[0])
+    const label =
+      missing.length > 1 ? `${missing.length} documents missing` : look.label
+    return <Notice {...look} label={label} onPress={open} />
+  }
+  if (!first?.expiresOn) return null
+  const until = spellDate(first.expiresOn)
+  return first.state === 'soon' ? (
+    <Notice
+      {...warningLook(first)}
+      detail={`Valid until ${until}`}
+      onPress={open}
+    />
+  ) : (
+    <Notice
+      tone="good"
+      icon="shield-checkmark-outline"
+      label={`Documents valid until ${until}`}
+      onPress={open}
+    />
+  )
+}
+
+function LoadFigures({ heightCm, payloadKg }: Vehicle): ReactNode {
+  return (
+    <Card tinted>
+      <FigureRow>
+        <Figure
+          label="Height"
+          icon="swap-vertical-outline"
+          size={heightCm ? 'figure' : 'small'}
+          value={heightCm ? `${(heightCm / 100).toFixed(2)} m` : 'Not set'}
+        />
+        <Figure
+          label="Payload"
+          icon="barbell-outline"
+          size={payloadKg ? 'figure' : 'small'}
+          value={payloadKg ? `${payloadKg.toLocaleString('en')} kg` : 'Not set'}
+        />
+      </FigureRow>
+    </Card>
+  )
+}
+
+function callAssistance(phone: string): Promise<unknown> {
+  // In "+44 (0)20 …" the bracketed zero is not dialled.
+  const digits = phone.replace(/^(\+.*)\(0\)/, '$1').replace(/[^\d+]/g, '')
+  return openURL(`tel:${digits}`).catch(() =>
+    announceProblem(`This device can’t call. The number is ${phone}.`),
+  )
+}
+
+function RetireButton({ id, plate, retired, trip }: Vehicle): ReactNode {
+  const { outbox } = useSignedIn()
+  async function change(): Promise<void> {
+    if (trip)
+      return announceProblem(`${trip.driverName} has not returned it yet`)
+    const question = {
+      title: `Retire ${plate}?`,
+      message:
+        'It leaves the fleet and its bookings from today are cancelled. Its record is kept.',
+      label: 'Retire',
+    }
+    if (!retired && !(await askToConfirm(question))) return
+    const payload = { vehicleId: id, retired: !retired }
+    await outbox
+      .add({ type: 'vehicle.retire', payload, about: plate })
+      .catch(announceProblem)
+  }
+  return (
+    <Button
+      label={retired ? 'Restore to the fleet' : 'Retire vehicle'}
+      icon={retired ? 'arrow-undo-outline' : 'archive-outline'}
+      kind="secondary"
+      onPress={change}
+    />
+  )
+}
+
+function IdentityFacts({ vehicle }: { vehicle: Vehicle }): ReactNode {
+  return IDENTITY_GROUPS.map(({ title, fields }) => {
+    const facts = fields
+      .filter(({ name }) => !SHOWN_APART.includes(name))
+      .flatMap((field) => {
+        const value = spellIdentity(field, vehicle)
+        return value ? [{ label: field.label, value }] : []
+      })
+    return (
+      facts.length > 0 && (
+        <View key={title} className="pt-2">
+          <Text role="heading" aria-level={2} kind="strong">
+            {title}
+          </Text>
+          {facts.map((fact) => (
+            <FactRow key={fact.label} {...fact} />
+          ))}
+        </View>
+      )
+    )
+  })
+}
+
+function Identity(record: VehicleRecord): ReactNode {
+  const { vehicle, today, openFaults } = record
+  const { id, plate, photoId, photoIds, assistancePhone, notes } = vehicle
+  const otherPhotos = photoIds.filter((other) => other !== photoId)
+  const portraitButton = (
+    <Button
+      label={photoId ? 'Change vehicle photo' : 'Add vehicle photo'}
+      icon="image-outline"
+      kind="secondary"
+      onPress={() =>
+        openVehicleReport('/report/photo', {
+          targetId: id,
+          name: plate,
+          portrait: 'yes',
+        })
+      }
+    />
+  )
+  return (
+    <>
+      {!vehicle.retired && (
+        <View className="gap-2">
+          <VehicleCautions
+            vehicle={vehicle}
+            today={today}
+            date={today}
+            urgentFault={openFaults[0]?.text}
+          />
+          <PapersNotice {...record} />
+        </View>
+      )}
+      <LoadFigures {...vehicle} />
+      {photoId ? (
+        <PhotoStrip wide photos={[photoId]} title={plate} />
+      ) : (
+        portraitButton
+      )}
+      {assistancePhone ? (
+        <Button
+          label="Call roadside assistance"
+          icon="call-outline"
+          kind="secondary"
+          onPress={() => callAssistance(assistancePhone)}
+        />
+      ) : null}
+      {notes ? (
+        <View className="gap-1 rounded-control bg-sunken p-4">
+          <Text kind="label" ink="muted">
+            Notes
+          </Text>
+          <Text selectable>{notes}</Text>
+        </View>
+      ) : null}
+      <IdentityFacts vehicle={vehicle} />
+      {otherPhotos.length > 0 && (
+        <Section title="Latest photos">
+          <PhotoStrip photos={otherPhotos} title={plate} />
+        </Section>
+      )}
+      <View className="gap-2 pt-2">
+        {photoId ? portraitButton : null}
+        <RetireButton {...vehicle} />
+      </View>
+    </>
+  )
+}
+
+export function IdentityTab(): ReactNode {
+  return <TabBody>{(record) => <Identity {...record} />}</TabBody>
+}

@@ -1,0 +1,122 @@
+import { useLocalSearchParams } from 'expo-router'
+import { Tabs } from 'expo-router/js-tabs'
+import { Pressable, View } from 'react-native'
+import type { ReactNode } from 'react'
+
+import { Page } from '@/components/layout/page.tsx'
+import { IconButton } from '@/components/ui/button.tsx'
+import { Icon } from '@/components/ui/icon.tsx'
+import { Text } from '@/components/ui/text.tsx'
+import { useKnownFleet } from '@/lib/fleet/use-fleet.ts'
+import { entriesAbout } from '@/lib/fleet/vehicle-entries.ts'
+import { usePalette } from '@/lib/palette.ts'
+import { useQueueContents } from '@/lib/queue/use-queue.ts'
+import { useRead } from '@/lib/use-read.ts'
+import { openFleetForm, openVehicleReport } from '../fleet-routes.ts'
+import { RecordContext } from './record-context.ts'
+import { RecordStatus } from './record-status.tsx'
+import { RECORD_TABS, RecordTabBar } from './record-tab-bar.tsx'
+
+function QuickActions({
+  id,
+  plate,
+}: {
+  id: string
+  plate?: string
+}): ReactNode {
+  const target = { targetId: id, name: plate ?? '' }
+  const actions = [
+    [
+      'Report fault',
+      'warning-outline',
+      () => openVehicleReport('/report', target),
+    ],
+    [
+      'Log mileage',
+      'speedometer-outline',
+      () => openFleetForm('mileage', { vehicleId: id }),
+    ],
+    [
+      'Add photo',
+      'camera-outline',
+      () => openVehicleReport('/report/photo', target),
+    ],
+  ] as const
+  return (
+    <View className="-my-2 flex-row">
+      {actions.map(([label, icon, open]) => (
+        <Pressable
+          key={label}
+          role="button"
+          onPress={open}
+          className="min-h-13 flex-1 items-center justify-center gap-0.5 active:opacity-60"
+        >
+          <Icon name={icon} ink="accent" size={22} />
+          <Text
+            kind="tag"
+            ink="accent"
+            maxFontSizeMultiplier={1.4}
+            className="text-center"
+          >
+            {label}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
+  )
+}
+
+export function RecordScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>()
+  const reading = useRead('vehicle', { id })
+  const { canvas } = usePalette()
+  const listed = useKnownFleet().vehicles?.find((one) => one.id === id)
+  const known = reading.remembered?.vehicle ?? listed
+  const entries = entriesAbout(useQueueContents().entries, {
+    id,
+    plate: known?.plate,
+  })
+  // The list's copy fills the header while the record loads, but not once it has failed to.
+  const shown = reading.state === 'loading' ? listed : reading.data?.vehicle
+  const exists = reading.state !== 'refused'
+
+  return (
+    <RecordContext value={{ id, reading, entries }}>
+      <Page
+        title={shown?.plate ?? 'Vehicle'}
+        subtitle={shown?.model}
+        scroll={false}
+        actions={
+          shown && (
+            <IconButton
+              icon="create-outline"
+              label="Edit vehicle"
+              onPress={() => openFleetForm('edit', { vehicleId: id })}
+            />
+          )
+        }
+        pinned={exists && <RecordStatus shown={shown} known={known} />}
+        footer={exists && <QuickActions id={id} plate={known?.plate} />}
+      >
+        <Tabs
+          backBehavior="none"
+          screenOptions={{
+            headerShown: false,
+            tabBarPosition: 'top',
+            sceneStyle: { backgroundColor: canvas },
+          }}
+          tabBar={({ state, navigation }) => (
+            <RecordTabBar
+              selected={state.routes[state.index]?.name}
+              onSelect={(name) => navigation.navigate(name, { id })}
+            />
+          )}
+        >
+          {RECORD_TABS.map(({ name }) => (
+            <Tabs.Screen key={name} name={name} initialParams={{ id }} />
+          ))}
+        </Tabs>
+      </Page>
+    </RecordContext>
+  )
+}

@@ -1,0 +1,86 @@
+import { View } from 'react-native'
+import type { ReactNode } from 'react'
+
+import { spellMoment } from '@film-crew/domain/calendar'
+import type { OpenTrip, Vehicle } from '@film-crew/domain/fleet/vehicle'
+
+import { Button } from '@/components/ui/button.tsx'
+import { StatusTag, WAITING_LOOK } from '@/components/ui/status-tag.tsx'
+import { Text } from '@/components/ui/text.tsx'
+import { keeperAfter } from '@/lib/fleet/vehicle-entries.ts'
+import { askToConfirm } from '@/lib/prompts.ts'
+import { isUnsent } from '@/lib/queue/use-queue.ts'
+import { useSignedIn } from '@/lib/session/use-session.ts'
+import { spellAvailability, statusLook } from '../fleet-looks.ts'
+import { openFleetForm } from '../fleet-routes.ts'
+import { useOpenRecord } from './record-context.ts'
+
+async function closeForgottenTrip(
+  vehicleId: string,
+  { id, driverName, takenAt, shootName }: OpenTrip,
+): Promise<void> {
+  const confirmed = await askToConfirm({
+    title: `Close ${driverName}’s trip?`,
+    message: `Taken ${spellMoment(takenAt)}${shootName ? ` for ${shootName}` : ''}. Close it only if the vehicle is back.`,
+    label: 'Close their trip',
+  })
+  if (confirmed) openFleetForm('return', { vehicleId, tripId: id })
+}
+
+interface Props {
+  shown: Vehicle | undefined
+  /** As last read. It picks the action with no signal too. */
+  known: Vehicle | undefined
+}
+
+/** Where the vehicle is now, and the one action that fits. */
+export function RecordStatus({ shown, known }: Props): ReactNode {
+  const { id: vehicleId, entries, reading } = useOpenRecord()
+  const keeper = keeperAfter(entries, known, useSignedIn().stored.userId)
+  const today = reading.data?.today
+  const detail = shown && today ? spellAvailability(today, shown) : ''
+  const trip = known?.trip
+  const canTake = !known?.retired && shown?.status !== 'workshop'
+
+  return (
+    <View className="min-h-12 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
+      <View className="min-w-24 flex-1 gap-1">
+        <View className="flex-row flex-wrap gap-1.5">
+          {shown && <StatusTag {...statusLook(shown)} />}
+          {entries.some(isUnsent) && <StatusTag {...WAITING_LOOK} />}
+        </View>
+        {detail ? (
+          <Text
+            kind="small"
+            ink="muted"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {keeper === 'me' && (
+        <Button
+          label="Return vehicle"
+          icon="flag-outline"
+          onPress={() => openFleetForm('return', { vehicleId })}
+        />
+      )}
+      {keeper === 'someone' && trip && (
+        <Button
+          label="Close trip"
+          kind="secondary"
+          onPress={() => closeForgottenTrip(vehicleId, trip)}
+        />
+      )}
+      {keeper === 'nobody' && canTake && (
+        <Button
+          label="Take vehicle"
+          icon="key-outline"
+          onPress={() => openFleetForm('take', { vehicleId })}
+        />
+      )}
+    </View>
+  )
+}

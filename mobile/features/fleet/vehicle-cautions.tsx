@@ -1,0 +1,63 @@
+import { router } from 'expo-router'
+import { View } from 'react-native'
+import type { ReactNode } from 'react'
+
+import { spellDate } from '@film-crew/domain/calendar'
+import {
+  DOCUMENT_NAMES,
+  spellDaysLeft,
+  warningsOn,
+} from '@film-crew/domain/fleet/documents'
+import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
+
+import { Notice } from '@/components/data/notice.tsx'
+import { URGENT_FAULT_LOOK, warningLook } from './fleet-looks.ts'
+
+interface Props {
+  vehicle: Vehicle
+  today: string
+  /** The day that it would be driven. */
+  date: string
+  urgentFault?: string
+}
+
+/** What someone must know before taking or booking a vehicle. */
+export function VehicleCautions({
+  vehicle,
+  today,
+  date,
+  urgentFault,
+}: Props): ReactNode {
+  const expired = warningsOn(date, vehicle).filter(
+    ({ state }) => state === 'expired',
+  )
+  if (expired.length === 0 && !vehicle.hasUrgentFault) return null
+  return (
+    <View className="gap-2">
+      {expired.map((standing) => {
+        const { kind, expiresOn = today } = standing
+        const hasExpired = expiresOn < today
+        return (
+          <Notice
+            key={kind}
+            {...warningLook(standing)}
+            label={`${DOCUMENT_NAMES[kind]} ${hasExpired ? 'expired' : 'will have expired'}`}
+            detail={
+              hasExpired
+                ? spellDaysLeft(today, expiresOn)
+                : `Valid until ${spellDate(expiresOn)}`
+            }
+            onPress={() => router.navigate(`/fleet/${vehicle.id}/documents`)}
+          />
+        )
+      })}
+      {vehicle.hasUrgentFault && (
+        <Notice
+          {...URGENT_FAULT_LOOK}
+          detail={urgentFault?.slice(0, 140)}
+          onPress={() => router.navigate(`/fleet/${vehicle.id}/history`)}
+        />
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,101 @@
+import { router } from 'expo-router'
+import { useEffect } from 'react'
+import { AppState } from 'react-native'
+
+import { localDateOf, shiftDate } from '@film-crew/domain/calendar'
+import { planReminders } from '@film-crew/domain/fleet/reminders'
+import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
+
+import { sessionState } from '../session/session.ts'
+import { createSignal, useSignal } from '../signal.ts'
+import {
+  askToNotify,
+  dismissShownNotifications,
+  onNotificationTap,
+  readNotifyPermission,
+  replaceNotifications,
+} from './notifier'
+import type { NotifyPermission } from './notifier.ts'
+
+const REMINDER_CLOCK = 'T09:00:00'
+/** iOS throws for a time that has passed by when it is scheduled. */
+const SCHEDULING_MARGIN_MS = 10_000
+
+export const notifyPermission = createSignal<NotifyPermission>('unsupported')
+
+let lastTurn = Promise.resolve()
+let scheduledPlan: string | undefined
+
+/** One at a time, or a rebuild under way would put back what a sign-out has just cleared. */
+function inTurn(change: () => Promise<void>): void {
+  lastTurn = lastTurn.then(change).catch(() => {
+    // The next read of the fleet tries again.
+    scheduledPlan = undefined
+  })
+}
+
+async function schedule(vehicles: readonly Vehicle[]): Promise<void> {
+  const soonest = new Date(Date.now() + SCHEDULING_MARGIN_MS)
+  const today = localDateOf(soonest)
+  const isTooLateToday = new Date(today + REMINDER_CLOCK) < soonest
+  const plan = planReminders(
+    vehicles,
+    isTooLateToday ? shiftDate(today, 1) : today,
+  ).map(({ date, ...said }) => ({
+    ...said,
+    at: new Date(date + REMINDER_CLOCK),
+  }))
+  if (JSON.stringify(plan) === scheduledPlan) return
+  await replaceNotifications(plan)
+  scheduledPlan = JSON.stringify(plan)
+}
+
+function mayBeReminded(): boolean {
+  const { phase, stored } = sessionState.get()
+  return (
+    phase !== 'signed-out' && (stored?.permissions.includes('fleet') ?? true)
+  )
+}
+
+sessionState.subscribe(() => {
+  if (mayBeReminded()) return
+  inTurn(async () => {
+    await schedule([])
+    await dismissShownNotifications()
+  })
+})
+
+function refreshPermission(): Promise<void> {
+  return readNotifyPermission().then(notifyPermission.set, () => undefined)
+}
+
+export async function turnOnReminders(): Promise<void> {
+  await askToNotify()
+  await refreshPermission()
+}
+
+/** Rebuilds the reminders whenever the fleet is read, and opens the vehicle of a tapped one. */
+export function useReminders(vehicles: readonly Vehicle[] | undefined): void {
+  const isGranted = useSignal(notifyPermission) === 'granted'
+
+  useEffect(() => {
+    void refreshPermission()
+    // It can be changed in the system's settings.
+    const foreground = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && void refreshPermission(),
+    )
+    const stopListening = onNotificationTap((vehicleId) =>
+      router.push(vehicleId ? `/fleet/${vehicleId}/documents` : '/fleet'),
+    )
+    return () => {
+      foreground.remove()
+      stopListening()
+    }
+  }, [])
+
+  useEffect(() => {
+    if (vehicles && isGranted && mayBeReminded())
+      inTurn(() => schedule(vehicles))
+  }, [vehicles, isGranted])
+}
