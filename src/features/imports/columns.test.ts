@@ -135,8 +135,9 @@ test('hours, whole numbers and units', () => {
   expect(eightAndAHalf.map((cell) => hours.read(cell, {}))).toEqual(
     eightAndAHalf.map(() => 8.5),
   )
+  expect(kilometres.read('1.54700E+05', {})).toBe(154700)
   expect(kilometres.read('154700,00', {})).toBe(154700)
-  for (const wrong of ['154700,5', '96 mi', '-3', '1e5', 12.5])
+  for (const wrong of ['154700,5', '96 mi', '-3', '1.55E+05', 12.5])
     expect(kilometres.read(wrong, {})).toBeInstanceOf(BadCell)
   for (const wrong of [
     '450 g',

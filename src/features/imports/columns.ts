@@ -152,6 +152,15 @@ function withoutUnit(cell: Cell, unit: string): string {
     : text
 }
 
+/** A workbook's own number, or 1.547E+05. With two decimals that is a spreadsheet's rounded display, and stays unread. */
+function machineNumber(cell: Cell): number | undefined {
+  const text = cellText(cell)
+  const isExact =
+    /^\d(\.\d{1,15})?e[+-]?\d\d?$/i.test(text) &&
+    !/\.\d\dE\+(0[3-9]|[1-9]\d)$/.test(text)
+  return typeof cell === 'number' || isExact ? Number(text) : undefined
+}
+
 function notANumber(unit: string): BadCell {
   return new BadCell(
     unit ? `Must be a number, in ${unit.split('|')[0]}` : 'Must be a number',
@@ -172,8 +181,8 @@ export function decimalColumn(
       return { decimalMark: comma ? ',' : '.' }
     },
     read: (cell, { decimalMark }) => {
-      if (typeof cell === 'number')
-        return checked(field, Number(cellText(cell)))
+      const exact = machineNumber(cell)
+      if (exact !== undefined) return checked(field, exact)
       const text = withoutUnit(cell, unit)
       if (!decimalMark && isAmbiguousNumber(text))
         return new BadCell(
@@ -193,9 +202,7 @@ export function wholeColumn(
     read: (cell) => {
       const text = withoutUnit(cell, unit)
       const number =
-        typeof cell === 'number'
-          ? cell
-          : (readTypedWhole(text) ?? readTypedDecimal(text))
+        machineNumber(cell) ?? readTypedWhole(text) ?? readTypedDecimal(text)
       if (number === null) return notANumber(unit)
       return Number.isInteger(number)
         ? checked(field, number)

@@ -113,6 +113,7 @@ function checkShape({ header, rows }: Table, problems: Problems): void {
     (least, { cells }) => Math.min(least, cells.length),
     Infinity,
   )
+  const hasFullRows = rows.some(({ cells }) => cells.length >= named.length)
   // Some exports end every row but the header with a separator.
   const width =
     named.length + (rows.length > 1 && narrowest > named.length ? 1 : 0)
@@ -125,6 +126,12 @@ function checkShape({ header, rows }: Table, problems: Problems): void {
         number,
         null,
         'Has more cells than the header. A value that holds the separator needs quotes around it',
+      )
+    else if (cells.length === 1 && hasFullRows && named.length > 1)
+      problems.add(
+        number,
+        null,
+        `Has one cell where the header has ${named.length}. If it is a note, remove it`,
       )
     else if (unnamed >= 0)
       problems.add(number, String(unnamed + 1), 'The column has no header')

@@ -1,8 +1,13 @@
+import { writeFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
 import iconv from 'iconv-lite'
+import writeWorkbook from 'write-excel-file/node'
 import { beforeAll, expect, test } from 'vitest'
 
 import { importerFor, problemsOf } from '#/testing/import-file.ts'
 import { serverForFile } from '#/testing/test-server.ts'
+import { IMPORT_READERS } from './import-service.ts'
 
 const server = serverForFile()
 const importItems = importerFor(server, 'items')
@@ -136,6 +141,7 @@ test.each([
   ['', 'no header row with the column "code"'],
   ['name,weight\nA,1', 'no header row with the column "code"'],
   ['code,name,Name\nA,B,C', 'column name: Is in the header twice'],
+  ['code,name\nA,B\nExported on Monday', 'Row 3: Has one cell'],
   ['code,,name\nA,B,C', 'Row 2, column 2: The column has no header'],
   ['code,name\nA,B\nC,"D\nE,F\n', 'After row 2: a quote'],
   ['code,name,serial\nA,"Open,1\nB,Shut",2\n', 'Row 2: a quote'],
@@ -145,4 +151,28 @@ test.each([
   [{ North: ROWS, South: ROWS }, '"North" and "South" both have these columns'],
 ])('bad file %# is refused with its cause', async (content, message) => {
   await expect(importItems(content)).rejects.toThrow(message)
+})
+
+test('a formula’s error in a workbook is not taken for an empty cell', async () => {
+  const parts = unzipSync(
+    await writeWorkbook([
+      ['code', 'name', 'serial'],
+      ['A', 'B', 7],
+    ]).toBuffer(),
+  )
+  const sheet = 'xl/worksheets/sheet1.xml'
+  parts[sheet] = strToU8(
+    strFromU8(parts[sheet]!).replace('><v>7<', ' t="e"><v>#REF!<'),
+  )
+  const path = join(server.company.dataFolder, 'broken.xlsx')
+  await writeFile(path, zipSync(parts))
+  const store = await IMPORT_READERS.items(path, {})
+  await expect(store(server.company)).rejects.toThrow(
+    'Row 2, column serial: "#REF!"',
+  )
+
+  await writeFile(path, CLEAN)
+  await expect(IMPORT_READERS.items(path, {})).rejects.toThrow(
+    'not an .xlsx workbook',
+  )
 })

@@ -152,12 +152,8 @@ async function readWorkbook(
   bytes: Buffer,
   request: TableRequest,
 ): Promise<Table> {
-  const { default: readSheets } = await import('read-excel-file/node')
-  const sheets = await readSheets(bytes, { trim: false }).catch(() => {
-    throw invalidInput(
-      'The file is not an .xlsx workbook that can be read. Save it again as .xlsx or CSV, without a password.',
-    )
-  })
+  const { readWorkbookSheets } = await import('./workbook.ts')
+  const sheets = await readWorkbookSheets(bytes)
   const candidates = sheets.flatMap(({ sheet, data }) => {
     const all = data.map((cells, index) => ({
       number: index + 1,
