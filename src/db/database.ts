@@ -1,11 +1,11 @@
 import { drizzle } from 'drizzle-orm/node-postgres'
-import { migrate } from 'drizzle-orm/node-postgres/migrator'
 import pg from 'pg'
 import type { NodePgQueryResultHKT } from 'drizzle-orm/node-postgres'
 import type { PgDatabase } from 'drizzle-orm/pg-core'
 
-import { MIGRATIONS_FOLDER } from '#/lib/package-files.ts'
 import { openEmbedded } from './embedded/folder-owner.ts'
+import { finishLongWrites, inClientTransaction } from './long-write.ts'
+import { applyMigrations, lockMigrations } from './migrations.ts'
 
 /** The database, or a transaction on it. Inside a transaction use only that one: the embedded database has one session. */
 export type Db = PgDatabase<NodePgQueryResultHKT>
@@ -25,7 +25,6 @@ export interface OpenDatabase {
   close: () => Promise<void>
 }
 
-const MIGRATION_LOCK = 7_141_027
 const OWNER_HANDOVER_TRIES = 20
 
 function poolFor(config: pg.PoolConfig): pg.Pool {
@@ -83,20 +82,13 @@ export async function connectDatabase(
   }
 }
 
-export async function migrateDatabase(
-  { pool }: OpenDatabase,
-  migrationsFolder = MIGRATIONS_FOLDER,
-): Promise<void> {
-  const client = await pool.connect()
-  try {
-    // Servers that start together take turns. The migrator's own COMMIT ends this transaction.
-    await client.query(`begin; select pg_advisory_xact_lock(${MIGRATION_LOCK})`)
-    await migrate(drizzle(client), { migrationsFolder })
-    client.release()
-  } catch (error) {
-    client.release(true)
-    throw error
-  }
+export async function migrateDatabase({ pool }: OpenDatabase): Promise<void> {
+  // Its SQL was written for the tables as they are now.
+  await finishLongWrites(pool)
+  await inClientTransaction(pool, async (client) => {
+    await lockMigrations(client)
+    await applyMigrations(client)
+  })
 }
 
 /** PostgreSQL's own error behind one that Drizzle threw. */
