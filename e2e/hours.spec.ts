@@ -50,18 +50,16 @@ test('acceptance check 2: 08:00–20:30 with a 30 min meal is 12:00 worked, 2:00
   await button(page, 'Save').click()
 
   await expect(
-    button(page, /Marea Baja.*08:00–20:30.*12:00.*Overtime 2:00/),
+    button(page, /Marea Baja.*12:00.*08:00–20:30.*Overtime 2:00/),
   ).toBeVisible()
   const { days } = await crewOnServer(company)
-  await expect
-    .poll(days)
-    .toMatchObject([
-      {
-        startAt: '2026-05-07T08:00:00+02:00',
-        workedMinutes: 720,
-        overtimeMinutes: 120,
-      },
-    ])
+  await expect.poll(days).toMatchObject([
+    {
+      startAt: '2026-05-07T08:00:00+02:00',
+      workedMinutes: 720,
+      overtimeMinutes: 120,
+    },
+  ])
 })
 
 test('acceptance check 3: a 9:00 turnaround is flagged, until the day before is corrected', async ({
@@ -136,18 +134,16 @@ test('two taps log a day like the last, and three and the digits one with anothe
       await button(page, 'Save').click()
     }),
   ).toBe(3)
-  await expect
-    .poll(days)
-    .toMatchObject([
-      {},
-      {
-        date: '2026-05-05',
-        endAt: '2026-05-06T08:00:00+02:00',
-        mealMinutes: 30,
-        shootName: 'Marea Baja',
-      },
-      { date: '2026-05-06', endAt: '2026-05-07T09:15:00+02:00' },
-    ])
+  await expect.poll(days).toMatchObject([
+    {},
+    {
+      date: '2026-05-05',
+      endAt: '2026-05-06T08:00:00+02:00',
+      mealMinutes: 30,
+      shootName: 'Marea Baja',
+    },
+    { date: '2026-05-06', endAt: '2026-05-07T09:15:00+02:00' },
+  ])
 
   await button(page, 'Log today').click()
   await expect(page.getByRole('heading', { name: 'Correct day' })).toBeVisible()
@@ -248,14 +244,12 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
       await expect(timeBox(page, 'Start')).toHaveValue('08:00')
       await button(page, 'End 15 minutes later').click()
       await button(page, 'Save').click()
-      await expect
-        .poll(days)
-        .toMatchObject([
-          {
-            startAt: '2026-05-04T08:00:00+02:00',
-            endAt: '2026-05-04T18:15:00+02:00',
-          },
-        ])
+      await expect.poll(days).toMatchObject([
+        {
+          startAt: '2026-05-04T08:00:00+02:00',
+          endAt: '2026-05-04T18:15:00+02:00',
+        },
+      ])
     })
   })
 }

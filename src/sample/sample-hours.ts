@@ -11,7 +11,7 @@ import type { SampleCast } from './sample-cast.ts'
 const DAYS_BACK = 35
 const SUNDAY = 0
 const SHIFTS = [
-  { start: '08:00', end: '19:00', mealMinutes: 60 },
+  { start: '09:00', end: '20:00', mealMinutes: 60 },
   { start: '08:00', end: '20:30', mealMinutes: 30 },
   {
     start: '11:00',

@@ -24,16 +24,18 @@ function SectionTile({
   icon,
 }: (typeof SECTIONS)[number]): ReactNode {
   return (
-    <Pressable
-      role="link"
-      onPress={() => router.push(`/${path}`)}
-      className="min-w-1/3 items-center gap-2 p-2 active:opacity-60"
-    >
-      <View className="size-16 items-center justify-center rounded-card bg-accent-tint">
-        <Icon name={icon} ink="accent" size={28} />
-      </View>
-      <Text kind="label">{label}</Text>
-    </Pressable>
+    <View className="min-w-1/3 p-1">
+      <Pressable
+        role="link"
+        onPress={() => router.push(`/${path}`)}
+        className="items-center gap-2 rounded-card border border-hairline bg-raised px-2 py-4 active:opacity-60"
+      >
+        <View className="size-12 items-center justify-center rounded-control bg-accent-tint">
+          <Icon name={icon} ink="accent" size={26} />
+        </View>
+        <Text kind="label">{label}</Text>
+      </Pressable>
+    </View>
   )
 }
 
@@ -66,7 +68,7 @@ export function HomeScreen(): ReactNode {
       <FailedNotice />
       {stored.permissions.includes('hours') && <HoursCard />}
       {sections.length > 0 ? (
-        <View className="flex-row flex-wrap gap-y-2">
+        <View className="-m-1 flex-row flex-wrap">
           {sections.map((section) => (
             <SectionTile key={section.path} {...section} />
           ))}

@@ -155,17 +155,17 @@ export function DayRow({
     >
       <DateMark date={day.date} isToday={day.date === today} />
       <View className="flex-1 gap-2">
-        <View className="flex-row items-start gap-3">
-          <View className="flex-1">
-            <Text kind="strong" numberOfLines={2}>
+        <View>
+          <View className="flex-row items-baseline gap-3">
+            <Text kind="strong" numberOfLines={2} className="flex-1">
               {day.shoot.name}
             </Text>
-            <Text kind="small" ink="muted">
-              {spellShift(day)} ·{' '}
-              {day.mealMinutes > 0 ? `${day.mealMinutes} min meal` : 'no meal'}
-            </Text>
+            <Text kind="title">{spellDuration(day.workedMinutes)}</Text>
           </View>
-          <Text kind="title">{spellDuration(day.workedMinutes)}</Text>
+          <Text kind="small" ink="muted">
+            {spellShift(day)} ·{' '}
+            {day.mealMinutes > 0 ? `${day.mealMinutes} min meal` : 'no meal'}
+          </Text>
         </View>
         <ShiftBar day={day} axis={axis} />
         <DayTags day={day} />

@@ -10,13 +10,14 @@ import type { ApiClient } from '@film-crew/api-client'
 
 import { deleteHeldPhoto, uploadHeldPhoto } from '../held-photos'
 import { newId } from '../new-id.ts'
-import { announce, announceProblem } from '../prompts.ts'
+import { announce, announceProblem, announcement } from '../prompts.ts'
 import { openOutbox } from '../queue/outbox.ts'
 import type { Outbox } from '../queue/outbox.ts'
 import type { QueueEntry } from '../queue/queue-entry.ts'
 import type { StoredSession } from './stored-session.ts'
 
 const OFFLINE_RETRY_MS = 8000
+const LOGGED_TO = ' was logged to '
 
 // NetInfo would ping a Google host. Our own requests tell us whether the server is there.
 NetInfo.configure({ reachabilityShouldRun: () => false })
@@ -50,7 +51,18 @@ function createQueries(): QueryClient {
 function sayWhichShoot(entry: QueueEntry, result: unknown): void {
   if (entry.type !== 'workday.save' || entry.payload.shootId) return
   const day = savedDaySchema.safeParse(result).data?.day
-  if (day) announce(`${spellDay(day.date)} was logged to ${day.shootName}`)
+  if (!day) return
+  // Several days arrive together when the signal returns, and each is told.
+  const told =
+    announcement
+      .get()
+      ?.text.split('\n')
+      .filter((line) => line.includes(LOGGED_TO)) ?? []
+  announce(
+    [...told.slice(-6), spellDay(day.date) + LOGGED_TO + day.shootName].join(
+      '\n',
+    ),
+  )
 }
 
 export async function openLiveSession(

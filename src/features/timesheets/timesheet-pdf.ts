@@ -26,8 +26,8 @@ interface Column {
 
 const MARGIN = 36
 const FOOTER = 24
-const PADDING = 4
-const SIGNATURES = 80
+const PADDING = 3
+const SIGNATURES = 68
 const [INK, MUTED, RULE] = ['#111827', '#526077', '#c5cfdc']
 
 const DAY_COLUMNS: Column[] = [
@@ -39,7 +39,8 @@ const DAY_COLUMNS: Column[] = [
   { title: 'Worked', width: 68, align: 'right' },
   { title: 'Overtime', width: 68, align: 'right' },
   { title: 'Turnaround', width: 78, align: 'right' },
-  { title: 'Remarks', width: 153 },
+  { title: '', width: 12 },
+  { title: 'Remarks', width: 141 },
 ]
 const TOTAL_COLUMNS: Column[] = [
   { title: 'Totals per shoot', width: 346 },
@@ -74,6 +75,7 @@ function dayCells(day: WorkDay): string[] {
       day.overtimeMinutes,
       day.turnaroundMinutes,
     ].map(inBothForms),
+    '',
     flags.filter(Boolean).join(' '),
   ]
 }

@@ -19,6 +19,9 @@ import type { PlacedTime } from '@/lib/hours/clock-placing.ts'
 import type { DayDraft, ReadDraft } from '@/lib/hours/day-draft.ts'
 import { ClockField } from './clock-field.tsx'
 
+/** An error that appeared at once on leaving a box would move the next control from under the thumb. */
+const TAP_MS = 400
+
 interface Props {
   draft: DayDraft
   read: ReadDraft
@@ -113,11 +116,15 @@ export function ShiftFields({
             typed={draft[edge]}
             error={errorOf(edge)}
             onChange={(typed) => onChange({ [edge]: typed })}
-            onTyping={(isTyping) =>
-              setTyping((current) =>
-                isTyping ? edge : current === edge ? null : current,
-              )
-            }
+            onTyping={(isTyping) => {
+              if (isTyping) setTyping(edge)
+              else
+                setTimeout(
+                  () =>
+                    setTyping((current) => (current === edge ? null : current)),
+                  TAP_MS,
+                )
+            }}
           />
         ))}
       </View>
