@@ -14,7 +14,7 @@ const STATUS_LOOKS: Record<Vehicle['status'], StatusLook> = {
     tone: 'good',
   },
   booked: { icon: 'calendar-outline', label: 'Booked', tone: 'accent' },
-  in_use: { icon: 'key-outline', label: 'In use', tone: 'accent' },
+  in_use: { icon: 'person-outline', label: 'In use', tone: 'accent' },
   workshop: { icon: 'build-outline', label: 'Workshop', tone: 'neutral' },
 }
 
@@ -30,7 +30,7 @@ export function spellAvailability(today: string, vehicle: Vehicle): string {
   if (trip) return [trip.driverName, trip.shootName].filter(Boolean).join(' · ')
   if (!nextBooking) return ''
   if (bookingToday(today, vehicle)) return nextBooking.shootName ?? ''
-  return `${nextBooking.shootName ?? 'Workshop'} on ${spellDay(nextBooking.date)}`
+  return `Next: ${spellDay(nextBooking.date)}, ${nextBooking.shootName ?? 'workshop'}`
 }
 
 export const DOCUMENT_ICONS: Record<DocumentKind, IconName> = {

@@ -55,8 +55,8 @@ function matchesSearch(vehicle: Vehicle, search: string): boolean {
     )
 }
 
-/** What can still be entered with no signal. A trip needs a vehicle from the list in memory. */
-function OfflineActions({ hasList }: { hasList: boolean }): ReactNode {
+/** What can still be entered with no signal.  */
+function OfflineActions(): ReactNode {
   const actions = [
     ['Report fault', 'warning-outline', () => openVehicleReport('/report')],
     ['Log mileage', 'speedometer-outline', () => openFleetForm('mileage')],
@@ -65,7 +65,7 @@ function OfflineActions({ hasList }: { hasList: boolean }): ReactNode {
   ] as const
   return (
     <View className="flex-row flex-wrap gap-2">
-      {actions.slice(0, hasList ? undefined : 2).map(([label, icon, open]) => (
+      {actions.map(([label, icon, open]) => (
         <Button
           key={label}
           label={label}
@@ -177,9 +177,7 @@ export function FleetScreen(): ReactNode {
                 )
               }
             </WhenRead>
-            {!reading.data && reading.state !== 'refused' && (
-              <OfflineActions hasList={reading.remembered !== undefined} />
-            )}
+            {!reading.data && !reading.refusal && <OfflineActions />}
           </View>
         }
       />

@@ -3,11 +3,7 @@ import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
 import { spellDate } from '@film-crew/domain/calendar'
-import {
-  DOCUMENT_NAMES,
-  spellDaysLeft,
-  warningsOn,
-} from '@film-crew/domain/fleet/documents'
+import { DOCUMENT_NAMES, warningsOn } from '@film-crew/domain/fleet/documents'
 import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
 
 import { Notice } from '@/components/data/notice.tsx'
@@ -42,11 +38,7 @@ export function VehicleCautions({
             key={kind}
             {...warningLook(standing)}
             label={`${DOCUMENT_NAMES[kind]} ${hasExpired ? 'expired' : 'will have expired'}`}
-            detail={
-              hasExpired
-                ? spellDaysLeft(today, expiresOn)
-                : `Valid until ${spellDate(expiresOn)}`
-            }
+            detail={`${hasExpired ? 'Was valid' : 'Valid'} until ${spellDate(expiresOn)}`}
             onPress={() => router.navigate(`/fleet/${vehicle.id}/documents`)}
           />
         )

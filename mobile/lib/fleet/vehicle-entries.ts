@@ -11,6 +11,8 @@ function vehicleOf(
     case 'vehicle.save':
       return { id: entry.payload.id }
     case 'mileage.log':
+    case 'vehicle.take':
+    case 'vehicle.return':
       return { id: entry.payload.vehicleId, plate: entry.payload.plate }
     case 'fault.create':
       return entry.payload.targetType === 'vehicle'
@@ -50,7 +52,7 @@ export function entriesAbout(
   })
 }
 
-export type Keeper = 'me' | 'someone' | 'nobody'
+export type Keeper = 'me' | 'someone' | 'nobody' | 'unknown'
 
 /** Who has the vehicle, once the user's own takes and returns have arrived. */
 export function keeperAfter(
@@ -63,7 +65,8 @@ export function keeperAfter(
     .filter(({ type }) => type === 'vehicle.take' || type === 'vehicle.return')
     .at(-1)
   if (last) return last.type === 'vehicle.take' ? 'me' : 'nobody'
-  if (!vehicle?.currentDriverId) return 'nobody'
+  if (!vehicle) return 'unknown'
+  if (!vehicle.currentDriverId) return 'nobody'
   return vehicle.currentDriverId === userId ? 'me' : 'someone'
 }
 

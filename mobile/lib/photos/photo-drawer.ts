@@ -36,5 +36,6 @@ export async function listDrawer(): Promise<{ id: string; savedAt: number }[]> {
 
 /** The picker leaves a full-size copy in the cache, location and all. A file elsewhere is the user's own. */
 export function releasePicked(uri: string): void {
-  if (uri.startsWith(Paths.cache.uri)) new File(uri).delete()
+  const copy = uri.startsWith(Paths.cache.uri) ? new File(uri) : null
+  if (copy?.exists) copy.delete()
 }

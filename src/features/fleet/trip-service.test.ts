@@ -139,3 +139,12 @@ test('a trip’s mistyped reading can be voided, so that the van can be returned
     { start: { voided: { reason: 'Typo' } }, end: { voided: null } },
   ])
 })
+
+test('a trip can name its van by a typed plate', async () => {
+  const { driver, van } = await driverWithVan(server, { plate: '3456 MNP' })
+  await driver.op('vehicle.take', { plate: '3456mnp', km: 10 })
+  await driver.op('vehicle.return', { plate: '3456-MNP', km: 30 })
+
+  expect((await van.record()).history).toMatchObject([{ end: { km: 30 } }])
+  expect((await driver.op('vehicle.take', { km: 30 })).status).toBe(400)
+})

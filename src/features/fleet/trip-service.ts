@@ -40,7 +40,8 @@ function inUse(scope: Scope, trip: DrivenTrip): RefusalError {
 
 async function refuseIfBooked(
   scope: Scope,
-  { vehicleId, shootId }: OpPayload<'vehicle.take'>,
+  vehicleId: string,
+  shootId: string | null,
   at: Date,
 ): Promise<void> {
   const date = companyDate(scope, at)
@@ -60,9 +61,11 @@ export async function takeVehicle(
   entry: OpPayload<'vehicle.take'>,
 ): Promise<{ tripId: string }> {
   const { db, user } = scope
-  const { vehicleId, km, shootId = null } = entry
+  const { km, shootId = null } = entry
   const at = happenedAt(scope, entry.at)
-  refuseIfRetired(await lockVehicle(scope, { vehicleId }), at)
+  const vehicle = await lockVehicle(scope, entry)
+  const vehicleId = vehicle.id
+  refuseIfRetired(vehicle, at)
   const shoot = shootId ? await requireShoot(scope, shootId) : null
 
   const before = await selectTripBegunBy(db, vehicleId, at)
@@ -74,7 +77,7 @@ export async function takeVehicle(
     after.takenAt.getTime() - at.getTime() < SAME_MOMENT_MS
   )
     throw inUse(scope, after)
-  await refuseIfBooked(scope, entry, at)
+  await refuseIfBooked(scope, vehicleId, shootId, at)
 
   const id = randomUUID()
   const start = { id: randomUUID(), km }
@@ -108,7 +111,8 @@ export async function takeVehicle(
 /** The trip that a return closes, as things stood at the time of the return. */
 async function findTripToClose(
   scope: UserScope,
-  { vehicleId, tripId }: OpPayload<'vehicle.return'>,
+  vehicleId: string,
+  tripId: string | null,
   at: Date,
 ): Promise<DrivenTrip> {
   const { db, user } = scope
@@ -158,10 +162,10 @@ export async function returnVehicle(
   entry: OpPayload<'vehicle.return'>,
 ): Promise<{ tripId: string }> {
   const { db, user } = scope
-  const { vehicleId, km } = entry
+  const { km, tripId = null } = entry
   const at = happenedAt(scope, entry.at)
-  await lockVehicle(scope, { vehicleId })
-  const trip = await findTripToClose(scope, entry, at)
+  const { id: vehicleId } = await lockVehicle(scope, entry)
+  const trip = await findTripToClose(scope, vehicleId, tripId, at)
   if (trip.returnedBy) await detachClosingReading(scope, trip)
 
   const end = { id: randomUUID(), km }

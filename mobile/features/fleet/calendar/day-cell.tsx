@@ -109,7 +109,7 @@ function TakenCell({
         maxFontSizeMultiplier={1.3}
         className="max-w-full"
       >
-        {isWorkshop ? 'Garage' : what.split(' ')[0]}
+        {isWorkshop ? 'Shop' : what}
       </Text>
     </Pressable>
   )

@@ -7,7 +7,7 @@ import { ReadingForm, useReadingVehicle } from './reading-form.tsx'
 
 export function MileageScreen(): ReactNode {
   const choice = useReadingVehicle()
-  const { vehicleId, plate } = choice
+
   const [id] = useState(useRetriedEntry('mileage.log')?.payload.id ?? newId)
   return (
     <ReadingForm
@@ -15,7 +15,7 @@ export function MileageScreen(): ReactNode {
       choice={choice}
       entryFor={(reading) => ({
         type: 'mileage.log',
-        payload: { ...reading, id, vehicleId, plate },
+        payload: { ...reading, id },
       })}
     />
   )

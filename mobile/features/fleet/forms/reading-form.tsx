@@ -3,6 +3,7 @@ import { useState } from 'react'
 import type { ReactNode } from 'react'
 
 import { spellMoment } from '@film-crew/domain/calendar'
+import type { OpInput } from '@film-crew/domain/ops'
 
 import { FormPage } from '@/components/layout/form-page.tsx'
 import { ChipGroup } from '@/components/ui/chip.tsx'
@@ -29,7 +30,7 @@ interface Props {
   choice: VehicleChoice
   offerLast?: boolean
   /** Null when the form's other fields are not yet right. */
-  entryFor: (reading: { km: number; at: string }) => NewEntry | null
+  entryFor: (reading: Omit<OpInput<'mileage.log'>, 'id'>) => NewEntry | null
   above?: ReactNode
   children?: ReactNode
 }
@@ -49,6 +50,8 @@ export function ReadingForm(props: Props): ReactNode {
     const km = choice.error ? null : await odometer.confirm()
     if (km === null) return
     const entry = entryFor({
+      vehicleId: choice.vehicleId,
+      plate: choice.plate,
       km,
       at: at === 'now' ? new Date().toISOString() : at,
     })

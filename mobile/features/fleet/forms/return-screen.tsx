@@ -9,22 +9,17 @@ import { ReadingForm, useReadingVehicle } from './reading-form.tsx'
 export function ReturnScreen(): ReactNode {
   const { tripId } = useLocalSearchParams<{ tripId?: string }>()
   const choice = useReadingVehicle()
-  const { vehicleId, vehicle } = choice
-  const trip = vehicle?.trip
+  const trip = choice.vehicle?.trip
   const action = tripId ? 'Close trip' : 'Return vehicle'
   return (
     <ReadingForm
       title={action}
       submitLabel={action}
       choice={choice}
-      entryFor={(reading) =>
-        vehicleId
-          ? {
-              type: 'vehicle.return',
-              payload: { ...reading, vehicleId, tripId },
-            }
-          : null
-      }
+      entryFor={(reading) => ({
+        type: 'vehicle.return',
+        payload: { ...reading, tripId },
+      })}
       above={
         trip &&
         (!tripId || trip.id === tripId) && (

@@ -36,10 +36,10 @@ export function TakeScreen(): ReactNode {
       choice={choice}
       entryFor={(reading) => {
         const shootId = shoot === NO_SHOOT.value ? undefined : shoot
-        return vehicleId && !needsOtherShoot
+        return !needsOtherShoot
           ? {
               type: 'vehicle.take',
-              payload: { ...reading, vehicleId, shootId },
+              payload: { ...reading, shootId },
             }
           : null
       }}

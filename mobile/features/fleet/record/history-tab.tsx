@@ -69,7 +69,12 @@ export function HistoryTab(): ReactNode {
     kind: filter === 'all' ? undefined : filter,
     date: date === '' ? undefined : (date ?? undefined),
   })
-  const history = pages.data?.flatMap((page) => page.history) ?? []
+  // The record came with the first page, so the tab need not open on a spinner.
+  const showsFirstPage = pages.state === 'loading' && filter === 'all' && !date
+  const history =
+    (showsFirstPage
+      ? reading.data?.history
+      : pages.data?.flatMap((page) => page.history)) ?? []
   const plate = reading.remembered?.vehicle.plate ?? ''
   const noun =
     filter === 'all'

@@ -1,3 +1,4 @@
+import { router } from 'expo-router'
 import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
@@ -40,30 +41,32 @@ export function RecordStatus({ shown, known }: Props): ReactNode {
   const today = reading.data?.today
   const detail = shown && today ? spellAvailability(today, shown) : ''
   const trip = known?.trip
-  const canTake = !known?.retired && shown?.status !== 'workshop'
+  const inWorkshop = shown?.status === 'workshop'
+  const offersBoth = keeper === 'unknown' && reading.state === 'offline'
 
   return (
-    <View className="min-h-12 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
-      <View className="min-w-24 flex-1 gap-1">
-        <View className="flex-row flex-wrap gap-1.5">
-          {shown && <StatusTag {...statusLook(shown)} />}
-          {entries.some(isUnsent) && <StatusTag {...WAITING_LOOK} />}
+    <View className="min-h-12 flex-row flex-wrap content-center items-center gap-x-3 gap-y-2">
+      {!offersBoth && (
+        <View className="grow basis-30 gap-1">
+          <View className="flex-row flex-wrap gap-1.5">
+            {shown && <StatusTag {...statusLook(shown)} />}
+            {entries.some(isUnsent) && <StatusTag {...WAITING_LOOK} />}
+          </View>
+          {detail ? (
+            <Text
+              kind="small"
+              ink="muted"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
+            >
+              {detail}
+            </Text>
+          ) : null}
         </View>
-        {detail ? (
-          <Text
-            kind="small"
-            ink="muted"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
-          >
-            {detail}
-          </Text>
-        ) : null}
-      </View>
-      {keeper === 'me' && (
+      )}
+      {(keeper === 'me' || offersBoth) && (
         <Button
           label="Return vehicle"
-          icon="flag-outline"
           onPress={() => openFleetForm('return', { vehicleId })}
         />
       )}
@@ -74,11 +77,18 @@ export function RecordStatus({ shown, known }: Props): ReactNode {
           onPress={() => closeForgottenTrip(vehicleId, trip)}
         />
       )}
-      {keeper === 'nobody' && canTake && (
+      {((keeper === 'nobody' && !known?.retired && !inWorkshop) ||
+        offersBoth) && (
         <Button
           label="Take vehicle"
-          icon="key-outline"
           onPress={() => openFleetForm('take', { vehicleId })}
+        />
+      )}
+      {keeper === 'nobody' && inWorkshop && (
+        <Button
+          label="See bookings"
+          kind="secondary"
+          onPress={() => router.push('/fleet/calendar')}
         />
       )}
     </View>

@@ -14,7 +14,7 @@ import { photoIdsField, photoOps } from '../photos/photo-contract.ts'
 import { DOCUMENT_KINDS, DOCUMENT_NAMES, documentSchema } from './documents.ts'
 import { HISTORY_TOPICS, historyEntrySchema } from './history.ts'
 import { kmField, spellKm } from './odometer.ts'
-import { plateField } from './plate.ts'
+import { foldPlate, plateField } from './plate.ts'
 import {
   bookingSchema,
   shortTextField,
@@ -108,7 +108,6 @@ export const fleetReads = {
 
 export const voidReasonField = textField.min(1, 'Say why')
 
-const at = instantField.nullish()
 const vehicleKey = (id: string): string => `vehicle:${id}`
 
 /** For an entry that makes or changes one record of a vehicle. */
@@ -125,11 +124,28 @@ function partOfVehicle(name: string): {
   }
 }
 
+/** With no list at hand, a reading names its vehicle by a typed plate. */
+const readingEntry = z
+  .object({
+    vehicleId: idField.nullish(),
+    plate: plateField.nullish(),
+    km: kmField,
+    at: instantField.nullish(),
+  })
+  .refine(
+    ({ vehicleId, plate }) => Boolean(vehicleId) !== Boolean(plate),
+    'Give exactly one of vehicleId and plate',
+  )
+type ReadingEntry = z.output<typeof readingEntry>
+
+const tripKey = ({ vehicleId, plate }: ReadingEntry): string =>
+  `trip:${vehicleId ?? foldPlate(plate ?? '')}`
+
 const tripKeys = {
-  touches: ({ vehicleId }: { vehicleId: string }) => [`trip:${vehicleId}`],
-  needs: ({ vehicleId }: { vehicleId: string }) => [
-    `trip:${vehicleId}`,
-    vehicleKey(vehicleId),
+  touches: (entry: ReadingEntry) => [tripKey(entry)],
+  needs: (entry: ReadingEntry) => [
+    tripKey(entry),
+    ...(entry.vehicleId ? [vehicleKey(entry.vehicleId)] : []),
   ],
 }
 
@@ -191,40 +207,21 @@ export const fleetOps = {
     needs: ({ vehicleId }) => [vehicleKey(vehicleId)],
   }),
   'vehicle.take': defineOp({
-    payload: z.object({
-      vehicleId: idField,
-      km: kmField,
-      shootId: idField.nullish(),
-      at,
-    }),
+    payload: readingEntry.safeExtend({ shootId: idField.nullish() }),
     access,
-    describe: ({ km }) => `Take a vehicle at ${spellKm(km)}`,
+    describe: ({ km, plate }) =>
+      `Take ${plate ?? 'a vehicle'} at ${spellKm(km)}`,
     ...tripKeys,
   }),
   'vehicle.return': defineOp({
-    payload: z.object({
-      vehicleId: idField,
-      km: kmField,
-      tripId: idField.nullish(),
-      at,
-    }),
+    payload: readingEntry.safeExtend({ tripId: idField.nullish() }),
     access,
-    describe: ({ km }) => `Return a vehicle at ${spellKm(km)}`,
+    describe: ({ km, plate }) =>
+      `Return ${plate ?? 'a vehicle'} at ${spellKm(km)}`,
     ...tripKeys,
   }),
   'mileage.log': defineOp({
-    payload: z
-      .object({
-        id: idField,
-        vehicleId: idField.nullish(),
-        plate: plateField.nullish(),
-        km: kmField,
-        at,
-      })
-      .refine(
-        ({ vehicleId, plate }) => Boolean(vehicleId) !== Boolean(plate),
-        'Give exactly one of vehicleId and plate',
-      ),
+    payload: readingEntry.safeExtend({ id: idField }),
     access,
     describe: ({ km, plate }) =>
       `Mileage${plate ? ` of ${plate}` : ''}: ${spellKm(km)}`,
