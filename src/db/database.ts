@@ -1,9 +1,10 @@
-import { drizzle } from 'drizzle-orm/node-postgres'
 import pg from 'pg'
 import type { NodePgQueryResultHKT } from 'drizzle-orm/node-postgres'
 import type { PgDatabase } from 'drizzle-orm/pg-core'
 
+import { drizzleOn } from './dialect.ts'
 import { openEmbedded } from './embedded/folder-owner.ts'
+import { PREPARING_POOL } from './embedded/preparing-client.ts'
 import { finishLongWrites, inClientTransaction } from './long-write.ts'
 import { applyMigrations, lockMigrations } from './migrations.ts'
 
@@ -50,6 +51,7 @@ async function connectEmbedded(
     ssl: false,
     max: 1,
     idleTimeoutMillis: 0,
+    ...(embedded.isOwner && PREPARING_POOL),
   })
   const close = (): Promise<void> => pool.end().then(embedded.close)
   try {
@@ -78,7 +80,7 @@ export async function connectDatabase(
     : await connectEmbedded(options, OWNER_HANDOVER_TRIES)
   return {
     ...connection,
-    db: drizzle(connection.pool, { casing: 'snake_case' }),
+    db: drizzleOn(connection.pool),
   }
 }
 

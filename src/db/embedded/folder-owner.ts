@@ -26,6 +26,8 @@ export class FolderInUseError extends Error {
 export interface EmbeddedDatabase {
   /** What PostgreSQL clients take as the host. */
   socketFolder: string
+  /** Whether the database runs in this process. */
+  isOwner: boolean
   close: () => Promise<void>
 }
 
@@ -123,6 +125,7 @@ export async function openEmbedded(
 
   return {
     socketFolder,
+    isOwner: server !== null,
     close: async () => {
       await stop?.()
       if (shortcut) await rm(shortcut, { recursive: true })
