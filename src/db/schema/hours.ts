@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm'
+import { isNull, sql } from 'drizzle-orm'
 import {
   bigint,
   check,
@@ -65,6 +65,8 @@ export const workday = pgTable(
     ),
   ],
 )
+
+export const isLiveDay = isNull(workday.deletedAt)
 
 export const workdayRevision = pgTable(
   'workday_revision',

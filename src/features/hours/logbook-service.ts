@@ -5,13 +5,13 @@ import type { ReadQuery, ReadReply } from '@film-crew/domain/reads'
 
 import { companyDate } from '#/lib/company.ts'
 import type { Scope, UserScope } from '#/lib/company.ts'
+import { selectRevisions } from './day-change-store.ts'
 import { requireOwnDay } from './workday-service.ts'
 import {
   selectDayDatedBefore,
   selectDaysDated,
   selectDaysFiltered,
   selectLatestDays,
-  selectRevisions,
   selectTotals,
 } from './workday-store.ts'
 import type { DayFilter } from './workday-store.ts'

@@ -36,12 +36,15 @@ import { inTransaction } from '#/lib/company.ts'
 import type { Scope, UserScope } from '#/lib/company.ts'
 import {
   lockDaysOf,
-  selectDay,
-  selectDaysOfShoot,
   selectFollower,
-  selectNeighbours,
   updateTurnaround,
   writeDay,
+} from './day-change-store.ts'
+import {
+  selectCrewOfShoot,
+  selectDay,
+  selectDaysFiltered,
+  selectNeighbours,
 } from './workday-store.ts'
 
 type DayEntry = OpPayload<'workday.save'>
@@ -218,31 +221,41 @@ export async function deleteDay(
   await refreshTurnaroundAfter(scope, stored.startAt)
 }
 
+async function recalculateDay(
+  { db, now }: Scope,
+  stored: WorkDay,
+  terms: DayTerms,
+): Promise<boolean> {
+  const before = factsOf(stored)
+  const after = { ...before, ...figuresUnder(stored, terms) }
+  if (isDeepStrictEqual(before, after)) return false
+  await writeDay(
+    db,
+    { ...stored, ...after, correctedAt: now.toISOString() },
+    { kind: 'recalculated', byUserId: null, at: now, before, after },
+  )
+  return true
+}
+
 /** Applies a shoot's present terms to its days from a date on, and returns how many changed. */
-export function recalculateShoot(
+export async function recalculateShoot(
   scope: Scope,
   shoot: Shoot,
   from: string,
 ): Promise<number> {
-  const terms = termsOfShoot(shoot)
-  return inTransaction(scope, async ({ db, now }) => {
-    const people = new Set(
-      (await selectDaysOfShoot(db, shoot.id, from)).map((day) => day.userId),
-    )
-    for (const userId of people) await lockDaysOf(db, userId)
-    let changed = 0
-    // Read again, now that nobody can correct them.
-    for (const stored of await selectDaysOfShoot(db, shoot.id, from)) {
-      const before = factsOf(stored)
-      const after = { ...before, ...figuresUnder(stored, terms) }
-      if (isDeepStrictEqual(before, after)) continue
-      await writeDay(
-        db,
-        { ...stored, ...after, correctedAt: now.toISOString() },
-        { kind: 'recalculated', byUserId: null, at: now, before, after },
-      )
-      changed += 1
-    }
-    return changed
-  })
+  let changed = 0
+  // A person at a time, so that phones are not kept waiting. If it is cut short, running it again finishes it.
+  for (const userId of await selectCrewOfShoot(scope.db, shoot.id)) {
+    await inTransaction(scope, async (transaction) => {
+      await lockDaysOf(transaction.db, userId)
+      for (const day of await selectDaysFiltered(transaction.db, userId, {
+        shootId: shoot.id,
+        from,
+      })) {
+        if (await recalculateDay(transaction, day, termsOfShoot(shoot)))
+          changed += 1
+      }
+    })
+  }
+  return changed
 }

@@ -1,42 +1,17 @@
-import {
-  and,
-  asc,
-  desc,
-  eq,
-  gt,
-  gte,
-  isNull,
-  lt,
-  lte,
-  ne,
-  or,
-  sql,
-} from 'drizzle-orm'
+import { and, asc, desc, eq, gte, lt, lte, ne, or, sql } from 'drizzle-orm'
 import type { SQL } from 'drizzle-orm'
 
 import { isShortTurnaround } from '@film-crew/domain/hours/figures'
-import {
-  DAY_MINUTES,
-  MINUTE_MS,
-  offsetOf,
-  stampAt,
-} from '@film-crew/domain/hours/stamp'
+import { DAY_MINUTES, MINUTE_MS, stampAt } from '@film-crew/domain/hours/stamp'
 import type { DateRange } from '@film-crew/domain/calendar'
 import type { Shift, ShootTotal } from '@film-crew/domain/hours/figures'
-import type {
-  DayFacts,
-  Revision,
-  WorkDay,
-} from '@film-crew/domain/hours/hours-contract'
+import type { WorkDay } from '@film-crew/domain/hours/hours-contract'
 
-import { person } from '#/db/schema/accounts.ts'
-import { workday, workdayRevision } from '#/db/schema/hours.ts'
+import { isLiveDay, workday, workdayRevision } from '#/db/schema/hours.ts'
 import { shoot } from '#/db/schema/shoots.ts'
 import type { Db } from '#/db/database.ts'
 
-export const isLive = isNull(workday.deletedAt)
-
-export function withinDates({ from, to }: Partial<DateRange>): SQL | undefined {
+function withinDates({ from, to }: Partial<DateRange>): SQL | undefined {
   return and(
     from ? gte(workday.date, from) : undefined,
     to ? lte(workday.date, to) : undefined,
@@ -62,7 +37,7 @@ function toWorkDay({
   }
 }
 
-export async function selectDaysWhere(
+async function selectDaysWhere(
   db: Db,
   where: SQL | undefined,
   order: SQL = asc(workday.startAt),
@@ -75,13 +50,6 @@ export async function selectDaysWhere(
     .where(where)
     .orderBy(order)
   return (await (limit ? query.limit(limit) : query)).map(toWorkDay)
-}
-
-/** One person's days change one transaction at a time, since each day depends on its neighbours. */
-export async function lockDaysOf(db: Db, userId: string): Promise<void> {
-  await db.execute(
-    sql`select pg_advisory_xact_lock(hashtextextended(${userId}, 0))`,
-  )
 }
 
 export async function selectDay(
@@ -112,7 +80,7 @@ export async function selectDayDatedBefore(
   const latestStart = new Date(Date.parse(date) + DAY_MINUTES * MINUTE_MS)
   const where = and(
     eq(workday.userId, userId),
-    isLive,
+    isLiveDay,
     lt(workday.startAt, latestStart),
     lt(workday.date, date),
   )
@@ -126,22 +94,21 @@ export function selectLatestDays(
 ): Promise<WorkDay[]> {
   return selectDaysWhere(
     db,
-    and(eq(workday.userId, userId), isLive),
+    and(eq(workday.userId, userId), isLiveDay),
     desc(workday.startAt),
     count,
   )
 }
 
-export function selectDaysOfShoot(
+export async function selectCrewOfShoot(
   db: Db,
   shootId: string,
-  from: string,
-): Promise<WorkDay[]> {
-  return selectDaysWhere(
-    db,
-    and(eq(workday.shootId, shootId), isLive, withinDates({ from })),
-    asc(workday.userId),
-  )
+): Promise<string[]> {
+  const rows = await db
+    .selectDistinct({ userId: workday.userId })
+    .from(workday)
+    .where(eq(workday.shootId, shootId))
+  return rows.map(({ userId }) => userId)
 }
 
 /** The person's other days that start before the shift ends, or soon enough after to share its date; and the one before. */
@@ -154,7 +121,7 @@ export function selectNeighbours(
   const reachMs = 3 * DAY_MINUTES * MINUTE_MS
   const from = new Date(Date.parse(shift.startAt) - reachMs)
   const to = new Date(Date.parse(shift.startAt) + reachMs)
-  const others = and(eq(workday.userId, userId), isLive, ne(workday.id, id))
+  const others = and(eq(workday.userId, userId), isLiveDay, ne(workday.id, id))
   const lastStartBefore = db
     .select({ startAt: workday.startAt })
     .from(workday)
@@ -186,116 +153,9 @@ export function selectTotals(
     })
     .from(workday)
     .innerJoin(shoot, eq(shoot.id, workday.shootId))
-    .where(and(eq(workday.userId, userId), isLive, withinDates(range)))
+    .where(and(eq(workday.userId, userId), isLiveDay, withinDates(range)))
     .groupBy(shoot.id)
     .orderBy(sql`max(${workday.startAt}) desc`)
-}
-
-export interface DayChange {
-  kind: Revision['kind']
-  byUserId: string | null
-  at: Date
-  before: DayFacts | null
-  after: DayFacts | null
-}
-
-/** Writes a day together with the record of its change. */
-export async function writeDay(
-  db: Db,
-  day: WorkDay,
-  { byUserId, ...change }: DayChange,
-): Promise<void> {
-  const {
-    shootName: _shootName,
-    turnaroundShort: _turnaroundShort,
-    ...kept
-  } = day
-  const row = {
-    ...kept,
-    startAt: new Date(day.startAt),
-    startOffset: offsetOf(day.startAt),
-    endAt: new Date(day.endAt),
-    endOffset: offsetOf(day.endAt),
-    correctedAt: day.correctedAt ? new Date(day.correctedAt) : null,
-    deletedAt: day.deletedAt ? new Date(day.deletedAt) : null,
-    changedAt: change.at,
-  }
-  if (change.before)
-    await db.update(workday).set(row).where(eq(workday.id, day.id))
-  else await db.insert(workday).values(row)
-  await db
-    .insert(workdayRevision)
-    .values({ ...change, workdayId: day.id, userId: byUserId })
-}
-
-/** The first day after a start, with the end of the day before it. */
-export async function selectFollower(
-  db: Db,
-  userId: string,
-  startAt: string,
-): Promise<
-  | {
-      id: string
-      startAt: string
-      turnaroundMinutes: number | null
-      previousEndAt?: string
-    }
-  | undefined
-> {
-  const own = and(eq(workday.userId, userId), isLive)
-  const start = new Date(startAt)
-  const previousEnd = db
-    .select({ endAt: workday.endAt })
-    .from(workday)
-    .where(and(own, lte(workday.startAt, start)))
-    .orderBy(desc(workday.startAt))
-    .limit(1)
-  const [next] = await db
-    .select({
-      id: workday.id,
-      startAt: workday.startAt,
-      turnaroundMinutes: workday.turnaroundMinutes,
-      previousEndAt: sql`${previousEnd}`.mapWith(
-        (text: string): string | null => new Date(text).toISOString(),
-      ),
-    })
-    .from(workday)
-    .where(and(own, gt(workday.startAt, start)))
-    .orderBy(asc(workday.startAt))
-    .limit(1)
-  return (
-    next && {
-      ...next,
-      startAt: next.startAt.toISOString(),
-      previousEndAt: next.previousEndAt ?? undefined,
-    }
-  )
-}
-
-export async function updateTurnaround(
-  db: Db,
-  id: string,
-  turnaroundMinutes: number | null,
-  changedAt: Date,
-): Promise<void> {
-  await db
-    .update(workday)
-    .set({ turnaroundMinutes, changedAt })
-    .where(eq(workday.id, id))
-}
-
-export async function selectRevisions(
-  db: Db,
-  workdayId: string,
-): Promise<Revision[]> {
-  const { kind, at, userId, before, after } = workdayRevision
-  const rows = await db
-    .select({ kind, at, userId, userName: person.name, before, after })
-    .from(workdayRevision)
-    .leftJoin(person, eq(person.id, userId))
-    .where(eq(workdayRevision.workdayId, workdayId))
-    .orderBy(asc(workdayRevision.id))
-  return rows.map((row) => ({ ...row, at: row.at.toISOString() }))
 }
 
 export interface DayFilter extends Partial<DateRange> {
@@ -314,7 +174,7 @@ export function selectDaysFiltered(
     withinDates({ from, to }),
     shootId ? eq(workday.shootId, shootId) : undefined,
   )
-  if (!changedSince) return selectDaysWhere(db, and(own, isLive, matches))
+  if (!changedSince) return selectDaysWhere(db, and(own, isLiveDay, matches))
   const { before } = workdayRevision
   const onceMatched = and(
     eq(workdayRevision.workdayId, workday.id),
