@@ -9,6 +9,8 @@ const UNTRANSFORMED_EXCEPT = [
 const onPlatform = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  resolver: './testing/resolver.js',
+  setupFiles: ['./testing/show-crashes.js'],
   // All that has no screen (*.test.ts) runs under Vitest instead.
   testMatch: ['**/*.test.tsx'],
   setupFilesAfterEnv: ['./testing/phone-mocks.ts'],

@@ -1,6 +1,8 @@
 import { runInThisContext } from 'node:vm'
 import { configure } from '@testing-library/react-native'
 
+import './native-styles.ts'
+
 // Stand-ins for the native modules that every screen rests on. The server is the real one.
 
 configure({ asyncUtilTimeout: 20_000 })
@@ -49,3 +51,8 @@ jest.mock('expo-font', () => ({
   useFonts: () => [true, null],
   isLoaded: () => true,
 }))
+
+// The dropdown opens only once it has been measured.
+require('@react-native/jest-preset/jest/MockNativeMethods').default.measureInWindow.mockImplementation(
+  (report: (...box: number[]) => void) => report(16, 300, 358, 48),
+)

@@ -1,29 +1,14 @@
-import { execFileSync } from 'node:child_process'
 import { act, render, screen } from '@testing-library/react-native'
 import { StyleSheet } from 'react-native'
 import { Text } from 'react-native-css/components/Text'
-import { registerCSS } from 'react-native-css/jest'
 import { colorScheme } from 'react-native-css/native'
 
 import palette from './palette.json'
-
-// A browser shows what the classes do on the web. This runs them through the phones' own compiler.
-const TO_CSS = `
-  const from = 'theme/global.css'
-  require('postcss')([require('@tailwindcss/postcss')()])
-    .process(require('node:fs').readFileSync(from, 'utf8'), { from })
-    .then(({ css }) => process.stdout.write(css))`
-const css = execFileSync(process.execPath, ['-e', TO_CSS], {
-  encoding: 'utf8',
-  env: { ...process.env, NODE_ENV: 'production' },
-})
 
 function styleOf(className: string) {
   render(<Text testID="styled" className={className} />)
   return StyleSheet.flatten(screen.getByTestId('styled').props.style)
 }
-
-beforeEach(() => void registerCSS(css, { inlineVariables: false }))
 
 test('tokens reach phones as the same points, fonts and shapes as on the web', () => {
   expect(

@@ -1,5 +1,5 @@
 import { useMemo, useRef, useState } from 'react'
-import { Pressable, View } from 'react-native'
+import { AccessibilityInfo, Platform, Pressable, View } from 'react-native'
 import { Dropdown } from 'react-native-element-dropdown'
 import type { ReactNode } from 'react'
 import type { IDropdownRef } from 'react-native-element-dropdown'
@@ -7,6 +7,7 @@ import type { IDropdownRef } from 'react-native-element-dropdown'
 import { foldText } from '@film-crew/domain/text'
 
 import { usePalette } from '@/lib/palette.ts'
+import { ask } from '@/lib/prompts.ts'
 import { Field } from './field.tsx'
 import { Icon } from './icon.tsx'
 import { PickerTrigger } from './picker-trigger.tsx'
@@ -47,10 +48,25 @@ export function SelectField<TValue extends string>({
     onChange(choice.value)
   }
 
+  async function open(): Promise<void> {
+    // VoiceOver would read the dropdown's whole list as one button.
+    if (
+      Platform.OS !== 'ios' ||
+      !(await AccessibilityInfo.isScreenReaderEnabled())
+    )
+      return dropdown.current?.open()
+    const answers = choices.map((choice) => ({
+      ...choice,
+      kind: 'secondary' as const,
+    }))
+    const picked = await ask({ title: field.label, answers })
+    if (picked !== null) onChange(picked)
+  }
+
   return (
     <Field {...field}>
       <View>
-        <View aria-hidden pointerEvents="box-none" className="absolute inset-0">
+        <View aria-hidden className="absolute inset-0">
           <Dropdown
             ref={dropdown}
             data={items}
@@ -59,7 +75,7 @@ export function SelectField<TValue extends string>({
             placeholder=""
             onChange={pick}
             onBlur={() => setSearch('')}
-            disable={false}
+
             autoScroll={false}
             inverted={false}
             mode="modal"
@@ -122,7 +138,7 @@ export function SelectField<TValue extends string>({
           placeholder={placeholder}
           icon="chevron-down"
           error={field.error}
-          onPress={() => dropdown.current?.open()}
+          onPress={() => void open()}
         />
       </View>
       {children}

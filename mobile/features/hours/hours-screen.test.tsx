@@ -30,7 +30,9 @@ test('a day is logged from the empty week, with live figures, and then corrected
   await typeInto('End', '2030')
   await tap('30', 'radio')
   await tap(/^Shoot: /)
-  await tap('Faro Norte')
+  fireEvent.press(
+    await screen.findByText('Faro Norte', { includeHiddenElements: true }),
+  )
   await screen.findByLabelText('Worked 12:00')
   await screen.findByLabelText('Overtime 2:00')
   await tap('Save')
