@@ -147,6 +147,11 @@ test('two taps log a day like the last, and three and the digits one with anothe
 
   await button(page, 'Log today').click()
   await expect(page.getByRole('heading', { name: 'Correct day' })).toBeVisible()
+  await button(
+    page,
+    /Wed 6 May is already logged.*Log Thu 7 May instead/,
+  ).click()
+  await expect(page.getByRole('heading', { name: 'Log a day' })).toBeVisible()
 })
 
 test('the editor asks before losing changes, saving ahead, doubling a day or deleting one', async ({

@@ -55,11 +55,17 @@ function toLog(
   const now = new Date()
   const proposed = proposeDate(days, now)
   const logged = days.filter(({ date }) => date === proposed).at(-1)
-  if (logged && !asked.date && !asked.another) return toCorrect(logged)
+  const today = localDateOf(now)
+  if (logged && !asked.date && !asked.another) {
+    return {
+      ...toCorrect(logged),
+      freeToday: days.some(({ date }) => date === today) ? undefined : today,
+    }
+  }
   return {
     id: newId(),
     draft: proposeDraft(
-      asked.date ?? (logged ? localDateOf(now) : proposed),
+      asked.date ?? (logged ? today : proposed),
       days,
       shoots,
     ),

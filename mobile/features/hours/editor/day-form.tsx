@@ -47,6 +47,8 @@ export interface DayOpening {
   retries?: boolean
   /** The day that the server said was logged already. */
   refusedTwinId?: string
+  /** Set when "Log today" opened an earlier day, which must not be overwritten with today's times. */
+  freeToday?: string
 }
 
 const AHEAD_MS = 60 * MINUTE_MS
@@ -202,6 +204,15 @@ export function DayForm({ opening }: { opening: DayOpening }): ReactNode {
           label="Already logged"
           detail={`Correct that day (${spellShift(twin)}) instead`}
           onPress={() => correctInstead(twin)}
+        />
+      )}
+      {stored && opening.freeToday && (
+        <Notice
+          icon="information-circle-outline"
+          tone="warn"
+          label={`${spellDay(stored.date)} is already logged`}
+          detail={`Log ${spellDay(opening.freeToday)} instead`}
+          onPress={() => router.replace(`/hours/day?date=${opening.freeToday}`)}
         />
       )}
       {stored?.corrected && (
