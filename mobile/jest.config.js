@@ -13,7 +13,7 @@ const onPlatform = (platform) => ({
   setupFiles: ['./testing/show-crashes.js'],
   // All that has no screen (*.test.ts) runs under Vitest instead.
   testMatch: ['**/*.test.tsx'],
-  setupFilesAfterEnv: ['./testing/phone-mocks.ts'],
+  setupFilesAfterEnv: ['./testing/phone-mocks.ts', './testing/fleet-mocks.ts'],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/testing/no-styles.js',
     '^@/(.*)$': '<rootDir>/$1',

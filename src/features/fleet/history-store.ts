@@ -67,10 +67,10 @@ async function selectNewest(
     .where(where)
     .orderBy(desc(vehicleEvent.at), desc(vehicleEvent.position))
     .limit(limit)
-  return rows.map(({ at, position, happening, ...who }) => ({
+  return rows.map(({ id, at, position, userId, userName, happening }) => ({
     at,
     position,
-    entry: { ...who, at: at.toISOString(), ...happening },
+    entry: { id, userId, userName, at: at.toISOString(), ...happening },
   }))
 }
 

@@ -38,7 +38,7 @@ const bookingFrom = (today: string) => sql<Booking | null>`(
 
 const currentDocuments = sql<Omit<VehicleDocument, 'state'>[] | null>`(
   select json_agg(latest)
-  from unnest(${sql.param(DOCUMENT_KINDS)}::text[]) as wanted, lateral (
+  from unnest(${sql.raw(`'{${DOCUMENT_KINDS.join()}}'`)}::text[]) as wanted, lateral (
     select id, vehicle_id as "vehicleId", kind, expires_on as "expiresOn",
       number, issuer, photo_ids as "photoIds"
     from vehicle_document
@@ -48,7 +48,7 @@ const currentDocuments = sql<Omit<VehicleDocument, 'state'>[] | null>`(
 const urgencyOfOpenFaults = sql<boolean[]>`array(
   select severity = 'urgent' from fault
   where target_id = vehicle.id and state <> 'closed'
-  order by 1 desc limit ${FAULT_COUNT_LIMIT})`
+  order by 1 desc limit ${sql.raw(String(FAULT_COUNT_LIMIT))})`
 
 export async function selectVehicles(
   db: Db,
@@ -66,22 +66,20 @@ export async function selectVehicles(
     .from(vehicle)
     .where(id ? eq(vehicle.id, id) : undefined)
     .orderBy(asc(vehicle.foldedPlate))
-  return rows.map(({ retiredAt, urgencies, documents, ...row }) => ({
-    ...row,
-    retired: retiredAt !== null,
-    status: statusOn(today, row),
-    currentDriverId: row.trip?.driverId ?? null,
-    trip: row.trip && {
-      ...row.trip,
-      takenAt: new Date(row.trip.takenAt).toISOString(),
-    },
-    documents: (documents ?? []).map((document) => ({
-      ...document,
-      state: stateOn(today, document.expiresOn),
-    })),
-    openFaultCount: urgencies.length,
-    hasUrgentFault: urgencies.includes(true),
-  }))
+  // Spreading each row into a new object took a tenth of the fleet list's time.
+  return rows.map(({ retiredAt, urgencies, documents, ...row }) => {
+    if (row.trip) row.trip.takenAt = new Date(row.trip.takenAt).toISOString()
+    return Object.assign(row, {
+      retired: retiredAt !== null,
+      status: statusOn(today, row),
+      currentDriverId: row.trip?.driverId ?? null,
+      documents: (documents ?? []).map((document) =>
+        Object.assign(document, { state: stateOn(today, document.expiresOn) }),
+      ),
+      openFaultCount: urgencies.length,
+      hasUrgentFault: urgencies.includes(true),
+    })
+  })
 }
 
 /** With `lock`, the vehicle's other changes wait for this transaction, since each rule looks at its neighbours. */

@@ -21,7 +21,7 @@ export async function selectShownPhotoIds(
     select owner, array(
       select id from photo
       where owner_id = owner and owner_type = ${ownerType} and place = 'shown'
-      order by taken_at desc limit ${limit}) as ids
+      order by taken_at desc limit ${sql.raw(String(limit))}) as ids
     from unnest(${sql.param(ownerIds)}::uuid[]) as owner`)
   return new Map(rows.map(({ owner, ids }) => [owner, ids]))
 }

@@ -1,0 +1,38 @@
+import { expect, test } from 'vitest'
+
+import { entriesAbout, keeperAfter, lastKmAfter } from './vehicle-entries.ts'
+import type { QueueEntry } from '../queue/queue-entry.ts'
+
+const queued = (type: string, payload: object, more = {}) =>
+  ({ type, payload, state: 'waiting', ...more }) as QueueEntry
+
+test('an entry belongs to its van by id or typed plate', () => {
+  const ours = [
+    queued('vehicle.take', { vehicleId: 'a' }),
+    queued('mileage.log', { plate: '1234-bcd' }),
+    queued('mileage.void', { id: 'r' }, { about: '1234 BCD' }),
+  ]
+  const others = [
+    queued('mileage.log', { vehicleId: 'b' }),
+    queued('fault.create', { targetType: 'item', targetId: 'a' }),
+    queued('workday.delete', { id: 'a' }),
+  ]
+  expect(
+    entriesAbout([...others, ...ours], { id: 'a', plate: '1234 BCD' }),
+  ).toEqual(ours)
+})
+
+test('waiting entries decide who has the van and its last reading; failed ones do not', () => {
+  const van = { currentDriverId: null, odometerKm: 100 }
+  const take = queued('vehicle.take', { km: 110 })
+  const failedReturn = queued(
+    'vehicle.return',
+    { km: 900 },
+    { state: 'failed' },
+  )
+
+  expect(keeperAfter([take, failedReturn], van, 'ana')).toBe('me')
+  expect(keeperAfter([], { currentDriverId: 'bo' }, 'ana')).toBe('someone')
+  expect(lastKmAfter([take, failedReturn], van)).toBe(110)
+  expect(lastKmAfter([queued('mileage.void', {})], van)).toBeUndefined()
+})
