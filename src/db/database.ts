@@ -23,6 +23,8 @@ export interface OpenDatabase {
   db: Db
   pool: pg.Pool
   isEmbedded: boolean
+  /** The embedded database of another process, usually a running server. */
+  isBorrowed: boolean
   close: () => Promise<void>
 }
 
@@ -56,7 +58,7 @@ async function connectEmbedded(
   const close = (): Promise<void> => pool.end().then(embedded.close)
   try {
     await pool.query('select 1')
-    return { pool, isEmbedded: true, close }
+    return { pool, isEmbedded: true, isBorrowed: !embedded.isOwner, close }
   } catch (error) {
     await close()
     // The owner was another command, and has just finished.
@@ -76,7 +78,7 @@ export async function connectDatabase(
       })
     : null
   const connection = pool
-    ? { pool, isEmbedded: false, close: () => pool.end() }
+    ? { pool, isEmbedded: false, isBorrowed: false, close: () => pool.end() }
     : await connectEmbedded(options, OWNER_HANDOVER_TRIES)
   return {
     ...connection,

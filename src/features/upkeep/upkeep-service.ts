@@ -18,7 +18,7 @@ const PATIENCE_MS = 5 * 60_000
 
 /** The embedded database has neither autovacuum nor a checkpointer. Returns what it did. */
 export async function tidyDatabase(
-  { pool, isEmbedded }: OpenDatabase,
+  { pool, isEmbedded, isBorrowed }: OpenDatabase,
   beforeChore: () => Promise<void> = () => Promise.resolve(),
 ): Promise<string[]> {
   if (!isEmbedded) return []
@@ -28,8 +28,10 @@ export async function tidyDatabase(
     await pool.query(chore)
     done.push(chore)
   }
-  for (const chore of await selectDueChores(pool)) await run(chore)
-  if (await isCheckpointDue(pool)) await run('checkpoint')
+  // Beside a server, only what its plans need now. It does the slower chores itself, in a pause.
+  for (const chore of await selectDueChores(pool))
+    if (!isBorrowed || chore.startsWith('analyze')) await run(chore)
+  if (!isBorrowed && (await isCheckpointDue(pool))) await run('checkpoint')
   return done
 }
 
