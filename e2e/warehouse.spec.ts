@@ -1,3 +1,4 @@
+import sharp from 'sharp'
 import type { Page } from '@playwright/test'
 
 import {
@@ -101,6 +102,41 @@ test('check 6: an available item is marked damaged in two taps', async ({
   await expectStored(company, 'HED-001', { status: 'damaged' })
   await button(page, 'Back').click()
   await expect(button(page, /^Fluid head.*Damaged/)).toBeVisible()
+})
+
+test('an item takes a photo and a damage report, and lists the open fault', async ({ page }) => {
+  const buffer = await sharp({ create: { width: 800, height: 600, channels: 3, background: 'teal' } }).jpeg().toBuffer()
+  await openItem(page, 'Cámara')
+  await button(page, 'Add photo').click()
+  const chooser = page.waitForEvent('filechooser')
+  await button(page, 'Choose photo').click()
+  await (await chooser).setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer })
+  await expect(button(page, 'Remove photo 1')).toBeVisible()
+  await button(page, 'Save').click()
+  await expect(button(page, /^Open photo 1: Cámara/)).toBeVisible()
+
+  await button(page, 'Report damage').click()
+  await field(page, 'Description').fill('The SDI port is loose')
+  await chip(page, 'In repair').click()
+  await button(page, 'Send report').click()
+  await expect(button(page, /^The SDI port is loose/)).toBeVisible()
+  await expect(chip(page, 'In repair')).toBeChecked()
+  await expectAccessible(page, 'item-fault')
+})
+
+test('with no signal an item shows nothing, but its status can still be queued', async ({ page, company }) => {
+  await openItem(page, 'Fluid head')
+  const reconnect = await cutOffApi(page)
+  await page.context().setOffline(true)
+  await expect(shown(page, /^No connection/)).toBeVisible()
+  await expect(shown(page, 'FH-9921')).toHaveCount(0)
+  await chip(page, 'Out').click()
+  await button(page, 'Confirm').click()
+  await expect(button(page, /^Mark an item as out.*Waiting/)).toBeVisible()
+  await expectAccessible(page, 'item-offline')
+
+  await reconnect()
+  await expectStored(company, 'HED-001', { holderName: 'Test warehouse' })
 })
 
 test('a box lists its contents, and a group its pieces and weight', async ({

@@ -14,7 +14,10 @@ import { Page } from '@/components/layout/page.tsx'
 import { Button } from '@/components/ui/button.tsx'
 import { announceProblem, askToConfirm } from '@/lib/prompts.ts'
 import { explainSaveError } from '@/lib/queue/use-entry-form.ts'
+import { useQueued } from '@/lib/queue/use-queue.ts'
 import { useSignedIn } from '@/lib/session/use-session.ts'
+import { useRead } from '@/lib/use-read.ts'
+import { OpenFaults, openReportForm } from '../inventory/open-faults.tsx'
 import { DEVICE_STATUS_LOOKS, DEVICE_TYPE_LOOKS } from './device-looks.ts'
 import { deviceIdOf, useDevices } from './use-devices.ts'
 
@@ -77,11 +80,11 @@ export function DeviceScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>()
   const { reading, devices, entries } = useDevices()
   const device = devices.find((one) => one.id === id)
-  const report = (name: string): void =>
-    router.push({
-      pathname: '/report',
-      params: { targetType: 'device', targetId: id, name },
-    })
+  const faults = useRead('deviceFaults', { id }).data?.openFaults ?? []
+  const own = [
+    ...entries.filter((one) => deviceIdOf(one) === id),
+    ...useQueued('fault.create').filter(({ payload }) => payload.targetId === id),
+  ]
   return (
     <Page
       title={device?.name ?? 'Device'}
@@ -100,13 +103,14 @@ export function DeviceScreen(): ReactNode {
           )
         }
       </WhenRead>
-      <QueuedRows entries={entries.filter((one) => deviceIdOf(one) === id)} />
+      <QueuedRows entries={own} />
+<OpenFaults faults={faults} />
       {device && (
         <Button
           label="Report a fault"
           icon="warning-outline"
           kind="secondary"
-          onPress={() => report(device.name)}
+          onPress={() => openReportForm('/report', 'device', device)}
         />
       )}
     </Page>

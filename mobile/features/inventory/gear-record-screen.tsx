@@ -14,10 +14,15 @@ import { WhenRead } from '@/components/data/when-read.tsx'
 import { Page } from '@/components/layout/page.tsx'
 import { Card, Section } from '@/components/layout/section.tsx'
 import { Button, IconButton } from '@/components/ui/button.tsx'
+import { StatusTag, WAITING_LOOK } from '@/components/ui/status-tag.tsx'
 import { Text } from '@/components/ui/text.tsx'
+import { isUnsent, useQueued } from '@/lib/queue/use-queue.ts'
 import { useRead } from '@/lib/use-read.ts'
+import type { QueueEntry } from '@/lib/queue/queue-entry.ts'
+import { PhotoStrip } from '../photos/photo-strip.tsx'
 import { KIND_LOOKS } from './gear-looks.ts'
 import { GearRow } from './gear-row.tsx'
+import { OpenFaults, openReportForm } from './open-faults.tsx'
 import { StatusChips } from './status-chips.tsx'
 import {
   entriesAbout,
@@ -93,7 +98,7 @@ function RelatedGear({
 }
 
 function GearRecord({
-  record: { item: stored, parent, contents },
+  record: { item: stored, parent, contents, openFaults },
   entries,
 }: {
   record: ReadReply<'item'>
@@ -104,11 +109,13 @@ function GearRecord({
   const path = categoryPath(categories?.categories ?? [], item.categoryId)
   return (
     <>
+      <PhotoStrip photos={item.photoIds} title={item.name} wide />
       <Measurements item={item} />
-      <Section title="Status">
+      <Section title="Status" action={entriesAbout(entries, item.id).some(isUnsent) && <StatusTag {...WAITING_LOOK} />}>
         <StatusChips item={item} status={item.status} />
         <FactRow label="Holder" value={item.holderName ?? 'Nobody'} />
       </Section>
+      <OpenFaults faults={openFaults} />
       {item.kind !== 'item' && (
         <RelatedGear
           title={item.kind === 'box' ? 'Contents' : 'Pieces'}
@@ -138,26 +145,28 @@ export function GearRecordScreen(): ReactNode {
   const reading = useRead('item', { id })
   const entries = useGearEntries()
   const known = reading.remembered?.item
-  const report = (name: string): void =>
-    router.push({
-      pathname: '/report',
-      params: { targetType: 'item', targetId: id, name },
-    })
+  // An entry that is on its first try already shows in the record, and a row would only flash by.
+  const isWorthARow = ({ attempts, state }: QueueEntry): boolean =>
+    attempts > 0 || state !== 'waiting' || !reading.data
+  const own = entriesAbout(entries, id)
+  const photos = useQueued('photo.add').filter(({ payload }) => payload.ownerId === id)
   return (
     <Page
       title={known?.name ?? 'Item'}
       subtitle={known?.code}
+      actions={known && <IconButton icon="camera-outline" label="Add photo" onPress={() => openReportForm('/report/photo', 'item', known)} />}
       onRefresh={reading.reload}
       footer={
         known && (
           <Button
             label="Report damage"
             icon="warning-outline"
-            onPress={() => report(known.name)}
+            onPress={() => openReportForm('/report', 'item', known)}
           />
         )
       }
     >
+      <QueuedRows entries={[...own, ...photos].filter(isWorthARow)} />
       <WhenRead reading={reading}>
         {(record) => <GearRecord record={record} entries={entries} />}
       </WhenRead>
@@ -166,7 +175,6 @@ export function GearRecordScreen(): ReactNode {
           <StatusChips item={known} />
         </Section>
       )}
-      <QueuedRows entries={entriesAbout(entries, id)} />
     </Page>
   )
 }

@@ -1,0 +1,24 @@
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+
+import type { Fault } from '@film-crew/domain/faults/fault-contract'
+
+import { Section } from '@/components/layout/section.tsx'
+import { FaultRows } from '../faults/fault-rows.tsx'
+
+export function openReportForm(
+  pathname: '/report' | '/report/photo',
+  targetType: 'item' | 'device',
+  { id, name }: { id: string; name: string },
+): void {
+  router.push({ pathname, params: { targetType, targetId: id, name } })
+}
+
+export function OpenFaults({ faults }: { faults: Fault[] }): ReactNode {
+  if (faults.length === 0) return null
+  return (
+    <Section title="Open faults">
+      <FaultRows faults={faults} />
+    </Section>
+  )
+}
