@@ -87,7 +87,7 @@ test('a long list loads its next pages as it is scrolled', async ({
   await expect(async () => {
     await page.mouse.wheel(0, 3000)
     await expect(button(page, /^Tripod set/)).toBeInViewport({ timeout: 200 })
-  }).toPass({ intervals: [50] })
+  }).toPass({ intervals: [50], timeout: 30_000 })
 })
 
 test('check 6: an available item is marked damaged in two taps', async ({
@@ -104,13 +104,21 @@ test('check 6: an available item is marked damaged in two taps', async ({
   await expect(button(page, /^Fluid head.*Damaged/)).toBeVisible()
 })
 
-test('an item takes a photo and a damage report, and lists the open fault', async ({ page }) => {
-  const buffer = await sharp({ create: { width: 800, height: 600, channels: 3, background: 'teal' } }).jpeg().toBuffer()
+test('an item takes a photo and a damage report, and lists the open fault', async ({
+  page,
+}) => {
+  const buffer = await sharp({
+    create: { width: 800, height: 600, channels: 3, background: 'teal' },
+  })
+    .jpeg()
+    .toBuffer()
   await openItem(page, 'Cámara')
   await button(page, 'Add photo').click()
   const chooser = page.waitForEvent('filechooser')
   await button(page, 'Choose photo').click()
-  await (await chooser).setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer })
+  await (
+    await chooser
+  ).setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer })
   await expect(button(page, 'Remove photo 1')).toBeVisible()
   await button(page, 'Save').click()
   await expect(button(page, /^Open photo 1: Cámara/)).toBeVisible()
@@ -124,7 +132,10 @@ test('an item takes a photo and a damage report, and lists the open fault', asyn
   await expectAccessible(page, 'item-fault')
 })
 
-test('with no signal an item shows nothing, but its status can still be queued', async ({ page, company }) => {
+test('with no signal an item shows nothing, but its status can still be queued', async ({
+  page,
+  company,
+}) => {
   await openItem(page, 'Fluid head')
   const reconnect = await cutOffApi(page)
   await page.context().setOffline(true)

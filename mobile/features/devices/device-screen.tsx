@@ -83,7 +83,9 @@ export function DeviceScreen(): ReactNode {
   const faults = useRead('deviceFaults', { id }).data?.openFaults ?? []
   const own = [
     ...entries.filter((one) => deviceIdOf(one) === id),
-    ...useQueued('fault.create').filter(({ payload }) => payload.targetId === id),
+    ...useQueued('fault.create').filter(
+      ({ payload }) => payload.targetId === id,
+    ),
   ]
   return (
     <Page
@@ -104,7 +106,7 @@ export function DeviceScreen(): ReactNode {
         }
       </WhenRead>
       <QueuedRows entries={own} />
-<OpenFaults faults={faults} />
+      <OpenFaults faults={faults} />
       {device && (
         <Button
           label="Report a fault"

@@ -111,7 +111,14 @@ function GearRecord({
     <>
       <PhotoStrip photos={item.photoIds} title={item.name} wide />
       <Measurements item={item} />
-      <Section title="Status" action={entriesAbout(entries, item.id).some(isUnsent) && <StatusTag {...WAITING_LOOK} />}>
+      <Section
+        title="Status"
+        action={
+          entriesAbout(entries, item.id).some(isUnsent) && (
+            <StatusTag {...WAITING_LOOK} />
+          )
+        }
+      >
         <StatusChips item={item} status={item.status} />
         <FactRow label="Holder" value={item.holderName ?? 'Nobody'} />
       </Section>
@@ -149,12 +156,22 @@ export function GearRecordScreen(): ReactNode {
   const isWorthARow = ({ attempts, state }: QueueEntry): boolean =>
     attempts > 0 || state !== 'waiting' || !reading.data
   const own = entriesAbout(entries, id)
-  const photos = useQueued('photo.add').filter(({ payload }) => payload.ownerId === id)
+  const photos = useQueued('photo.add').filter(
+    ({ payload }) => payload.ownerId === id,
+  )
   return (
     <Page
       title={known?.name ?? 'Item'}
       subtitle={known?.code}
-      actions={known && <IconButton icon="camera-outline" label="Add photo" onPress={() => openReportForm('/report/photo', 'item', known)} />}
+      actions={
+        known && (
+          <IconButton
+            icon="camera-outline"
+            label="Add photo"
+            onPress={() => openReportForm('/report/photo', 'item', known)}
+          />
+        )
+      }
       onRefresh={reading.reload}
       footer={
         known && (

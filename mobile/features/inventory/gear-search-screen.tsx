@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router'
 import { useEffect, useState } from 'react'
-import { FlatList, View } from 'react-native'
+import { FlatList, ScrollView } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { ReactNode } from 'react'
 
@@ -9,7 +9,7 @@ import { counted } from '@film-crew/domain/text'
 
 import { NothingHere } from '@/components/data/nothing-here.tsx'
 import { QueuedRows } from '@/components/data/queued-rows.tsx'
-import { Spinner, WhenRead } from '@/components/data/when-read.tsx'
+import { WhenRead } from '@/components/data/when-read.tsx'
 import { Page } from '@/components/layout/page.tsx'
 import { Button } from '@/components/ui/button.tsx'
 import { TextBox } from '@/components/ui/text-field.tsx'
@@ -42,10 +42,14 @@ export function GearSearchScreen(): ReactNode {
   )
   const entries = useGearEntries()
   const { bottom } = useSafeAreaInsets()
+  const rows = results.data?.flatMap(({ items }) => items) ?? []
   const total = results.data?.[0]?.total
 
   const whenEmpty = (
-    <View className="gap-4 pt-2">
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ gap: 16, padding: 16 }}
+    >
       <WhenRead reading={results}>
         {() => (
           <NothingHere icon="search-outline" message="No matches.">
@@ -60,7 +64,7 @@ export function GearSearchScreen(): ReactNode {
         )}
       </WhenRead>
       {results.state === 'offline' && <QueuedRows entries={entries} />}
-    </View>
+    </ScrollView>
   )
 
   return (
@@ -89,23 +93,33 @@ export function GearSearchScreen(): ReactNode {
         </>
       }
     >
-      <FlatList
-        // A new search starts from the top.
-        key={`${categoryId} ${q}`}
-        data={results.data?.flatMap(({ items }) => items)}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <GearRow item={item} entries={entries} />}
-        ListEmptyComponent={whenEmpty}
-        ListFooterComponent={
-          results.data && results.hasMore ? <Spinner /> : null
-        }
-        onEndReached={results.loadMore}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{
-          paddingHorizontal: 16,
-          paddingBottom: bottom + 24,
-        }}
-      />
+      {/* Mounted only with rows: on web, a list that starts empty waits for idle time before it grows. */}
+      {rows.length === 0 ? (
+        whenEmpty
+      ) : (
+        <FlatList
+          // A new search starts from the top.
+          key={`${categoryId} ${q}`}
+          data={rows}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <GearRow item={item} entries={entries} />}
+          ListFooterComponent={
+            results.hasMore ? (
+              <Button
+                label="Show more"
+                kind="quiet"
+                onPress={results.loadMore}
+              />
+            ) : null
+          }
+          onEndReached={results.loadMore}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{
+            paddingHorizontal: 16,
+            paddingBottom: bottom + 24,
+          }}
+        />
+      )}
     </Page>
   )
 }
