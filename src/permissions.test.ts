@@ -29,6 +29,7 @@ const ROUTES: Record<string, Who> = {
   'GET /workdays/totals': 'hours',
   'GET /workdays/:id': 'hours',
   'GET /workdays/:id/revisions': 'hours',
+  'GET /timesheet': 'hours',
   'GET /vehicles': 'fleet',
   'GET /vehicles/:id': 'fleet',
   'GET /vehicles/:id/history': 'fleet',
