@@ -4,7 +4,7 @@ import {
   useQuery,
 } from '@tanstack/react-query'
 import { useFocusEffect } from 'expo-router'
-import { useCallback, useRef } from 'react'
+import { useCallback, useEffect, useRef, useState } from 'react'
 import type { UseQueryResult } from '@tanstack/react-query'
 
 import { RefusalError } from '@film-crew/domain/refusal'
@@ -106,11 +106,17 @@ export function usePagedRead<TName extends ReadName>(
     enabled: options.enabled,
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
   })
+  const { hasNextPage, isFetching, isFetchingNextPage, fetchNextPage } = query
+  // A list reports its end once, so a wish made during a reload waits for it.
+  const [wantsMore, setWantsMore] = useState(false)
+  useEffect(() => {
+    if (!wantsMore || isFetching) return
+    setWantsMore(false)
+    if (hasNextPage) void fetchNextPage()
+  }, [wantsMore, isFetching, hasNextPage, fetchNextPage])
   return {
     ...useReading(query),
-    hasMore: query.hasNextPage,
-    loadMore: () => {
-      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage()
-    },
+    hasMore: hasNextPage,
+    loadMore: () => setWantsMore(hasNextPage && !isFetchingNextPage),
   }
 }
