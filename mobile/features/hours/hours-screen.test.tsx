@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { Directory, File, Paths } from 'expo-file-system'
 import * as Sharing from 'expo-sharing'
+import { Platform } from 'react-native'
 
 import { localDateOf, shiftDate } from '@film-crew/domain/calendar'
 
@@ -83,6 +84,11 @@ test('a timesheet goes to the share sheet, and no file stays', async () => {
   await tap(/^CSV/)
 
   await waitFor(() => expect(shared).toContain('Sample Crew,crew@example.com'))
+  // Android keeps it a minute for the receiving app, or until the next start.
+  if (Platform.OS === 'android') {
+    await killApp()
+    launchApp()
+  }
   await waitFor(() =>
     expect(new Directory(Paths.cache, 'sharing').exists).toBe(false),
   )
