@@ -1,5 +1,5 @@
 import { once } from 'node:events'
-import { chmod, mkdir, mkdtemp, rm, symlink } from 'node:fs/promises'
+import { chmod, mkdir, mkdtemp, rm, stat, symlink } from 'node:fs/promises'
 import { connect, createServer } from 'node:net'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
@@ -43,6 +43,16 @@ async function isListening(socketPath: string): Promise<boolean> {
   } finally {
     probe.destroy()
   }
+}
+
+/** `sudo film-crew …` while the server is down would leave files that the server can't open. */
+async function refuseRootAsOwner(dataFolder: string): Promise<void> {
+  if (process.getuid?.() !== 0) return
+  const cluster = await stat(join(dataFolder, 'database')).catch(() => null)
+  if (cluster && cluster.uid !== 0)
+    throw new Error(
+      `Run this as the account that owns ${dataFolder}, not as root.`,
+    )
 }
 
 async function listenIfFree(socketFolder: string): Promise<Server | null> {
@@ -108,6 +118,9 @@ export async function openEmbedded(
   const shortcut = tooLong ? await mkdtemp(join(tmpdir(), 'film-crew-')) : null
   const socketFolder = shortcut ? join(shortcut, 'run') : runFolder
   if (shortcut) await symlink(runFolder, socketFolder)
+
+  if (!(await isListening(join(socketFolder, SOCKET_NAME))))
+    await refuseRootAsOwner(dataFolder)
 
   const deadline = Date.now() + OWNER_PATIENCE_MS
   let server = await listenIfFree(socketFolder)
