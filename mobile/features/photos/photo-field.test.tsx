@@ -1,0 +1,151 @@
+import { execFileSync } from 'node:child_process'
+import { screen, waitFor } from '@testing-library/react-native'
+import { File, Paths } from 'expo-file-system'
+import * as ImagePicker from 'expo-image-picker'
+import { convertFormDataAsync } from 'expo/src/winter/fetch/convertFormData'
+import { installFormDataPatch } from 'expo/src/winter/FormData'
+import NativeFormData from 'react-native/Libraries/Network/FormData'
+
+import { sweepAbandonedPhotos } from '@/lib/held-photos.ts'
+import { listDrawer, putInDrawer } from '@/lib/photos/photo-drawer'
+import {
+  killApp,
+  launchApp,
+  rememberSession,
+  sampleCompanyForFile,
+  setSignal,
+  tap,
+  typeInto,
+} from '@/testing/phone.ts'
+
+// In a process of its own, since Jest's React Native preset can't load a native Node module.
+const mockJpeg = new Uint8Array(
+  execFileSync(process.execPath, [
+    '-e',
+    `require('sharp')({ create: { width: 8, height: 8, channels: 3, background: 'teal' } }).jpeg().pipe(process.stdout)`,
+  ]),
+)
+const mockResize = jest.fn()
+
+function mockCachedPhoto() {
+  const file = new File(Paths.cache, `${Math.random()}.jpg`)
+  file.create()
+  file.write(mockJpeg)
+  return { uri: file.uri }
+}
+
+jest.unmock('expo/src/winter/FormData')
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  launchCameraAsync: async () => ({ assets: [mockCachedPhoto()] }),
+}))
+jest.mock('expo-image-manipulator', () => {
+  const release = () => undefined
+  const image = {
+    width: 3024,
+    height: 4032,
+    release,
+    saveAsync: async () => mockCachedPhoto(),
+  }
+  const context = {
+    release,
+    renderAsync: async () => image,
+    resize: (size: object) => (mockResize(size), context),
+  }
+  return {
+    SaveFormat: { JPEG: 'jpeg' },
+    ImageManipulator: { manipulate: () => context },
+  }
+})
+
+const company = sampleCompanyForFile()
+const heldIds = async () => (await listDrawer()).map(({ id }) => id)
+
+/** Forms are encoded as on a phone, by Expo's own code. Returns the uploads' paths as they are sent. */
+function connectAsPhone({ loseFirstReply = false } = {}) {
+  globalThis.FormData = installFormDataPatch(NativeFormData) as never
+  setSignal(true)
+  const send = fetch
+  const uploads: string[] = []
+  globalThis.fetch = (async (url: string, init: any) => {
+    if (!(init.body instanceof FormData)) return send(url, init)
+    const { body, boundary } = await convertFormDataAsync(init.body)
+    const headers = {
+      ...init.headers,
+      'Content-Type': `multipart/form-data; boundary=${boundary}`,
+    }
+    const reply = await send(url, { ...init, headers, body: Buffer.from(body) })
+    uploads.push(url)
+    if (loseFirstReply && uploads.length === 1)
+      throw new TypeError('Network request failed')
+    return reply
+  }) as typeof fetch
+  return uploads
+}
+
+async function photographFault() {
+  const driver = await rememberSession(company, 'fleet')
+  setSignal(false)
+  launchApp('/report?targetType=vehicle')
+  await typeInto('Plate', '1906-mbf')
+  await typeInto('Description', 'Dented door')
+  await tap('Take photo')
+  await screen.findByRole('button', { name: 'Remove photo 1' })
+  return driver
+}
+
+test('a photo is shrunk, held through a restart and a lost reply, stored once, then deleted', async () => {
+  const driver = await photographFault()
+  await tap('Send report')
+  await waitFor(() => expect(screen.queryAllByLabelText('Description').length).toBe(0))
+  await killApp()
+  await putInDrawer('abandoned', mockCachedPhoto().uri)
+  await sweepAbandonedPhotos()
+  const photoIds = await heldIds()
+  expect(photoIds).toEqual([expect.stringMatching(/^[\da-f-]{36}$/)])
+  expect(mockResize).toHaveBeenCalledWith({ height: 2048 })
+  expect(Paths.cache.list()).toEqual([])
+
+  const uploads = connectAsPhone({ loseFirstReply: true })
+  launchApp()
+  await waitFor(async () => expect(await heldIds()).toEqual([]))
+  const [van] = (await driver.get('/vehicles')).vehicles
+  expect((await driver.get(`/vehicles/${van.id}`)).openFaults).toMatchObject([
+    { text: 'Dented door', photoIds },
+  ])
+  expect(uploads).toHaveLength(2)
+})
+
+test('leaving the form deletes its photo', async () => {
+  await photographFault()
+  expect(await heldIds()).toHaveLength(1)
+  await tap('Back')
+  await tap('Discard')
+  await waitFor(async () => expect(await heldIds()).toEqual([]))
+})
+
+test('discarding a failed entry deletes its photo', async () => {
+  await photographFault()
+  await typeInto('Plate', 'NO SUCH')
+  await tap('Send report')
+  await waitFor(() => expect(screen.queryAllByLabelText('Description').length).toBe(0))
+  await killApp()
+  connectAsPhone()
+  launchApp('/settings')
+  await tap('Discard')
+  expect(await heldIds()).toHaveLength(1)
+  await tap('Discard entry')
+  await waitFor(async () => expect(await heldIds()).toEqual([]))
+})
+
+test('a denied camera says so and offers the phone’s settings', async () => {
+  jest
+    .mocked(ImagePicker.requestCameraPermissionsAsync)
+    .mockResolvedValueOnce({ granted: false } as never)
+  await rememberSession(company, 'fleet')
+  launchApp('/report?targetType=vehicle')
+  await tap('Take photo')
+
+  await screen.findByText('Film Crew is not allowed to use the camera.')
+  expect(screen.getByRole('button', { name: 'Open settings' })).toBeTruthy()
+})
