@@ -59,7 +59,6 @@ function readerFor<TColumns extends Columns>({
 
       const slices = await prepare(progress)
       let done = 0
-      progress('Storing', done, slices.length)
       const stored = await writeSlices(company, slices, () =>
         progress('Storing', ++done, slices.length),
       )
