@@ -84,3 +84,17 @@ test('the office’s commands work while the server runs', async ({
   await run('person password crew@example.com')
   await expect(api.read('me', {})).rejects.toMatchObject({ status: 401 })
 })
+
+test('only serve moves a company to another time zone', async () => {
+  const env = { FILM_CREW_DATA: join(scratch, 'zoned') }
+  async function zoneServedWith(FILM_CREW_TZ?: string) {
+    const server = await serveFilmCrew({ ...env, FILM_CREW_TZ })
+    await server.stop()
+    return /Time zone: (\S+)/.exec(server.banner)?.[1]
+  }
+  await runFilmCrew(['shoot', 'add', 'Faro'], env)
+  await runFilmCrew(['shoot', 'list'], { ...env, FILM_CREW_TZ: 'Asia/Tokyo' })
+
+  expect(await zoneServedWith(undefined)).toBe('Europe/Madrid')
+  expect(await zoneServedWith('Europe/Lisbon')).toBe('Europe/Lisbon')
+})

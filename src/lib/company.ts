@@ -73,9 +73,10 @@ async function hasTables(db: Db): Promise<boolean> {
   return rows.length > 0
 }
 
+/** Only a server moves a company to another zone: a report run with a stray setting must not. */
 async function settleInstallation(
   db: Db,
-  timeZone?: string,
+  { timeZone, mustOwn: isServer }: CompanyOptions,
 ): Promise<typeof installation.$inferSelect> {
   await db
     .insert(installation)
@@ -84,7 +85,7 @@ async function settleInstallation(
     })
     .onConflictDoNothing()
   const stored = onlyRow(await db.select().from(installation))
-  if (!timeZone || timeZone === stored.timeZone) return stored
+  if (!isServer || !timeZone || timeZone === stored.timeZone) return stored
   return onlyRow(await db.update(installation).set({ timeZone }).returning())
 }
 
@@ -108,10 +109,7 @@ export async function openCompany(options: CompanyOptions): Promise<Company> {
       )
     }
     await migrateDatabase(database)
-    const { id, timeZone } = await settleInstallation(
-      database.db,
-      options.timeZone,
-    )
+    const { id, timeZone } = await settleInstallation(database.db, options)
     return { ...database, dataFolder, installationId: id, timeZone, clock }
   } catch (error) {
     await database.close()

@@ -14,3 +14,11 @@ export function createPdf(
     .registerFont('regular', fontFile('400Regular'))
     .registerFont('strong', fontFile('600SemiBold'))
 }
+
+const NOT_IN_FONT =
+  /[^\p{sc=Latin}\p{sc=Greek}\p{sc=Cyrillic}\p{sc=Common}\p{sc=Inherited}]|\p{Emoji_Presentation}/gu
+
+/** Puts a ? for each character that the font lacks, which would otherwise vanish. */
+export function printable(text: string): string {
+  return text.replace(NOT_IN_FONT, '?')
+}

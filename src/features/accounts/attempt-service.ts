@@ -31,8 +31,8 @@ function tooManyAttempts(waitMs: number): RefusalError {
   )
 }
 
-/** Counts an attempt as failed before it is checked, so that guesses sent together are slowed too. */
-export async function slowGuessing<TResult>(
+/** Counts an attempt as failed before it is checked, so that guesses sent to several servers at once are slowed too. */
+async function countAndCheck<TResult>(
   scope: Scope,
   attempter: Attempter,
   check: () => Promise<TResult>,
@@ -63,4 +63,19 @@ export async function slowGuessing<TResult>(
   const result = await check()
   await clearAttempts(scope.db, attempter)
   return result
+}
+
+const underWay = new Map<string, Promise<unknown>>()
+
+/** One attempt at a time for an account and address, so that right passwords sent together are not taken for guesses. */
+export function slowGuessing<TResult>(
+  scope: Scope,
+  attempter: Attempter,
+  check: () => Promise<TResult>,
+): Promise<TResult> {
+  const key = `${attempter.address} ${attempter.email}`
+  const run = (): Promise<TResult> => countAndCheck(scope, attempter, check)
+  const turn = (underWay.get(key) ?? Promise.resolve()).then(run, run)
+  underWay.set(key, turn)
+  return turn.finally(() => underWay.get(key) === turn && underWay.delete(key))
 }

@@ -127,3 +127,11 @@ test('the OpenAPI document lists the routes and the ops', async () => {
   )
   expect(JSON.stringify(body.paths['/ops'])).toContain('sameShootAsLast')
 })
+
+test('right passwords sent together are all let in', async () => {
+  const { email } = await server.hire([])
+  const answers = await Promise.all(
+    Array.from({ length: 8 }, () => signIn(email)),
+  )
+  expect(answers.map(({ status }) => status)).toEqual(Array(8).fill(200))
+})

@@ -14,7 +14,7 @@ import {
 import { clockOfStamp, dateOfStamp } from '@film-crew/domain/hours/stamp'
 import type { WorkDay } from '@film-crew/domain/hours/hours-contract'
 
-import { createPdf } from '#/lib/pdf-document.ts'
+import { createPdf, printable } from '#/lib/pdf-document.ts'
 import type { PersonSheet, Timesheet } from './timesheet.ts'
 
 type Pdf = PDFKit.PDFDocument
@@ -66,7 +66,7 @@ function dayCells(day: WorkDay): string[] {
   ]
   return [
     `${spellDay(day.date)} ${day.date.slice(0, 4)}`,
-    day.shootName,
+    printable(day.shootName),
     clockOn(day.date, day.startAt),
     clockOn(day.date, day.endAt),
     ...[
@@ -91,7 +91,7 @@ function periodOf({ from, to, shootName, changedSince }: Timesheet): string {
           : 'All dates'
   return [
     dates,
-    shootName,
+    shootName && printable(shootName),
     changedSince && `changes since ${spellDate(changedSince)}`,
   ]
     .filter(Boolean)
@@ -175,14 +175,21 @@ function drawSignatures(pdf: Pdf, name: string): void {
 function drawPerson(
   pdf: Pdf,
   sheet: Timesheet,
-  { name, email, days }: PersonSheet,
+  { name: fullName, email, days }: PersonSheet,
 ): void {
+  const name = printable(fullName)
+  const allText =
+    fullName + days.map(({ shootName, note }) => shootName + note).join()
+  const caveat =
+    printable(allText) === allText
+      ? ''
+      : 'A ? stands for a character that this font lacks; the CSV has the full text. '
   let pageNumber = 0
   function newPage(): void {
     pageNumber += 1
     pdf.addPage()
     const width = widthOf(DAY_COLUMNS)
-    const footer = `Durations are h:mm (minutes). +1 is the next day. Made on ${spellDate(sheet.madeOn)}. Page ${pageNumber}`
+    const footer = `${caveat}Durations are h:mm (minutes). +1 is the next day. Made on ${spellDate(sheet.madeOn)}. Page ${pageNumber}`
     pdf
       .font('regular')
       .fontSize(8)
@@ -219,7 +226,7 @@ function drawPerson(
   for (const day of days) {
     const cells = dayCells(day)
     // On one line of its own, so that even the longest note fits a page.
-    const note = day.note && `Note: ${day.note.replace(/\s+/g, ' ')}`
+    const note = day.note && `Note: ${printable(day.note).replace(/\s+/g, ' ')}`
     const noteHeight = note
       ? pdf.heightOfString(note, { width: widthOf(DAY_COLUMNS) - 2 * PADDING })
       : 0
@@ -235,7 +242,7 @@ function drawPerson(
     overtimeMinutes: sumOf(totals, 'overtimeMinutes'),
   }
   const cellsOf = (total: typeof all): string[] => [
-    total.shootName,
+    printable(total.shootName),
     String(total.dayCount),
     inBothForms(total.workedMinutes),
     inBothForms(total.overtimeMinutes),

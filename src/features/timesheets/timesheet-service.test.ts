@@ -129,3 +129,12 @@ test('changes after payday include deletions, moved days and changed turnarounds
   ])
   server.setClock()
 })
+
+test('text that the font lacks is marked, not dropped', async () => {
+  const crew = await server.hire(['hours'], '李明 Ли')
+  await log(crew, (await server.addShoot({ name: '東京' })).id, '2026-05-04')
+  const [page] = await pagesOf((await crew.get('/timesheet?format=pdf')).body)
+  expect(page).toMatch(
+    /the CSV has the full text.*Timesheet: \?\? Ли.*2026 \?\? 08:00/s,
+  )
+})
