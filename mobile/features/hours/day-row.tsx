@@ -1,5 +1,6 @@
 import { clsx } from 'clsx'
 import { router } from 'expo-router'
+import { memo } from 'react'
 import { Pressable, View } from 'react-native'
 import type { ReactNode } from 'react'
 
@@ -138,7 +139,7 @@ function DayTags({ day }: { day: WeekDay }): ReactNode {
   )
 }
 
-export function DayRow({
+function LoggedDayRow({
   day,
   axis,
   today,
@@ -173,6 +174,12 @@ export function DayRow({
     </Pressable>
   )
 }
+
+// The week is worked out afresh with each entry, and most of its rows come out the same.
+export const DayRow = memo(
+  LoggedDayRow,
+  (was, now) => JSON.stringify(was) === JSON.stringify(now),
+)
 
 export function FreeDayRow({
   date,

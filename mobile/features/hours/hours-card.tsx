@@ -18,7 +18,7 @@ import { Text } from '@/components/ui/text.tsx'
 import { restedAt } from '@/lib/hours/day-proposal.ts'
 import { useNow } from '@/lib/use-now.ts'
 import { PeriodFigures, tallyOfDays } from './day-figures.tsx'
-import { useKnownDays, useWeekDays } from './use-logged-days.ts'
+import { useDayEntries, useKnownDays, useWeekDays } from './use-logged-days.ts'
 
 function spellRest(stamp: string, now: Date): string {
   if (Date.parse(stamp) <= now.getTime()) return 'Rested'
@@ -32,7 +32,7 @@ export function HoursCard(): ReactNode {
   const now = useNow()
   const week = weekOf(localDateOf(now))
   const { reading, days } = useWeekDays(week)
-  const rested = restedAt(useKnownDays(week).days)
+  const rested = restedAt(useKnownDays(week, useDayEntries()).days)
 
   return (
     <Card tinted>

@@ -37,16 +37,20 @@ export function HoursScreen(): ReactNode {
     useState<(typeof PERIODS)[number]['value']>('week')
   const [turnedTo, turnTo] = useState<string>()
   const share = useShareTimesheet()
-  useEffect(
-    () => justSavedDay.subscribe(() => turnTo(justSavedDay.get()?.date)),
-    [],
-  )
 
   const date = turnedTo ?? today
   const week = weekOf(date)
   const range = period === 'week' ? weekRange(week) : monthRange(date)
   const title =
     period === 'week' ? spellRange(range) : spellDate(date, 'MMMM yyyy')
+  useEffect(
+    () =>
+      justSavedDay.subscribe(() => {
+        const saved = justSavedDay.get()?.date
+        if (saved && weekOf(saved) !== week) turnTo(saved)
+      }),
+    [week],
+  )
   const isPresent =
     period === 'shoot' || (today >= range.from && today <= range.to)
 

@@ -14,10 +14,11 @@ import { Card, Section } from '@/components/layout/section.tsx'
 import { IconButton } from '@/components/ui/button.tsx'
 import { WAITING_LOOK } from '@/components/ui/status-tag.tsx'
 import { Text } from '@/components/ui/text.tsx'
-import { isUnsent, useQueued } from '@/lib/queue/use-queue.ts'
+import { isUnsent } from '@/lib/queue/use-queue.ts'
 import { useRead } from '@/lib/use-read.ts'
 import { PeriodFigures } from './day-figures.tsx'
 import { useShareTimesheet } from './use-share-timesheet.ts'
+import { useDayEntries } from './use-logged-days.ts'
 
 export const NO_DAYS = 'No days logged yet.'
 
@@ -66,9 +67,7 @@ export function PeriodTotals({
   title: string
 }): ReactNode {
   const reading = useRead('workdayTotals', range)
-  const unsent = useQueued('workday.save', 'workday.delete').filter(
-    isUnsent,
-  ).length
+  const unsent = useDayEntries().filter(isUnsent).length
   const share = useShareTimesheet()
   return (
     <>

@@ -8,13 +8,21 @@ import { figuresOf, overlayQueue } from '@/lib/hours/logged-days.ts'
 import { useQueued } from '@/lib/queue/use-queue.ts'
 import { createSignal } from '@/lib/signal.ts'
 import { useRead } from '@/lib/use-read.ts'
-import type { DayFigures, LoggedDay } from '@/lib/hours/logged-days.ts'
+import type {
+  DayEntry,
+  DayFigures,
+  LoggedDay,
+} from '@/lib/hours/logged-days.ts'
 import type { Reading } from '@/lib/use-read.ts'
 
 export type WeekDay = LoggedDay & DayFigures
 
 /** Lets the week list turn to a day that was just saved. */
 export const justSavedDay = createSignal<{ date: string } | null>(null)
+
+export function useDayEntries(): DayEntry[] {
+  return useQueued('workday.save', 'workday.delete')
+}
 
 function useShootList(): Reading<ReadReply<'shoots'>> {
   return useRead('shoots', {}, { forPicker: true })
@@ -26,7 +34,7 @@ export function useWeekDays(week: string): {
   days: WeekDay[]
 } {
   const reading = useRead('workdays', { week })
-  const entries = useQueued('workday.save', 'workday.delete')
+  const entries = useDayEntries()
   const shoots = useShootList().remembered?.shoots
   const { data } = reading
   const days = useMemo(() => {
@@ -52,11 +60,13 @@ export interface KnownDays {
 }
 
 /** All that the editor can lean on: the latest days and one week, from memory if need be, and the queue. */
-export function useKnownDays(week: string): KnownDays {
+export function useKnownDays(
+  week: string,
+  entries: readonly DayEntry[],
+): KnownDays {
   const recent = useRead('recentWorkdays', {}, { forPicker: true })
   const ofWeek = useRead('workdays', { week })
   const shootList = useShootList()
-  const entries = useQueued('workday.save', 'workday.delete')
   const [latest, inWeek, shoots] = [
     recent.remembered?.days,
     ofWeek.remembered,

@@ -2,9 +2,10 @@ import { foldText } from '@film-crew/domain/text'
 import type { TimesheetQuery } from '@film-crew/domain/hours/hours-contract'
 
 import { announceProblem, ask } from '@/lib/prompts.ts'
-import { isUnsent, useQueued } from '@/lib/queue/use-queue.ts'
+import { isUnsent } from '@/lib/queue/use-queue.ts'
 import { useSignedIn } from '@/lib/session/use-session.ts'
 import { shareFile } from '@/lib/share-file'
+import { useDayEntries } from './use-logged-days.ts'
 
 const FORMATS = {
   pdf: { mimeType: 'application/pdf', uti: 'com.adobe.pdf' },
@@ -16,7 +17,7 @@ export function useShareTimesheet(): (
   title: string,
 ) => Promise<void> {
   const { api } = useSignedIn()
-  const hasUnsent = useQueued('workday.save', 'workday.delete').some(isUnsent)
+  const hasUnsent = useDayEntries().some(isUnsent)
 
   return async (query, title) => {
     const format = await ask({

@@ -13,11 +13,10 @@ import { WhenRead } from '@/components/data/when-read.tsx'
 import { Card, Section } from '@/components/layout/section.tsx'
 import { axisFor } from '@/lib/hours/clock-axis.ts'
 import { shootKey } from '@/lib/hours/logged-days.ts'
-import { useQueued } from '@/lib/queue/use-queue.ts'
 import { PeriodFigures, tallyOfDays } from './day-figures.tsx'
 import { ClockAxis, DayRow, FreeDayRow } from './day-row.tsx'
 import { NO_DAYS, ShootTotals } from './shoot-totals.tsx'
-import { useWeekDays } from './use-logged-days.ts'
+import { useDayEntries, useWeekDays } from './use-logged-days.ts'
 
 export function WeekView({
   week,
@@ -28,7 +27,7 @@ export function WeekView({
 }): ReactNode {
   const { reading, days } = useWeekDays(week)
   // Waiting saves show as days; what has no day to show it stands on top.
-  const apart = useQueued('workday.save', 'workday.delete').filter(
+  const apart = useDayEntries().filter(
     ({ state, type }) => state === 'failed' || type === 'workday.delete',
   )
   const axis = axisFor(days)

@@ -4,6 +4,9 @@ import type { NewEntry, QueueEntry } from './queue-entry.ts'
 import type { SenderParts } from './queue-sender.ts'
 import type { QueueShelf, ShelfParts } from './queue-shelf.ts'
 
+/** The screen shows a new entry before the server's answer competes for the thread. */
+const DRAW_FIRST_MS = 100
+
 /** A user's queue with its sender. */
 export interface Outbox extends Pick<
   QueueShelf,
@@ -26,7 +29,10 @@ export async function openOutbox(
     change.then(() => void sender.wake())
   return {
     contents: shelf.contents,
-    add: (entry, slot) => thenWake(shelf.add(entry, slot)),
+    add: (entry, slot) =>
+      shelf
+        .add(entry, slot)
+        .then(() => void setTimeout(() => void sender.wake(), DRAW_FIRST_MS)),
     discard: (slot) => thenWake(shelf.discard(slot)),
     sendNow: sender.wake,
     setAside: ({ opId, lastError }) =>

@@ -1,6 +1,7 @@
 import { useLocalSearchParams, useNavigation, usePathname } from 'expo-router'
 import { usePreventRemove } from 'expo-router/react-navigation'
-import { useEffect, useRef, useState } from 'react'
+import { useRef, useState } from 'react'
+import type { RefObject } from 'react'
 
 import { RefusalError } from '@film-crew/domain/refusal'
 import type { OpType } from '@film-crew/domain/ops'
@@ -9,6 +10,8 @@ import { leaveScreen } from '../navigate.ts'
 import { askToConfirm } from '../prompts.ts'
 import { useSignedIn } from '../session/use-session.ts'
 import type { NewEntry, QueueEntry } from './queue-entry.ts'
+
+const SLOW_SAVE_MS = 100
 
 /** The failed entry that "Edit and retry" opened this form for, as it was then. */
 export function useRetriedEntry<TType extends OpType>(
@@ -29,9 +32,13 @@ export function useRetriedEntry<TType extends OpType>(
   return entry as QueueEntry<TType> | undefined
 }
 
-export function useLeaveGuard(hasUnsavedChanges: boolean): void {
+export function useLeaveGuard(
+  hasUnsavedChanges: boolean,
+  saved?: RefObject<boolean>,
+): void {
   const navigation = useNavigation()
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    if (saved?.current) return navigation.dispatch(data.action)
     void askToConfirm({
       title: 'Discard your changes?',
       label: 'Discard',
@@ -55,34 +62,24 @@ export interface EntryForm {
   problem: string | undefined
 }
 
-export function useEntryForm({
-  dirty,
-  onSaved = leaveScreen,
-}: {
-  dirty: boolean
-  onSaved?: () => void
-}): EntryForm {
+export function useEntryForm({ dirty }: { dirty: boolean }): EntryForm {
+  const navigation = useNavigation()
   const { outbox } = useSignedIn()
   const retried = useRetriedEntry()
   const pathname = usePathname()
   const { retry: _retry, ...params } =
     useLocalSearchParams<Record<string, string>>()
-  const [phase, setPhase] = useState<'editing' | 'saving' | 'saved'>('editing')
+  const [saving, setSaving] = useState(false)
   const [problem, setProblem] = useState(retried?.failure?.message)
   const submitted = useRef(false)
-  const afterSave = useRef(onSaved)
-  afterSave.current = onSaved
-
-  useLeaveGuard(dirty && phase === 'editing')
-  // In an effect, so that the guard has been lifted by then.
-  useEffect(() => {
-    if (phase === 'saved') afterSave.current()
-  }, [phase])
+  const saved = useRef(false)
+  useLeaveGuard(dirty, saved)
 
   async function submit(entry: NewEntry): Promise<boolean> {
     if (submitted.current) return false
     submitted.current = true
-    setPhase('saving')
+    // Drawing the form again costs more than a usual save, so only a slow one shows.
+    const slow = setTimeout(() => setSaving(true), SLOW_SAVE_MS)
     const query = Object.entries(params).map(
       ([name, value]) => `${name}=${encodeURIComponent(value)}`,
     )
@@ -94,15 +91,18 @@ export function useEntryForm({
         },
         retried?.slot,
       )
-      setPhase('saved')
-      return true
     } catch (error) {
       submitted.current = false
-      setPhase('editing')
+      setSaving(false)
       setProblem(explainSaveError(error))
       return false
+    } finally {
+      clearTimeout(slow)
     }
+    saved.current = true
+    if (navigation.isFocused()) leaveScreen()
+    return true
   }
 
-  return { submit, saving: phase !== 'editing', problem }
+  return { submit, saving, problem }
 }

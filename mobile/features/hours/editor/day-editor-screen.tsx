@@ -13,6 +13,7 @@ import { proposeDate, proposeDraft } from '@/lib/hours/day-proposal.ts'
 import { dayFromEntry, dayFromServer } from '@/lib/hours/logged-days.ts'
 import { newId } from '@/lib/new-id.ts'
 import { useRetriedEntry } from '@/lib/queue/use-entry-form.ts'
+import { useSignedIn } from '@/lib/session/use-session.ts'
 import { useRead } from '@/lib/use-read.ts'
 import type { LoggedDay } from '@/lib/hours/logged-days.ts'
 import type { QueueEntry } from '@/lib/queue/queue-entry.ts'
@@ -81,7 +82,17 @@ export function DayEditorScreen(): ReactNode {
   }>()
   const date = dateField.safeParse(params.date).data
   const retried = useRetriedEntry('workday.save')
-  const known = useKnownDays(weekOf(date ?? localDateOf(new Date())))
+  const { outbox } = useSignedIn()
+  // The queue as it was on opening, or saving would turn the form into a correction of itself.
+  const [entries] = useState(() =>
+    outbox.contents
+      .get()
+      .entries.filter(
+        (entry) =>
+          entry.type === 'workday.save' || entry.type === 'workday.delete',
+      ),
+  )
+  const known = useKnownDays(weekOf(date ?? localDateOf(new Date())), entries)
   const [opening, setOpening] = useState<DayOpening>()
   const [waitedEnough, setWaitedEnough] = useState(false)
   useEffect(() => {
@@ -97,7 +108,7 @@ export function DayEditorScreen(): ReactNode {
   )
   const linked = fetched.data?.day
 
-  if (opening) return <DayForm opening={opening} />
+  if (opening) return <DayForm opening={opening} entries={entries} />
   if (!known.loading || waitedEnough) {
     if (retried) setOpening(toRetry(retried, known))
     else if (!params.id) setOpening(toLog({ ...params, date }, known))

@@ -33,7 +33,7 @@ import { useEntryForm } from '@/lib/queue/use-entry-form.ts'
 import { useNow } from '@/lib/use-now.ts'
 import type { KeptTimes } from '@/lib/hours/clock-placing.ts'
 import type { DayDraft } from '@/lib/hours/day-draft.ts'
-import type { LoggedDay } from '@/lib/hours/logged-days.ts'
+import type { DayEntry, LoggedDay } from '@/lib/hours/logged-days.ts'
 import { LiveFigures } from '../day-figures.tsx'
 import { justSavedDay, useKnownDays } from '../use-logged-days.ts'
 import { MealField } from './meal-field.tsx'
@@ -75,34 +75,45 @@ async function checkEndAhead({
   })
 }
 
-export function DayForm({ opening }: { opening: DayOpening }): ReactNode {
+export function DayForm({
+  opening,
+  entries,
+}: {
+  opening: DayOpening
+  entries: readonly DayEntry[]
+}): ReactNode {
   const now = useNow()
   const [id, setId] = useState(opening.id)
   const [draft, setDraft] = useState(opening.draft)
   const [triedSaving, setTriedSaving] = useState(false)
-  const known = useKnownDays(weekOf(draft.startDate || localDateOf(now)))
+  const known = useKnownDays(
+    weekOf(draft.startDate || localDateOf(now)),
+    entries,
+  )
   const dirty =
     id !== opening.id || JSON.stringify(draft) !== JSON.stringify(opening.draft)
   const form = useEntryForm({ dirty })
 
-  // Held from the first tap on Save, or the form would turn into a correction of itself as it closes.
-  const [daysAtSave, setDaysAtSave] = useState(known.days)
-  const knownDays = form.saving ? daysAtSave : known.days
-  const stored = knownDays.find((day) => day.id === id)
+  const stored = known.days.find((day) => day.id === id)
   const isCorrection =
     stored !== undefined || (opening.kept !== undefined && !opening.retries)
-  const read = readDraft(draft, { id, now, knownDays, kept: opening.kept })
+  const read = readDraft(draft, {
+    id,
+    now,
+    knownDays: known.days,
+    kept: opening.kept,
+  })
   const twin =
     read.twin ??
     (dirty
       ? undefined
-      : knownDays.find((day) => day.id === opening.refusedTwinId))
+      : known.days.find((day) => day.id === opening.refusedTwinId))
   const terms = termsFor(draft.shoot, known.shoots ?? [], stored)
   const figures =
     read.shift &&
     figuresOf(
       { ...read.shift, id, terms },
-      known.complete ? knownDays : undefined,
+      known.complete ? known.days : undefined,
     )
   const change = (changes: Partial<DayDraft>): void =>
     setDraft((current) => ({ ...current, ...changes }))
@@ -130,7 +141,6 @@ export function DayForm({ opening }: { opening: DayOpening }): ReactNode {
       const answer = await checkEndAhead(payload)
       if (answer === 'day-before')
         change({ startDate: shiftDate(draft.startDate, -1) })
-      setDaysAtSave(knownDays)
       if (
         answer !== 'save' ||
         !(await form.submit({
@@ -161,7 +171,6 @@ export function DayForm({ opening }: { opening: DayOpening }): ReactNode {
       }))
     )
       return
-    setDaysAtSave(knownDays)
     await form.submit({
       type: 'workday.delete',
       payload: { id },
@@ -243,7 +252,7 @@ export function DayForm({ opening }: { opening: DayOpening }): ReactNode {
       <ShootField
         choice={draft.shoot}
         shoots={known.shoots}
-        recent={shootsOf(knownDays)}
+        recent={shootsOf(known.days)}
         error={triedSaving ? read.errors.shoot : undefined}
         onChange={(shoot) => change({ shoot })}
       />
