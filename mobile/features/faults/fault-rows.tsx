@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
 import { spellMoment } from '@film-crew/domain/calendar'
+import { excerptOf } from '@film-crew/domain/faults/fault-contract'
 import { counted } from '@film-crew/domain/text'
 import type { Fault } from '@film-crew/domain/faults/fault-contract'
 import type { OwnerType } from '@film-crew/domain/photos/photo-contract'
@@ -11,8 +12,6 @@ import { ListRow } from '@/components/data/list-row.tsx'
 import { StatusTag, WAITING_LOOK } from '@/components/ui/status-tag.tsx'
 import { isUnsent, useQueued } from '@/lib/queue/use-queue.ts'
 import { FAULT_STATE_LOOKS, SEVERITY_LOOKS } from './fault-looks.ts'
-
-const ROW_TEXT_LIMIT = 140
 
 export function openFault(id: string, targetType: OwnerType): void {
   router.push({ pathname: '/report/[id]', params: { id, targetType } })
@@ -42,11 +41,7 @@ export function FaultRows({ faults }: { faults: readonly Fault[] }): ReactNode {
         return (
           <ListRow
             key={id}
-            title={
-              text.length > ROW_TEXT_LIMIT
-                ? `${text.slice(0, ROW_TEXT_LIMIT)}…`
-                : text
-            }
+            title={excerptOf(text)}
             detail={[reporterName, spellMoment(createdAt), photos]
               .filter(Boolean)
               .join(' · ')}

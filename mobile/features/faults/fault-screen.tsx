@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
 import { spellMoment } from '@film-crew/domain/calendar'
+import { excerptOf } from '@film-crew/domain/faults/fault-contract'
 import { TEXT_LIMIT } from '@film-crew/domain/fields'
 import type { Fault, FaultState } from '@film-crew/domain/faults/fault-contract'
 
@@ -77,7 +78,7 @@ export function FaultScreen(): ReactNode {
     form.submit({
       type: 'fault.update',
       payload: { id, state: next, note, at: new Date().toISOString() },
-      about: fault?.text.slice(0, 80),
+      about: fault && excerptOf(fault.text),
     })
 
   return (

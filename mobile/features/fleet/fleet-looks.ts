@@ -60,6 +60,18 @@ export function warningLook({ kind, state }: Standing): StatusLook {
   }
 }
 
+/** One look for all that is missing, so that a new vehicle is not a wall of amber. */
+export function missingLook(standings: Standing[]): StatusLook | undefined {
+  const [first, ...others] = standings.filter(
+    ({ state }) => state === 'missing',
+  )
+  if (!first || others.length === 0) return first && warningLook(first)
+  return {
+    ...STANDING_LOOKS.missing,
+    label: `${others.length + 1} documents missing`,
+  }
+}
+
 export const URGENT_FAULT_LOOK: StatusLook = {
   icon: 'warning-outline',
   label: 'Urgent fault',

@@ -138,6 +138,8 @@ export function FleetScreen(): ReactNode {
         />
       )}
       <FlatList
+        // Mounted anew once it has rows: on the web, one that began empty waits for idle time to draw more.
+        key={String(listed.length > 0)}
         {...refresh}
         data={listed}
         keyExtractor={({ id }) => id}

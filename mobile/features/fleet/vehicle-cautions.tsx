@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
 import { spellDate } from '@film-crew/domain/calendar'
+import { excerptOf } from '@film-crew/domain/faults/fault-contract'
 import { DOCUMENT_NAMES, warningsOn } from '@film-crew/domain/fleet/documents'
 import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
 
@@ -46,7 +47,7 @@ export function VehicleCautions({
       {vehicle.hasUrgentFault && (
         <Notice
           {...URGENT_FAULT_LOOK}
-          detail={urgentFault?.slice(0, 140)}
+          detail={urgentFault && excerptOf(urgentFault)}
           onPress={() => router.navigate(`/fleet/${vehicle.id}/history`)}
         />
       )}

@@ -15,6 +15,7 @@ import type { StatusLook } from '@/components/ui/status-tag.tsx'
 import { Photo } from '@/features/photos/photo.tsx'
 import {
   URGENT_FAULT_LOOK,
+  missingLook,
   spellAvailability,
   statusLook,
   warningLook,
@@ -26,14 +27,22 @@ interface Props {
   waiting: boolean
 }
 
-function faultLooks({ hasUrgentFault, openFaultCount }: Vehicle): StatusLook[] {
-  if (hasUrgentFault) return [URGENT_FAULT_LOOK]
-  if (openFaultCount === 0) return []
-  const label =
+function alertLooks(today: string, vehicle: Vehicle): StatusLook[] {
+  const { hasUrgentFault, openFaultCount } = vehicle
+  const warnings = warningsOn(today, vehicle)
+  const faults =
     openFaultCount < FAULT_COUNT_LIMIT
       ? counted(openFaultCount, 'open fault')
       : `${FAULT_COUNT_LIMIT}+ open faults`
-  return [{ icon: 'warning-outline', label, tone: 'neutral' }]
+  const looks: (StatusLook | undefined)[] = [
+    hasUrgentFault ? URGENT_FAULT_LOOK : undefined,
+    ...warnings.filter(({ state }) => state !== 'missing').map(warningLook),
+    missingLook(warnings),
+    openFaultCount > 0 && !hasUrgentFault
+      ? { icon: 'warning-outline', label: faults, tone: 'neutral' }
+      : undefined,
+  ]
+  return looks.filter((look) => look !== undefined)
 }
 
 export const VehicleRow = memo(function VehicleRow({
@@ -44,8 +53,7 @@ export const VehicleRow = memo(function VehicleRow({
   const { id, plate, model, photoId, retired } = vehicle
   const availability = spellAvailability(today, vehicle)
   const looks = [
-    ...(retired ? [] : warningsOn(today, vehicle).map(warningLook)),
-    ...(retired ? [] : faultLooks(vehicle)),
+    ...(retired ? [] : alertLooks(today, vehicle)),
     ...(waiting ? [WAITING_LOOK] : []),
   ]
   return (

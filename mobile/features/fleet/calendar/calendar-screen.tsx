@@ -111,6 +111,7 @@ export function CalendarScreen(): ReactNode {
     >
       <DayHeadings dates={dates} today={today} />
       <FlatList
+        key={String(rows.length > 0)}
         {...refresh}
         data={rows}
         keyExtractor={({ id }) => id}

@@ -14,7 +14,6 @@ import type {
 } from '@film-crew/domain/fleet/documents'
 import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
 
-import { Figure, FigureRow } from '@/components/data/figure.tsx'
 import { Card } from '@/components/layout/section.tsx'
 import { Button, IconButton } from '@/components/ui/button.tsx'
 import { Icon } from '@/components/ui/icon.tsx'
@@ -32,6 +31,24 @@ interface Props {
   state: Standing['state']
   current: VehicleDocument | undefined
   earlier: VehicleDocument[]
+}
+
+function Particular({
+  label,
+  value,
+}: {
+  label: string
+  value: string
+}): ReactNode {
+  if (!value) return null
+  return (
+    <View className="max-w-full min-w-2/5">
+      <Text kind="caption" ink="muted">
+        {label}
+      </Text>
+      <Text selectable>{value}</Text>
+    </View>
+  )
 }
 
 function CurrentDocument({
@@ -53,14 +70,10 @@ function CurrentDocument({
         </Text>
       </View>
       {number || issuer ? (
-        <FigureRow>
-          {number ? (
-            <Figure label="Number" size="small" value={number} />
-          ) : null}
-          {issuer ? (
-            <Figure label="Issuer" size="small" value={issuer} />
-          ) : null}
-        </FigureRow>
+        <View className="flex-row flex-wrap gap-x-4 gap-y-2">
+          <Particular label="Number" value={number} />
+          <Particular label="Issuer" value={issuer} />
+        </View>
       ) : null}
       <PhotoStrip photos={photoIds} title={DOCUMENT_NAMES[kind]} />
     </>

@@ -98,8 +98,8 @@ export function HistoryTab(): ReactNode {
         </View>
       </FilterChips>
       <FlatList
+        key={`${filter} ${date === null ? history.length > 0 : 'dated'}`}
         {...refresh}
-        key={`${filter} ${date === null}`}
         tabIndex={process.env.EXPO_OS === 'web' ? 0 : undefined}
         data={history}
         keyExtractor={(entry) => entry.id}

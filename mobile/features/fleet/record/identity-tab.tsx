@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
 import { spellDate } from '@film-crew/domain/calendar'
-import { standingsOn } from '@film-crew/domain/fleet/documents'
+import { standingsOn, warningsOn } from '@film-crew/domain/fleet/documents'
 import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
 
 import { Figure, FigureRow } from '@/components/data/figure.tsx'
@@ -17,7 +17,7 @@ import { PhotoStrip } from '@/features/photos/photo-strip.tsx'
 import { IDENTITY_GROUPS, spellIdentity } from '@/lib/fleet/identity-form.ts'
 import { announceProblem, askToConfirm } from '@/lib/prompts.ts'
 import { useSignedIn } from '@/lib/session/use-session.ts'
-import { warningLook } from '../fleet-looks.ts'
+import { missingLook, warningLook } from '../fleet-looks.ts'
 import { openVehicleReport } from '../fleet-routes.ts'
 import { VehicleCautions } from '../vehicle-cautions.tsx'
 import { TabBody } from './tab-body.tsx'
@@ -26,38 +26,37 @@ import type { VehicleRecord } from './record-context.ts'
 /** These have a place of their own on the page. */
 const SHOWN_APART = ['plate', 'heightCm', 'payloadKg', 'notes']
 
-/** Answers "is it legal today?" when nothing has expired. */
-function PapersNotice({ vehicle, today }: VehicleRecord): ReactNode {
+/** With the cautions above them, these answer "is it legal today?". */
+function PapersNotices({ vehicle, today }: VehicleRecord): ReactNode {
   const standings = standingsOn(today, vehicle)
-  if (standings.some(({ state }) => state === 'expired')) return null
-  const [first] = standings
-    .filter(({ expiresOn }) => expiresOn)
-    .sort((one, other) =>
-      String(one.expiresOn).localeCompare(String(other.expiresOn)),
-    )
-  const missing = standings.filter(({ state }) => state === 'missing')
+  const missing = missingLook(standings)
+  const [firstExpiry] = standings
+    .flatMap(({ expiresOn }) => expiresOn ?? [])
+    .sort()
   const open = (): void => router.navigate(`/fleet/${vehicle.id}/documents`)
-  if (missing[0]) {
-    const look = warningLook(missing[0])
-    const label =
-      missing.length > 1 ? `${missing.length} documents missing` : look.label
-    return <Notice {...look} label={label} onPress={open} />
-  }
-  if (!first?.expiresOn) return null
-  const until = spellDate(first.expiresOn)
-  return first.state === 'soon' ? (
-    <Notice
-      {...warningLook(first)}
-      detail={`Valid until ${until}`}
-      onPress={open}
-    />
-  ) : (
-    <Notice
-      tone="good"
-      icon="shield-checkmark-outline"
-      label={`Documents valid until ${until}`}
-      onPress={open}
-    />
+  return (
+    <>
+      {standings.map(
+        (standing) =>
+          standing.state === 'soon' && (
+            <Notice
+              key={standing.kind}
+              {...warningLook(standing)}
+              detail={`Valid until ${spellDate(standing.expiresOn)}`}
+              onPress={open}
+            />
+          ),
+      )}
+      {missing && <Notice {...missing} onPress={open} />}
+      {firstExpiry && warningsOn(today, vehicle).length === 0 ? (
+        <Notice
+          tone="good"
+          icon="shield-checkmark-outline"
+          label={`Documents valid until ${spellDate(firstExpiry)}`}
+          onPress={open}
+        />
+      ) : null}
+    </>
   )
 }
 
@@ -168,7 +167,7 @@ function Identity(record: VehicleRecord): ReactNode {
             date={today}
             urgentFault={openFaults[0]?.text}
           />
-          <PapersNotice {...record} />
+          <PapersNotices {...record} />
         </View>
       )}
       <LoadFigures {...vehicle} />

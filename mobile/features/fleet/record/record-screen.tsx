@@ -9,7 +9,6 @@ import { Icon } from '@/components/ui/icon.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { useKnownFleet } from '@/lib/fleet/use-fleet.ts'
 import { entriesAbout } from '@/lib/fleet/vehicle-entries.ts'
-import { usePalette } from '@/lib/palette.ts'
 import { useQueueContents } from '@/lib/queue/use-queue.ts'
 import { useRead } from '@/lib/use-read.ts'
 import { openFleetForm, openVehicleReport } from '../fleet-routes.ts'
@@ -69,7 +68,6 @@ function QuickActions({
 export function RecordScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>()
   const reading = useRead('vehicle', { id })
-  const { canvas } = usePalette()
   const listed = useKnownFleet().vehicles?.find((one) => one.id === id)
   const known = reading.remembered?.vehicle ?? listed
   const entries = entriesAbout(useQueueContents().entries, {
@@ -103,7 +101,7 @@ export function RecordScreen(): ReactNode {
           screenOptions={{
             headerShown: false,
             tabBarPosition: 'top',
-            sceneStyle: { backgroundColor: canvas },
+            sceneStyle: { backgroundColor: 'transparent' },
           }}
           tabBar={({ state, navigation }) => (
             <RecordTabBar

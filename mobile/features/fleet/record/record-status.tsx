@@ -67,6 +67,7 @@ export function RecordStatus({ shown, known }: Props): ReactNode {
       {(keeper === 'me' || offersBoth) && (
         <Button
           label="Return vehicle"
+          className={offersBoth ? 'grow' : undefined}
           onPress={() => openFleetForm('return', { vehicleId })}
         />
       )}
@@ -81,6 +82,7 @@ export function RecordStatus({ shown, known }: Props): ReactNode {
         offersBoth) && (
         <Button
           label="Take vehicle"
+          className={offersBoth ? 'grow' : undefined}
           onPress={() => openFleetForm('take', { vehicleId })}
         />
       )}

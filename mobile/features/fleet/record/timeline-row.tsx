@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native'
 import type { ReactNode } from 'react'
 
 import { spellDate } from '@film-crew/domain/calendar'
+import { excerptOf } from '@film-crew/domain/faults/fault-contract'
 import { spellKm } from '@film-crew/domain/fleet/odometer'
 import type { HistoryEntry, Reading } from '@film-crew/domain/fleet/history'
 
@@ -63,7 +64,11 @@ export const TimelineRow = memo(function TimelineRow({
         >
           {story.title}
         </Text>
-        {story.figure ? <Text kind="strong">{story.figure}</Text> : null}
+        {story.figure ? (
+          <Text kind="strong" className="shrink-0">
+            {story.figure}
+          </Text>
+        ) : null}
       </View>
       <Text kind="small">
         {entry.userName ?? 'The office'} · {story.when ?? clockOf(entry.at)}
@@ -123,7 +128,7 @@ export const TimelineRow = memo(function TimelineRow({
           {'photoIds' in entry && (
             <PhotoStrip
               photos={entry.photoIds}
-              title={story.title.slice(0, 80)}
+              title={excerptOf(story.title)}
             />
           )}
         </View>

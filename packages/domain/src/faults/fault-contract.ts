@@ -45,6 +45,15 @@ export type Fault = z.infer<typeof faultSchema>
 
 export const faultTextField = textField.min(1, 'Say what is wrong')
 
+const EXCERPT_LENGTH = 90
+
+/** The start of a fault's text, for a row or a banner. */
+export function excerptOf(text: string): string {
+  const characters = [...text.replace(/\s+/g, ' ')]
+  const start = characters.slice(0, EXCERPT_LENGTH).join('')
+  return characters.length > EXCERPT_LENGTH ? `${start.trimEnd()}…` : start
+}
+
 export const faultReads = {
   fault: {
     path: '/faults/{id}',
@@ -77,7 +86,7 @@ export const faultOps = {
       ),
     access: ANY_OWNER_ACCESS,
     describe: ({ plate, text }) =>
-      `Fault${plate ? ` on ${plate}` : ''}: ${text.slice(0, 80)}`,
+      `Fault${plate ? ` on ${plate}` : ''}: ${excerptOf(text)}`,
     touches: ({ id }) => [`fault:${id}`],
     needs: ({ targetType, targetId }) =>
       targetId ? [`${targetType}:${targetId}`] : [],
