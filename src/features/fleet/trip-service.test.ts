@@ -148,3 +148,17 @@ test('a trip can name its van by a typed plate', async () => {
   expect((await van.record()).history).toMatchObject([{ end: { km: 30 } }])
   expect((await driver.op('vehicle.take', { km: 30 })).status).toBe(400)
 })
+
+test('a queued take is refused only by a booking that had been entered by then', async () => {
+  const { driver, van } = await driverWithVan(server)
+  const [other, shoot] = [await addVan(driver), await server.addShoot()]
+  await van.op('booking.workshop', { date: '2027-01-13' })
+  await other.op('booking.create', { date: '2027-01-13', shootId: shoot.id })
+
+  for (const { op } of [van, other]) {
+    const take = (clock: string) =>
+      op('vehicle.take', { km: 1, at: on(13, clock) })
+    expect((await take('11:57')).status).toBe(409)
+    expect((await take('09:00')).status).toBe(200)
+  }
+})

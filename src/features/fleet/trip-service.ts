@@ -27,7 +27,7 @@ import {
 import { lockVehicle, refuseIfRetired } from './vehicle-service.ts'
 import type { DrivenTrip } from './trip-store.ts'
 
-/** A take this shortly before an open trip lost the race for the vehicle; it is no earlier trip of its own. */
+/** A take this shortly before an open trip or a booking lost the race for the vehicle. */
 const SAME_MOMENT_MS = 5 * 60_000
 
 function inUse(scope: Scope, trip: DrivenTrip): RefusalError {
@@ -46,9 +46,13 @@ async function refuseIfBooked(
 ): Promise<void> {
   const date = companyDate(scope, at)
   const booking = await selectBookingOn(scope.db, vehicleId, date)
-  if (booking?.kind === 'workshop')
+  if (!booking) return
+  // One entered only afterwards, as when the van broke down on this very trip, did not stand in its way.
+  const entered = await selectEntry(scope.db, booking.id)
+  if (entered && Date.parse(entered.at) - at.getTime() > SAME_MOMENT_MS) return
+  if (booking.kind === 'workshop')
     throw brokenRule('in_workshop', `In the workshop on ${spellDay(date)}`)
-  if (booking && booking.shootId !== shootId) {
+  if (booking.shootId !== shootId) {
     throw brokenRule(
       'booked_for_another_shoot',
       `Booked for ${booking.shootName} on ${spellDay(date)}`,

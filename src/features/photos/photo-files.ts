@@ -42,10 +42,16 @@ export async function writePhotoFiles(
   await syncFolder(folder)
 }
 
+/** Null when the file is gone, as after moving a database without its folder. */
 export function readPhotoFile(
   dataFolder: string,
   id: string,
   size: PhotoSize,
-): Promise<Buffer<ArrayBuffer>> {
-  return readFile(pathOf(dataFolder, id, size))
+): Promise<Buffer<ArrayBuffer> | null> {
+  return readFile(pathOf(dataFolder, id, size)).catch(
+    (error: NodeJS.ErrnoException) => {
+      if (error.code === 'ENOENT') return null
+      throw error
+    },
+  )
 }

@@ -71,5 +71,7 @@ export async function readPhoto(
   const [found] = await selectPhotos(scope.db, [id])
   if (!found) throw noSuch('Photo')
   requireOwnerPermission(scope, found.ownerType)
-  return readPhotoFile(scope.dataFolder, id, size)
+  const bytes = await readPhotoFile(scope.dataFolder, id, size)
+  if (!bytes) throw noSuch('The photo’s file')
+  return bytes
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { readdir } from 'node:fs/promises'
+import { readdir, rm } from 'node:fs/promises'
 import { join } from 'node:path'
 import sharp from 'sharp'
 import { expect, test } from 'vitest'
@@ -116,4 +116,12 @@ test('a photo needs the permission of its owner', async () => {
   expect((await keeper.post('/photos', form)).status).toBe(403)
   expect((await keeper.get(`/photos/${id}`)).status).toBe(403)
   expect((await server.call(`/photos/${id}`)).status).toBe(401)
+})
+
+test('a photo whose file is gone is not found', async () => {
+  const { driver, id, upload } = await uploader()
+  await upload()
+  await rm(join(server.company.dataFolder, 'photos', `${id}.jpg`))
+
+  expect((await driver.get(`/photos/${id}`)).status).toBe(404)
 })
