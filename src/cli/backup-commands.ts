@@ -30,15 +30,15 @@ export function addBackupCommands(program: Command): void {
       withCompany(command, 'reads', async (_scope, company) => {
         const { writeBackup } =
           await import('#/features/backup/backup-service.ts')
-        const { manifest, missingPhotoCount } = await writeBackup(
+        const { manifest, missingPhotoCount, savedAs } = await writeBackup(
           company,
           resolve(file),
         )
-        console.log(`Saved ${spellContents(manifest)} in ${file}`)
         if (missingPhotoCount > 0)
           throw invalidInput(
-            `The backup lacks ${counted(missingPhotoCount, 'photo')}, not found in ${company.dataFolder}. Is FILM_CREW_DATA the server’s folder?`,
+            `The backup lacks ${counted(missingPhotoCount, 'photo')}, not found in ${company.dataFolder}. Is FILM_CREW_DATA the server’s folder? It is saved as ${savedAs}, and ${file} is untouched.`,
           )
+        console.log(`Saved ${spellContents(manifest)} in ${file}`)
       }),
     )
 
@@ -52,9 +52,16 @@ export function addBackupCommands(program: Command): void {
         )
       const { restoreBackup } =
         await import('#/features/backup/restore-service.ts')
-      const manifest = await restoreBackup(settingsFor(command), file)
+      const { manifest, missingPhotoCount } = await restoreBackup(
+        settingsFor(command),
+        file,
+      )
       console.log(
         `Restored ${spellContents(manifest)}, as of ${manifest.madeAt}. Everyone signs in again; entries that wait on phones are then sent.`,
       )
+      if (missingPhotoCount > 0)
+        console.error(
+          `The backup was made without ${counted(missingPhotoCount, 'photo')}. Copy the old photos folder into the data folder.`,
+        )
     })
 }

@@ -1,11 +1,18 @@
+import { mkdtemp, rm } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
 import { Option } from 'commander'
 import type { Command } from 'commander'
 
+import { RefusalError } from '@film-crew/domain/refusal'
+
+import { openCompany } from '#/lib/company.ts'
+import type { Company } from '#/lib/company.ts'
 import { tidyDatabase } from '#/features/upkeep/upkeep-service.ts'
 import type { ImportKind } from '#/features/imports/import-service.ts'
 import type { DateOrder } from '#/features/imports/typed-date.ts'
 import { createProgressLine } from './progress-line.ts'
-import { withCompany } from './with-company.ts'
+import { settingsFor, withCompany } from './with-company.ts'
 
 const DECIMAL_MARKS = { point: '.', comma: ',' } as const
 
@@ -25,6 +32,19 @@ interface ImportFlags {
   decimalMark?: keyof typeof DECIMAL_MARKS
 }
 
+/** A dry run must not leave a database behind, or a mistyped folder would pass for the company's. */
+async function withEmptyCompany(
+  work: (company: Company) => Promise<void>,
+): Promise<void> {
+  const dataFolder = await mkdtemp(join(tmpdir(), 'film-crew-'))
+  try {
+    const company = await openCompany({ dataFolder, inMemory: true })
+    await work(company).finally(company.close)
+  } finally {
+    await rm(dataFolder, { recursive: true })
+  }
+}
+
 async function importFile(
   file: string,
   { decimalMark, ...flags }: ImportFlags,
@@ -37,11 +57,32 @@ async function importFile(
     ...flags,
     decimalMark: decimalMark && DECIMAL_MARKS[decimalMark],
     progress: progress.show,
+    onAccepted: () => {
+      progress.clear()
+      console.error(
+        'The file is accepted. It will be stored in full, even if this command is stopped.',
+      )
+    },
   })
-  await withCompany(command, 'writes', async (_scope, company) => {
+  let opened = false
+  async function storeIn(company: Company): Promise<void> {
+    opened = true
     const lines = await store(company).finally(progress.clear)
     console.log(lines.join('\n'))
     await tidyDatabase(company)
+  }
+  // Wrong settings are refused here, so that below only a missing company is.
+  settingsFor(command)
+  await withCompany(
+    command,
+    flags.dryRun ? 'reads' : 'writes',
+    (_scope, company) => storeIn(company),
+  ).catch((error: unknown) => {
+    if (opened || !(error instanceof RefusalError)) throw error
+    console.error(
+      'There is no company here yet, so the file is checked against an empty one.',
+    )
+    return withEmptyCompany(storeIn)
   })
 }
 

@@ -1,15 +1,23 @@
 import { InvalidArgumentError } from 'commander'
+import { z } from 'zod'
 
-import { dateField } from '@film-crew/domain/fields'
+import { BadCell, hoursColumn } from '#/features/imports/columns.ts'
+import { dateReadings } from '#/features/imports/typed-date.ts'
 
 export function dateOption(typed: string): string {
-  if (!dateField.safeParse(typed).success)
-    throw new InvalidArgumentError('Use a date such as 2027-03-31.')
-  return typed
+  const { dmy, mdy } = dateReadings(typed)
+  const date = dmy ?? mdy
+  if (!date) throw new InvalidArgumentError('Use a date such as 2027-03-31.')
+  if (mdy && mdy !== date)
+    throw new InvalidArgumentError(
+      `Day and month cannot be told apart. Use ${date} or ${mdy}.`,
+    )
+  return date
 }
 
 export function hoursOption(typed: string): number {
-  if (!/^\d+([.,]\d{1,2})?$/.test(typed))
-    throw new InvalidArgumentError('Use hours such as 10 or 8.5.')
-  return Number(typed.replace(',', '.'))
+  const hours = hoursColumn(z.number()).read(typed, { decimalMark: '.' })
+  if (hours instanceof BadCell)
+    throw new InvalidArgumentError(`${hours.cause}.`)
+  return hours
 }

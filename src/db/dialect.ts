@@ -17,7 +17,7 @@ class LiteralLimitDialect extends PgDialect {
   }
 }
 
-export function drizzleOn(pool: pg.Pool): NodePgDatabase {
+export function drizzleOn(pool: pg.Pool | pg.PoolClient): NodePgDatabase {
   const dialect = new LiteralLimitDialect({ casing: 'snake_case' })
   return new NodePgDatabase(
     dialect,

@@ -1,18 +1,34 @@
 import { randomUUID } from 'node:crypto'
+import { sql } from 'drizzle-orm'
 import pg from 'pg'
 
+import { drizzleOn } from './dialect.ts'
 import type { BulkStatement } from './bulk-write.ts'
+import type { Db, OpenDatabase } from './database.ts'
 
 // The embedded database has one session, so one long transaction would stall every phone. There, a long
 // write is first copied to a journal and accepted in one commit, which is the moment of "all or none".
 // Its slices then go in one by one, between the phones' requests. If the command dies meanwhile, the
-// server or the next command finishes the work.
+// server or the next command finishes the work. Nothing may then stand in a slice's way, so bulk writes take
+// turns, and the keys that waiting slices claim are refused to everyone else.
 
 /** Statements that commit together and take a few dozen milliseconds. A slice may lean on earlier ones. */
 export type Slice = BulkStatement[]
 
+export interface BulkWrite {
+  slices: Slice[]
+  /** Only a write that names the keys which a phone could take meanwhile may go in slice by slice. */
+  claims?: { keys: string[]; areFree: (db: Db) => Promise<boolean> }
+}
+
+export interface WriteWatcher {
+  onAccepted?: () => void
+  afterSlice?: () => void
+}
+
 /** So few are one transaction, which no phone would notice. */
 const BRIEF_SLICES = 4
+const CLAIMS_PER_SLICE = 20_000
 
 // Outside the migrations and backups: both begin by emptying it.
 const CREATE_JOURNAL = `
@@ -22,11 +38,13 @@ const CREATE_JOURNAL = `
     write_id uuid not null,
     staged_at timestamptz not null default now(),
     accepted boolean not null default false,
-    statements text not null
+    statements text not null,
+    claims text[] not null
   );
-  alter table journal.slice alter statements set storage external`
+  create table if not exists journal.turn as select 0 as number;
+  alter table journal.slice alter statements set storage external, alter claims set storage external`
 const STAGE_SLICE =
-  'insert into journal.slice (write_id, statements) values ($1, $2)'
+  'insert into journal.slice (write_id, statements, claims) values ($1, $2, $3)'
 
 export async function inClientTransaction<TResult>(
   pool: pg.Pool,
@@ -84,9 +102,9 @@ function applyNextSlice(pool: pg.Pool): Promise<boolean> {
       await client.query('set constraints all immediate')
     } catch (error) {
       if (!isConflict(error)) throw error
-      // Someone took one of its keys since it was checked. It is set aside, so that it can't block the rest.
+      // Only a write from outside film-crew gets here. The slice is set aside, or no server could start.
       await client.query('rollback to slice')
-      await client.query(STAGE_SLICE, [next.id, next.statements])
+      await client.query(STAGE_SLICE, [next.id, next.statements, []])
     }
     return true
   })
@@ -103,47 +121,106 @@ export async function finishLongWrites(
   )
 }
 
-/** From the moment that this returns, the write will be finished, by this process or another. */
-export async function acceptLongWrite(
-  pool: pg.Pool,
-  slices: Slice[],
-): Promise<string> {
-  const writeId = randomUUID()
-  await pool.query(CREATE_JOURNAL)
-  for (const slice of slices)
-    await pool.query(STAGE_SLICE, [writeId, JSON.stringify(slice)])
-  await pool.query(
-    'update journal.slice set accepted = true where write_id = $1',
-    [writeId],
+/** Whether an accepted write is about to store this key. */
+export async function isClaimed(db: Db, key: string): Promise<boolean> {
+  const journal = await db.execute(
+    sql`select where to_regclass('journal.slice') is not null`,
   )
-  return writeId
+  if (journal.rowCount === 0) return false
+  const claim = await db.execute(
+    sql`select from journal.slice where accepted and ${key} = any(claims) limit 1`,
+  )
+  return claim.rowCount === 1
 }
 
-/** Says how much went in: less than all only when another writer took one of its keys meanwhile. */
+/** Call it before reading what a write is worked out from. The write is refused if another goes first. */
+export async function nextTurn({
+  pool,
+  isEmbedded,
+}: OpenDatabase): Promise<number> {
+  if (!isEmbedded) return 0
+  await pool.query(CREATE_JOURNAL)
+  const { rows } = await pool.query<{ number: number }>(
+    'select number from journal.turn',
+  )
+  await finishLongWrites(pool)
+  return rows[0]?.number ?? 0
+}
+
+async function takeTurn(client: pg.PoolClient, turn: number): Promise<boolean> {
+  const taken = await client.query(
+    'update journal.turn set number = number + 1 where number = $1',
+    [turn],
+  )
+  return taken.rowCount === 1
+}
+
+/** Once this returns an id, the write will be finished, by this process or another. */
+export async function acceptLongWrite(
+  pool: pg.Pool,
+  turn: number,
+  { slices, claims }: Required<BulkWrite>,
+): Promise<string | null> {
+  const writeId = randomUUID()
+  for (const slice of slices)
+    await pool.query(STAGE_SLICE, [writeId, JSON.stringify(slice), []])
+  // In empty slices of their own, which are the last to go.
+  for (let start = 0; start < claims.keys.length; start += CLAIMS_PER_SLICE)
+    await pool.query(STAGE_SLICE, [
+      writeId,
+      '[]',
+      claims.keys.slice(start, start + CLAIMS_PER_SLICE),
+    ])
+  return inClientTransaction(pool, async (client) => {
+    const fits =
+      (await claims.areFree(drizzleOn(client))) &&
+      (await takeTurn(client, turn))
+    await client.query(
+      fits
+        ? 'update journal.slice set accepted = true where write_id = $1'
+        : 'delete from journal.slice where write_id = $1',
+      [writeId],
+    )
+    return fits ? writeId : null
+  })
+}
+
+/** False, with nothing stored, when someone else has changed what the write was worked out from. */
 export async function writeSlices(
-  { pool, isEmbedded }: { pool: pg.Pool; isEmbedded: boolean },
-  slices: Slice[],
-  afterSlice: () => void,
-): Promise<'all' | 'some' | 'none'> {
-  if (isEmbedded && slices.length > BRIEF_SLICES) {
-    const writeId = await acceptLongWrite(pool, slices)
-    await finishLongWrites(pool, afterSlice)
+  { pool, isEmbedded }: OpenDatabase,
+  turn: number,
+  { slices, claims }: BulkWrite,
+  { onAccepted, afterSlice }: WriteWatcher = {},
+): Promise<boolean> {
+  if (isEmbedded && claims && slices.length > BRIEF_SLICES) {
+    const writeId = await acceptLongWrite(pool, turn, { slices, claims })
+    if (!writeId) return false
+    onAccepted?.()
+    await finishLongWrites(pool, afterSlice).catch((error: Error) => {
+      throw new Error(
+        `${error.message}. The file was accepted: the server or the next command will store the rest.`,
+      )
+    })
     const setAside = await pool.query(
       'delete from journal.slice where write_id = $1',
       [writeId],
     )
-    return setAside.rowCount === 0 ? 'all' : 'some'
+    if (setAside.rowCount === 0) return true
+    throw new Error(
+      'Some rows are not stored: another program changed the database meanwhile. Run this again.',
+    )
   }
   try {
-    await inClientTransaction(pool, async (client) => {
+    return await inClientTransaction(pool, async (client) => {
+      if (isEmbedded && !(await takeTurn(client, turn))) return false
       for (const slice of slices) {
         await runSlice(client, slice)
-        afterSlice()
+        afterSlice?.()
       }
+      return true
     })
-    return 'all'
   } catch (error) {
-    if (isConflict(error)) return 'none'
+    if (isConflict(error)) return false
     throw error
   }
 }

@@ -47,3 +47,14 @@ test('root does not open another account’s database', async () => {
   await expect(connectDatabase({ dataFolder })).rejects.toThrow('not as root')
   asRoot.mockRestore()
 })
+
+test('a damaged database is named, with the way out', async () => {
+  fs.writeFileSync(
+    join(env.FILM_CREW_DATA, 'database/global/pg_control'),
+    Buffer.alloc(8192, 7),
+  )
+  const { code, stderr } = await runFilmCrew(['shoot', 'list'], env)
+  expect(code).toBe(1)
+  expect(stderr).toContain(`The database in ${env.FILM_CREW_DATA}`)
+  expect(stderr).toContain('restore a backup')
+})

@@ -133,3 +133,20 @@ test('a server killed in mid-write starts again with every acknowledged day', as
   )
   await server.stop()
 })
+
+test('a server waits for a long command to finish with the database', async () => {
+  const options = { dataFolder: join(scratch, 'waited'), inMemory: true }
+  const command = await connectDatabase(options)
+  const said = vi.spyOn(console, 'error').mockReturnValue()
+  const starting = connectDatabase({ ...options, mustOwn: true })
+  await vi.waitUntil(() => said.mock.calls.length > 0, { timeout: 30_000 })
+  vi.setSystemTime(Date.now() + 60_000)
+  await new Promise((resume) => setTimeout(resume, 600))
+  vi.useRealTimers()
+  await command.close()
+  const server = await starting
+  expect(server.isBorrowed).toBe(false)
+  expect(said.mock.calls).toEqual([[expect.stringContaining('Waiting for')]])
+  said.mockRestore()
+  await server.close()
+})

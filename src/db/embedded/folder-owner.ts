@@ -1,5 +1,14 @@
 import { once } from 'node:events'
-import { chmod, mkdir, mkdtemp, rm, stat, symlink } from 'node:fs/promises'
+import { existsSync } from 'node:fs'
+import {
+  chmod,
+  mkdir,
+  mkdtemp,
+  rm,
+  stat,
+  symlink,
+  writeFile,
+} from 'node:fs/promises'
 import { connect, createServer } from 'node:net'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
@@ -11,6 +20,8 @@ import type { Server } from 'node:net'
 // and the others are its clients. Unlike a lock file, a socket outlasts a stall and not a crash.
 
 const SOCKET_NAME = '.s.PGSQL.5432'
+/** There when the socket's owner is a server, which will not leave by itself. */
+const SERVER_MARK = 'served'
 const SOCKET_PATH_LIMIT = 100
 const OWNER_PATIENCE_MS = 10_000
 
@@ -55,7 +66,10 @@ async function refuseRootAsOwner(dataFolder: string): Promise<void> {
     )
 }
 
-async function listenIfFree(socketFolder: string): Promise<Server | null> {
+async function listenIfFree(
+  socketFolder: string,
+  role: 'server' | 'command',
+): Promise<Server | null> {
   const socketPath = join(socketFolder, SOCKET_NAME)
   // Held for an instant, so that two starters can't both replace a dead owner's socket.
   const unlock = await lockfile.lock(socketFolder, {
@@ -65,11 +79,33 @@ async function listenIfFree(socketFolder: string): Promise<Server | null> {
   try {
     if (await isListening(socketPath)) return null
     await rm(socketPath, { force: true })
+    const mark = join(socketFolder, SERVER_MARK)
+    await (role === 'server' ? writeFile(mark, '') : rm(mark, { force: true }))
     const server = createServer({ pauseOnConnect: true }).listen(socketPath)
     await once(server, 'listening')
     return server
   } finally {
     await unlock()
+  }
+}
+
+/** Waits out a command however long it takes, and another server only for as long as a restart does. */
+async function waitToOwn(
+  dataFolder: string,
+  socketFolder: string,
+): Promise<Server> {
+  const deadline = Date.now() + OWNER_PATIENCE_MS
+  for (let tries = 1; ; tries++) {
+    const server = await listenIfFree(socketFolder, 'server')
+    if (server) return server
+    const isServed = existsSync(join(socketFolder, SERVER_MARK))
+    if (isServed && Date.now() > deadline)
+      throw new FolderInUseError(dataFolder)
+    if (!isServed && tries === 8)
+      console.error(
+        `Waiting for a film-crew command to finish with ${dataFolder}`,
+      )
+    await sleep(250)
   }
 }
 
@@ -122,13 +158,9 @@ export async function openEmbedded(
   if (!(await isListening(join(socketFolder, SOCKET_NAME))))
     await refuseRootAsOwner(dataFolder)
 
-  const deadline = Date.now() + OWNER_PATIENCE_MS
-  let server = await listenIfFree(socketFolder)
-  while (!server && mustOwn) {
-    if (Date.now() > deadline) throw new FolderInUseError(dataFolder)
-    await sleep(250)
-    server = await listenIfFree(socketFolder)
-  }
+  const server = mustOwn
+    ? await waitToOwn(dataFolder, socketFolder)
+    : await listenIfFree(socketFolder, 'command')
   const stop =
     server &&
     (await serveDatabase(

@@ -1,7 +1,18 @@
 import { rmSync } from 'node:fs'
-import { mkdir, mkdtemp, open, readdir, rm, stat } from 'node:fs/promises'
+import {
+  mkdir,
+  mkdtemp,
+  open,
+  readFile,
+  readdir,
+  rm,
+  stat,
+} from 'node:fs/promises'
 import { constants } from 'node:os'
 import { join, relative } from 'node:path'
+
+import { tableFileOf } from './backup-format.ts'
+import type { Manifest } from './backup-format.ts'
 
 const WORKBENCH_PREFIX = 'workbench-'
 const ABANDONED_MS = 24 * 60 * 60_000
@@ -57,4 +68,23 @@ export async function listPhotoFiles(folder: string): Promise<string[]> {
 export async function flushToDisk(path: string): Promise<void> {
   const handle = await open(path)
   await handle.sync().finally(() => handle.close())
+}
+
+/** How many of the saved photo rows have no picture among these files. */
+export async function countMissingPhotos(
+  workbench: string,
+  { tables }: Manifest,
+  files: string[],
+): Promise<number> {
+  const idAt = tables
+    .find(({ name }) => name === 'photo')
+    ?.columns.indexOf('id')
+  if (idAt === undefined) return 0
+  const present = new Set(files)
+  const lines = (await readFile(join(workbench, tableFileOf('photo')), 'utf8'))
+    .split('\n')
+    .filter(Boolean)
+  return lines.filter(
+    (line) => !present.has(`${(JSON.parse(line) as string[])[idAt]}.jpg`),
+  ).length
 }

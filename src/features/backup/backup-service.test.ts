@@ -249,12 +249,19 @@ test('a backup among writes is of one instant, with every day that was acknowled
 test('a backup says so when photos are missing, and refuses a folder with no database', async () => {
   for (const size of ['', '.thumb'])
     fs.rmSync(join(source.FILM_CREW_DATA, `photos/${photoId}${size}.jpg`))
-  const file = join(scratch, 'partial.tar.gz')
+  const file = join(scratch, 'nightly.tar.gz')
+  fs.writeFileSync(file, 'the last good one')
   expect(await runFilmCrew(['backup', file], source)).toMatchObject({
     code: 1,
     stderr: expect.stringContaining('lacks 1 photo'),
   })
-  expect(fs.existsSync(file)).toBe(true)
+  expect(fs.readFileSync(file, 'utf8')).toBe('the last good one')
+  expect(
+    await runFilmCrew(['restore', `${file}.incomplete`], await newTarget()),
+  ).toMatchObject({
+    code: 0,
+    stderr: expect.stringContaining('without 1 photo'),
+  })
   expect(
     (
       await runFilmCrew(['backup', file], {

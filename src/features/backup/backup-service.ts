@@ -15,6 +15,7 @@ import { selectLastMigration } from '#/db/migrations.ts'
 import type { Company } from '#/lib/company.ts'
 import { version } from '../../../package.json'
 import {
+  countMissingPhotos,
   flushToDisk,
   listPhotoFiles,
   onWorkbench,
@@ -25,7 +26,6 @@ import {
   MANIFEST_FILE,
   PHOTOS_FOLDER,
   TABLES_FOLDER,
-  rowCountOf,
   tableFileOf,
 } from './backup-format.ts'
 import {
@@ -103,11 +103,11 @@ async function checkDestination(file: string): Promise<void> {
     )
 }
 
-/** An earlier file of that name is replaced only by a finished backup. */
+/** An earlier file of that name is replaced only by a whole backup; one that lacks photos is saved beside it. */
 export async function writeBackup(
   company: Company,
   file: string,
-): Promise<{ manifest: Manifest; missingPhotoCount: number }> {
+): Promise<{ manifest: Manifest; missingPhotoCount: number; savedAs: string }> {
   await checkDestination(file)
   return onWorkbench(company.dataFolder, async (workbench) => {
     const snapshot = await saveSnapshot(company, workbench)
@@ -125,6 +125,12 @@ export async function writeBackup(
     }
     await writeFile(join(workbench, MANIFEST_FILE), JSON.stringify(manifest))
 
+    const missingPhotoCount = await countMissingPhotos(
+      workbench,
+      manifest,
+      photoFiles,
+    )
+    const savedAs = missingPhotoCount > 0 ? `${file}.incomplete` : file
     const draft = `${file}.${process.pid}.partial`
     await removingAfter(draft, async () => {
       // A file that is linked twice, as de-duplicating tools leave them, is still saved as a file.
@@ -138,16 +144,9 @@ export async function writeBackup(
         createGzip({ level: 1, chunkSize: 1 << 20 }),
         createWriteStream(draft, { mode: 0o600, flush: true }),
       )
-      await rename(draft, file)
+      await rename(draft, savedAs)
       await flushToDisk(dirname(file))
     })
-    const photoIds = new Set(photoFiles.map((name) => name.split('.')[0]))
-    return {
-      manifest,
-      missingPhotoCount: Math.max(
-        0,
-        rowCountOf(manifest, 'photo') - photoIds.size,
-      ),
-    }
+    return { manifest, missingPhotoCount, savedAs }
   })
 }

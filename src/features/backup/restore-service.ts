@@ -18,7 +18,12 @@ import {
 } from '#/db/migrations.ts'
 import { UPKEEP_TICK_MS } from '#/features/upkeep/upkeep-service.ts'
 import type { DatabaseOptions } from '#/db/database.ts'
-import { flushToDisk, listPhotoFiles, onWorkbench } from './backup-files.ts'
+import {
+  countMissingPhotos,
+  flushToDisk,
+  listPhotoFiles,
+  onWorkbench,
+} from './backup-files.ts'
 import {
   MANIFEST_FILE,
   PHOTOS_FOLDER,
@@ -151,7 +156,7 @@ async function placePhotos(
 export async function restoreBackup(
   target: DatabaseOptions,
   file: string,
-): Promise<Manifest> {
+): Promise<{ manifest: Manifest; missingPhotoCount: number }> {
   if (!existsSync(file)) throw invalidInput(`There is no file ${file}`)
   const { pool, close } = await connectDatabase(target)
   const begin = `begin; ${PLAIN_TEXT_SETTINGS}`
@@ -183,7 +188,17 @@ export async function restoreBackup(
       }
       // Gives such a server time to take up the restored installation id.
       if (wasSetUp) await sleep(UPKEEP_TICK_MS * 1.5)
-      return manifest
+      const photos = await listPhotoFiles(
+        join(target.dataFolder, PHOTOS_FOLDER),
+      )
+      return {
+        manifest,
+        missingPhotoCount: await countMissingPhotos(
+          workbench,
+          manifest,
+          photos,
+        ),
+      }
     })
   } finally {
     await close()

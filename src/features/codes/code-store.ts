@@ -3,6 +3,7 @@ import { and, eq, inArray } from 'drizzle-orm'
 import { codeKey } from '@film-crew/domain/warehouse/label-codes'
 import type { LabelledType } from '@film-crew/domain/warehouse/label-codes'
 
+import { isClaimed } from '#/db/long-write.ts'
 import { labelCode } from '#/db/schema/codes.ts'
 import type { Db } from '#/db/database.ts'
 
@@ -37,8 +38,9 @@ export async function deleteLabels(
     )
 }
 
-/** False when the code is taken. A rival that has not yet committed is waited for. */
+/** False when the code is taken, also by an import that is still being stored. A rival that has not yet committed is waited for. */
 export async function insertLabel(db: Db, label: Label): Promise<boolean> {
+  if (!label.legacy && (await isClaimed(db, label.code))) return false
   const { rowCount } = await db
     .insert(labelCode)
     .values({ ...label, key: codeKey(label.code) })

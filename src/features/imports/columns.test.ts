@@ -135,6 +135,8 @@ test('hours, whole numbers and units', () => {
   expect(eightAndAHalf.map((cell) => hours.read(cell, {}))).toEqual(
     eightAndAHalf.map(() => 8.5),
   )
+  for (const unsure of ['8.30', '8,45 h', '10.15', 8.3])
+    expect(hours.read(unsure, {})).toBeInstanceOf(BadCell)
   expect(kilometres.read('1.54700E+05', {})).toBe(154700)
   expect(kilometres.read('154700,00', {})).toBe(154700)
   for (const wrong of ['154700,5', '96 mi', '-3', '1.55E+05', 12.5])

@@ -222,6 +222,11 @@ export function hoursColumn(field: z.ZodType<number>): Column<number> {
         const days = (cell.getTime() - SPREADSHEET_EPOCH) / DAY_MS
         return checked(field, Math.round(days * 24 * 60) / 60)
       }
+      // A spreadsheet keeps 8.30 as 8.3.
+      if (/^\d\d?[.,](15|30?|45)$/.test(withoutUnit(cell, unit)))
+        return new BadCell(
+          'Could be minutes or a fraction of an hour. Write it like 8:30 or 8.5',
+        )
       const clock = /^(\d\d?)[:h]([0-5]\d)(:00)?$/.exec(withoutUnit(cell, unit))
       return clock
         ? checked(field, Number(clock[1]) + Number(clock[2]) / 60)

@@ -1,4 +1,4 @@
-import type { Slice } from '#/db/long-write.ts'
+import type { BulkWrite, Slice } from '#/db/long-write.ts'
 import type { Scope } from '#/lib/company.ts'
 import type { Columns, Sheet, SheetLayout } from './sheet.ts'
 
@@ -12,6 +12,7 @@ export interface ImportPlan {
   changed: number
   /** Called only for a file with no problems, and never in a dry run. */
   prepare: (progress: Progress) => Promise<Slice[]> | Slice[]
+  claims?: BulkWrite['claims']
   /** What the file says and the import leaves as it is. */
   notes?: string[]
   /** Lines to print once it is stored. */

@@ -1,7 +1,7 @@
 import { brokenRule } from '@film-crew/domain/refusal'
 import { counted } from '@film-crew/domain/text'
 
-import { writeSlices } from '#/db/long-write.ts'
+import { nextTurn, writeSlices } from '#/db/long-write.ts'
 import { scopeOf } from '#/lib/company.ts'
 import type { Company } from '#/lib/company.ts'
 import { itemImporter } from './item-import.ts'
@@ -9,62 +9,75 @@ import { peopleImporter } from './people-import.ts'
 import { readSheetFile } from './sheet.ts'
 import { shootImporter } from './shoot-import.ts'
 import { vehicleImporter } from './vehicle-import.ts'
-import type { Importer, Progress } from './import-plan.ts'
-import type { Columns, SheetOptions } from './sheet.ts'
+import type { ImportPlan, Importer, Progress } from './import-plan.ts'
+import type { Columns, Sheet, SheetOptions } from './sheet.ts'
 
 export interface ImportOptions extends SheetOptions {
   dryRun?: boolean
   progress?: Progress
+  /** Called when a long import can no longer be stopped. */
+  onAccepted?: () => void
 }
 
 /** Stores a file that has been read, and returns the lines that say what it did. */
 export type ReadImport = (company: Company) => Promise<string[]>
 
-const RACE_MESSAGES = {
-  none: 'Nothing was stored: someone changed the same records meanwhile. Run the import again.',
-  some: 'Some rows are not stored: someone took one of their codes or names meanwhile. Run the import again to finish it.',
+const RACE_TRIES = 3
+
+function spellPlan<TColumns extends Columns>(
+  { noun, layout }: Importer<TColumns>,
+  { rows, otherHeaders }: Sheet<TColumns>,
+  { added, changed, notes = [] }: ImportPlan,
+): string[] {
+  const [addedCount, changedCount, sameCount] = [
+    added,
+    changed,
+    rows.length - added - changed,
+  ].map((count) => count.toLocaleString('en'))
+  const others = layout.keepsOthers
+    ? 'Read as technical specs'
+    : 'Columns not read'
+  return [
+    `${counted(rows.length, ...noun)}: ${addedCount} added, ${changedCount} changed, ${sameCount} unchanged`,
+    ...notes,
+    ...(otherHeaders.length > 0
+      ? [`${others}: ${otherHeaders.join(', ')}`]
+      : []),
+  ]
 }
 
-function readerFor<TColumns extends Columns>({
-  noun,
-  layout,
-  plan,
-}: Importer<TColumns>) {
+function readerFor<TColumns extends Columns>(importer: Importer<TColumns>) {
   return async (path: string, options: ImportOptions): Promise<ReadImport> => {
-    const { dryRun, progress = () => undefined } = options
-    const sheet = await readSheetFile(path, layout, options)
+    const { dryRun, onAccepted, progress = () => undefined } = options
+    const sheet = await readSheetFile(path, importer.layout, options)
     return async (company) => {
-      const total = sheet.rows.length
-      progress('Checking', 0, total)
-      const { added, changed, prepare, notes, receipt } = await plan(
-        scopeOf(company),
-        sheet,
-      )
-      sheet.problems.refuseIfAny()
+      // When someone else writes first, the file is checked again against what they stored.
+      for (let tries = 0; tries < RACE_TRIES; tries++) {
+        progress('Checking', 0, sheet.rows.length)
+        const turn = await nextTurn(company)
+        const plan = await importer.plan(scopeOf(company), sheet)
+        sheet.problems.refuseIfAny()
+        const lines = spellPlan(importer, sheet, plan)
+        if (dryRun) return [...lines, 'This was a dry run: nothing was stored']
 
-      const [addedCount, changedCount, sameCount] = [
-        added,
-        changed,
-        total - added - changed,
-      ].map((count) => count.toLocaleString('en'))
-      const lines = [
-        `${counted(total, ...noun)}: ${addedCount} added, ${changedCount} changed, ${sameCount} unchanged`,
-        ...(notes ?? []),
-      ]
-      if (sheet.otherHeaders.length > 0)
-        lines.push(
-          `${layout.keepsOthers ? 'Read as technical specs' : 'Columns not read'}: ${sheet.otherHeaders.join(', ')}`,
+        const slices = await plan.prepare(progress)
+        let done = 0
+        const afterSlice = (): void =>
+          progress('Storing', Math.min(++done, slices.length), slices.length)
+        if (
+          await writeSlices(
+            company,
+            turn,
+            { slices, claims: plan.claims },
+            { onAccepted, afterSlice },
+          )
         )
-      if (dryRun) return [...lines, 'This was a dry run: nothing was stored']
-
-      const slices = await prepare(progress)
-      let done = 0
-      const stored = await writeSlices(company, slices, () =>
-        progress('Storing', ++done, slices.length),
+          return [...lines, ...(plan.receipt ?? [])]
+      }
+      throw brokenRule(
+        'import_raced',
+        'Nothing was stored: others kept changing the same records. Run the import again.',
       )
-      if (stored !== 'all')
-        throw brokenRule('import_raced', RACE_MESSAGES[stored])
-      return [...lines, ...(receipt ?? [])]
     }
   }
 }

@@ -113,7 +113,7 @@ export async function selectAllItems(db: Db): Promise<StoredItem[]> {
 
 export async function selectOwnCodes(
   db: Db,
-  among: { types: LabelledType[] } | { codes: string[] },
+  among: { types: readonly LabelledType[] } | { codes: string[] },
 ): Promise<Map<string, Label>> {
   const labels = await db
     .select()

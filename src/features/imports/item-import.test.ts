@@ -72,7 +72,7 @@ BOX-1,Case,,,box,,,,,,,`
   })
 
   await importItems(
-    'code,name,legacy_code,shoot,parent,MOUNT\nleg-1,Carbon legs,OLD-7,Spot,,Flat\nHEAD-1,,,,BOX-1,\n',
+    'code,name,legacy_code,shoot,parent,MOUNT\nLEG-1,Carbon legs,OLD-7,Spot,,Flat\nHEAD-1,,,,BOX-1,\n',
   )
   expect(await itemOf('OLD-7')).toMatchObject({
     id: legs.id,
@@ -138,4 +138,73 @@ test('a long file goes in whole, in any order, with progress', async () => {
   expect(shown.at(-1)).toBe(1)
   expect(new Set(shown).size).toBeGreaterThan(5)
   expect(await importItems(file)).toContain('2,500 unchanged')
+})
+
+test('a code that is nearly a stored one neither overwrites that item nor doubles it unasked', async () => {
+  await importItems('code,name\nab-1,Lower\n012345678912,Short\n')
+  expect(
+    await problemsOf(
+      importItems('code,name\nAB-1,Upper\n0012345678912,Long\n'),
+    ),
+  ).toEqual([
+    expect.stringContaining('"AB-1" is nearly the stored "ab-1"'),
+    expect.stringContaining('nearly the stored "012345678912"'),
+  ])
+  expect(await importItems('code,name\nAB-1,Upper\nab-1,Lower\n')).toContain(
+    '1 added, 0 changed',
+  )
+})
+
+test.each(['Checking', 'Storing'])(
+  'of a long import and a phone that want one code while it is %s, one gets all and the other nothing',
+  async (stage) => {
+    const codes = Array.from({ length: 3000 }, (_, at) => `${stage}-${at}`)
+    const device = {
+      id: randomUUID(),
+      type: 'laptop',
+      name: 'Laptop',
+      serial: stage,
+      code: codes.at(-1),
+    }
+    let registering: ReturnType<TestPerson['op']> | undefined
+    const isImported = await importItems(
+      `code,name\n${codes.join(',Cable\n')},Cable`,
+      {
+        progress: (now) =>
+          void (
+            now === stage &&
+            (registering ??= keeper.op('device.register', device))
+          ),
+      },
+    ).then(
+      () => true,
+      (error: Error) => (
+        expect(error.message).toContain('already on a device'),
+        false
+      ),
+    )
+
+    expect((await registering!).status).toBe(isImported ? 409 : 200)
+    const { rowCount } = await server.company.pool.query(
+      'select from item where code like $1',
+      [`${stage}-%`],
+    )
+    expect(rowCount).toBe(isImported ? 3000 : 0)
+  },
+)
+
+test('two long imports at once both go in whole', async () => {
+  const fileOf = (own: string) =>
+    [
+      'code,name,category',
+      'BOTH,Both,Shared',
+      ...Array.from({ length: 2000 }, (_, at) => `${own}-${at},Cable,Shared`),
+    ].join('\n')
+  const printed = await Promise.all(
+    ['X', 'Y'].map((own) => importItems(fileOf(own))),
+  )
+  expect(printed.map((line) => /[\d,]+ added/.exec(line)![0]).sort()).toEqual([
+    '2,000 added',
+    '2,001 added',
+  ])
 })

@@ -19,6 +19,8 @@ import type { ItemRow } from './item-columns.ts'
 import type { ItemReferences } from './item-references.ts'
 import type { Problems } from './problems.ts'
 
+const OTHER_RECORDS = { types: ['device', 'vehicle'] } as const
+
 /** An item as it will be once the file is in. */
 interface Placed {
   id: string
@@ -66,8 +68,13 @@ function placeItems(
   const fileCodes = new Set(rows.map(({ key }) => key))
   for (const row of rows) {
     const near = index.find(row.key)
-    const isSame =
-      near && !near.row && (near.code === row.key || !fileCodes.has(near.code))
+    const isSame = near?.code === row.key
+    if (near && !fileCodes.has(near.code))
+      problems.add(
+        row.number,
+        'code',
+        `${quoted(row.key)} is nearly the stored ${quoted(near.code)}. Write it that way to update that item, or list both to add another`,
+      )
     const placed: Placed = isSame
       ? near
       : { id: randomUUID(), code: row.key, kind: 'item' }
@@ -169,9 +176,7 @@ export const itemImporter: Importer<typeof itemColumns> = {
   },
   plan: async (scope, { rows, problems }) => {
     const references = await loadItemReferences(scope, problems)
-    const taken = await selectOwnCodes(scope.db, {
-      types: ['device', 'vehicle'],
-    })
+    const taken = await selectOwnCodes(scope.db, OTHER_RECORDS)
     const items = placeItems(await selectAllItems(scope.db), rows, problems)
     measureDepths(items, problems)
     // A box goes in before its contents.
@@ -193,10 +198,17 @@ export const itemImporter: Importer<typeof itemColumns> = {
       const change = changeOf(placed, row, references)
       if (change) changes.push(change)
     }
-    const added = changes.filter((change) => change.added).length
+    const newCodes = new Set(changes.flatMap(({ added }) => added?.code ?? []))
     return {
-      added,
-      changed: changes.length - added,
+      added: newCodes.size,
+      changed: changes.length - newCodes.size,
+      claims: {
+        keys: [...newCodes],
+        areFree: async (db) =>
+          [...(await selectOwnCodes(db, OTHER_RECORDS)).keys()].every(
+            (code) => !newCodes.has(code),
+          ),
+      },
       prepare: () => [
         ...inSlices(references.newCategories, addCategories),
         ...inSlices(changes, saveItems),

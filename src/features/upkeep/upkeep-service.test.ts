@@ -4,6 +4,7 @@ import { afterAll, beforeAll, expect, test, vi } from 'vitest'
 import {
   acceptLongWrite,
   nextSlicePosition,
+  nextTurn,
   writeSlices,
 } from '#/db/long-write.ts'
 import { migrateDatabase } from '#/db/database.ts'
@@ -27,12 +28,13 @@ const valueOf = async (query: string) =>
 
 async function markSlices(table: string, marks: number[]) {
   await company.pool.query(`create table ${table} (mark int primary key)`)
-  return marks.map((mark) => [
+  const slices = marks.map((mark) => [
     {
       text: `insert into ${table} select value::int from json_array_elements_text($1)`,
       rows: `[${mark}]`,
     },
   ])
+  return { slices, claims: { keys: [], areFree: async () => true } }
 }
 
 async function whileUpkept(condition: () => Promise<boolean> | boolean) {
@@ -61,29 +63,44 @@ test('a server vacuums, analyzes and checkpoints unasked, and then leaves the da
 })
 
 test('a server finishes a long write whose command has died', async () => {
-  await acceptLongWrite(company.pool, await markSlices('orphaned', [1, 2, 3]))
+  await acceptLongWrite(
+    company.pool,
+    await nextTurn(company),
+    await markSlices('orphaned', [1, 2, 3]),
+  )
   await whileUpkept(async () => !(await nextSlicePosition(company.pool)))
   expect(await valueOf('select count(*) from orphaned')).toBe(3)
 })
 
 test('so does the next command, when no server runs', async () => {
-  await acceptLongWrite(company.pool, await markSlices('reopened', [1, 2, 3]))
+  await acceptLongWrite(
+    company.pool,
+    await nextTurn(company),
+    await markSlices('reopened', [1, 2, 3]),
+  )
   await migrateDatabase(company)
   expect(await valueOf('select count(*) from reopened')).toBe(3)
 })
 
-test('a slice whose key was taken meanwhile is reported, and blocks no other', async () => {
-  const long = await markSlices('long', [1, 2, 2, 3, 4, 5])
-  expect(await writeSlices(company, long, vi.fn())).toBe('some')
-  expect(await valueOf('select count(*) from long')).toBe(5)
+test('a write that another has overtaken stores nothing', async () => {
+  const long = await markSlices('long', [1, 2, 3, 4, 5])
+  const turn = await nextTurn(company)
+  expect(await writeSlices(company, turn, { slices: [] })).toBe(true)
+  expect(await writeSlices(company, turn, long)).toBe(false)
+  expect(await writeSlices(company, turn, { slices: long.slices })).toBe(false)
+  expect(await valueOf('select count(*) from long')).toBe(0)
   expect(await valueOf('select count(*) from journal.slice')).toBe(0)
-
-  const brief = await markSlices('brief', [1, 1])
-  expect(await writeSlices(company, brief, vi.fn())).toBe('none')
-  expect(await valueOf('select count(*) from brief')).toBe(0)
 })
 
-test('a running server takes up a time zone that a command has set', async () => {
+test('a slice that the database refuses is reported, and blocks no other', async () => {
+  const clashing = await markSlices('clashing', [1, 2, 2, 3, 4, 5])
+  await expect(
+    writeSlices(company, await nextTurn(company), clashing),
+  ).rejects.toThrow('Some rows are not stored')
+  expect(await valueOf('select count(*) from clashing')).toBe(5)
+})
+
+test('a running server takes up a time zone that another has set', async () => {
   await company.pool.query(
     `update installation set time_zone = 'Atlantic/Canary'`,
   )

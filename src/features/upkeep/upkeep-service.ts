@@ -63,7 +63,7 @@ export function startUpkeep(
   }
 
   async function catchUp(): Promise<void> {
-    // A restore brings its own id, and FILM_CREW_TZ on a command moves the zone.
+    // A restore brings its own id, and another server may have moved the zone.
     Object.assign(company, await selectInstallation(company.pool))
     if (!company.isEmbedded) return
     const position = await nextSlicePosition(company.pool)
