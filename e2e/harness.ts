@@ -100,24 +100,21 @@ export async function expectAccessible(page: Page, name: string) {
   const folder = process.env.SCREENSHOTS
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme })
-    await page.evaluate(
-      () =>
-        new Promise((painted) =>
-          requestAnimationFrame(() => requestAnimationFrame(painted)),
+    // Colours set in JavaScript follow the theme a moment later.
+    await expect(async () => {
+      const { violations } = await new AxeBuilder({ page })
+        .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+        .analyze()
+      expect(
+        violations.flatMap(({ id, nodes }) =>
+          nodes.map((node) => `${name}, ${colorScheme}: ${id} ${node.html}`),
         ),
-    )
+      ).toEqual([])
+    }).toPass({ timeout: 30_000, intervals: [500, 5000] })
     if (folder)
       await page.screenshot({
         path: join(folder, `${name}-${colorScheme}.png`),
       })
-    const { violations } = await new AxeBuilder({ page })
-      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-      .analyze()
-    expect(
-      violations.flatMap(({ id, nodes }) =>
-        nodes.map((node) => `${name}, ${colorScheme}: ${id} ${node.html}`),
-      ),
-    ).toEqual([])
   }
   if (!folder) return
   const size = page.viewportSize()!
