@@ -23,7 +23,7 @@ async function handTo(page: Page, person: string) {
   await button(page, 'Hand it over').click()
 }
 
-test('check 11: an assigned laptop is refused to another person until it is recovered', async ({
+test('acceptance check 11: an assigned laptop is refused to another person until it is recovered', async ({
   page,
   company,
   signIn,

@@ -7,7 +7,7 @@ import {
 import { answer, fleetWithVan, radio, tab } from './fleet-steps.ts'
 import { button, expect, expectAccessible, shown, test } from './harness.ts'
 
-test('check 9: insurance expiring in 10 days shows an amber "soon" badge in the Fleet list', async ({
+test('acceptance check 9: insurance expiring in 10 days shows an amber "soon" badge in the Fleet list', async ({
   page,
   company,
   signIn,
@@ -27,7 +27,7 @@ test('check 9: insurance expiring in 10 days shows an amber "soon" badge in the 
   await expect(page.getByText(/documents? expired/)).toHaveCount(0)
 })
 
-test('check 10: a van booked for one shoot on Tuesday is refused to another with "Already booked"', async ({
+test('acceptance check 10: a van booked for one shoot on Tuesday is refused to another with "Already booked"', async ({
   page,
   company,
   signIn,
@@ -61,7 +61,7 @@ test('check 10: a van booked for one shoot on Tuesday is refused to another with
     ])
 })
 
-test('check 12: the fleet deep link sends a user without the permission to Home with "Not allowed"', async ({
+test('acceptance check 12: the fleet deep link sends a user without the permission to Home with "Not allowed"', async ({
   page,
   company,
   signIn,
@@ -187,6 +187,7 @@ test.describe('in the sample company', () => {
     await expect(shown(page, '10 days left')).toBeVisible()
     await tab(page, 'History').click()
     await expect(shown(page, 'Last 12 months')).toBeVisible()
+    await expect(shown(page, '10 days left')).toHaveCount(0)
     await expectAccessible(page, 'record-history')
 
     await button(page, 'Date').click()

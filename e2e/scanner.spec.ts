@@ -68,7 +68,7 @@ async function firstLabelOf(browser: Browser, pdf: Buffer) {
   return picture
 }
 
-test('check 5: scanning a legacy barcode opens the item with its specs and holder', async ({
+test('acceptance check 5: scanning a legacy barcode opens the item with its specs and holder', async ({
   page,
 }) => {
   const requests: string[] = []

@@ -90,7 +90,7 @@ test('a long list loads its next pages as it is scrolled', async ({
   }).toPass({ intervals: [50], timeout: 30_000 })
 })
 
-test('check 6: an available item is marked damaged in two taps', async ({
+test('acceptance check 6: an available item is marked damaged in two taps', async ({
   page,
   company,
 }) => {
@@ -164,7 +164,7 @@ test('a box lists its contents, and a group its pieces and weight', async ({
   await expectAccessible(page, 'item')
 })
 
-test('check 7: a group in a run is asked nothing, and weighs 7.5 kg', async ({
+test('acceptance check 7: a group in a run is asked nothing, and weighs 7.5 kg', async ({
   page,
 }) => {
   await startRun(page, 'Marea Baja', 'Second unit')
@@ -174,7 +174,7 @@ test('check 7: a group in a run is asked nothing, and weighs 7.5 kg', async ({
   await expectAccessible(page, 'run-group')
 })
 
-test('check 8: three items follow one another, and the summary shows 3 done', async ({
+test('acceptance check 8: three items follow one another, and the summary shows 3 done', async ({
   page,
   company,
 }) => {

@@ -1,6 +1,6 @@
-import { useLocalSearchParams } from 'expo-router'
+import { useIsFocused, useLocalSearchParams } from 'expo-router'
 import { Tabs } from 'expo-router/js-tabs'
-import { Pressable, View } from 'react-native'
+import { Platform, Pressable, View } from 'react-native'
 import type { ReactNode } from 'react'
 
 import { Page } from '@/components/layout/page.tsx'
@@ -15,6 +15,16 @@ import { openFleetForm, openVehicleReport } from '../fleet-routes.ts'
 import { RecordContext } from './record-context.ts'
 import { RecordStatus } from './record-status.tsx'
 import { RECORD_TABS, RecordTabBar } from './record-tab-bar.tsx'
+
+/** Browsers keep the other tabs in the page, where they would show through and take the keyboard's focus. */
+function TabScene({ children }: { children: ReactNode }): ReactNode {
+  const isShown = useIsFocused() || Platform.OS !== 'web'
+  return (
+    <View style={{ flex: 1, display: isShown ? 'flex' : 'none' }}>
+      {children}
+    </View>
+  )
+}
 
 function QuickActions({
   id,
@@ -98,6 +108,7 @@ export function RecordScreen(): ReactNode {
       >
         <Tabs
           backBehavior="none"
+          screenLayout={({ children }) => <TabScene>{children}</TabScene>}
           screenOptions={{
             headerShown: false,
             tabBarPosition: 'top',
