@@ -18,6 +18,8 @@ export interface Reading<TData> {
   data: TData | undefined
   /** The last answer, still in memory. For pickers and forms. */
   remembered: TData | undefined
+  /** When `remembered` was read. */
+  readAt: number
   refusal: RefusalError | null
   reload: () => Promise<unknown>
 }
@@ -62,6 +64,7 @@ function useReading<TData>(query: QueryView<TData>): Reading<TData> {
     state,
     data: failed ? undefined : query.data,
     remembered: query.data,
+    readAt: query.dataUpdatedAt,
     refusal,
     reload: () => query.refetch(),
   }

@@ -53,6 +53,8 @@ jest.mock('expo-font', () => ({
 }))
 
 // The dropdown opens only once it has been measured.
-require('@react-native/jest-preset/jest/MockNativeMethods').default.measureInWindow.mockImplementation(
-  (report: (...box: number[]) => void) => report(16, 300, 358, 48),
-)
+jest
+  .requireActual('@react-native/jest-preset/jest/MockNativeMethods')
+  .default.measureInWindow.mockImplementation(
+    (report: (...box: number[]) => void) => report(16, 300, 358, 48),
+  )

@@ -4,7 +4,10 @@ import type { OpInput } from '@film-crew/domain/ops'
 import type { VanShape } from './sample-van-picture.ts'
 
 export interface SampleVan {
-  details: Omit<OpInput<'vehicle.save'>, 'id'> & { odometerKm: number }
+  details: Omit<OpInput<'vehicle.save'>, 'id'> & {
+    plate: string
+    odometerKm: number
+  }
   picture: [shape: VanShape, paint: string]
   /** Days from today to each expiry; null marks a kind as not required. */
   daysLeft: Record<DocumentKind, number | null>

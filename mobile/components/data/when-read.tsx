@@ -32,7 +32,12 @@ export function WhenRead<TData>({
   return (
     <NothingHere
       icon={reading.refusal ? 'alert-circle-outline' : 'cloud-offline-outline'}
-      message={reading.refusal?.message ?? OFFLINE_MESSAGE}
+      // A read is malformed only when its link is.
+      message={
+        reading.refusal?.status === 400
+          ? 'Not found'
+          : (reading.refusal?.message ?? OFFLINE_MESSAGE)
+      }
     >
       <Button label="Try again" kind="quiet" onPress={reading.reload} />
     </NothingHere>

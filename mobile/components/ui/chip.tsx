@@ -1,5 +1,5 @@
 import { clsx } from 'clsx'
-import { Pressable, View } from 'react-native'
+import { Platform, Pressable, View } from 'react-native'
 import type { ReactNode } from 'react'
 
 import { Icon } from './icon.tsx'
@@ -10,6 +10,18 @@ export interface Choice<TValue extends string = string> {
   value: TValue
   label: string
   icon?: IconName
+}
+
+/** In browsers only buttons answer to the space bar. */
+function pressOnSpace(onPress: () => void): object {
+  if (Platform.OS !== 'web') return {}
+  return {
+    onKeyDown: (event: KeyboardEvent) => {
+      if (event.key !== ' ') return
+      event.preventDefault()
+      onPress()
+    },
+  }
 }
 
 interface ChipProps {
@@ -27,6 +39,7 @@ export function Chip({ label, onPress, icon, selected }: ChipProps): ReactNode {
     <Pressable
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
+      {...(selected === undefined ? {} : pressOnSpace(onPress))}
       onPress={onPress}
       className={clsx(
         'min-h-11 max-w-full min-w-11 flex-row items-center justify-center gap-1 rounded-pill border px-3.5 py-1 active:opacity-70',

@@ -62,7 +62,11 @@ function ReportForm(target: Target): ReactNode {
     await form.submit({
       type: 'fault.create',
       payload: {
-        id: earlier?.id ?? newId(),
+        // A report that did arrive can't be rewritten, so its new wording is a new report.
+        id:
+          earlier && retried.failure?.code !== 'already_saved'
+            ? earlier.id
+            : newId(),
         targetType,
         targetId,
         plate,

@@ -72,20 +72,23 @@ export function useKnownDays(
     ofWeek.remembered,
     shootList.remembered?.shoots,
   ]
-  const days = useMemo(
-    // The latest days go last, to win: they are reloaded after every save, and a week only while in view.
-    () =>
-      overlayQueue(
-        [
-          ...(inWeek?.previous ? [inWeek.previous] : []),
-          ...(inWeek?.days ?? []),
-          ...(latest ?? []),
-        ],
-        entries,
-        shoots ?? [],
-      ),
-    [latest, inWeek, entries, shoots],
-  )
+  const weekIsFresher = ofWeek.readAt > recent.readAt
+  const days = useMemo(() => {
+    const { from, to } = weekRange(week)
+    const weekly = [
+      ...(inWeek?.previous ? [inWeek.previous] : []),
+      ...(inWeek?.days ?? []),
+    ]
+    const oldest = latest?.at(-1)?.date ?? ''
+    // Where both reads cover a date, only the fresher one speaks for it.
+    const saved = weekIsFresher
+      ? [
+          ...(latest ?? []).filter(({ date }) => date < from || date > to),
+          ...weekly,
+        ]
+      : [...weekly.filter(({ date }) => date <= oldest), ...(latest ?? [])]
+    return overlayQueue(saved, entries, shoots ?? [])
+  }, [latest, inWeek, weekIsFresher, week, entries, shoots])
   const { from } = weekRange(week)
   return {
     days,

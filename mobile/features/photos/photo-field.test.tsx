@@ -63,7 +63,7 @@ const heldIds = async () => (await listDrawer()).map(({ id }) => id)
 
 /** Forms are encoded as on a phone, by Expo's own code. Returns the uploads' paths as they are sent. */
 function connectAsPhone({ loseFirstReply = false } = {}) {
-  globalThis.FormData = installFormDataPatch(NativeFormData) as never
+  globalThis.FormData = installFormDataPatch(NativeFormData)
   setSignal(true)
   const send = fetch
   const uploads: string[] = []
@@ -97,7 +97,9 @@ async function photographFault() {
 test('a photo is shrunk, held through a restart and a lost reply, stored once, then deleted', async () => {
   const driver = await photographFault()
   await tap('Send report')
-  await waitFor(() => expect(screen.queryAllByLabelText('Description').length).toBe(0))
+  await waitFor(() =>
+    expect(screen.queryAllByLabelText('Description').length).toBe(0),
+  )
   await killApp()
   await putInDrawer('abandoned', mockCachedPhoto().uri)
   await sweepAbandonedPhotos()
@@ -128,7 +130,9 @@ test('discarding a failed entry deletes its photo', async () => {
   await photographFault()
   await typeInto('Plate', 'NO SUCH')
   await tap('Send report')
-  await waitFor(() => expect(screen.queryAllByLabelText('Description').length).toBe(0))
+  await waitFor(() =>
+    expect(screen.queryAllByLabelText('Description').length).toBe(0),
+  )
   await killApp()
   connectAsPhone()
   launchApp('/settings')

@@ -20,12 +20,7 @@ test('only what was changed is sent, and an emptied field is cleared', () => {
   expect(
     readIdentityForm(id, { ...stored, fuel: ' ', payloadKg: '1.180' }, stored)
       .entry,
-  ).toEqual({
-    ...required,
-    id,
-    fuel: null,
-    payloadKg: 1180,
-  })
+  ).toEqual({ id, fuel: null, payloadKg: 1180 })
 })
 
 test('each wrong field has its own message', () => {

@@ -1,5 +1,5 @@
 import { spellDate } from '@film-crew/domain/calendar'
-import { vehicleEntrySchema } from '@film-crew/domain/fleet/vehicle'
+import { vehicleChangesSchema } from '@film-crew/domain/fleet/vehicle'
 import { readTypedWhole } from '@film-crew/domain/typed-number'
 import type { VehicleEntry } from '@film-crew/domain/fleet/vehicle'
 
@@ -82,7 +82,7 @@ export const IDENTITY_GROUPS: { title: string; fields: IdentityField[] }[] = [
 ]
 
 const FIELDS = IDENTITY_GROUPS.flatMap(({ fields }) => fields)
-const ALWAYS_SENT: IdentityName[] = ['plate', 'model', 'type']
+const REQUIRED: IdentityName[] = ['plate', 'model', 'type']
 
 export function textsOf(identity: Identity): IdentityTexts {
   return Object.fromEntries(
@@ -97,13 +97,14 @@ export function readIdentityForm(
   stored: IdentityTexts,
 ): { entry?: VehicleEntry; errors: Partial<Record<string, string>> } {
   const values = FIELDS.filter(
-    ({ name }) => ALWAYS_SENT.includes(name) || typed[name] !== stored[name],
+    ({ name }) =>
+      typed[name] !== stored[name] || (REQUIRED.includes(name) && !typed[name]),
   ).map(({ name, input }) => {
     const text = typed[name].trim()
-    if (!text) return [name, ALWAYS_SENT.includes(name) ? '' : null]
+    if (!text) return [name, REQUIRED.includes(name) ? '' : null]
     return [name, input === 'whole' ? (readTypedWhole(text) ?? text) : text]
   })
-  const { data, error } = vehicleEntrySchema.safeParse({
+  const { data, error } = vehicleChangesSchema.safeParse({
     ...Object.fromEntries(values),
     id,
   })

@@ -61,7 +61,7 @@ export function keeperAfter(
   userId: string,
 ): Keeper {
   const last = entries
-    .filter(({ state }) => state !== 'failed')
+    .filter(({ state }) => state !== 'failed' && state !== 'held')
     .filter(({ type }) => type === 'vehicle.take' || type === 'vehicle.return')
     .at(-1)
   if (last) return last.type === 'vehicle.take' ? 'me' : 'nobody'
@@ -77,7 +77,7 @@ export function lastKmAfter(
 ): number | undefined {
   let lastKm = vehicle?.odometerKm === 0 ? undefined : vehicle?.odometerKm
   for (const { type, state, payload } of entries) {
-    if (state === 'failed') continue
+    if (state === 'failed' || state === 'held') continue
     if (type === 'mileage.void') lastKm = undefined
     if ('km' in payload) lastKm = payload.km
   }

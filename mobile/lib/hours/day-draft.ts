@@ -24,9 +24,9 @@ import type { LoggedDay, ShootChoice } from './logged-days.ts'
 
 /** The editor's fields, as typed. */
 export interface DayDraft {
-  /** The calendar date of the start. */
-  startDate: string
-  /** A call after midnight that belongs to the shooting day before. */
+  /** The shooting day. */
+  date: string
+  /** A call before 06:00 is in the night after that day. For any other start it means nothing. */
   countsForDayBefore: boolean
   start: string
   end: string
@@ -40,8 +40,8 @@ export interface DayDraft {
 export type DraftField = 'date' | 'start' | 'end' | 'meal' | 'shoot' | 'note'
 
 export interface ReadDraft {
-  /** The shooting day. */
-  date: string
+  /** The calendar date of the start. */
+  startDate: string
   offersDayBefore: boolean
   start: PlacedTime
   end: PlacedTime
@@ -60,10 +60,9 @@ export interface DraftContext {
 }
 
 export function draftOfDay(day: LoggedDay): DayDraft {
-  const startDate = dateOfStamp(day.startAt)
   return {
-    startDate,
-    countsForDayBefore: day.date !== startDate,
+    date: day.date,
+    countsForDayBefore: day.date !== dateOfStamp(day.startAt),
     start: clockOfStamp(day.startAt),
     end: clockOfStamp(day.endAt),
     meal: String(day.mealMinutes),
@@ -81,6 +80,7 @@ function unreadTime(typed: string): PlacedTime {
 
 function placeTimes(
   draft: DayDraft,
+  startDate: string,
   kept?: KeptTimes,
 ): Pick<ReadDraft, 'start' | 'end'> {
   const [startMinutes, endMinutes] = [
@@ -90,9 +90,9 @@ function placeTimes(
   const start =
     startMinutes === null
       ? unreadTime(draft.start)
-      : draft.startDate
+      : startDate
         ? placeStart({
-            date: draft.startDate,
+            date: startDate,
             minutes: startMinutes,
             pickedOffset: draft.startOffset,
             kept,
@@ -122,14 +122,12 @@ export function readDraft(
   draft: DayDraft,
   { id, now, knownDays, kept }: DraftContext,
 ): ReadDraft {
-  const { start, end } = placeTimes(draft, kept)
+  const { date } = draft
   const offersDayBefore =
-    draft.startDate !== '' &&
-    isNightCall(readTypedTime(draft.start) ?? DAY_MINUTES)
-  const date =
-    offersDayBefore && draft.countsForDayBefore
-      ? shiftDate(draft.startDate, -1)
-      : draft.startDate
+    date !== '' && isNightCall(readTypedTime(draft.start) ?? DAY_MINUTES)
+  const startDate =
+    offersDayBefore && draft.countsForDayBefore ? shiftDate(date, 1) : date
+  const { start, end } = placeTimes(draft, startDate, kept)
   const meal = mealField.safeParse(readTypedWhole(draft.meal))
   const errors: ReadDraft['errors'] = {
     date: date ? undefined : 'Choose the date',
@@ -146,7 +144,7 @@ export function readDraft(
       day.shoot.id !== undefined &&
       day.shoot.id === draft.shoot?.id,
   )
-  const read = { date, offersDayBefore, start, end, twin, errors }
+  const read = { startDate, offersDayBefore, start, end, twin, errors }
   if (!start.stamp || !end.stamp || !meal.success) return read
 
   const shift = {
@@ -172,8 +170,8 @@ export function readDraft(
 /** Null while anything is wrong. */
 export function payloadOfDraft(
   id: string,
-  { shoot, note }: DayDraft,
-  { shift, date, twin, errors }: ReadDraft,
+  { date, shoot, note }: DayDraft,
+  { shift, twin, errors }: ReadDraft,
 ): OpInput<'workday.save'> | null {
   if (!shift || !shoot || twin || Object.values(errors).some(Boolean))
     return null

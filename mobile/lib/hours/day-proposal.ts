@@ -53,7 +53,7 @@ export function proposeDraft(
     : { start: '', end: '', meal: '0', countsForDayBefore: false }
   return {
     ...like,
-    startDate: shiftDate(date, like.countsForDayBefore ? 1 : 0),
+    date,
     shoot: proposeShoot(model, shoots),
     note: '',
   }

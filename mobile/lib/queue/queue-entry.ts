@@ -83,3 +83,19 @@ export function withStates(entries: readonly StoredEntry[]): QueueEntry[] {
     } as QueueEntry
   })
 }
+
+/** The later entries that restate the same record. Behind a failed entry they are held, and never sent. */
+export function restatementsOf<TEntry extends StoredEntry>(
+  entry: StoredEntry,
+  entries: readonly TEntry[],
+): TEntry[] {
+  const { restatesRecord, touches } = opDefinition(entry.type)
+  const recordOf = ({ payload }: StoredEntry): string => touches(payload).join()
+  return entries.filter(
+    (other) =>
+      restatesRecord &&
+      other.type === entry.type &&
+      other.order > entry.order &&
+      recordOf(other) === recordOf(entry),
+  )
+}

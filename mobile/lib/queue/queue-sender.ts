@@ -1,3 +1,4 @@
+import { opDefinition } from '@film-crew/domain/ops'
 import { RefusalError } from '@film-crew/domain/refusal'
 import type { OpEnvelope, OpReceipt } from '@film-crew/domain/ops'
 
@@ -63,6 +64,10 @@ export function startQueueSender({
       return true
     } catch (error) {
       const refusal = error instanceof RefusalError ? error : null
+      if (refusal?.status === 404 && opDefinition(entry.type).doneIfMissing) {
+        await shelf.removeSent(entry.opId, () => onSent(entry, null))
+        return true
+      }
       if (refusal?.status === 401) status.stopped = true
       const tried = {
         attempts: entry.attempts + 1,

@@ -2,7 +2,12 @@ import { opDefinition } from '@film-crew/domain/ops'
 import { parseOrRefuse } from '@film-crew/domain/refusal'
 
 import { createSignal } from '../signal.ts'
-import { QUEUE_FORMAT, readStoredEntry, withStates } from './queue-entry.ts'
+import {
+  QUEUE_FORMAT,
+  readStoredEntry,
+  restatementsOf,
+  withStates,
+} from './queue-entry.ts'
 import type { Signal } from '../signal.ts'
 import type { NewEntry, QueueEntry, StoredEntry } from './queue-entry.ts'
 
@@ -38,7 +43,7 @@ export interface ShelfParts {
 /** One user's entries on disk. Every change is written before it is shown. */
 export interface QueueShelf {
   contents: Signal<QueueContents>
-  /** With a slot, the new op takes the place of the failed one there. */
+  /** With a slot, the new op takes the place of the failed one there, and of its restatements. */
   add: (entry: NewEntry, slot?: string) => Promise<void>
   /** Does nothing once the op has left the queue. */
   amend: (
@@ -111,16 +116,24 @@ export async function openQueueShelf({
     unreadable.delete(slot)
   }
 
-  const findOp = (opId: string): StoredEntry | undefined =>
-    [...stored.values()].find((entry) => entry.opId === opId)
+  async function load(slot: string): Promise<void> {
+    const text = await disk.getItem(prefix + slot).catch(() => '')
+    const entry = readStoredEntry(text ?? '')
+    stored.delete(slot)
+    if (entry) stored.set(slot, { ...entry, slot })
+    else if (text !== null) unreadable.set(slot, { slot, text })
+  }
+
+  /** Read again first, since another browser tab may have sent or replaced it. */
+  async function findOp(opId: string): Promise<StoredEntry | undefined> {
+    const slot = [...stored.values()].find((entry) => entry.opId === opId)?.slot
+    if (!slot) return undefined
+    await load(slot)
+    return stored.get(slot)?.opId === opId ? stored.get(slot) : undefined
+  }
 
   for (const key of await disk.getAllKeys()) {
-    if (!key.startsWith(prefix)) continue
-    const slot = key.slice(prefix.length)
-    const text = (await disk.getItem(key).catch(() => null)) ?? ''
-    const entry = readStoredEntry(text)
-    if (entry) stored.set(slot, { ...entry, slot })
-    else unreadable.set(slot, { slot, text })
+    if (key.startsWith(prefix)) await load(key.slice(prefix.length))
   }
   publish()
 
@@ -148,15 +161,19 @@ export async function openQueueShelf({
           photos,
         })
         await dropPhotos(replaced, photos)
+        for (const outdated of replaced
+          ? restatementsOf(replaced, [...stored.values()])
+          : [])
+          await erase(outdated.slot)
       }),
     amend: (opId, changes) =>
       inTurn(async () => {
-        const entry = findOp(opId)
+        const entry = await findOp(opId)
         if (entry) await write({ ...entry, ...changes })
       }),
     removeSent: (opId, shownUntil) =>
       inTurn(async () => {
-        const entry = findOp(opId)
+        const entry = await findOp(opId)
         if (!entry) return
         await erase(entry.slot)
         const sent = { ...entry, state: 'sent' } as QueueEntry
@@ -166,7 +183,11 @@ export async function openQueueShelf({
           publish()
         })
       }),
-    discard: (slot) => inTurn(() => erase(slot)),
+    discard: (slot) =>
+      inTurn(async () => {
+        const shown = stored.get(slot)
+        if (!shown || (await findOp(shown.opId))) await erase(slot)
+      }),
     close: () => {
       closed = true
     },

@@ -1,51 +1,37 @@
 import { useLocalSearchParams, useNavigation, usePathname } from 'expo-router'
-import { usePreventRemove } from 'expo-router/react-navigation'
 import { useRef, useState } from 'react'
-import type { RefObject } from 'react'
 
 import { RefusalError } from '@film-crew/domain/refusal'
 import type { OpType } from '@film-crew/domain/ops'
 
 import { leaveScreen } from '../navigate.ts'
-import { askToConfirm } from '../prompts.ts'
 import { useSignedIn } from '../session/use-session.ts'
+import { useLeaveGuard } from '../use-leave-guard.ts'
+import { restatementsOf } from './queue-entry.ts'
 import type { NewEntry, QueueEntry } from './queue-entry.ts'
 
 const SLOW_SAVE_MS = 100
 
-/** The failed entry that "Edit and retry" opened this form for, as it was then. */
+/** The failed entry that "Edit and retry" opened this form for, with any later correction of it. */
 export function useRetriedEntry<TType extends OpType>(
   ...types: TType[]
 ): QueueEntry<TType> | undefined {
   const { retry } = useLocalSearchParams<{ retry?: string }>()
   const { outbox } = useSignedIn()
-  const [entry] = useState(() =>
-    outbox.contents
-      .get()
-      .entries.find(
-        ({ slot, state, type }) =>
-          slot === retry &&
-          state === 'failed' &&
-          (types.length === 0 || types.includes(type as TType)),
-      ),
-  )
-  return entry as QueueEntry<TType> | undefined
-}
-
-export function useLeaveGuard(
-  hasUnsavedChanges: boolean,
-  saved?: RefObject<boolean>,
-): void {
-  const navigation = useNavigation()
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    if (saved?.current) return navigation.dispatch(data.action)
-    void askToConfirm({
-      title: 'Discard your changes?',
-      label: 'Discard',
-      kind: 'danger',
-      cancelLabel: 'Keep editing',
-    }).then((discard) => discard && navigation.dispatch(data.action))
+  const [entry] = useState(() => {
+    const { entries } = outbox.contents.get()
+    const failed = entries.find(
+      ({ slot, state, type }) =>
+        slot === retry &&
+        state === 'failed' &&
+        (types.length === 0 || types.includes(type as TType)),
+    )
+    const latest = failed && restatementsOf(failed, entries).at(-1)
+    return latest
+      ? { ...failed, payload: latest.payload, about: latest.about }
+      : failed
   })
+  return entry as QueueEntry<TType> | undefined
 }
 
 export function explainSaveError(error: unknown): string {

@@ -22,6 +22,21 @@ export type SessionState =
 
 export const sessionState = createSignal<SessionState>({ phase: 'starting' })
 
+export const unsavedForms = createSignal(0)
+
+/** A form with typed text outlasts its session, since it can still be saved to the queue. */
+function formsAreClosed(): Promise<void> {
+  return new Promise((resolve) => {
+    const check = (): void => {
+      if (unsavedForms.get() > 0) return
+      stopWatching()
+      resolve()
+    }
+    const stopWatching = unsavedForms.subscribe(check)
+    check()
+  })
+}
+
 async function enter(
   stored: StoredSession & { token: string },
   mayOfferBiometrics = false,
@@ -29,9 +44,9 @@ async function enter(
   const entering = openLiveSession(
     stored,
     () =>
-      void entering.then(() =>
-        leave(stored.token, 'Your session ended. Sign in again.'),
-      ),
+      void entering
+        .then(formsAreClosed)
+        .then(() => leave(stored.token, 'Your session ended. Sign in again.')),
   )
   const session: SignedInSession = {
     ...(await entering),

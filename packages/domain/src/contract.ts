@@ -15,6 +15,10 @@ export interface OpDefinition<TPayload extends z.ZodType = z.ZodType> {
   touches: (payload: z.output<TPayload>) => string[]
   /** Keys of the records that it needs; by default, those that it touches. */
   needs?: (payload: z.output<TPayload>) => string[]
+  /** Each op gives the whole record, so the last of several in a queue is the user's word. */
+  restatesRecord?: true
+  /** It removes a record, so one that the server never had is as good as removed. */
+  doneIfMissing?: true
 }
 
 export function defineOp<TPayload extends z.ZodType>(

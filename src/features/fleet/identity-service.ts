@@ -32,11 +32,16 @@ export async function saveVehicle(
   input: OpInput<'vehicle.save'>,
 ): Promise<void> {
   const { db } = scope
+  const stored = await selectVehicleRow(db, { id: input.id }, { lock: true })
   const { odometerKm, ...details } = withBlanksAsNull(
-    parseOrRefuse(vehicleEntrySchema, input),
+    parseOrRefuse(vehicleEntrySchema, {
+      ...input,
+      plate: input.plate ?? stored?.plate,
+      model: input.model ?? stored?.model,
+      type: input.type ?? stored?.type,
+    }),
   )
   const { id, plate, code } = details
-  const stored = await selectVehicleRow(db, { id }, { lock: true })
   const twin = await selectVehicleRow(db, { plate }, { lock: false })
   if (twin && twin.id !== id) {
     throw brokenRule(

@@ -15,6 +15,7 @@ import type {
   VehicleDocument,
 } from '@film-crew/domain/fleet/documents'
 
+import { NothingHere } from '@/components/data/nothing-here.tsx'
 import { WhenRead } from '@/components/data/when-read.tsx'
 import { FormPage } from '@/components/layout/form-page.tsx'
 import { Page } from '@/components/layout/page.tsx'
@@ -25,6 +26,7 @@ import { useKnownFleet } from '@/lib/fleet/use-fleet.ts'
 import { newId } from '@/lib/new-id.ts'
 import { useDraftPhotos } from '@/lib/photos/use-draft-photos.ts'
 import { useEntryForm, useRetriedEntry } from '@/lib/queue/use-entry-form.ts'
+import { useQueued } from '@/lib/queue/use-queue.ts'
 import { useRead } from '@/lib/use-read.ts'
 
 interface Props {
@@ -38,7 +40,13 @@ interface Props {
 function DocumentForm({ vehicleId, kind, filed, corrected }: Props): ReactNode {
   const { vehicles, today } = useKnownFleet()
   const retried = useRetriedEntry('document.save')
-  const source = retried?.payload ?? corrected
+  const waiting = useQueued('document.save')
+    .filter(
+      ({ state, payload }) =>
+        state !== 'failed' && payload.id === corrected?.id,
+    )
+    .at(-1)
+  const source = retried?.payload ?? waiting?.payload ?? corrected
   const [[last, beforeLast]] = useState(corrected ? [] : filed)
   const [first] = useState(() => ({
     id: source?.id ?? newId(),
@@ -138,7 +146,14 @@ export function DocumentScreen(): ReactNode {
     <DocumentForm {...{ vehicleId, kind, filed, corrected }} />
   ) : (
     <Page blue title={DOCUMENT_NAMES[kind]}>
-      <WhenRead reading={reading} />
+      <WhenRead reading={reading}>
+        {() => (
+          <NothingHere
+            icon="trash-outline"
+            message="This document was removed."
+          />
+        )}
+      </WhenRead>
     </Page>
   )
 }

@@ -101,7 +101,11 @@ function IdentityForm({ vehicle }: { vehicle?: Vehicle }): ReactNode {
   async function save(): Promise<void> {
     setTried(true)
     if (entry && !twin)
-      await form.submit({ type: 'vehicle.save', payload: entry })
+      await form.submit({
+        type: 'vehicle.save',
+        payload: entry,
+        about: entry.plate ? undefined : typed.plate,
+      })
   }
 
   return (

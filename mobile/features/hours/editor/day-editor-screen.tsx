@@ -37,6 +37,7 @@ function toRetry(
   const code = entry.failure?.code
   const needsShoot =
     shoots !== undefined &&
+    !day.shoot.id &&
     (code === 'unknown_shoot' || code === 'no_earlier_day')
   return {
     // A deleted day stays deleted, so its times become a new one.
@@ -108,7 +109,15 @@ export function DayEditorScreen(): ReactNode {
   )
   const linked = fetched.data?.day
 
-  if (opening) return <DayForm opening={opening} entries={entries} />
+  if (opening)
+    return (
+      <DayForm
+        key={JSON.stringify(opening.draft)}
+        opening={opening}
+        entries={entries}
+        onOutdated={(day) => setOpening({ ...opening, ...toCorrect(day) })}
+      />
+    )
   if (!known.loading || waitedEnough) {
     if (retried) setOpening(toRetry(retried, known))
     else if (!params.id) setOpening(toLog({ ...params, date }, known))

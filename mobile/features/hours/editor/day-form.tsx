@@ -1,5 +1,5 @@
 import { router } from 'expo-router'
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import type { ReactNode } from 'react'
 
 import {
@@ -25,7 +25,7 @@ import { FormPage } from '@/components/layout/form-page.tsx'
 import { IconButton } from '@/components/ui/button.tsx'
 import { CalendarField } from '@/components/ui/calendar-field.tsx'
 import { TextField } from '@/components/ui/text-field.tsx'
-import { payloadOfDraft, readDraft } from '@/lib/hours/day-draft.ts'
+import { draftOfDay, payloadOfDraft, readDraft } from '@/lib/hours/day-draft.ts'
 import { figuresOf, shootsOf, termsFor } from '@/lib/hours/logged-days.ts'
 import { leaveScreen } from '@/lib/navigate.ts'
 import { announce, ask, askToConfirm } from '@/lib/prompts.ts'
@@ -78,18 +78,17 @@ async function checkEndAhead({
 export function DayForm({
   opening,
   entries,
+  onOutdated,
 }: {
   opening: DayOpening
-  entries: readonly DayEntry[]
+  entries: readonly DayEntry[] /** The day changed elsewhere before anything was typed. */
+  onOutdated: (day: LoggedDay) => void
 }): ReactNode {
   const now = useNow()
   const [id, setId] = useState(opening.id)
   const [draft, setDraft] = useState(opening.draft)
   const [triedSaving, setTriedSaving] = useState(false)
-  const known = useKnownDays(
-    weekOf(draft.startDate || localDateOf(now)),
-    entries,
-  )
+  const known = useKnownDays(weekOf(draft.date || localDateOf(now)), entries)
   const dirty =
     id !== opening.id || JSON.stringify(draft) !== JSON.stringify(opening.draft)
   const form = useEntryForm({ dirty })
@@ -97,17 +96,31 @@ export function DayForm({
   const stored = known.days.find((day) => day.id === id)
   const isCorrection =
     stored !== undefined || (opening.kept !== undefined && !opening.retries)
+  const isOutdated =
+    stored &&
+    !dirty &&
+    !opening.retries &&
+    JSON.stringify(draftOfDay(stored)) !== JSON.stringify(opening.draft)
+  useEffect(() => {
+    if (isOutdated) onOutdated(stored)
+  })
   const read = readDraft(draft, {
     id,
     now,
     knownDays: known.days,
     kept: opening.kept,
   })
-  const twin =
-    read.twin ??
-    (dirty
-      ? undefined
-      : known.days.find((day) => day.id === opening.refusedTwinId))
+  const isAsRefused =
+    draft.date === opening.draft.date &&
+    draft.shoot === opening.draft.shoot &&
+    id === opening.id
+  const refusedTwin = isAsRefused
+    ? known.days.find((day) => day.id === opening.refusedTwinId)
+    : undefined
+  // Only a new day can become a correction of its twin: a moved one would count twice.
+  const twin = isCorrection ? undefined : (read.twin ?? refusedTwin)
+  const dateError =
+    isCorrection && read.twin ? 'Already logged' : read.errors.date
   const terms = termsFor(draft.shoot, known.shoots ?? [], stored)
   const figures =
     read.shift &&
@@ -139,8 +152,7 @@ export function DayForm({
         correctInstead(twin)
     } else if (payload) {
       const answer = await checkEndAhead(payload)
-      if (answer === 'day-before')
-        change({ startDate: shiftDate(draft.startDate, -1) })
+      if (answer === 'day-before') change({ date: shiftDate(draft.date, -1) })
       if (
         answer !== 'save' ||
         !(await form.submit({
@@ -150,9 +162,9 @@ export function DayForm({
         }))
       )
         return
-      justSavedDay.set({ date: read.date })
+      justSavedDay.set({ date: draft.date })
       announce(
-        `Saved ${spellDay(read.date)}, ${spellDuration(workedIn(payload))} worked`,
+        `Saved ${spellDay(draft.date)}, ${spellDuration(workedIn(payload))} worked`,
       )
     }
   }
@@ -160,7 +172,7 @@ export function DayForm({
   async function remove(): Promise<void> {
     const day = stored
       ? `${spellDay(stored.date)}, ${spellShift(stored)}`
-      : spellDay(read.date)
+      : spellDay(draft.date)
     const message = `${day} will no longer count. It stays on the record.`
     if (
       !(await askToConfirm({
@@ -181,12 +193,12 @@ export function DayForm({
 
   // The field in question may be scrolled out of sight.
   const firstError = triedSaving
-    ? Object.values(read.errors).find(Boolean)
+    ? (dateError ?? Object.values(read.errors).find(Boolean))
     : undefined
   return (
     <FormPage
       title={isCorrection ? 'Correct day' : 'Log a day'}
-      subtitle={[read.date && spellDay(read.date), draft.shoot?.name]
+      subtitle={[draft.date && spellDay(draft.date), draft.shoot?.name]
         .filter(Boolean)
         .join(' · ')}
       actions={
@@ -234,9 +246,9 @@ export function DayForm({
       )}
       <CalendarField
         label="Date"
-        value={draft.startDate}
-        error={read.errors.date}
-        onChange={(startDate) => change({ startDate })}
+        value={draft.date}
+        error={dateError}
+        onChange={(date) => change({ date })}
       />
       <ShiftFields
         draft={draft}

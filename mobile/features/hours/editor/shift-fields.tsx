@@ -29,6 +29,9 @@ interface Props {
   onChange: (changes: Partial<DayDraft>) => void
 }
 
+const stepsPastMidnight = (from: string, to: string): boolean =>
+  from.startsWith('23') && to === '00:00'
+
 function WhichTime({
   label,
   time,
@@ -103,7 +106,7 @@ export function ShiftFields({
       : undefined
   const errors = new Set([errorOf('start'), errorOf('end')])
   const shootingDays = read.offersDayBefore
-    ? [draft.startDate, shiftDate(draft.startDate, -1)]
+    ? [read.startDate, shiftDate(read.startDate, -1)]
     : []
 
   return (
@@ -115,7 +118,15 @@ export function ShiftFields({
             label={edge === 'start' ? 'Start' : 'End'}
             typed={draft[edge]}
             error={errorOf(edge)}
-            onChange={(typed) => onChange({ [edge]: typed })}
+            onChange={(typed) =>
+              onChange({
+                [edge]: typed,
+                ...(edge === 'start' &&
+                  stepsPastMidnight(draft.start, typed) && {
+                    countsForDayBefore: true,
+                  }),
+              })
+            }
             onTyping={(isTyping) => {
               if (isTyping) setTyping(edge)
               else
@@ -143,16 +154,18 @@ export function ShiftFields({
       />
       {read.shift && <ShiftRemarks {...read.shift} />}
       {read.offersDayBefore && (
-        <Field label="Shooting day">
+        <Field
+          label={`Shooting day of a call early on ${spellDay(read.startDate)}`}
+        >
           <ChipGroup
             label="Shooting day"
             choices={shootingDays.map((date) => ({
               value: date,
               label: spellDay(date),
             }))}
-            value={read.date}
+            value={draft.date}
             onChange={(date) =>
-              onChange({ countsForDayBefore: date !== draft.startDate })
+              onChange({ date, countsForDayBefore: date !== read.startDate })
             }
           />
         </Field>

@@ -18,7 +18,7 @@ import { foldPlate, plateField } from './plate.ts'
 import {
   bookingSchema,
   shortTextField,
-  vehicleEntrySchema,
+  vehicleChangesSchema,
   vehicleSchema,
 } from './vehicle.ts'
 import type { ReadDefinition } from '../contract.ts'
@@ -155,9 +155,9 @@ export const fleetOps = {
   ...faultOps,
   ...photoOps,
   'vehicle.save': defineOp({
-    payload: vehicleEntrySchema,
+    payload: vehicleChangesSchema,
     access,
-    describe: ({ plate }) => `Details of ${plate}`,
+    describe: ({ plate }) => `Details of ${plate ?? 'a vehicle'}`,
     touches: ({ id }) => [vehicleKey(id)],
   }),
   'vehicle.retire': defineOp({

@@ -55,7 +55,13 @@ export const vehicleEntrySchema = z.object({
   /** Becomes the earliest reading of a new vehicle, and is ignored for a known one. */
   odometerKm: kmField.nullish(),
 })
-export type VehicleEntry = z.output<typeof vehicleEntrySchema>
+/** A known vehicle needs only the fields that change. */
+export const vehicleChangesSchema = vehicleEntrySchema.partial({
+  plate: true,
+  model: true,
+  type: true,
+})
+export type VehicleEntry = z.output<typeof vehicleChangesSchema>
 
 export const bookingSchema = z.object({
   id: z.string(),

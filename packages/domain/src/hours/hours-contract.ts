@@ -154,6 +154,7 @@ export const hoursOps = {
         'Give exactly one of shootId, shootName and sameShootAsLast',
       ),
     access,
+    restatesRecord: true,
     describe: (day) =>
       `${spellDay(day.date ?? dateOfStamp(day.startAt))}, ${spellShift(day)}`,
     touches: ({ id }) => [`workday:${id}`, LAST_SHOOT],
@@ -166,6 +167,7 @@ export const hoursOps = {
     payload: z.object({ id: idField }),
     access,
     describe: () => 'Delete a day',
+    doneIfMissing: true,
     touches: ({ id }) => [`workday:${id}`, LAST_SHOOT],
     needs: ({ id }) => [`workday:${id}`],
   }),

@@ -1,0 +1,23 @@
+import { openQuestion } from './prompts.ts'
+
+let hold: { path: string; onBack: () => void; isReturning: boolean } | undefined
+
+// Added as the app loads, to come before the router's own listener.
+addEventListener('popstate', (event) => {
+  // A question belongs to the screen that asked it.
+  openQuestion.get()?.settle(null)
+  if (!hold || (!hold.isReturning && location.pathname === hold.path)) return
+  event.stopImmediatePropagation()
+  hold.isReturning = !hold.isReturning
+  if (hold.isReturning) history.forward()
+  else hold.onBack()
+})
+addEventListener('beforeunload', (event) => hold && event.preventDefault())
+
+/** Undoes the browser's Back and calls `onBack` instead; a reload gets the browser's own question. Returns how to let go. */
+export function holdBrowserAt(path: string, onBack: () => void): () => void {
+  hold = { path, onBack, isReturning: false }
+  return () => {
+    hold = undefined
+  }
+}
