@@ -19,7 +19,7 @@ function shareOf(axis: ClockSpan, minutes: number): `${number}%` {
   return `${(100 * minutes) / (axis.to - axis.from)}%`
 }
 
-export function ClockAxis({ axis }: { axis: ClockSpan }): ReactNode {
+function AxisLabels({ axis }: { axis: ClockSpan }): ReactNode {
   return (
     <View
       aria-hidden
@@ -175,13 +175,7 @@ function LoggedDayRow({
   )
 }
 
-// The week is worked out afresh with each entry, and most of its rows come out the same.
-export const DayRow = memo(
-  LoggedDayRow,
-  (was, now) => JSON.stringify(was) === JSON.stringify(now),
-)
-
-export function FreeDayRow({
+function LogDayRow({
   date,
   today,
 }: {
@@ -203,3 +197,10 @@ export function FreeDayRow({
     </Pressable>
   )
 }
+
+// The week is worked out afresh with each entry, and most of it comes out the same.
+const readsTheSame = (was: object, now: object): boolean =>
+  JSON.stringify(was) === JSON.stringify(now)
+export const ClockAxis = memo(AxisLabels, readsTheSame)
+export const DayRow = memo(LoggedDayRow, readsTheSame)
+export const FreeDayRow = memo(LogDayRow)

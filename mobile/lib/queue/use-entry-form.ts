@@ -86,7 +86,10 @@ export function useEntryForm({ dirty }: { dirty: boolean }): EntryForm {
       clearTimeout(slow)
     }
     saved.current = true
-    if (navigation.isFocused()) leaveScreen()
+    if (!navigation.isFocused()) return true
+    // The router's own way back waits for a render; this one shares the entry's.
+    if (navigation.canGoBack()) navigation.goBack()
+    else leaveScreen()
     return true
   }
 
