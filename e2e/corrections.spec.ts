@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto'
 
-import { button, expect, shown, test } from './harness.ts'
+import { button, expect, expectAccessible, shown, test } from './harness.ts'
 import {
+  chip,
   crewOnServer,
   openHours,
   setPhoneClock,
@@ -108,4 +109,75 @@ test('a waiting edit of a van or its document undoes no other', async ({
       vehicle: { model: 'Transit Custom', notes: 'Dented' },
       documents: [{ number: 'NEW', issuer: 'Mutua' }],
     })
+})
+
+test('a night call counts for the day before, and stays on it when its start is changed', async ({
+  page,
+  company,
+  signIn,
+}) => {
+  const { log, days } = await crewOnServer(company)
+  await log('2026-05-03', '08:00', '12:00')
+  await signIn('crew')
+  await openHours(page)
+  await button(page, 'Log Tue 5 May').click()
+  await typeDay(page, '0015', '8')
+  await chip(page, 'Mon 4 May').press('Space')
+  await expectAccessible(page, 'editor-night')
+  await button(page, 'Save').click()
+  await expect
+    .poll(days)
+    .toMatchObject([
+      { date: '2026-05-04', startAt: '2026-05-05T00:15:00+02:00' },
+    ])
+
+  await button(page, /00:15–08:00/).click()
+  await button(page, 'Start 15 minutes earlier').dblclick()
+  await button(page, 'Save').click()
+  await expect
+    .poll(days)
+    .toMatchObject([
+      {
+        date: '2026-05-04',
+        startAt: '2026-05-04T23:45:00+02:00',
+        endAt: '2026-05-05T08:00:00+02:00',
+      },
+    ])
+})
+
+test('a fault that arrived unacknowledged can still be sent with new words', async ({
+  page,
+  company,
+  signIn,
+}) => {
+  const office = await company.as('all')
+  const id = randomUUID()
+  await office.op('vehicle.save', {
+    id,
+    plate: '1234 BCD',
+    model: 'Transit',
+    type: 'van',
+  })
+  await signIn('fleet')
+  await page.route('**/ops', (route) => route.fetch().then(() => route.abort()))
+  await page.goto(`/report?targetType=vehicle&targetId=${id}&name=Van`)
+  await page.getByLabel('Description').fill('Brakes squeak')
+  await button(page, 'Send report').click()
+  await button(page, '1 waiting to be sent').click()
+  await button(page, 'Set aside').click()
+  await page.unrouteAll({ behavior: 'ignoreErrors' })
+
+  await button(page, 'Edit and retry').click()
+  await page.getByLabel('Description').fill('Brakes fail')
+  await button(page, 'Send report').click()
+  await expect(shown(page, /already saved/).first()).toBeVisible()
+  await button(page, 'Edit and retry').click()
+  await button(page, 'Send report').click()
+  await expect
+    .poll(async () =>
+      (await office.get(`/vehicles/${id}`)).openFaults
+        .map((fault: any) => fault.text)
+        .sort(),
+    )
+    .toEqual(['Brakes fail', 'Brakes squeak'])
 })

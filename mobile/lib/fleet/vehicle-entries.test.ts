@@ -36,3 +36,15 @@ test('waiting entries decide who has the van and its last reading; failed ones d
   expect(lastKmAfter([take, failedReturn], van)).toBe(110)
   expect(lastKmAfter([queued('mileage.void', {})], van)).toBeUndefined()
 })
+
+test('a return held behind a refused take frees nothing', () => {
+  const van = { currentDriverId: 'colleague', odometerKm: 100 }
+  const entries = [
+    queued('vehicle.take', { km: 110 }, { state: 'failed' }),
+    queued('vehicle.return', { km: 150 }, { state: 'held' }),
+  ]
+  expect([keeperAfter(entries, van, 'me'), lastKmAfter(entries, van)]).toEqual([
+    'someone',
+    100,
+  ])
+})

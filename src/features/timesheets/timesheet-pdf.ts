@@ -45,7 +45,8 @@ const DAY_COLUMNS: Column[] = [
 const TOTAL_COLUMNS: Column[] = [
   { title: 'Totals per shoot', width: 346 },
   { title: 'Days', width: 56, align: 'right' },
-  ...DAY_COLUMNS.slice(5, 7),
+  { title: 'Worked', width: 107, align: 'right' },
+  { title: 'Overtime', width: 107, align: 'right' },
 ]
 
 const inBothForms = (minutes: number | null): string =>
