@@ -134,15 +134,13 @@ test('a night call counts for the day before, and stays on it when its start is 
   await button(page, /00:15–08:00/).click()
   await button(page, 'Start 15 minutes earlier').dblclick()
   await button(page, 'Save').click()
-  await expect
-    .poll(days)
-    .toMatchObject([
-      {
-        date: '2026-05-04',
-        startAt: '2026-05-04T23:45:00+02:00',
-        endAt: '2026-05-05T08:00:00+02:00',
-      },
-    ])
+  await expect.poll(days).toMatchObject([
+    {
+      date: '2026-05-04',
+      startAt: '2026-05-04T23:45:00+02:00',
+      endAt: '2026-05-05T08:00:00+02:00',
+    },
+  ])
 })
 
 test('a fault that arrived unacknowledged can still be sent with new words', async ({
