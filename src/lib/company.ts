@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs'
 import { join } from 'node:path'
 import { TZDate } from '@date-fns/tz'
-import { sql } from 'drizzle-orm'
+import { ne, sql } from 'drizzle-orm'
 
 import { localDateOf } from '@film-crew/domain/calendar'
 import { invalidInput } from '@film-crew/domain/refusal'
@@ -16,6 +16,8 @@ export interface Company extends OpenDatabase {
   dataFolder: string
   installationId: string
   timeZone: string
+  /** When the database was last filled from a backup, as an ISO instant. */
+  restoredAt: string | null
   clock: () => Date
 }
 
@@ -24,6 +26,7 @@ export interface Scope {
   db: Db
   dataFolder: string
   timeZone: string
+  restoredAt: string | null
   now: Date
 }
 
@@ -38,8 +41,9 @@ export interface CompanyOptions extends DatabaseOptions {
   clock?: () => Date
 }
 
-export function scopeOf({ db, dataFolder, timeZone, clock }: Company): Scope {
-  return { db, dataFolder, timeZone, now: clock() }
+export function scopeOf(company: Company): Scope {
+  const { db, dataFolder, timeZone, restoredAt, clock } = company
+  return { db, dataFolder, timeZone, restoredAt, now: clock() }
 }
 
 export function inTransaction<TScope extends Scope, TResult>(
@@ -74,19 +78,34 @@ async function hasTables(db: Db): Promise<boolean> {
 }
 
 /** Only a server moves a company to another zone: a report run with a stray setting must not. */
-async function settleInstallation(
+async function setUpInstallation(
   db: Db,
   { timeZone, mustOwn: isServer }: CompanyOptions,
-): Promise<typeof installation.$inferSelect> {
+): Promise<void> {
   await db
     .insert(installation)
     .values({
       timeZone: timeZone ?? Intl.DateTimeFormat().resolvedOptions().timeZone,
     })
     .onConflictDoNothing()
-  const stored = onlyRow(await db.select().from(installation))
-  if (!isServer || !timeZone || timeZone === stored.timeZone) return stored
-  return onlyRow(await db.update(installation).set({ timeZone }).returning())
+  if (isServer && timeZone)
+    await db
+      .update(installation)
+      .set({ timeZone })
+      .where(ne(installation.timeZone, timeZone))
+}
+
+export async function readInstallation(
+  db: Db,
+): Promise<Pick<Company, 'installationId' | 'timeZone' | 'restoredAt'>> {
+  const { id, timeZone, restoredAt } = onlyRow(
+    await db.select().from(installation),
+  )
+  return {
+    installationId: id,
+    timeZone,
+    restoredAt: restoredAt?.toISOString() ?? null,
+  }
 }
 
 export async function openCompany(options: CompanyOptions): Promise<Company> {
@@ -109,8 +128,9 @@ export async function openCompany(options: CompanyOptions): Promise<Company> {
       )
     }
     await migrateDatabase(database)
-    const { id, timeZone } = await settleInstallation(database.db, options)
-    return { ...database, dataFolder, installationId: id, timeZone, clock }
+    await setUpInstallation(database.db, options)
+    const stored = await readInstallation(database.db)
+    return { ...database, ...stored, dataFolder, clock }
   } catch (error) {
     await database.close()
     throw error

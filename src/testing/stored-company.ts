@@ -12,7 +12,7 @@ export interface CompanyEnv extends Record<string, string | undefined> {
   FILM_CREW_DATA: string
 }
 
-/** Every row, key, index and photo of a company, but for who is signed in. */
+/** Every row, key, index and photo of a company, but for who is signed in and when it was restored. */
 export async function storedCompany({
   FILM_CREW_DATA,
   DATABASE_URL,
@@ -27,7 +27,7 @@ export async function storedCompany({
     for (const { name } of await selectTableShapes(client)) {
       if (SIGN_IN_TABLES.includes(name)) continue
       const { rows } = await client.query(
-        `select to_json(whole) as row from "${name}" as whole order by to_json(whole)::text collate "C"`,
+        `select to_jsonb(whole) - 'restored_at' as row from "${name}" as whole order by to_json(whole)::text collate "C"`,
       )
       tables[name] = rows.map(({ row }) => row)
     }

@@ -1,12 +1,16 @@
 import { sql } from 'drizzle-orm'
 import { boolean, check, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 
+import { instant } from './columns.ts'
+
 export const installation = pgTable(
   'installation',
   {
     onlyRow: boolean().primaryKey().default(true),
     id: uuid().notNull().defaultRandom(),
     timeZone: text().notNull(),
+    /** When the database was last filled from a backup. */
+    restoredAt: instant(),
   },
   (table) => [check('installation_only_row', sql`${table.onlyRow}`)],
 )

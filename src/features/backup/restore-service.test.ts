@@ -63,6 +63,7 @@ test.each(releases)(
       expect(company).toMatchObject({
         installationId: views.installationId,
         timeZone: 'Europe/Madrid',
+        restoredAt: expect.stringMatching(/^\d{4}-.*Z$/),
       })
       for (const { replies, ...credentials } of views.people) {
         const call = await viewAs(company, credentials)
@@ -90,6 +91,7 @@ test('a backup from before the latest migrations is loaded at its own level, the
   const identity = {
     installationId: '',
     timeZone: 'UTC',
+    restoredAt: null,
     clock: () => new Date(),
   }
   const { manifest } = await writeBackup(

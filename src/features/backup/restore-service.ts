@@ -118,6 +118,7 @@ async function loadTables(
     }
   })
   await applyMigrations(client)
+  await client.query('update installation set restored_at = clock_timestamp()')
   await client.query('analyze')
 }
 

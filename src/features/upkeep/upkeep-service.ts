@@ -1,13 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 
 import { finishLongWrites, nextSlicePosition } from '#/db/long-write.ts'
+import { readInstallation } from '#/lib/company.ts'
 import type { OpenDatabase } from '#/db/database.ts'
 import type { Company } from '#/lib/company.ts'
-import {
-  isCheckpointDue,
-  selectDueChores,
-  selectInstallation,
-} from './upkeep-store.ts'
+import { isCheckpointDue, selectDueChores } from './upkeep-store.ts'
 
 /** A running server notices within this time what a command or another server has changed. */
 export const UPKEEP_TICK_MS = 1000
@@ -64,7 +61,7 @@ export function startUpkeep(
 
   async function catchUp(): Promise<void> {
     // A restore brings its own id, and another server may have moved the zone.
-    Object.assign(company, await selectInstallation(company.pool))
+    Object.assign(company, await readInstallation(company.db))
     if (!company.isEmbedded) return
     const position = await nextSlicePosition(company.pool)
     // It has not moved for a tick, so its command has died.

@@ -29,13 +29,3 @@ export async function isCheckpointDue(pool: pg.Pool): Promise<boolean> {
       when checkpoint_time < now() - interval '15 minutes' then 8192 else 16 * 1024 * 1024 end`)
   return rowCount === 1
 }
-
-export async function selectInstallation(
-  pool: pg.Pool,
-): Promise<{ installationId: string; timeZone: string } | undefined> {
-  const { rows } = await pool.query<{
-    installationId: string
-    timeZone: string
-  }>('select id as "installationId", time_zone as "timeZone" from installation')
-  return rows[0]
-}
