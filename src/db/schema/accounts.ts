@@ -14,9 +14,7 @@ import type { Permission } from '@film-crew/domain/access'
 
 import { instant } from './columns.ts'
 
-// person, credential, session and verification have the columns that Better Auth asks for.
-
-const betterAuthColumns = {
+const recordColumns = {
   id: uuid().primaryKey().defaultRandom(),
   createdAt: instant().notNull().defaultNow(),
   updatedAt: instant().notNull().defaultNow(),
@@ -25,7 +23,7 @@ const betterAuthColumns = {
 export const person = pgTable(
   'person',
   {
-    ...betterAuthColumns,
+    ...recordColumns,
     name: text().notNull(),
     email: text().notNull().unique(),
     emailVerified: boolean().notNull().default(true),
@@ -43,7 +41,7 @@ export const person = pgTable(
 )
 
 export const credential = pgTable('credential', {
-  ...betterAuthColumns,
+  ...recordColumns,
   userId: uuid()
     .notNull()
     .unique()
@@ -62,7 +60,7 @@ export const credential = pgTable('credential', {
 export const session = pgTable(
   'session',
   {
-    ...betterAuthColumns,
+    ...recordColumns,
     userId: uuid()
       .notNull()
       .references(() => person.id),
@@ -76,7 +74,7 @@ export const session = pgTable(
 )
 
 export const verification = pgTable('verification', {
-  ...betterAuthColumns,
+  ...recordColumns,
   identifier: text().notNull(),
   value: text().notNull(),
   expiresAt: instant().notNull(),

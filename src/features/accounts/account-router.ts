@@ -17,17 +17,12 @@ import {
   servePublic,
   serveRead,
 } from '#/lib/http.ts'
-import { createPasswordGate } from '#/lib/password-gate.ts'
 import type { Company, UserScope } from '#/lib/company.ts'
 import type { Api } from '#/lib/http.ts'
 import type { OpHandlers } from '#/lib/op-handlers.ts'
 import { listPeople, noteBiometricOffer } from './person-service.ts'
-import {
-  changeOwnPassword,
-  closeSession,
-  openSession,
-  userOfToken,
-} from './session-service.ts'
+import { endSession, userOfToken } from './session-service.ts'
+import { changeOwnPassword, signIn } from './sign-in-service.ts'
 
 function tokenOf(request: Context): string {
   return (
@@ -62,8 +57,6 @@ export function addAccountRoutes(
   company: Company,
   proxyCount: number,
 ): void {
-  const gate = createPasswordGate(company.db)
-
   servePublic(
     api,
     {
@@ -77,9 +70,8 @@ export function addAccountRoutes(
     async (request) => {
       const credentials = await readJsonBody(request, credentialsSchema)
       return request.json(
-        await openSession(
+        await signIn(
           scopeOf(company),
-          gate,
           credentials,
           addressOf(request, proxyCount),
         ),
@@ -97,7 +89,7 @@ export function addAccountRoutes(
       reply: z.object({}),
     },
     async (scope, request) => {
-      await closeSession(scope, tokenOf(request))
+      await endSession(scope, tokenOf(request))
       return request.json({})
     },
   )

@@ -9,8 +9,8 @@ import {
 } from '@film-crew/domain/accounts/account-contract'
 import { nameField } from '@film-crew/domain/fields'
 import {
+  RefusalError,
   brokenRule,
-  invalidInput,
   noSuch,
   parseOrRefuse,
 } from '@film-crew/domain/refusal'
@@ -21,12 +21,13 @@ import type { Scope, UserScope } from '#/lib/company.ts'
 import { clearAttempts } from './attempt-store.ts'
 import {
   insertPerson,
+  lockPerson,
   selectPeople,
   selectPerson,
   updatePasswordHash,
   updatePerson,
 } from './person-store.ts'
-import { deleteSessionsOf } from './session-store.ts'
+import { endSessionsOf } from './session-service.ts'
 import type { Person } from './person-store.ts'
 
 export type { Person }
@@ -62,7 +63,9 @@ export function readPermissionList(typed: string): Permission[] {
     (word) => !PERMISSIONS.some((permission) => permission === word),
   )
   if (unknown)
-    throw invalidInput(
+    throw new RefusalError(
+      400,
+      'unknown_permission',
       `"${unknown}" is not a permission. Use ${PERMISSIONS.join(', ')}.`,
     )
   return PERMISSIONS.filter((permission) => words.includes(permission))
@@ -123,26 +126,34 @@ export function setPersonDisabled(
   id: string,
   disabled: boolean,
 ): Promise<void> {
-  return inTransaction(scope, async ({ db }) => {
-    await updatePerson(db, id, { disabled })
+  return inTransaction(scope, async (transaction) => {
+    await updatePerson(transaction.db, id, { disabled })
     // A lost phone must stay signed out when its owner is enabled again.
-    if (disabled) await deleteSessionsOf(db, id)
+    if (disabled) await endSessionsOf(transaction, id)
   })
 }
 
-/** Ends the person's sessions, all but the one that asked. */
+/** Stores a hash from `sealPassword`, and ends every session of the person but the kept one. */
+export function setPassword(
+  scope: Scope,
+  userId: string,
+  passwordHash: string,
+  keptToken?: string,
+): Promise<void> {
+  return inTransaction(scope, async (transaction) => {
+    const { email } = await lockPerson(transaction.db, userId)
+    await updatePasswordHash(transaction.db, userId, passwordHash)
+    await endSessionsOf(transaction, userId, keptToken)
+    await clearAttempts(transaction.db, { email })
+  })
+}
+
 export async function replacePassword(
   scope: Scope,
-  owner: Pick<Person, 'id' | 'email'>,
+  owner: Pick<Person, 'id'>,
   password: string,
-  keptTokenDigest?: string,
 ): Promise<void> {
-  const sealed = await sealPassword(password)
-  await inTransaction(scope, async ({ db }) => {
-    await updatePasswordHash(db, owner.id, sealed)
-    await deleteSessionsOf(db, owner.id, keptTokenDigest)
-    await clearAttempts(db, { email: owner.email })
-  })
+  await setPassword(scope, owner.id, await sealPassword(password))
 }
 
 export function noteBiometricOffer({ db, user }: UserScope): Promise<void> {

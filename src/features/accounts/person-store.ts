@@ -15,6 +15,11 @@ export interface Person {
   disabled: boolean
 }
 
+export interface Credential {
+  userId: string
+  hash: string
+}
+
 export const userColumns = {
   id: person.id,
   email: person.email,
@@ -37,6 +42,17 @@ export async function selectPerson(
     .from(person)
     .where('id' in by ? eq(person.id, by.id) : eq(person.email, by.email))
   return found
+}
+
+/** Until the transaction ends, nobody else can sign this person in, set their password or disable them. */
+export async function lockPerson(db: Db, id: string): Promise<Person> {
+  return onlyRow(
+    await db
+      .select(personColumns)
+      .from(person)
+      .where(eq(person.id, id))
+      .for('no key update'),
+  )
 }
 
 export function insertPerson(
@@ -66,15 +82,16 @@ export async function updatePerson(
   await db.update(person).set(changes).where(eq(person.id, id))
 }
 
-export async function selectPasswordHash(
+export async function selectCredential(
   db: Db,
-  userId: string,
-): Promise<string> {
-  const rows = await db
-    .select({ hash: credential.password })
+  email: string,
+): Promise<Credential | undefined> {
+  const [found] = await db
+    .select({ userId: credential.userId, hash: credential.password })
     .from(credential)
-    .where(eq(credential.userId, userId))
-  return onlyRow(rows).hash ?? ''
+    .innerJoin(person, eq(person.id, credential.userId))
+    .where(eq(person.email, email))
+  return found?.hash ? { userId: found.userId, hash: found.hash } : undefined
 }
 
 export async function updatePasswordHash(

@@ -1,30 +1,31 @@
-import { createHash } from 'node:crypto'
-import { verifyPassword } from 'better-auth/crypto'
+import { createHash, randomBytes } from 'node:crypto'
 
 import { RefusalError } from '@film-crew/domain/refusal'
 import type {
-  Credentials,
-  PasswordChange,
   SignedIn,
   User,
 } from '@film-crew/domain/accounts/account-contract'
 
-import type { Scope, UserScope } from '#/lib/company.ts'
-import type { PasswordGate } from '#/lib/password-gate.ts'
-import { slowGuessing } from './attempt-service.ts'
-import { replacePassword } from './person-service.ts'
-import { selectPasswordHash } from './person-store.ts'
-import { deleteSession, selectSession, updateSession } from './session-store.ts'
+import { inTransaction } from '#/lib/company.ts'
+import type { Scope } from '#/lib/company.ts'
+import { lockPerson } from './person-store.ts'
+import {
+  deleteSession,
+  deleteSessionsOf,
+  insertSession,
+  selectSession,
+  updateSessionExpiry,
+} from './session-store.ts'
 
 const SESSION_MS = 90 * 24 * 60 * 60_000
 /** A session's end is moved at most this often, so that reads seldom write. */
 const RENEWAL_MS = 60 * 60_000
 
+/** Only this reaches the database, so that no copy of it or of its log signs anyone in. */
 const digestOf = (token: string): string =>
   createHash('sha256').update(token).digest('hex')
 const expiryFrom = (now: Date): Date => new Date(now.getTime() + SESSION_MS)
 
-/** One query a request, where Better Auth's getSession takes longer than most of our reads. */
 export async function userOfToken(
   { db, now }: Scope,
   token: string,
@@ -35,62 +36,35 @@ export async function userOfToken(
     throw new RefusalError(401, 'session_ended', 'Sign in again')
   const expiresAt = expiryFrom(now)
   if (expiresAt.getTime() - found.expiresAt.getTime() > RENEWAL_MS)
-    await updateSession(db, digest, { expiresAt })
+    await updateSessionExpiry(db, digest, expiresAt)
   return found.user
 }
 
-export async function openSession(
-  scope: Scope,
-  gate: PasswordGate,
-  credentials: Credentials,
-  address: string,
-): Promise<SignedIn> {
-  const token = await slowGuessing(
-    scope,
-    { address, email: credentials.email },
-    async () => {
-      const issued = await gate(credentials)
-      if (!issued)
-        throw new RefusalError(401, 'wrong_password', 'Wrong email or password')
-      return issued
-    },
-  )
-  const digest = digestOf(token)
-  await updateSession(scope.db, token, {
-    token: digest,
-    expiresAt: expiryFrom(scope.now),
+/** Signs a person in. Check their proof in the same transaction, after `lockPerson`, so that it can't lapse in between. */
+export function startSession(scope: Scope, userId: string): Promise<SignedIn> {
+  return inTransaction(scope, async ({ db, now }) => {
+    const { disabled, ...user } = await lockPerson(db, userId)
+    if (disabled)
+      throw new RefusalError(
+        401,
+        'account_disabled',
+        'This account is disabled. Ask the office.',
+      )
+    const token = randomBytes(32).toString('base64url')
+    await insertSession(db, userId, digestOf(token), expiryFrom(now))
+    return { token, user }
   })
-  const found = await selectSession(scope.db, digest)
-  if (found) return { token, user: found.user }
-  await deleteSession(scope.db, digest)
-  throw new RefusalError(
-    401,
-    'account_disabled',
-    'This account is disabled. Ask the office.',
-  )
 }
 
-export function closeSession({ db }: Scope, token: string): Promise<void> {
+export function endSession({ db }: Scope, token: string): Promise<void> {
   return deleteSession(db, digestOf(token))
 }
 
-export async function changeOwnPassword(
-  scope: UserScope,
-  token: string,
-  change: PasswordChange,
-  address: string,
+/** Call it with the person locked, or a sign-in under way could outlive it. */
+export function endSessionsOf(
+  { db }: Scope,
+  userId: string,
+  keptToken?: string,
 ): Promise<void> {
-  const { db, user } = scope
-  await slowGuessing(scope, { address, email: user.email }, async () => {
-    const hash = await selectPasswordHash(db, user.id)
-    // Not a 401, which would sign the phone out.
-    if (!(await verifyPassword({ hash, password: change.currentPassword }))) {
-      throw new RefusalError(
-        400,
-        'wrong_password',
-        'That is not your current password',
-      )
-    }
-  })
-  await replacePassword(scope, user, change.newPassword, digestOf(token))
+  return deleteSessionsOf(db, userId, keptToken && digestOf(keptToken))
 }

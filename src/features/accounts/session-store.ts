@@ -18,12 +18,21 @@ export async function selectSession(
   return found
 }
 
-export async function updateSession(
+export async function insertSession(
   db: Db,
-  token: string,
-  changes: { token?: string; expiresAt: Date },
+  userId: string,
+  digest: string,
+  expiresAt: Date,
 ): Promise<void> {
-  await db.update(session).set(changes).where(eq(session.token, token))
+  await db.insert(session).values({ userId, token: digest, expiresAt })
+}
+
+export async function updateSessionExpiry(
+  db: Db,
+  digest: string,
+  expiresAt: Date,
+): Promise<void> {
+  await db.update(session).set({ expiresAt }).where(eq(session.token, digest))
 }
 
 export async function deleteSession(db: Db, digest: string): Promise<void> {
