@@ -8,7 +8,6 @@ import { OP_BYTE_LIMIT } from '@film-crew/domain/contract'
 import { READS } from '@film-crew/domain/reads'
 import {
   RefusalError,
-  invalidInput,
   notAllowed,
   parseOrRefuse,
   refusalBodySchema,
@@ -17,6 +16,7 @@ import type { Access } from '@film-crew/domain/access'
 import type { ReadDefinition } from '@film-crew/domain/contract'
 import type { ReadName, ReadQuery, ReadReply } from '@film-crew/domain/reads'
 
+import { refuseWhileBodyArrives } from './request-body.ts'
 import type { UserScope } from './company.ts'
 
 export interface Api {
@@ -32,17 +32,21 @@ export interface RouteDescription {
   request?: RouteConfig['request']
   /** A schema for a JSON reply, or the media types of a file. */
   reply: z.ZodType | string[]
-  /** Runs after the sign-in check, so that a stranger's upload is never read. */
+  /** Runs after the sign-in check, so that a stranger's body is never kept. */
   limit?: MiddlewareHandler
 }
 
 export function limitBody(bytes: number, message: string): MiddlewareHandler {
-  return bodyLimit({
-    maxSize: bytes,
-    onError: () => {
-      throw new RefusalError(413, 'too_large', message)
-    },
-  })
+  const refuse = (): never => {
+    throw new RefusalError(413, 'too_large', message)
+  }
+  const limitChunks = bodyLimit({ maxSize: bytes, onError: refuse })
+  return (request, next) => {
+    // Hono's own check builds a web stream for each request, which is slow.
+    const declared = request.req.header('Content-Length')
+    if (declared === undefined) return limitChunks(request, next)
+    return Number(declared) > bytes ? refuse() : next()
+  }
 }
 
 export const limitJsonBody = limitBody(
@@ -61,7 +65,7 @@ export async function readJsonBody<TSchema extends z.ZodType>(
   schema: TSchema,
 ): Promise<z.output<TSchema>> {
   const body: unknown = await request.req.json().catch(() => {
-    throw invalidInput('The body is not valid JSON')
+    throw new RefusalError(400, 'not_json', 'The body is not valid JSON')
   })
   return parseOrRefuse(schema, body)
 }
@@ -110,7 +114,9 @@ export function servePublic(
   answer: (request: Context) => Promise<Response>,
 ): void {
   api.hono.on(route.method, describeRoute(api, route), (request) =>
-    afterLimit(route, request, () => answer(request)),
+    afterLimit(route, request, () => answer(request)).catch((error: unknown) =>
+      refuseWhileBodyArrives(request, error),
+    ),
   )
 }
 
@@ -120,14 +126,18 @@ export function serveGuarded(
   route: RouteDescription & { access: Access },
   answer: (scope: UserScope, request: Context) => Promise<Response>,
 ): void {
+  async function guarded(request: Context): Promise<Response> {
+    const scope = await api.authenticate(request)
+    if (!mayAccess(scope.user.permissions, route.access)) throw notAllowed()
+    return afterLimit(route, request, () => answer(scope, request))
+  }
   api.hono.on(
     route.method,
     describeRoute(api, route, route.access),
-    async (request) => {
-      const scope = await api.authenticate(request)
-      if (!mayAccess(scope.user.permissions, route.access)) throw notAllowed()
-      return afterLimit(route, request, () => answer(scope, request))
-    },
+    (request) =>
+      guarded(request).catch((error: unknown) =>
+        refuseWhileBodyArrives(request, error),
+      ),
   )
 }
 

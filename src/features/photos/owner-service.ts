@@ -1,4 +1,4 @@
-import { invalidInput } from '@film-crew/domain/refusal'
+import { RefusalError } from '@film-crew/domain/refusal'
 import type { Owner, OwnerType } from '@film-crew/domain/photos/photo-contract'
 
 import { requireVehicle } from '#/features/fleet/vehicle-service.ts'
@@ -19,7 +19,7 @@ export async function requireOwner(
     const vehicle = await requireVehicle(scope, { vehicleId: id, plate })
     return { type, id: vehicle.id }
   }
-  if (!id) throw invalidInput('ownerId: Required')
+  if (!id) throw new RefusalError(400, 'owner_required', 'ownerId: Required')
   await (type === 'item' ? requireItem : requireDevice)(scope, id)
   return { type, id }
 }

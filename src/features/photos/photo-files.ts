@@ -1,9 +1,16 @@
 import { randomUUID } from 'node:crypto'
-import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises'
-import { dirname, join } from 'node:path'
+import { createReadStream } from 'node:fs'
+import { mkdir, open, rename, rm, stat, writeFile } from 'node:fs/promises'
+import { join } from 'node:path'
 
 import { PHOTO_SIZES } from '@film-crew/domain/photos/photo-contract'
 import type { PhotoSize } from '@film-crew/domain/photos/photo-contract'
+
+export interface PhotoFile {
+  byteCount: number
+  /** Opens the file only once it is read, and keeps pace with the reader. */
+  chunks: AsyncIterable<Uint8Array>
+}
 
 function pathOf(dataFolder: string, id: string, size: PhotoSize): string {
   const suffix = size === 'thumb' ? '.thumb.jpg' : '.jpg'
@@ -13,6 +20,25 @@ function pathOf(dataFolder: string, id: string, size: PhotoSize): string {
 async function syncFolder(folder: string): Promise<void> {
   const handle = await open(folder)
   await handle.sync().finally(() => handle.close())
+}
+
+async function ensurePhotoFolder(dataFolder: string): Promise<string> {
+  const folder = join(dataFolder, 'photos')
+  if (await mkdir(folder, { recursive: true })) await syncFolder(dataFolder)
+  return folder
+}
+
+/** A path for one upload, removed afterwards. It is in the data folder, since the system's /tmp may be memory. */
+export async function withUploadPath<TResult>(
+  dataFolder: string,
+  work: (path: string) => Promise<TResult>,
+): Promise<TResult> {
+  const path = join(await ensurePhotoFolder(dataFolder), `${randomUUID()}.tmp`)
+  try {
+    return await work(path)
+  } finally {
+    await rm(path, { force: true })
+  }
 }
 
 /** A reader, on this server or another, sees the whole file or none. */
@@ -32,8 +58,7 @@ export async function writePhotoFiles(
   id: string,
   images: Record<PhotoSize, Buffer>,
 ): Promise<void> {
-  const folder = dirname(pathOf(dataFolder, id, 'full'))
-  if (await mkdir(folder, { recursive: true })) await syncFolder(dataFolder)
+  const folder = await ensurePhotoFolder(dataFolder)
   await Promise.all(
     PHOTO_SIZES.map((size) =>
       replaceFile(pathOf(dataFolder, id, size), images[size]),
@@ -43,15 +68,18 @@ export async function writePhotoFiles(
 }
 
 /** Null when the file is gone, as after moving a database without its folder. */
-export function readPhotoFile(
+export async function findPhotoFile(
   dataFolder: string,
   id: string,
   size: PhotoSize,
-): Promise<Buffer<ArrayBuffer> | null> {
-  return readFile(pathOf(dataFolder, id, size)).catch(
-    (error: NodeJS.ErrnoException) => {
-      if (error.code === 'ENOENT') return null
-      throw error
-    },
-  )
+): Promise<PhotoFile | null> {
+  const path = pathOf(dataFolder, id, size)
+  const found = await stat(path).catch((error: NodeJS.ErrnoException) => {
+    if (error.code === 'ENOENT') return null
+    throw error
+  })
+  async function* read(): AsyncGenerator<Uint8Array> {
+    yield* createReadStream(path)
+  }
+  return found && { byteCount: found.size, chunks: read() }
 }

@@ -1,30 +1,26 @@
+import { ReadableStream as NodeReadableStream } from 'node:stream/web'
 import { z } from 'zod'
 
 import { idField } from '@film-crew/domain/fields'
 import {
   ANY_OWNER_ACCESS,
-  PHOTO_BYTE_LIMIT,
   PHOTO_SIZES,
   photoUploadSchema,
 } from '@film-crew/domain/photos/photo-contract'
-import {
-  RefusalError,
-  invalidInput,
-  parseOrRefuse,
-} from '@film-crew/domain/refusal'
+import { parseOrRefuse } from '@film-crew/domain/refusal'
 
-import { limitBody, serveGuarded } from '#/lib/http.ts'
+import { serveGuarded } from '#/lib/http.ts'
+import { createTurns } from '#/lib/turns.ts'
 import type { Api } from '#/lib/http.ts'
 import type { OpHandlers } from '#/lib/op-handlers.ts'
+import { withUploadPath } from './photo-files.ts'
 import { readPhoto } from './photo-service.ts'
+import { receivePhotoForm } from './upload-form.ts'
 import { addPhotos, storePhoto } from './upload-service.ts'
 
-const TOO_LARGE = 'A photo can be at most 20 MB'
-const OTHER_FIELDS_BYTES = 16 * 1024
+/** Bounds the disk that uploads take until they are resized. */
+const takeUploadTurn = createTurns({ atOnce: 50, mayWait: 0 })
 
-const formSchema = photoUploadSchema.extend({
-  file: z.file('Must be a file'),
-})
 const params = z.object({ id: idField })
 const query = z.object({ size: z.enum(PHOTO_SIZES).default('full') })
 
@@ -44,7 +40,7 @@ export function addPhotoRoutes(api: Api): void {
         body: {
           content: {
             'multipart/form-data': {
-              schema: formSchema.extend({
+              schema: photoUploadSchema.extend({
                 file: z.string().meta({ format: 'binary' }),
               }),
             },
@@ -52,18 +48,15 @@ export function addPhotoRoutes(api: Api): void {
         },
       },
       reply: z.object({ id: z.string() }),
-      limit: limitBody(PHOTO_BYTE_LIMIT + OTHER_FIELDS_BYTES, TOO_LARGE),
     },
-    async (scope, request) => {
-      const form = await request.req.parseBody().catch(() => {
-        throw invalidInput('The body is not a multipart form')
-      })
-      const { file, ...upload } = parseOrRefuse(formSchema, form)
-      if (file.size > PHOTO_BYTE_LIMIT)
-        throw new RefusalError(413, 'too_large', TOO_LARGE)
-      const bytes = new Uint8Array(await file.arrayBuffer())
-      return request.json(await storePhoto(scope, upload, bytes))
-    },
+    (scope, request) =>
+      takeUploadTurn(() =>
+        withUploadPath(scope.dataFolder, async (path) => {
+          const fields = await receivePhotoForm(request, path)
+          const upload = parseOrRefuse(photoUploadSchema, fields)
+          return request.json(await storePhoto(scope, upload, path))
+        }),
+      ),
   )
   serveGuarded(
     api,
@@ -78,9 +71,15 @@ export function addPhotoRoutes(api: Api): void {
     async (scope, request) => {
       const { id } = parseOrRefuse(params, request.req.param())
       const { size } = parseOrRefuse(query, request.req.query())
-      return request.body(await readPhoto(scope, id, size), 200, {
-        'Content-Type': 'image/jpeg',
-      })
+      const { chunks, byteCount } = await readPhoto(scope, id, size)
+      return request.body(
+        NodeReadableStream.from(chunks) as ReadableStream,
+        200,
+        {
+          'Content-Type': 'image/jpeg',
+          'Content-Length': String(byteCount),
+        },
+      )
     },
   )
 }

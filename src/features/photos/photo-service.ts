@@ -7,12 +7,13 @@ import type {
 } from '@film-crew/domain/photos/photo-contract'
 
 import type { Scope, UserScope } from '#/lib/company.ts'
-import { readPhotoFile } from './photo-files.ts'
+import { findPhotoFile } from './photo-files.ts'
 import {
   selectPhotos,
   selectShownPhotoIds,
   updateHeldPhotos,
 } from './photo-store.ts'
+import type { PhotoFile } from './photo-files.ts'
 
 const PHOTOS_SHOWN = 20
 
@@ -55,7 +56,7 @@ export async function claimPhotos(
   )
   if (owned.length < ids.length) {
     throw brokenRule(
-      'unknown_photo',
+      'photo_missing',
       `A photo has not been uploaded for this ${owner.type}`,
     )
   }
@@ -67,11 +68,11 @@ export async function readPhoto(
   scope: UserScope,
   id: string,
   size: PhotoSize,
-): Promise<Buffer<ArrayBuffer>> {
+): Promise<PhotoFile> {
   const [found] = await selectPhotos(scope.db, [id])
   if (!found) throw noSuch('Photo')
   requireOwnerPermission(scope, found.ownerType)
-  const bytes = await readPhotoFile(scope.dataFolder, id, size)
-  if (!bytes) throw noSuch('The photo’s file')
-  return bytes
+  const file = await findPhotoFile(scope.dataFolder, id, size)
+  if (!file) throw noSuch('The photo’s file')
+  return file
 }

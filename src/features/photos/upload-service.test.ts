@@ -1,8 +1,13 @@
 import { randomUUID } from 'node:crypto'
+import { once } from 'node:events'
 import { readdir, rm } from 'node:fs/promises'
+import { connect } from 'node:net'
 import { join } from 'node:path'
+import { setTimeout as sleep } from 'node:timers/promises'
+import { serve } from '@hono/node-server'
 import sharp from 'sharp'
-import { expect, test } from 'vitest'
+import { expect, onTestFinished, test, vi } from 'vitest'
+import type { AddressInfo } from 'node:net'
 
 import {
   driverWithVan,
@@ -124,4 +129,86 @@ test('a photo whose file is gone is not found', async () => {
   await rm(join(server.company.dataFolder, 'photos', `${id}.jpg`))
 
   expect((await driver.get(`/photos/${id}`)).status).toBe(404)
+})
+
+test('an image that would take too much memory is refused from its header', async () => {
+  const { upload } = await uploader()
+  const progressive = await flatImage().jpeg({ progressive: true }).toBuffer()
+  const sizeAt = progressive.indexOf(Buffer.from([0xff, 0xc2])) + 5
+  const claimingToBeVast = Buffer.from(progressive)
+  claimingToBeVast.writeUInt16BE(10_000, sizeAt)
+  claimingToBeVast.writeUInt16BE(10_000, sizeAt + 2)
+
+  expect(await upload(claimingToBeVast)).toMatchObject({
+    status: 413,
+    body: { code: 'too_large_to_decode' },
+  })
+  expect((await upload(progressive)).status).toBe(200)
+})
+
+test('an op that names a photo which the server lacks is refused as photo_missing', async () => {
+  const { driver, van, id } = await uploader()
+  const entry = { ownerType: 'vehicle', ownerId: van.id, photoIds: [id] }
+
+  expect(await driver.op('photo.add', entry)).toMatchObject({
+    status: 409,
+    body: { code: 'photo_missing' },
+  })
+})
+
+/** Sends the start of an upload over a real socket; the test sends the rest. */
+async function startSlowUpload(token: string, restByteCount: number) {
+  const listener = serve({
+    fetch: server.app.fetch,
+    hostname: '127.0.0.1',
+    port: 0,
+    overrideGlobalObjects: false,
+  })
+  await once(listener, 'listening')
+  const socket = connect((listener.address() as AddressInfo).port, '127.0.0.1')
+  onTestFinished(() => {
+    socket.destroy()
+    listener.close()
+  })
+  const start =
+    '--x\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\nabc'
+  socket.write(
+    [
+      'POST /photos HTTP/1.1',
+      'Host: localhost',
+      `Authorization: Bearer ${token}`,
+      'Content-Type: multipart/form-data; boundary=x',
+      `Content-Length: ${start.length + restByteCount}`,
+      '',
+      start,
+    ].join('\r\n'),
+  )
+  return socket
+}
+
+test('a slow upload is refused at once, and can still be sent to its end', async () => {
+  const socket = await startSlowUpload('ended', 1000)
+  let replies = ''
+  socket.on('data', (chunk) => (replies += chunk))
+  await vi.waitFor(() => expect(replies).toContain('session_ended'))
+
+  // Longer than the HTTP adapter waits before it closes a connection.
+  await sleep(700)
+  socket.write(`${'x'.repeat(1000)}GET /me HTTP/1.1\r\nHost: localhost\r\n\r\n`)
+  await vi.waitFor(() =>
+    expect(replies.match(/HTTP\/1.1 401/g)).toHaveLength(2),
+  )
+})
+
+test('an upload that is cut off leaves no file', async () => {
+  const { driver } = await uploader()
+  const drafts = async () =>
+    (await readdir(join(server.company.dataFolder, 'photos'))).filter((name) =>
+      name.endsWith('.tmp'),
+    )
+  const socket = await startSlowUpload(driver.token, 1000)
+  await vi.waitFor(async () => expect(await drafts()).toHaveLength(1))
+
+  socket.destroy()
+  await vi.waitFor(async () => expect(await drafts()).toEqual([]))
 })

@@ -16,9 +16,10 @@ import { inTransaction } from '#/lib/company.ts'
 import type { UserScope } from '#/lib/company.ts'
 import { requireOwner } from './owner-service.ts'
 import { writePhotoFiles } from './photo-files.ts'
-import { developPhoto } from './photo-image.ts'
+import { resizePhoto } from './photo-image.ts'
 import { claimPhotos } from './photo-service.ts'
 import { insertPhoto, selectPhotos, updateHeldPhotos } from './photo-store.ts'
+import type { ImageSource } from './photo-image.ts'
 import type { PhotoRow } from './photo-store.ts'
 
 /** A held photo follows its entry, which may have been refused and then edited to name another vehicle. */
@@ -40,7 +41,7 @@ async function acceptRepeat(
 export async function storePhoto(
   scope: UserScope,
   { id = randomUUID(), ownerType, ownerId, plate, forEntry }: PhotoUpload,
-  bytes: Uint8Array,
+  image: ImageSource,
 ): Promise<{ id: string }> {
   const owner = await requireOwner(scope, ownerType, ownerId, plate)
   const [stored] = await selectPhotos(scope.db, [id])
@@ -48,7 +49,7 @@ export async function storePhoto(
     await acceptRepeat(scope, stored, owner)
     return { id }
   }
-  await writePhotoFiles(scope.dataFolder, id, await developPhoto(bytes))
+  await writePhotoFiles(scope.dataFolder, id, await resizePhoto(image))
   await inTransaction(scope, async (transaction) => {
     const isNew = await insertPhoto(transaction.db, {
       id,
