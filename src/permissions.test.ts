@@ -21,6 +21,7 @@ const ROUTES: Record<string, Who> = {
   'POST /auth/sign-out': 'signed-in',
   'POST /auth/password': 'signed-in',
   'POST /ops': 'signed-in',
+  'GET /ops/:opId': 'signed-in',
   'GET /me': 'signed-in',
   'GET /shoots': 'signed-in',
   'GET /shoots/:id/subprojects': 'signed-in',

@@ -24,11 +24,14 @@ export function openPhone(
   fetch: ApiTarget['fetch'],
   more: Partial<Parameters<typeof openOutbox>[0]> = {},
 ) {
+  const api = createApiClient({ baseUrl: '', token: user.token, fetch })
   return openOutbox({
     disk,
     owner: { installationId: 'company', userId: user.id },
     newId: randomUUID,
-    sendOp: createApiClient({ baseUrl: '', token: user.token, fetch }).sendOp,
+    restoredAt: () => null,
+    sendOp: api.sendOp,
+    findAnswer: api.findAnswer,
     uploadPhoto: async () => undefined,
     deletePhoto: async () => undefined,
     onSent: async () => undefined,

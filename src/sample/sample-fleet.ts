@@ -5,7 +5,7 @@ import { DOCUMENT_KINDS } from '@film-crew/domain/fleet/documents'
 import type { User } from '@film-crew/domain/accounts/account-contract'
 import type { Severity } from '@film-crew/domain/faults/fault-contract'
 
-import { advanceFault, reportFault } from '#/features/faults/report-service.ts'
+import { reportFault } from '#/features/faults/report-service.ts'
 import { bookDay } from '#/features/fleet/booking-service.ts'
 import {
   saveDocument,
@@ -17,7 +17,7 @@ import { returnVehicle, takeVehicle } from '#/features/fleet/trip-service.ts'
 import { addPhotos, storePhoto } from '#/features/photos/upload-service.ts'
 import { companyDate } from '#/lib/company.ts'
 import type { Scope, UserScope } from '#/lib/company.ts'
-import { sampleStamp } from './sample-cast.ts'
+import { applyOp, sampleStamp } from './sample-cast.ts'
 import { drawVan } from './sample-van-picture.ts'
 import { SAMPLE_VANS } from './sample-vans.ts'
 import type { SampleCast } from './sample-cast.ts'
@@ -138,14 +138,14 @@ export async function addSampleFleet(
     return id
   }
   const tyre = await report(camera, 41, 'urgent', 'Screw in the rear left tyre')
-  await advanceFault(office(40), {
+  await applyOp(office(40), 'fault.update', {
     id: tyre,
     state: 'closed',
     note: 'Both rear tyres replaced',
   })
   await report(camera, 6, 'low', 'Sliding door sticks in the cold')
   const lift = await report(grip, 4, 'urgent', 'Tail lift sinks under load')
-  await advanceFault(office(2), {
+  await applyOp(office(2), 'fault.update', {
     id: lift,
     state: 'fixing',
     note: 'Hydraulic seal ordered',

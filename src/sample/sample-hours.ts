@@ -3,9 +3,8 @@ import { randomUUID } from 'node:crypto'
 import { noonOn } from '@film-crew/domain/calendar'
 import { dateOfStamp } from '@film-crew/domain/hours/stamp'
 
-import { saveDay } from '#/features/hours/workday-service.ts'
 import type { Scope } from '#/lib/company.ts'
-import { sampleStamp } from './sample-cast.ts'
+import { applyOp, sampleStamp } from './sample-cast.ts'
 import type { SampleCast } from './sample-cast.ts'
 
 const DAYS_BACK = 35
@@ -49,8 +48,9 @@ export async function addSampleHours(
       }
       const atWrap = { ...scope, user, now: new Date(entry.endAt) }
       // One day was first logged with the wrong meal, so that there is a correction to look at.
-      if (daysAgo === 2) await saveDay(atWrap, { ...entry, mealMinutes: 0 })
-      await saveDay(atWrap, entry)
+      if (daysAgo === 2)
+        await applyOp(atWrap, 'workday.save', { ...entry, mealMinutes: 0 })
+      await applyOp(atWrap, 'workday.save', entry)
     }
   }
 }

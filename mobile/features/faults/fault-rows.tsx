@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
 import { spellMoment } from '@film-crew/domain/calendar'
-import { excerptOf } from '@film-crew/domain/faults/fault-contract'
+import { excerptOf } from '@film-crew/domain/text'
 import { counted } from '@film-crew/domain/text'
 import type { Fault } from '@film-crew/domain/faults/fault-contract'
 import type { OwnerType } from '@film-crew/domain/photos/photo-contract'

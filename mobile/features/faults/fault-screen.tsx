@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
 import { spellMoment } from '@film-crew/domain/calendar'
-import { excerptOf } from '@film-crew/domain/faults/fault-contract'
+import { excerptOf } from '@film-crew/domain/text'
 import { TEXT_LIMIT } from '@film-crew/domain/fields'
 import type { Fault, FaultState } from '@film-crew/domain/faults/fault-contract'
 

@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
 import { spellDate } from '@film-crew/domain/calendar'
-import { excerptOf } from '@film-crew/domain/faults/fault-contract'
+import { excerptOf } from '@film-crew/domain/text'
 import { DOCUMENT_NAMES, warningsOn } from '@film-crew/domain/fleet/documents'
 import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
 

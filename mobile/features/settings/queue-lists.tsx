@@ -56,7 +56,7 @@ function DiscardButton({ slot }: { slot: string }): ReactNode {
         kind: 'danger',
       })
     )
-      await outbox.discard(slot).catch(announceProblem)
+      await outbox.discardUnreadable(slot).catch(announceProblem)
   }
   return (
     <Button
@@ -89,7 +89,7 @@ export function FailedList(): ReactNode {
               <Button
                 label="Retry"
                 className="grow"
-                onPress={() => outbox.retry(entry).catch(announceProblem)}
+                onPress={() => outbox.retry([entry]).catch(announceProblem)}
               />
             )}
           </View>

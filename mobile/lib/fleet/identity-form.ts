@@ -1,11 +1,13 @@
 import { spellDate } from '@film-crew/domain/calendar'
 import { vehicleChangesSchema } from '@film-crew/domain/fleet/vehicle'
 import { readTypedWhole } from '@film-crew/domain/typed-number'
-import type { VehicleEntry } from '@film-crew/domain/fleet/vehicle'
+import type {
+  IdentityName,
+  VehicleEntry,
+} from '@film-crew/domain/fleet/vehicle'
 
 import { errorsByField } from '../field-errors.ts'
 
-export type IdentityName = Exclude<keyof VehicleEntry, 'id'>
 export type IdentityTexts = Record<IdentityName, string>
 type Identity = Partial<Record<IdentityName, string | number | null>>
 

@@ -1,56 +1,130 @@
+import { opDefinition } from '@film-crew/domain/ops'
+import { parseOrRefuse } from '@film-crew/domain/refusal'
+
+import { blockerOf, withStates } from './entry-states.ts'
+import {
+  amendEntry,
+  dropReplacedEntries,
+  replaceEntry,
+} from './queue-changes.ts'
+import { QUEUE_FORMAT, SET_ASIDE, mayHaveArrived } from './queue-entry.ts'
 import { startQueueSender } from './queue-sender.ts'
-import { openQueueShelf } from './queue-shelf.ts'
-import type { NewEntry, QueueEntry } from './queue-entry.ts'
+import { openQueueStore } from './queue-store.ts'
+import type { NewEntry, QueueEntry, StoredEntry } from './queue-entry.ts'
 import type { SenderParts } from './queue-sender.ts'
-import type { QueueShelf, ShelfParts } from './queue-shelf.ts'
+import type { QueueChange, QueueStore, StoreParts } from './queue-store.ts'
 
 /** The screen shows a new entry before the server's answer competes for the thread. */
 const DRAW_FIRST_MS = 100
 
+export interface OutboxParts extends StoreParts, Omit<SenderParts, 'store'> {
+  restoredAt: () => string | null
+}
+
 /** A user's queue with its sender. */
 export interface Outbox extends Pick<
-  QueueShelf,
-  'contents' | 'add' | 'discard'
+  QueueStore,
+  'contents' | 'discardUnreadable'
 > {
+  /** With a slot, the new op takes the place of the failed or held one there. */
+  add: (entry: NewEntry, slot?: string) => Promise<void>
+  /** The failed entry that this one would wait for, if it were added. */
+  blockerFor: (entry: NewEntry, slot?: string) => QueueEntry | undefined
   sendNow: () => Promise<void>
   /** Moves a stuck entry to the failed list, so that the others can go. */
   setAside: (entry: QueueEntry) => Promise<void>
-  /** Sends a failed entry as it is, as a new op: the old opId would only get its first answer. */
-  retry: (entry: QueueEntry) => Promise<void>
+  retry: (entries: readonly QueueEntry[]) => Promise<void>
+  discard: (entry: QueueEntry) => Promise<void>
   close: () => void
 }
 
-export async function openOutbox(
-  parts: ShelfParts & Omit<SenderParts, 'shelf'>,
-): Promise<Outbox> {
-  const shelf = await openQueueShelf(parts)
-  const sender = startQueueSender({ ...parts, shelf })
-  const thenWake = (change: Promise<void>): Promise<void> =>
-    change.then(() => void sender.wake())
+const UNTRIED = { attempts: 0, lastError: null, failure: null }
+
+export async function openOutbox(parts: OutboxParts): Promise<Outbox> {
+  const store = await openQueueStore(parts)
+  const sender = startQueueSender({ ...parts, store })
+  const changeAndSend = (change: QueueChange): Promise<void> =>
+    store.change(change).then(() => void sender.wake())
+
+  function adding(
+    { type, payload, photos = [], about, formPath }: NewEntry,
+    opId: string,
+    slot?: string,
+  ): QueueChange {
+    return (entries) => {
+      const old = entries.find((other) => other.slot === slot)
+      const entry: StoredEntry = {
+        ...UNTRIED,
+        format: QUEUE_FORMAT,
+        slot: old?.slot ?? opId,
+        // A counter, since the phone's clock can be set back.
+        order:
+          old?.order ?? Math.max(0, ...entries.map(({ order }) => order)) + 1,
+        replacedOrder: old?.replacedOrder,
+        overtakenAt: old?.overtakenAt,
+        opId,
+        type,
+        payload: parseOrRefuse(opDefinition(type).payload, payload),
+        createdAt: new Date().toISOString(),
+        restoredAt: parts.restoredAt(),
+        about,
+        formPath,
+        photos,
+      }
+      return old ? replaceEntry(entries, old, entry) : [...entries, entry]
+    }
+  }
+
   return {
-    contents: shelf.contents,
+    contents: store.contents,
+    discardUnreadable: store.discardUnreadable,
     add: (entry, slot) =>
-      shelf
-        .add(entry, slot)
+      store
+        .change(adding(entry, parts.newId(), slot))
         .then(() => void setTimeout(() => void sender.wake(), DRAW_FIRST_MS)),
-    discard: (slot) => thenWake(shelf.discard(slot)),
+    blockerFor: (entry, slot) => {
+      const unsent = store.contents
+        .get()
+        .entries.filter(({ state }) => state !== 'sent')
+      if (!unsent.some(({ failure }) => failure)) return undefined
+      const opId = parts.newId()
+      const after = withStates(
+        dropReplacedEntries(adding(entry, opId, slot)(unsent)),
+      )
+      const added = after.find((other) => other.opId === opId)
+      return added && blockerOf(added, after)
+    },
     sendNow: sender.wake,
     setAside: ({ opId, lastError }) =>
-      thenWake(
-        shelf.amend(opId, {
+      changeAndSend((entries) =>
+        amendEntry(entries, opId, {
           failure: {
-            code: 'set_aside',
+            code: SET_ASIDE,
             message: `Set aside. Last try: ${lastError ?? 'none'}`,
           },
         }),
       ),
-    retry: ({ type, payload, about, formPath, photos, slot }) =>
-      thenWake(
-        shelf.add({ type, payload, about, formPath, photos } as NewEntry, slot),
+    retry: (failed) =>
+      changeAndSend((entries) =>
+        entries.map((entry) =>
+          failed.some(({ opId }) => opId === entry.opId)
+            ? {
+                ...entry,
+                ...UNTRIED,
+                // A refused opId would only get its first answer; one that may have arrived must not count twice.
+                opId: mayHaveArrived(entry) ? entry.opId : parts.newId(),
+              }
+            : entry,
+        ),
       ),
+    discard: ({ opId }) =>
+      changeAndSend((entries) => {
+        const old = entries.find((entry) => entry.opId === opId)
+        return old ? replaceEntry(entries, old) : entries
+      }),
     close: () => {
       sender.stop()
-      shelf.close()
+      store.close()
     },
   }
 }

@@ -26,12 +26,14 @@ test('a queue stored in format 1 opens whole and in order', async () => {
     await openPhone(releasedDisk(), owner, neverAnswers)
   ).contents.get()
   expect(unreadable).toEqual([])
-  expect(entries).toMatchObject(Object.values(formatOne))
+  expect(entries).toMatchObject(
+    Object.values(formatOne).map((entry) => ({ ...entry, format: 2 })),
+  )
   expect(entries.slice(0, 5).map(({ state }) => state)).toEqual([
     'waiting',
     'waiting',
     'failed',
-    'held',
+    'waiting',
     'waiting',
   ])
 })
@@ -86,7 +88,7 @@ test('an entry from a later release is kept unread, not guessed at', async () =>
     [string, object],
   ]
   const disk = memoryDisk(
-    new Map([[key, JSON.stringify({ ...entry, format: 2 })]]),
+    new Map([[key, JSON.stringify({ ...entry, format: 3 })]]),
   )
   expect(
     (await openPhone(disk, owner, neverAnswers)).contents.get(),

@@ -4,7 +4,7 @@ import { isOpType, opDefinition } from '@film-crew/domain/ops'
 import { refusalBodySchema } from '@film-crew/domain/refusal'
 import type { OpInput, OpPayload, OpType } from '@film-crew/domain/ops'
 
-export const QUEUE_FORMAT = 1
+export const QUEUE_FORMAT = 2
 
 const queuedPhotoSchema = z.object({
   id: z.string(),
@@ -16,7 +16,8 @@ export type QueuedPhoto = z.infer<typeof queuedPhotoSchema>
 
 // Phones hold this between releases: a change needs a new format number and a migration.
 const storedEntrySchema = z.object({
-  format: z.literal(QUEUE_FORMAT),
+  // Format 1 lacks only the last three fields.
+  format: z.literal([1, QUEUE_FORMAT]),
   /** Its place in the queue. "Edit and retry" puts a new op in the same slot, in one write. */
   slot: z.string(),
   order: z.number(),
@@ -31,10 +32,19 @@ const storedEntrySchema = z.object({
   about: z.string().optional(),
   formPath: z.string().optional(),
   photos: z.array(queuedPhotoSchema),
+  /** When the server was last restored, as far as the phone knew. */
+  restoredAt: z.string().nullable().default(null),
+  /** The order of the failed entry that it replaced, whose followers now need this one. */
+  replacedOrder: z.number().optional(),
+  /** From this time on, entries need a later one that the server has, and no longer this one. */
+  overtakenAt: z.string().optional(),
 })
 export type StoredEntry = z.infer<typeof storedEntrySchema>
 
-/** `held` waits for a failed entry that it needs. `sent` is on the server, and stays in view until screens have reloaded. */
+/**
+ * `held` needs an entry that has failed, or is held itself.
+ * `sent` is on the server, and stays in view until screens have reloaded.
+ */
 export type EntryState = 'waiting' | 'held' | 'failed' | 'sent'
 
 export type QueueEntry<TType extends OpType = OpType> = {
@@ -42,6 +52,8 @@ export type QueueEntry<TType extends OpType = OpType> = {
     type: TOne
     payload: OpPayload<TOne>
     state: EntryState
+    /** The slots of the entries in the queue that make what it needs. */
+    waitsFor: string[]
   }
 }[TType]
 
@@ -55,6 +67,7 @@ export function readStoredEntry(text: string): StoredEntry | null {
     const entry = storedEntrySchema.parse(JSON.parse(text))
     return {
       ...entry,
+      format: QUEUE_FORMAT,
       payload: opDefinition(entry.type).payload.parse(entry.payload),
     }
   } catch {
@@ -69,33 +82,21 @@ export function describeEntry({
   return opDefinition(type).describe(payload)
 }
 
-/** An entry is held when it needs a record that an earlier failed or held entry touches. */
-export function withStates(entries: readonly StoredEntry[]): QueueEntry[] {
-  const blocked = new Set<string>()
-  return entries.map((entry) => {
-    const { touches, needs = touches } = opDefinition(entry.type)
-    const isHeld = needs(entry.payload).some((record) => blocked.has(record))
-    if (entry.failure || isHeld)
-      for (const record of touches(entry.payload)) blocked.add(record)
-    return {
-      ...entry,
-      state: entry.failure ? 'failed' : isHeld ? 'held' : 'waiting',
-    } as QueueEntry
-  })
+/** The failure of an entry that was set aside, until the server has said whether it arrived. */
+export const SET_ASIDE = 'set_aside'
+/** The failure of an entry whose queue no longer holds what it needs. */
+export const NEED_GONE = 'need_gone'
+
+export function mayHaveArrived({ failure }: StoredEntry): boolean {
+  return failure?.code === SET_ASIDE
 }
 
-/** The later entries that restate the same record. Behind a failed entry they are held, and never sent. */
-export function restatementsOf<TEntry extends StoredEntry>(
-  entry: StoredEntry,
-  entries: readonly TEntry[],
-): TEntry[] {
-  const { restatesRecord, touches } = opDefinition(entry.type)
-  const recordOf = ({ payload }: StoredEntry): string => touches(payload).join()
-  return entries.filter(
-    (other) =>
-      restatesRecord &&
-      other.type === entry.type &&
-      other.order > entry.order &&
-      recordOf(other) === recordOf(entry),
-  )
+/** Some failures are questions, which only its author can answer. */
+export function canRetryAsItIs({
+  type,
+  payload,
+  failure,
+}: StoredEntry): boolean {
+  const question = opDefinition(type).askInstead?.(payload)
+  return !failure?.clashes && (!question || question.code !== failure?.code)
 }

@@ -7,30 +7,28 @@ import type { OpType } from '@film-crew/domain/ops'
 import { leaveScreen } from '../navigate.ts'
 import { useSignedIn } from '../session/use-session.ts'
 import { useLeaveGuard } from '../use-leave-guard.ts'
-import { restatementsOf } from './queue-entry.ts'
+import { countsAsState } from './entry-states.ts'
+import { saveEntry } from './save-entry.ts'
 import type { NewEntry, QueueEntry } from './queue-entry.ts'
 
 const SLOW_SAVE_MS = 100
 
-/** The failed entry that "Edit and retry" opened this form for, with any later correction of it. */
+/** The failed or held entry that this form was opened to edit. */
 export function useRetriedEntry<TType extends OpType>(
   ...types: TType[]
 ): QueueEntry<TType> | undefined {
   const { retry } = useLocalSearchParams<{ retry?: string }>()
   const { outbox } = useSignedIn()
-  const [entry] = useState(() => {
-    const { entries } = outbox.contents.get()
-    const failed = entries.find(
-      ({ slot, state, type }) =>
-        slot === retry &&
-        state === 'failed' &&
-        (types.length === 0 || types.includes(type as TType)),
-    )
-    const latest = failed && restatementsOf(failed, entries).at(-1)
-    return latest
-      ? { ...failed, payload: latest.payload, about: latest.about }
-      : failed
-  })
+  const [entry] = useState(() =>
+    outbox.contents
+      .get()
+      .entries.find(
+        (other) =>
+          other.slot === retry &&
+          !countsAsState(other) &&
+          (types.length === 0 || types.includes(other.type as TType)),
+      ),
+  )
   return entry as QueueEntry<TType> | undefined
 }
 
@@ -69,23 +67,21 @@ export function useEntryForm({ dirty }: { dirty: boolean }): EntryForm {
     const query = Object.entries(params).map(
       ([name, value]) => `${name}=${encodeURIComponent(value)}`,
     )
-    try {
-      await outbox.add(
-        {
-          formPath: query.length ? `${pathname}?${query.join('&')}` : pathname,
-          ...entry,
-        },
-        retried?.slot,
-      )
-    } catch (error) {
-      submitted.current = false
-      setSaving(false)
+    const formPath = query.length ? `${pathname}?${query.join('&')}` : pathname
+    saved.current = await saveEntry(
+      outbox,
+      { formPath, ...entry },
+      retried?.slot,
+    ).catch((error: unknown) => {
       setProblem(explainSaveError(error))
       return false
-    } finally {
-      clearTimeout(slow)
+    })
+    clearTimeout(slow)
+    if (!saved.current) {
+      submitted.current = false
+      setSaving(false)
+      return false
     }
-    saved.current = true
     if (!navigation.isFocused()) return true
     // The router's own way back waits for a render; this one shares the entry's.
     if (navigation.canGoBack()) navigation.goBack()

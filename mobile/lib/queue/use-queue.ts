@@ -5,7 +5,7 @@ import type { OpType } from '@film-crew/domain/ops'
 import { useSignedIn } from '../session/use-session.ts'
 import { useSignal } from '../signal.ts'
 import type { QueueEntry } from './queue-entry.ts'
-import type { QueueContents } from './queue-shelf.ts'
+import type { QueueContents } from './queue-store.ts'
 
 export function useQueueContents(): QueueContents {
   return useSignal(useSignedIn().outbox.contents)

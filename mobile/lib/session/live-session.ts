@@ -84,7 +84,9 @@ export async function openLiveSession(
     disk: AsyncStorage,
     owner: session,
     newId,
+    restoredAt: () => null,
     sendOp: api.sendOp,
+    findAnswer: api.findAnswer,
     uploadPhoto: (photo) => uploadHeldPhoto(api, photo),
     deletePhoto: deleteHeldPhoto,
     onSent: async (entry, result) => {

@@ -48,6 +48,8 @@ export interface ApiClient {
     input: ReadInput<TName>,
   ) => Promise<ReadReply<TName>>
   sendOp: (op: OpEnvelope) => Promise<OpReceipt>
+  /** Null when the op never arrived. */
+  findAnswer: (opId: string) => Promise<ReadReply<'op'> | null>
   uploadPhoto: (form: FormData) => Promise<void>
   download: (path: string, query?: Query) => Promise<ArrayBuffer>
 }
@@ -81,7 +83,7 @@ export function createApiClient(target: ApiTarget): ApiClient {
         `The server had a problem (${response.status})`,
       )
     }
-    const { code, message, recordId } =
+    const { code, message, recordId, clashes } =
       await jsonAs(refusalBodySchema)(response)
     if (response.status === 401) target.onSessionEnded?.()
     return new RefusalError(
@@ -89,6 +91,7 @@ export function createApiClient(target: ApiTarget): ApiClient {
       code,
       message,
       recordId,
+      clashes,
     )
   }
 
@@ -142,6 +145,16 @@ export function createApiClient(target: ApiTarget): ApiClient {
     )
   }
 
+  function read<TName extends ReadName>(
+    name: TName,
+    input: ReadInput<TName>,
+  ): Promise<ReadReply<TName>> {
+    const { path, reply } = READS[name]
+    return request(fillPath(path, input), {}, jsonAs(reply)) as Promise<
+      ReadReply<TName>
+    >
+  }
+
   return {
     installationId: async () =>
       (await request('/health', {}, jsonAs(healthSchema))).installationId,
@@ -149,16 +162,16 @@ export function createApiClient(target: ApiTarget): ApiClient {
     signOut: async () => void (await post('/auth/sign-out', {}, z.object({}))),
     changePassword: async (change) =>
       void (await post('/auth/password', change, z.object({}))),
-    read: <TName extends ReadName>(name: TName, input: ReadInput<TName>) =>
-      request(
-        fillPath(READS[name].path, input),
-        {},
-        jsonAs(READS[name].reply),
-      ) as Promise<ReadReply<TName>>,
-    sendOp: ({ opId, type, payload }) =>
+    read,
+    findAnswer: (opId) =>
+      read('op', { opId }).catch((error: unknown) => {
+        if (error instanceof RefusalError && error.status === 404) return null
+        throw error
+      }),
+    sendOp: ({ opId, type, payload, restoredAt }) =>
       post(
         '/ops',
-        { opId, type, payload },
+        { opId, type, payload, restoredAt },
         opReceiptSchema.refine((receipt) => receipt.opId === opId),
       ),
     uploadPhoto: async (form) =>

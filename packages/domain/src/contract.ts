@@ -1,6 +1,8 @@
 import type { z } from 'zod'
 
 import type { Access } from './access.ts'
+import type { Correction, HasBase } from './corrections.ts'
+import type { RefusalBody } from './refusal.ts'
 
 /** Sent with every reply, so that a phone can tell its server from a proxy or a Wi-Fi login page. */
 export const INSTALLATION_HEADER = 'Film-Crew-Installation'
@@ -11,19 +13,35 @@ export interface OpDefinition<TPayload extends z.ZodType = z.ZodType> {
   access: Access
   /** A few words that name the entry in the queue. */
   describe: (payload: z.output<TPayload>) => string
-  /** Keys of the records that it changes. While it has failed, later entries that need one of them wait. */
-  touches: (payload: z.output<TPayload>) => string[]
-  /** Keys of the records that it needs; by default, those that it touches. */
-  needs?: (payload: z.output<TPayload>) => string[]
-  /** Each op gives the whole record, so the last of several in a queue is the user's word. */
-  restatesRecord?: true
+  /** The key of what it brings into being. While it has failed, the entries that need that wait. */
+  makes?: (payload: z.output<TPayload>) => string | null
+  /** Keys of what must exist before it. */
+  needs?: (payload: z.output<TPayload>) => (string | null)[]
+  /** Of several entries that make one key, it needs the latest that happened before it. */
+  happensAt?: (payload: z.output<TPayload>) => string | null | undefined
+  /** For an op that has the server work out what it needs: the question to ask once that may be gone. */
+  askInstead?: (payload: z.output<TPayload>) => RefusalBody | null
+  corrects?: Correction<z.output<TPayload>>
+  /** It has the last word on its whole record, so it takes the place of an earlier one that failed. */
+  replacesFailed?: true
   /** It removes a record, so one that the server never had is as good as removed. */
   doneIfMissing?: true
 }
 
 export function defineOp<TPayload extends z.ZodType>(
-  definition: OpDefinition<TPayload>,
+  definition: Omit<OpDefinition<TPayload>, 'corrects'>,
 ): OpDefinition<TPayload> {
+  return definition
+}
+
+type CorrectingOp<TPayload extends z.ZodType> = OpDefinition<TPayload> & {
+  corrects: Correction<z.output<TPayload>>
+}
+
+/** For an op that corrects a record or changes its state. Its payload holds `base: baseField`. */
+export function defineCorrection<TPayload extends z.ZodType<HasBase>>(
+  definition: CorrectingOp<TPayload>,
+): CorrectingOp<TPayload> {
   return definition
 }
 

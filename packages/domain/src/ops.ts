@@ -4,8 +4,10 @@ import { accountOps } from './accounts/account-contract.ts'
 import { idField } from './fields.ts'
 import { fleetOps } from './fleet/fleet-contract.ts'
 import { hoursOps } from './hours/hours-contract.ts'
+import { refusalBodySchema } from './refusal.ts'
 import { warehouseOps } from './warehouse/warehouse-contract.ts'
-import type { OpDefinition } from './contract.ts'
+import type { OpDefinition, ReadDefinition } from './contract.ts'
+import type { Correction } from './corrections.ts'
 
 /** Every write that a phone can queue. */
 export const OPS = { ...accountOps, ...hoursOps, ...fleetOps, ...warehouseOps }
@@ -24,13 +26,22 @@ export function isOpType(type: string): type is OpType {
 
 /** For code that treats all ops alike. */
 export function opDefinition(type: OpType): OpDefinition {
-  return OPS[type]
+  return OPS[type] as OpDefinition
+}
+
+/** For an op that is known to correct a record. */
+export function correctionOf(type: OpType): Correction {
+  const { corrects } = opDefinition(type)
+  if (!corrects) throw new Error(`${type} corrects no record`)
+  return corrects
 }
 
 export const opEnvelopeSchema = z.object({
   opId: idField,
   type: z.string().max(100),
   payload: z.unknown(),
+  /** The server's `restoredAt` as its author knew it. */
+  restoredAt: z.string().max(40).nullish(),
 })
 export type OpEnvelope = z.infer<typeof opEnvelopeSchema>
 
@@ -39,3 +50,13 @@ export const opReceiptSchema = z.object({
   result: z.unknown(),
 })
 export type OpReceipt = z.infer<typeof opReceiptSchema>
+
+export const opReads = {
+  op: {
+    path: '/ops/{opId}',
+    summary: 'The answer that one of your ops got; 404 if it never arrived',
+    access: 'signed-in',
+    input: z.object({ opId: idField }),
+    reply: opReceiptSchema.extend({ refusal: refusalBodySchema.nullable() }),
+  },
+} satisfies Record<string, ReadDefinition>

@@ -3,12 +3,14 @@ import type { z } from 'zod'
 import { accountReads } from './accounts/account-contract.ts'
 import { fleetReads } from './fleet/fleet-contract.ts'
 import { hoursReads } from './hours/hours-contract.ts'
+import { opReads } from './ops.ts'
 import { shootReads } from './shoots/shoot-contract.ts'
 import { warehouseReads } from './warehouse/warehouse-contract.ts'
 
 /** Every signed-in JSON read. The server's routes, the client and the OpenAPI document all come from it. */
 export const READS = {
   ...accountReads,
+  ...opReads,
   ...shootReads,
   ...hoursReads,
   ...fleetReads,

@@ -2,11 +2,22 @@ import { z } from 'zod'
 
 export type RefusalStatus = 400 | 401 | 403 | 404 | 409 | 413 | 429
 
+/** Something that both an entry and someone else changed. */
+const clashSchema = z.object({
+  label: z.string(),
+  stored: z.record(z.string(), z.unknown()),
+  storedText: z.string(),
+  /** Null when no op made the change, as after an import. */
+  changed: z.object({ by: z.string(), at: z.string() }).nullable(),
+})
+export type Clash = z.infer<typeof clashSchema>
+
 export const refusalBodySchema = z.object({
   code: z.string(),
   message: z.string(),
   /** The record that stands in the way, where the user can act on it. */
   recordId: z.string().optional(),
+  clashes: z.array(clashSchema).optional(),
 })
 export type RefusalBody = z.infer<typeof refusalBodySchema>
 
@@ -17,13 +28,15 @@ export class RefusalError extends Error {
     readonly code: string,
     message: string,
     readonly recordId?: string,
+    readonly clashes?: Clash[],
   ) {
     super(message)
     this.name = 'RefusalError'
   }
 
   get body(): RefusalBody {
-    return { code: this.code, message: this.message, recordId: this.recordId }
+    const { code, message, recordId, clashes } = this
+    return { code, message, recordId, clashes }
   }
 }
 

@@ -11,3 +11,12 @@ export function foldText(text: string): string {
 export function counted(count: number, one: string, many = `${one}s`): string {
   return `${count.toLocaleString('en')} ${count === 1 ? one : many}`
 }
+
+const EXCERPT_LENGTH = 90
+
+/** The start of a long text, for a row or a banner. */
+export function excerptOf(text: string): string {
+  const characters = [...text.replace(/\s+/g, ' ')]
+  const start = characters.slice(0, EXCERPT_LENGTH).join('')
+  return characters.length > EXCERPT_LENGTH ? `${start.trimEnd()}…` : start
+}

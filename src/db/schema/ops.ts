@@ -1,4 +1,14 @@
-import { json, pgTable, primaryKey, smallint, uuid } from 'drizzle-orm/pg-core'
+import {
+  json,
+  jsonb,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core'
+
+import type { Values } from '@film-crew/domain/corrections'
 
 import { person } from './accounts.ts'
 import { instant } from './columns.ts'
@@ -16,4 +26,23 @@ export const processedOp = pgTable(
     at: instant().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.opId] })],
+)
+
+/** Who last changed each part of a record, for the message to someone whose entry clashes with it. */
+export const lastChange = pgTable(
+  'last_change',
+  {
+    recordKind: text().notNull(),
+    recordId: uuid().notNull(),
+    /** The first field of the group that changed. */
+    field: text().notNull(),
+    values: jsonb().$type<Values>().notNull(),
+    userId: uuid()
+      .notNull()
+      .references(() => person.id),
+    at: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.recordId, table.recordKind, table.field] }),
+  ],
 )

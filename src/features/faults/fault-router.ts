@@ -6,7 +6,10 @@ import { advanceFault, reportFault } from './report-service.ts'
 
 export const faultOpHandlers = {
   'fault.create': reportFault,
-  'fault.update': advanceFault,
+  'fault.update': {
+    lock: (scope, { id }) => requireFault(scope, id, { lock: true }),
+    apply: advanceFault,
+  },
 } satisfies Partial<OpHandlers>
 
 export function addFaultRoutes(api: Api): void {

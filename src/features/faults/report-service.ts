@@ -1,5 +1,6 @@
 import { FAULT_STATES } from '@film-crew/domain/faults/fault-contract'
 import { brokenRule } from '@film-crew/domain/refusal'
+import type { Fault } from '@film-crew/domain/faults/fault-contract'
 import type { OpPayload } from '@film-crew/domain/ops'
 
 import {
@@ -12,7 +13,6 @@ import { requireOwner } from '#/features/photos/owner-service.ts'
 import { claimPhotos } from '#/features/photos/photo-service.ts'
 import { setItemStatus } from '#/features/warehouse/gear-service.ts'
 import type { UserScope } from '#/lib/company.ts'
-import { requireFault } from './fault-service.ts'
 import { insertFault, selectFault, updateFault } from './fault-store.ts'
 
 export async function reportFault(
@@ -62,11 +62,11 @@ export async function reportFault(
 export async function advanceFault(
   scope: UserScope,
   entry: OpPayload<'fault.update'>,
+  stored: Fault,
 ): Promise<void> {
   const { db, user } = scope
   const { id, state } = entry
   const note = entry.note ?? ''
-  const stored = await requireFault(scope, id, { lock: true })
   if (FAULT_STATES.indexOf(state) < FAULT_STATES.indexOf(stored.state)) {
     throw brokenRule(
       'fault_moved_on',

@@ -32,6 +32,17 @@ export async function listDocuments(
   )
 }
 
+/** A document changes under its vehicle's lock. */
+export async function lockDocument(
+  scope: Scope,
+  { id, vehicleId }: { id: string; vehicleId?: string },
+): Promise<DocumentRow | undefined> {
+  const owner = vehicleId ? { vehicleId } : await selectDocument(scope.db, id)
+  if (!owner) return undefined
+  await lockVehicle(scope, owner)
+  return selectDocument(scope.db, id)
+}
+
 /** A new id files or renews; a known one corrects, and keeps what is left out. Call it in a transaction. */
 export async function saveDocument(
   scope: ActorScope,
@@ -39,8 +50,7 @@ export async function saveDocument(
 ): Promise<void> {
   const { db, now } = scope
   const { id, vehicleId, kind, expiresOn } = entry
-  await lockVehicle(scope, { vehicleId })
-  const stored = await selectDocument(db, id)
+  const stored = await lockDocument(scope, entry)
   if (stored && stored.vehicleId !== vehicleId) throw alreadySaved('document')
   if (stored?.removedAt)
     throw brokenRule('document_removed', 'This document was removed')
@@ -78,14 +88,12 @@ export async function saveDocument(
 
 export async function removeDocument(
   scope: ActorScope,
-  { id }: OpPayload<'document.remove'>,
+  _entry: OpPayload<'document.remove'>,
+  stored: DocumentRow | undefined,
 ): Promise<void> {
   const { db, now } = scope
-  const found = await selectDocument(db, id)
-  if (!found) throw noSuch('Document')
-  await lockVehicle(scope, found)
-  const stored = await selectDocument(db, id)
-  if (!stored || stored.removedAt) return
+  if (!stored) throw noSuch('Document')
+  if (stored.removedAt) return
   await upsertDocument(db, { ...stored, removedAt: now })
   await recordHappening(scope, stored.vehicleId, {
     kind: 'document',

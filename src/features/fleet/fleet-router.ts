@@ -8,12 +8,13 @@ import type { OpHandlers } from '#/lib/op-handlers.ts'
 import { bookDay, cancelBooking, listBookings } from './booking-service.ts'
 import {
   listDocuments,
+  lockDocument,
   removeDocument,
   setDocumentRequired,
   saveDocument,
 } from './document-service.ts'
 import { readHistoryPage, readTripsOn } from './history-service.ts'
-import { retireVehicle, saveVehicle } from './identity-service.ts'
+import { lockIdentity, retireVehicle, saveVehicle } from './identity-service.ts'
 import {
   logMileage,
   readDistancePerMonth,
@@ -26,12 +27,12 @@ import { listVehicles, requireVehicle } from './vehicle-service.ts'
 export const fleetOpHandlers = {
   ...faultOpHandlers,
   ...photoOpHandlers,
-  'vehicle.save': saveVehicle,
+  'vehicle.save': { lock: lockIdentity, apply: saveVehicle },
   'vehicle.retire': retireVehicle,
   'vehicle.take': takeVehicle,
   'vehicle.return': returnVehicle,
-  'document.save': saveDocument,
-  'document.remove': removeDocument,
+  'document.save': { lock: lockDocument, apply: saveDocument },
+  'document.remove': { lock: lockDocument, apply: removeDocument },
   'document.require': setDocumentRequired,
   'mileage.log': logMileage,
   'mileage.void': voidReading,

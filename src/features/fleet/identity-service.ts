@@ -14,6 +14,7 @@ import {
   upsertVehicle,
 } from './vehicle-store.ts'
 import type { ActorScope } from './history-service.ts'
+import type { VehicleRow } from './vehicle-store.ts'
 
 function withBlanksAsNull<TDetails extends object>(
   details: TDetails,
@@ -26,13 +27,20 @@ function withBlanksAsNull<TDetails extends object>(
   ) as TDetails
 }
 
+export function lockIdentity(
+  { db }: Scope,
+  { id }: { id: string },
+): Promise<VehicleRow | undefined> {
+  return selectVehicleRow(db, { id }, { lock: true })
+}
+
 /** Adds a vehicle or updates the one of that id. Call it in a transaction. */
 export async function saveVehicle(
   scope: ActorScope,
   input: OpInput<'vehicle.save'>,
 ): Promise<void> {
   const { db } = scope
-  const stored = await selectVehicleRow(db, { id: input.id }, { lock: true })
+  const stored = await lockIdentity(scope, input)
   const { odometerKm, ...details } = withBlanksAsNull(
     parseOrRefuse(vehicleEntrySchema, {
       ...input,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 
 import { spellDay } from '@film-crew/domain/calendar'
 import { brokenRule, noSuch } from '@film-crew/domain/refusal'
+import type { Booking } from '@film-crew/domain/fleet/vehicle'
 import type { OpPayload } from '@film-crew/domain/ops'
 import type { RefusalError } from '@film-crew/domain/refusal'
 
@@ -40,13 +41,11 @@ function inUse(scope: Scope, trip: DrivenTrip): RefusalError {
 
 async function refuseIfBooked(
   scope: Scope,
-  vehicleId: string,
+  booking: Booking,
   shootId: string | null,
   at: Date,
 ): Promise<void> {
-  const date = companyDate(scope, at)
-  const booking = await selectBookingOn(scope.db, vehicleId, date)
-  if (!booking) return
+  const { date } = booking
   // One entered only afterwards, as when the van broke down on this very trip, did not stand in its way.
   const entered = await selectEntry(scope.db, booking.id)
   if (entered && Date.parse(entered.at) - at.getTime() > SAME_MOMENT_MS) return
@@ -65,11 +64,14 @@ export async function takeVehicle(
   entry: OpPayload<'vehicle.take'>,
 ): Promise<{ tripId: string }> {
   const { db, user } = scope
-  const { km, shootId = null } = entry
+  const { km } = entry
   const at = happenedAt(scope, entry.at)
   const vehicle = await lockVehicle(scope, entry)
   const vehicleId = vehicle.id
   refuseIfRetired(vehicle, at)
+  const booking = await selectBookingOn(db, vehicleId, companyDate(scope, at))
+  const shootId =
+    entry.shootId ?? (entry.forItsBooking ? (booking?.shootId ?? null) : null)
   const shoot = shootId ? await requireShoot(scope, shootId) : null
 
   const before = await selectTripBegunBy(db, vehicleId, at)
@@ -81,7 +83,7 @@ export async function takeVehicle(
     after.takenAt.getTime() - at.getTime() < SAME_MOMENT_MS
   )
     throw inUse(scope, after)
-  await refuseIfBooked(scope, vehicleId, shootId, at)
+  if (booking) await refuseIfBooked(scope, booking, shootId, at)
 
   const id = randomUUID()
   const start = { id: randomUUID(), km }

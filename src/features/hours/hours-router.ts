@@ -7,11 +7,16 @@ import {
   readTotals,
   readWeek,
 } from './logbook-service.ts'
-import { deleteDay, requireOwnDay, saveDay } from './workday-service.ts'
+import {
+  deleteDay,
+  lockOwnDay,
+  requireOwnDay,
+  saveDay,
+} from './workday-service.ts'
 
 export const hoursOpHandlers = {
-  'workday.save': saveDay,
-  'workday.delete': deleteDay,
+  'workday.save': { lock: lockOwnDay, apply: saveDay },
+  'workday.delete': { lock: lockOwnDay, apply: deleteDay },
 } satisfies Partial<OpHandlers>
 
 export function addHoursRoutes(api: Api): void {

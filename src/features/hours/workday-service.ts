@@ -75,6 +75,17 @@ export async function requireOwnDay(
   return day
 }
 
+/** Locks all of the user's days, since each depends on its neighbours. */
+export async function lockOwnDay(
+  { db, user }: UserScope,
+  { id }: { id: string },
+): Promise<WorkDay | undefined> {
+  await lockDaysOf(db, user.id)
+  const day = await selectDay(db, id)
+  if (day && day.userId !== user.id) throw noSuch('Day')
+  return day
+}
+
 async function resolveShoot(
   scope: Scope,
   entry: DayEntry,
@@ -140,15 +151,13 @@ async function refreshTurnaroundAfter(
 export async function saveDay(
   scope: UserScope,
   entry: DayEntry,
+  stored: WorkDay | undefined,
 ): Promise<{ day: WorkDay }> {
   const { db, user, now } = scope
   const shift = settleShift(entry)
   const problem = findShiftProblem(shift, now)
   if (problem) throw new RefusalError(400, problem.code, problem.message)
 
-  await lockDaysOf(db, user.id)
-  const stored = await selectDay(db, entry.id)
-  if (stored && stored.userId !== user.id) throw noSuch('Day')
   if (stored?.deletedAt)
     throw brokenRule(
       'day_deleted',
@@ -201,11 +210,11 @@ export async function saveDay(
 
 export async function deleteDay(
   scope: UserScope,
-  { id }: OpPayload<'workday.delete'>,
+  _entry: OpPayload<'workday.delete'>,
+  stored: WorkDay | undefined,
 ): Promise<void> {
   const { db, user, now } = scope
-  await lockDaysOf(db, user.id)
-  const stored = await requireOwnDay(scope, id)
+  if (!stored) throw noSuch('Day')
   if (stored.deletedAt) return
   await writeDay(
     db,

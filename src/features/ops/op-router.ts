@@ -8,10 +8,11 @@ import {
   limitJsonBody,
   readJsonBody,
   serveGuarded,
+  serveRead,
 } from '#/lib/http.ts'
 import type { Api } from '#/lib/http.ts'
 import type { OpHandlers } from '#/lib/op-handlers.ts'
-import { answerOp } from './op-service.ts'
+import { answerOp, readAnswer } from './op-service.ts'
 
 export function addOpRoutes(api: Api, handlers: OpHandlers): void {
   const anyOp = z.union(
@@ -19,6 +20,7 @@ export function addOpRoutes(api: Api, handlers: OpHandlers): void {
       opEnvelopeSchema.extend({ type: z.literal(type), payload }),
     ),
   )
+  serveRead(api, 'op', readAnswer)
   serveGuarded(
     api,
     {

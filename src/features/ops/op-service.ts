@@ -1,15 +1,25 @@
 import { mayAccess } from '@film-crew/domain/access'
-import { isOpType, opDefinition } from '@film-crew/domain/ops'
+import {
+  correctionOf,
+  isOpType,
+  opDefinition,
+  opReceiptSchema,
+} from '@film-crew/domain/ops'
 import {
   RefusalError,
   brokenRule,
   invalidInput,
+  noSuch,
   notAllowed,
   parseOrRefuse,
+  refusalBodySchema,
 } from '@film-crew/domain/refusal'
-import type { OpEnvelope } from '@film-crew/domain/ops'
+import type { HasBase } from '@film-crew/domain/corrections'
+import type { OpEnvelope, OpPayload, OpType } from '@film-crew/domain/ops'
+import type { ReadQuery, ReadReply } from '@film-crew/domain/reads'
 
 import { postgresErrorOf } from '#/db/database.ts'
+import { applyCorrection } from '#/features/changes/change-service.ts'
 import { inTransaction } from '#/lib/company.ts'
 import type { UserScope } from '#/lib/company.ts'
 import type { OpHandlers } from '#/lib/op-handlers.ts'
@@ -30,10 +40,22 @@ function asRefusal(error: unknown): RefusalError | null {
   return null
 }
 
+/** Call it in a transaction. */
+export function runHandler<TType extends OpType>(
+  scope: UserScope,
+  handlers: OpHandlers,
+  type: TType,
+  payload: OpPayload<TType>,
+): Promise<unknown> {
+  const handler = handlers[type as OpType]
+  if (typeof handler === 'function') return handler(scope, payload as never)
+  return applyCorrection(scope, correctionOf(type), handler, payload as HasBase)
+}
+
 function applyOnce(
   scope: UserScope,
   handlers: OpHandlers,
-  { opId, type, payload }: OpEnvelope,
+  { opId, type, payload, restoredAt }: OpEnvelope,
 ): Promise<OpAnswer> {
   if (!isOpType(type))
     throw invalidInput(
@@ -42,8 +64,15 @@ function applyOnce(
   const definition = opDefinition(type)
   if (!mayAccess(scope.user.permissions, definition.access)) throw notAllowed()
   const input = parseOrRefuse(definition.payload, payload)
+  // A restore may have taken away what its author was looking at.
+  const question =
+    restoredAt !== undefined &&
+    restoredAt !== scope.restoredAt &&
+    definition.askInstead?.(input)
+  if (question) throw brokenRule(question.code, question.message)
   return inTransaction(scope, async (transaction) => {
-    const result = (await handlers[type](transaction, input as never)) ?? null
+    const result =
+      (await runHandler(transaction, handlers, type, input as never)) ?? null
     const answer = { status: 200, body: { opId, result } }
     if (!(await recordAnswer(transaction, opId, answer)))
       throw new RepeatedOpError()
@@ -70,4 +99,15 @@ export async function answerOp(
     if (!first) throw error
     return first
   }
+}
+
+export async function readAnswer(
+  scope: UserScope,
+  { opId }: ReadQuery<'op'>,
+): Promise<ReadReply<'op'>> {
+  const answer = await findAnswer(scope, opId)
+  if (!answer) throw noSuch('Entry')
+  return answer.status === 200
+    ? { ...opReceiptSchema.parse(answer.body), refusal: null }
+    : { opId, result: null, refusal: refusalBodySchema.parse(answer.body) }
 }

@@ -28,10 +28,18 @@ export async function requireDevice(
   return found
 }
 
+export async function lockAndReadDevice(
+  { db }: Scope,
+  id: string,
+): Promise<Device | undefined> {
+  await lockDevice(db, id)
+  return selectDevice(db, id)
+}
+
 /** A known id corrects that device's details. */
 export async function registerDevice(
   scope: Scope,
-  { id, ...details }: OpPayload<'device.register'>,
+  { id, base: _base, ...details }: OpPayload<'device.register'>,
 ): Promise<void> {
   await upsertDevice(scope.db, id, details)
   await assignLabelCodes(scope, { targetType: 'device', targetId: id }, details)

@@ -19,6 +19,14 @@ export async function requireItem(
   return found
 }
 
+export async function lockAndReadItem(
+  scope: Scope,
+  { itemId }: { itemId: string },
+): Promise<StoredItem> {
+  await lockItem(scope.db, itemId)
+  return requireItem(scope, itemId)
+}
+
 export function addItem(scope: Scope, details: NewItem): Promise<string> {
   return inTransaction(scope, async (transaction) => {
     const targetId = await insertItem(transaction.db, details)

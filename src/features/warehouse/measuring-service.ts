@@ -31,7 +31,12 @@ export async function readMeasuringRun(
 
 export async function saveMeasurement(
   scope: Scope,
-  { itemId, weighedWithContents, ...figures }: OpPayload<'measurement.save'>,
+  {
+    itemId,
+    weighedWithContents,
+    base: _base,
+    ...figures
+  }: OpPayload<'measurement.save'>,
 ): Promise<void> {
   const { kind } = await requireItem(scope, itemId)
   if (kind === 'group')

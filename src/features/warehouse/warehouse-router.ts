@@ -7,20 +7,27 @@ import { listCategories } from './catalogue-service.ts'
 import {
   assignDevice,
   listDevices,
+  lockAndReadDevice,
   recoverDevice,
   registerDevice,
   requireDevice,
 } from './device-service.ts'
 import { readItem, readItemByCode, searchItems } from './inventory-service.ts'
-import { setItemStatus } from './gear-service.ts'
+import { lockAndReadItem, setItemStatus } from './gear-service.ts'
 import { readMeasuringRun, saveMeasurement } from './measuring-service.ts'
 
 export const warehouseOpHandlers = {
-  'item.status': setItemStatus,
-  'measurement.save': saveMeasurement,
-  'device.register': registerDevice,
+  'item.status': { lock: lockAndReadItem, apply: setItemStatus },
+  'measurement.save': { lock: lockAndReadItem, apply: saveMeasurement },
+  'device.register': {
+    lock: (scope, { id }) => lockAndReadDevice(scope, id),
+    apply: registerDevice,
+  },
   'device.assign': assignDevice,
-  'device.recover': recoverDevice,
+  'device.recover': {
+    lock: (scope, { deviceId }) => lockAndReadDevice(scope, deviceId),
+    apply: recoverDevice,
+  },
 } satisfies Partial<OpHandlers>
 
 export function addWarehouseRoutes(api: Api): void {

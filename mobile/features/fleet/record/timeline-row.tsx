@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native'
 import type { ReactNode } from 'react'
 
 import { spellDate } from '@film-crew/domain/calendar'
-import { excerptOf } from '@film-crew/domain/faults/fault-contract'
+import { excerptOf } from '@film-crew/domain/text'
 import { spellKm } from '@film-crew/domain/fleet/odometer'
 import type { HistoryEntry, Reading } from '@film-crew/domain/fleet/history'
 

@@ -73,6 +73,5 @@ export const accountOps = {
     payload: z.object({}),
     access: 'signed-in',
     describe: () => 'Biometric sign-in was offered',
-    touches: () => [],
   }),
 }

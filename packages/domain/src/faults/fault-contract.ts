@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
-import { defineOp } from '../contract.ts'
+import { defineCorrection, defineOp } from '../contract.ts'
+import { baseField } from '../corrections.ts'
 import { idField, instantField, textField } from '../fields.ts'
 import { plateField } from '../fleet/plate.ts'
 import {
@@ -8,7 +9,9 @@ import {
   OWNER_TYPES,
   photoIdsField,
 } from '../photos/photo-contract.ts'
+import { excerptOf } from '../text.ts'
 import type { ReadDefinition } from '../contract.ts'
+import type { RecordKind } from '../corrections.ts'
 
 export const SEVERITIES = ['low', 'medium', 'urgent'] as const
 export type Severity = (typeof SEVERITIES)[number]
@@ -43,16 +46,24 @@ export const faultSchema = z.object({
 })
 export type Fault = z.infer<typeof faultSchema>
 
-export const faultTextField = textField.min(1, 'Say what is wrong')
-
-const EXCERPT_LENGTH = 90
-
-/** The start of a fault's text, for a row or a banner. */
-export function excerptOf(text: string): string {
-  const characters = [...text.replace(/\s+/g, ' ')]
-  const start = characters.slice(0, EXCERPT_LENGTH).join('')
-  return characters.length > EXCERPT_LENGTH ? `${start.trimEnd()}…` : start
+export const FAULT_STATE_LABELS: Record<FaultState, string> = {
+  open: 'Open',
+  fixing: 'Fixing',
+  closed: 'Closed',
 }
+
+export const FAULT_RECORD: RecordKind = {
+  name: 'fault',
+  groups: [
+    {
+      label: 'State',
+      fields: ['state'],
+      format: ({ state }: Fault) => FAULT_STATE_LABELS[state],
+    },
+  ],
+}
+
+export const faultTextField = textField.min(1, 'Say what is wrong')
 
 export const faultReads = {
   fault: {
@@ -87,19 +98,21 @@ export const faultOps = {
     access: ANY_OWNER_ACCESS,
     describe: ({ plate, text }) =>
       `Fault${plate ? ` on ${plate}` : ''}: ${excerptOf(text)}`,
-    touches: ({ id }) => [`fault:${id}`],
+    makes: ({ id }) => `fault:${id}`,
     needs: ({ targetType, targetId }) =>
       targetId ? [`${targetType}:${targetId}`] : [],
   }),
-  'fault.update': defineOp({
+  'fault.update': defineCorrection({
     payload: z.object({
       id: idField,
       state: z.enum(FAULT_STATES),
       note: textField.nullish(),
       at: instantField.nullish(),
+      base: baseField,
     }),
     access: ANY_OWNER_ACCESS,
     describe: ({ state }) => `Mark a fault as ${state}`,
-    touches: ({ id }) => [`fault:${id}`],
+    needs: ({ id }) => [`fault:${id}`],
+    corrects: { record: FAULT_RECORD, idOf: ({ id }) => id },
   }),
 }

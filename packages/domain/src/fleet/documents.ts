@@ -1,7 +1,9 @@
 import { z } from 'zod'
 
-import { daysFrom, shiftMonths } from '../calendar.ts'
+import { daysFrom, shiftMonths, spellDate } from '../calendar.ts'
+import { singleField } from '../corrections.ts'
 import { counted } from '../text.ts'
+import type { RecordKind, Values } from '../corrections.ts'
 
 export const DOCUMENT_KINDS = [
   'inspection',
@@ -29,6 +31,31 @@ export const documentSchema = z.object({
   state: z.enum(['valid', 'soon', 'expired']),
 })
 export type VehicleDocument = z.infer<typeof documentSchema>
+
+export const DOCUMENT_RECORD: RecordKind = {
+  name: 'document',
+  isRemoved: ({ removedAt }: Values) => Boolean(removedAt),
+  groups: [
+    {
+      label: 'Kind',
+      fields: ['kind'],
+      format: ({ kind }: VehicleDocument) => DOCUMENT_NAMES[kind],
+    },
+    {
+      label: 'Expiry',
+      fields: ['expiresOn'],
+      format: ({ expiresOn }: VehicleDocument) => spellDate(expiresOn),
+    },
+    singleField('number', 'Number'),
+    singleField('issuer', 'Issuer'),
+    {
+      label: 'Photos',
+      fields: ['photoIds'],
+      format: ({ photoIds }: VehicleDocument) =>
+        counted(photoIds.length, 'photo'),
+    },
+  ],
+}
 
 /** A document is valid through its expiry date. */
 export function stateOn(

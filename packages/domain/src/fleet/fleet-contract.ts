@@ -1,7 +1,8 @@
 import { z } from 'zod'
 
 import { spellDate, spellDay } from '../calendar.ts'
-import { defineOp } from '../contract.ts'
+import { defineCorrection, defineOp } from '../contract.ts'
+import { baseField } from '../corrections.ts'
 import { faultOps, faultReads, faultSchema } from '../faults/fault-contract.ts'
 import {
   dateField,
@@ -11,17 +12,24 @@ import {
   weekField,
 } from '../fields.ts'
 import { photoIdsField, photoOps } from '../photos/photo-contract.ts'
-import { DOCUMENT_KINDS, DOCUMENT_NAMES, documentSchema } from './documents.ts'
+import {
+  DOCUMENT_KINDS,
+  DOCUMENT_NAMES,
+  DOCUMENT_RECORD,
+  documentSchema,
+} from './documents.ts'
 import { HISTORY_TOPICS, historyEntrySchema } from './history.ts'
 import { kmField, spellKm } from './odometer.ts'
 import { foldPlate, plateField } from './plate.ts'
 import {
+  VEHICLE_RECORD,
   bookingSchema,
   shortTextField,
   vehicleChangesSchema,
   vehicleSchema,
 } from './vehicle.ts'
 import type { ReadDefinition } from '../contract.ts'
+import type { VehicleEntry } from './vehicle.ts'
 
 const access = ['fleet'] as const
 
@@ -110,18 +118,19 @@ export const voidReasonField = textField.min(1, 'Say why')
 
 const vehicleKey = (id: string): string => `vehicle:${id}`
 
-/** For an entry that makes or changes one record of a vehicle. */
-function partOfVehicle(name: string): {
-  touches: (entry: { id: string }) => string[]
-  needs: (entry: { id: string; vehicleId?: string | null }) => string[]
+interface OfVehicle {
+  vehicleId?: string | null
+}
+
+const needsVehicle = ({ vehicleId }: OfVehicle): string[] =>
+  vehicleId ? [vehicleKey(vehicleId)] : []
+
+/** For an entry that adds a record to a vehicle. */
+function addsToVehicle(name: string): {
+  makes: (entry: { id: string }) => string
+  needs: (entry: OfVehicle) => string[]
 } {
-  return {
-    touches: ({ id }) => [`${name}:${id}`],
-    needs: ({ id, vehicleId }) => [
-      `${name}:${id}`,
-      ...(vehicleId ? [vehicleKey(vehicleId)] : []),
-    ],
-  }
+  return { makes: ({ id }) => `${name}:${id}`, needs: needsVehicle }
 }
 
 /** With no list at hand, a reading names its vehicle by a typed plate. */
@@ -141,24 +150,21 @@ type ReadingEntry = z.output<typeof readingEntry>
 const tripKey = ({ vehicleId, plate }: ReadingEntry): string =>
   `trip:${vehicleId ?? foldPlate(plate ?? '')}`
 
-const tripKeys = {
-  touches: (entry: ReadingEntry) => [tripKey(entry)],
-  needs: (entry: ReadingEntry) => [
-    tripKey(entry),
-    ...(entry.vehicleId ? [vehicleKey(entry.vehicleId)] : []),
-  ],
-}
+const isNewVehicle = ({ base, plate, model, type }: VehicleEntry): boolean =>
+  !base && Boolean(plate && model && type)
 
 const dayEntry = { id: idField, vehicleId: idField, date: dateField }
 
 export const fleetOps = {
   ...faultOps,
   ...photoOps,
-  'vehicle.save': defineOp({
+  'vehicle.save': defineCorrection({
     payload: vehicleChangesSchema,
     access,
     describe: ({ plate }) => `Details of ${plate ?? 'a vehicle'}`,
-    touches: ({ id }) => [vehicleKey(id)],
+    makes: (vehicle) => (isNewVehicle(vehicle) ? vehicleKey(vehicle.id) : null),
+    needs: (vehicle) => [isNewVehicle(vehicle) ? null : vehicleKey(vehicle.id)],
+    corrects: { record: VEHICLE_RECORD, idOf: ({ id }) => id },
   }),
   'vehicle.retire': defineOp({
     payload: z.object({
@@ -167,13 +173,9 @@ export const fleetOps = {
     }),
     access,
     describe: ({ retired }) => `${retired ? 'Retire' : 'Restore'} a vehicle`,
-    touches: ({ vehicleId }) => [`retirement:${vehicleId}`],
-    needs: ({ vehicleId }) => [
-      `retirement:${vehicleId}`,
-      vehicleKey(vehicleId),
-    ],
+    needs: needsVehicle,
   }),
-  'document.save': defineOp({
+  'document.save': defineCorrection({
     payload: z.object({
       id: idField,
       vehicleId: idField,
@@ -182,17 +184,29 @@ export const fleetOps = {
       number: shortTextField.nullish(),
       issuer: shortTextField.nullish(),
       photoIds: photoIdsField.nullish(),
+      base: baseField,
     }),
     access,
     describe: ({ kind, expiresOn }) =>
       `${DOCUMENT_NAMES[kind]} until ${spellDate(expiresOn)}`,
-    ...partOfVehicle('document'),
+    makes: ({ id, base }) => (base ? null : `document:${id}`),
+    needs: (document) =>
+      document.base ? [`document:${document.id}`] : needsVehicle(document),
+    corrects: {
+      record: DOCUMENT_RECORD,
+      idOf: ({ id }) => id,
+      values: (document) =>
+        Object.fromEntries(
+          Object.entries(document).filter(([, value]) => value !== null),
+        ),
+    },
   }),
-  'document.remove': defineOp({
-    payload: z.object({ id: idField }),
+  'document.remove': defineCorrection({
+    payload: z.object({ id: idField, base: baseField }),
     access,
     describe: () => 'Remove a document',
-    ...partOfVehicle('document'),
+    needs: ({ id }) => [`document:${id}`],
+    corrects: { record: DOCUMENT_RECORD, idOf: ({ id }) => id, removes: true },
   }),
   'document.require': defineOp({
     payload: z.object({
@@ -203,52 +217,61 @@ export const fleetOps = {
     access,
     describe: ({ kind, required }) =>
       `${DOCUMENT_NAMES[kind]} ${required ? 'required' : 'not required'}`,
-    touches: () => [],
-    needs: ({ vehicleId }) => [vehicleKey(vehicleId)],
+    needs: needsVehicle,
   }),
   'vehicle.take': defineOp({
-    payload: readingEntry.safeExtend({ shootId: idField.nullish() }),
+    payload: readingEntry.safeExtend({
+      shootId: idField.nullish(),
+      /** With no list of shoots at hand: for the shoot that it is booked for that day. */
+      forItsBooking: z.boolean().nullish(),
+    }),
     access,
     describe: ({ km, plate }) =>
       `Take ${plate ?? 'a vehicle'} at ${spellKm(km)}`,
-    ...tripKeys,
+    makes: tripKey,
+    needs: needsVehicle,
+    happensAt: ({ at }) => at,
   }),
   'vehicle.return': defineOp({
     payload: readingEntry.safeExtend({ tripId: idField.nullish() }),
     access,
     describe: ({ km, plate }) =>
       `Return ${plate ?? 'a vehicle'} at ${spellKm(km)}`,
-    ...tripKeys,
+    needs: (entry) => [
+      entry.tripId ? null : tripKey(entry),
+      ...needsVehicle(entry),
+    ],
+    happensAt: ({ at }) => at,
   }),
   'mileage.log': defineOp({
     payload: readingEntry.safeExtend({ id: idField }),
     access,
     describe: ({ km, plate }) =>
       `Mileage${plate ? ` of ${plate}` : ''}: ${spellKm(km)}`,
-    ...partOfVehicle('reading'),
+    ...addsToVehicle('reading'),
   }),
   'mileage.void': defineOp({
     payload: z.object({ id: idField, reason: voidReasonField }),
     access,
     describe: () => 'Void a reading',
-    ...partOfVehicle('reading'),
+    needs: ({ id }) => [`reading:${id}`],
   }),
   'booking.create': defineOp({
     payload: z.object({ ...dayEntry, shootId: idField }),
     access,
     describe: ({ date }) => `Book a vehicle for ${spellDay(date)}`,
-    ...partOfVehicle('booking'),
+    ...addsToVehicle('booking'),
   }),
   'booking.workshop': defineOp({
     payload: z.object(dayEntry),
     access,
     describe: ({ date }) => `Workshop on ${spellDay(date)}`,
-    ...partOfVehicle('booking'),
+    ...addsToVehicle('booking'),
   }),
   'booking.cancel': defineOp({
     payload: z.object({ id: idField }),
     access,
     describe: () => 'Cancel a booking',
-    ...partOfVehicle('booking'),
+    needs: ({ id }) => [`booking:${id}`],
   }),
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 
+import { baseField, singleField } from '../corrections.ts'
 import {
   NAME_LIMIT,
   dateField,
@@ -11,6 +12,7 @@ import { labelCodeField } from '../warehouse/label-codes.ts'
 import { DOCUMENT_KINDS, documentSchema } from './documents.ts'
 import { kmField } from './odometer.ts'
 import { plateField } from './plate.ts'
+import type { RecordKind } from '../corrections.ts'
 
 export const shortTextField = textField.max(
   NAME_LIMIT,
@@ -56,12 +58,39 @@ export const vehicleEntrySchema = z.object({
   odometerKm: kmField.nullish(),
 })
 /** A known vehicle needs only the fields that change. */
-export const vehicleChangesSchema = vehicleEntrySchema.partial({
-  plate: true,
-  model: true,
-  type: true,
-})
+export const vehicleChangesSchema = vehicleEntrySchema
+  .partial({ plate: true, model: true, type: true })
+  .extend({ base: baseField })
 export type VehicleEntry = z.output<typeof vehicleChangesSchema>
+
+export type IdentityName = Exclude<keyof VehicleEntry, 'id' | 'base'>
+
+export const IDENTITY_LABELS: Record<IdentityName, string> = {
+  plate: 'Plate',
+  model: 'Model',
+  type: 'Type',
+  odometerKm: 'Odometer',
+  fuel: 'Fuel',
+  seats: 'Seats',
+  heightCm: 'Height',
+  payloadKg: 'Payload',
+  maxMassKg: 'Maximum mass',
+  cargoLengthCm: 'Cargo length',
+  cargoWidthCm: 'Cargo width',
+  cargoHeightCm: 'Cargo height',
+  vin: 'VIN',
+  firstRegistration: 'First registration',
+  code: 'Label code',
+  assistancePhone: 'Roadside assistance',
+  notes: 'Notes',
+}
+
+export const VEHICLE_RECORD: RecordKind = {
+  name: 'vehicle',
+  groups: Object.entries(IDENTITY_LABELS)
+    .filter(([name]) => name !== 'odometerKm')
+    .map(([name, label]) => singleField(name, label)),
+}
 
 export const bookingSchema = z.object({
   id: z.string(),

@@ -1,7 +1,8 @@
 import { z } from 'zod'
 
 import { spellDay } from '../calendar.ts'
-import { defineOp } from '../contract.ts'
+import { defineCorrection } from '../contract.ts'
+import { baseField } from '../corrections.ts'
 import {
   dateField,
   idField,
@@ -10,10 +11,12 @@ import {
   textField,
   weekField,
 } from '../fields.ts'
+import { DAY_RECORD, dayValuesOf, leavesShootAlone } from './day-record.ts'
 import { spellShift } from './figures.ts'
 import { MEAL_LIMIT_MINUTES, MEAL_RANGE_MESSAGE } from './shift-rules.ts'
 import { dateOfStamp } from './stamp.ts'
 import type { ReadDefinition } from '../contract.ts'
+import type { EnteredDay } from './day-record.ts'
 
 /** The part of a day that its history records. */
 export const dayFactsSchema = z.object({
@@ -132,9 +135,16 @@ export const mealField = z
   .max(MEAL_LIMIT_MINUTES, MEAL_RANGE_MESSAGE)
 
 const LAST_SHOOT = 'workday:last-shoot'
+const WHICH_SHOOT = {
+  code: 'no_earlier_day',
+  message: 'The day that “same shoot” meant may be gone. Pick the shoot.',
+}
+
+const meansLastShoot = (day: EnteredDay): boolean =>
+  day.sameShootAsLast === true && !leavesShootAlone(day)
 
 export const hoursOps = {
-  'workday.save': defineOp({
+  'workday.save': defineCorrection({
     payload: z
       .object({
         id: idField,
@@ -146,6 +156,7 @@ export const hoursOps = {
         shootId: idField.nullish(),
         shootName: nameField.nullish(),
         sameShootAsLast: z.boolean().nullish(),
+        base: baseField,
       })
       .refine(
         (day) =>
@@ -154,21 +165,30 @@ export const hoursOps = {
         'Give exactly one of shootId, shootName and sameShootAsLast',
       ),
     access,
-    restatesRecord: true,
     describe: (day) =>
       `${spellDay(day.date ?? dateOfStamp(day.startAt))}, ${spellShift(day)}`,
-    touches: ({ id }) => [`workday:${id}`, LAST_SHOOT],
-    needs: ({ id, sameShootAsLast }) => [
-      `workday:${id}`,
-      ...(sameShootAsLast ? [LAST_SHOOT] : []),
-    ],
+    makes: (day) => (leavesShootAlone(day) ? null : LAST_SHOOT),
+    needs: (day) => [meansLastShoot(day) ? LAST_SHOOT : null],
+    happensAt: ({ startAt }) => startAt,
+    askInstead: (day) => (meansLastShoot(day) ? WHICH_SHOOT : null),
+    replacesFailed: true,
+    corrects: {
+      record: DAY_RECORD,
+      idOf: ({ id }) => id,
+      values: dayValuesOf,
+      withValues: (day, values) => ({
+        ...day,
+        ...('shootId' in values && { shootName: null, sameShootAsLast: null }),
+        ...values,
+      }),
+    },
   }),
-  'workday.delete': defineOp({
-    payload: z.object({ id: idField }),
+  'workday.delete': defineCorrection({
+    payload: z.object({ id: idField, base: baseField }),
     access,
     describe: () => 'Delete a day',
     doneIfMissing: true,
-    touches: ({ id }) => [`workday:${id}`, LAST_SHOOT],
-    needs: ({ id }) => [`workday:${id}`],
+    replacesFailed: true,
+    corrects: { record: DAY_RECORD, idOf: ({ id }) => id, removes: true },
   }),
 }

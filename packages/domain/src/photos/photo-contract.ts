@@ -59,7 +59,6 @@ export const photoOps = {
     }),
     access: ANY_OWNER_ACCESS,
     describe: ({ photoIds }) => counted(photoIds.length, 'photo'),
-    touches: () => [],
     needs: ({ ownerType, ownerId }) => [`${ownerType}:${ownerId}`],
   }),
 }

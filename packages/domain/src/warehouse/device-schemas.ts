@@ -1,7 +1,9 @@
 import { z } from 'zod'
 
+import { singleField } from '../corrections.ts'
 import { NAME_LIMIT, nameField, textField } from '../fields.ts'
 import { labelCodeField } from './label-codes.ts'
+import type { RecordKind } from '../corrections.ts'
 
 export const DEVICE_TYPES = ['hotspot', 'laptop', 'phone'] as const
 export type DeviceType = (typeof DEVICE_TYPES)[number]
@@ -41,4 +43,20 @@ export function explainNoHandover({
 }: Device): string | null {
   if (status === 'in_stock') return null
   return `${name} is ${status === 'lost' ? 'lost' : `with ${holderName}`}. Recover it first.`
+}
+
+export const DEVICE_RECORD: RecordKind = {
+  name: 'device',
+  groups: [
+    {
+      label: 'Holder',
+      fields: ['status', 'assignedUserId', 'assignedShootId'],
+      format: ({ status, holderName }: Partial<Device>) =>
+        holderName ?? (status === 'lost' ? 'Lost' : 'In stock'),
+    },
+    singleField('type', 'Type'),
+    singleField('name', 'Name'),
+    singleField('serial', 'Serial number'),
+    singleField('code', 'Code'),
+  ],
 }

@@ -1,5 +1,7 @@
 import { z } from 'zod'
 
+import type { RecordKind } from '../corrections.ts'
+
 export const ITEM_KINDS = ['item', 'box', 'group'] as const
 export type ItemKind = (typeof ITEM_KINDS)[number]
 
@@ -78,3 +80,25 @@ export const itemSchema = pieceSchema.extend({
   photoIds: z.array(z.string()),
 })
 export type Item = z.infer<typeof itemSchema>
+
+export function formatMeasurement(measured: Measurement): string {
+  const { lengthCm, widthCm, heightCm, weightKg } = measured
+  const whole = measured.weighedWithContents ? ' with contents' : ''
+  return `${lengthCm} × ${widthCm} × ${heightCm} cm, ${weightKg} kg${whole}`
+}
+
+export const ITEM_RECORD: RecordKind = {
+  name: 'item',
+  groups: [
+    {
+      label: 'Status',
+      fields: ['status'],
+      format: ({ status }: Item) => ITEM_STATUS_LABELS[status],
+    },
+    {
+      label: 'Measurements',
+      fields: Object.keys(measurementSchema.shape),
+      format: formatMeasurement,
+    },
+  ],
+}

@@ -1,14 +1,21 @@
 import { z } from 'zod'
 
-import { defineOp } from '../contract.ts'
+import { defineCorrection, defineOp } from '../contract.ts'
+import { baseField } from '../corrections.ts'
 import { faultSchema } from '../faults/fault-contract.ts'
 import { TEXT_LIMIT, idField, textField } from '../fields.ts'
 import { ANY_OWNER_ACCESS } from '../photos/photo-contract.ts'
-import { deviceDetailsSchema, deviceSchema } from './device-schemas.ts'
 import {
+  DEVICE_RECORD,
+  deviceDetailsSchema,
+  deviceSchema,
+} from './device-schemas.ts'
+import {
+  ITEM_RECORD,
   ITEM_STATUSES,
   ITEM_STATUS_LABELS,
   categorySchema,
+  formatMeasurement,
   itemSchema,
   measurementSchema,
   pieceSchema,
@@ -110,26 +117,45 @@ export const warehouseReads = {
   },
 } satisfies Record<string, ReadDefinition>
 
+const deviceKey = (id: string): string => `device:${id}`
+
 export const warehouseOps = {
-  'item.status': defineOp({
-    payload: z.object({ itemId: idField, status: z.enum(ITEM_STATUSES) }),
+  'item.status': defineCorrection({
+    payload: z.object({
+      itemId: idField,
+      status: z.enum(ITEM_STATUSES),
+      base: baseField,
+    }),
     access: warehouse,
     describe: ({ status }) =>
       `Mark an item as ${ITEM_STATUS_LABELS[status].toLowerCase()}`,
-    touches: ({ itemId }) => [`item:${itemId}`],
+    corrects: {
+      record: ITEM_RECORD,
+      idOf: ({ itemId }) => itemId,
+      withValues: () => null,
+    },
   }),
-  'measurement.save': defineOp({
-    payload: measurementSchema.extend({ itemId: idField }),
+  'measurement.save': defineCorrection({
+    payload: measurementSchema.extend({ itemId: idField, base: baseField }),
     access: warehouse,
-    describe: ({ lengthCm, widthCm, heightCm, weightKg }) =>
-      `Measured ${lengthCm} × ${widthCm} × ${heightCm} cm, ${weightKg} kg`,
-    touches: ({ itemId }) => [`item:${itemId}`],
+    describe: (measured) => `Measured ${formatMeasurement(measured)}`,
+    corrects: {
+      record: ITEM_RECORD,
+      idOf: ({ itemId }) => itemId,
+      values: (measured) => ({
+        ...measured,
+        weighedWithContents: measured.weighedWithContents ?? false,
+      }),
+      withValues: () => null,
+    },
   }),
-  'device.register': defineOp({
-    payload: deviceDetailsSchema.extend({ id: idField }),
+  'device.register': defineCorrection({
+    payload: deviceDetailsSchema.extend({ id: idField, base: baseField }),
     access: tech,
-    describe: ({ name }) => `Register ${name}`,
-    touches: ({ id }) => [`device:${id}`],
+    describe: ({ name, base }) => `${base ? 'Correct' : 'Register'} ${name}`,
+    makes: ({ id, base }) => (base ? null : deviceKey(id)),
+    needs: ({ id, base }) => [base ? deviceKey(id) : null],
+    corrects: { record: DEVICE_RECORD, idOf: ({ id }) => id },
   }),
   'device.assign': defineOp({
     payload: z
@@ -145,12 +171,22 @@ export const warehouseOps = {
     access: tech,
     describe: ({ userId }) =>
       `Hand a device to a ${userId ? 'person' : 'shoot'}`,
-    touches: ({ deviceId }) => [`device:${deviceId}`],
+    needs: ({ deviceId }) => [deviceKey(deviceId)],
   }),
-  'device.recover': defineOp({
-    payload: z.object({ deviceId: idField }),
+  'device.recover': defineCorrection({
+    payload: z.object({ deviceId: idField, base: baseField }),
     access: tech,
     describe: () => 'Recover a device',
-    touches: ({ deviceId }) => [`device:${deviceId}`],
+    needs: ({ deviceId }) => [deviceKey(deviceId)],
+    corrects: {
+      record: DEVICE_RECORD,
+      idOf: ({ deviceId }) => deviceId,
+      values: () => ({
+        status: 'in_stock',
+        assignedUserId: null,
+        assignedShootId: null,
+      }),
+      withValues: () => null,
+    },
   }),
 }

@@ -1,0 +1,161 @@
+import { createSignal } from '../signal.ts'
+import { withStates } from './entry-states.ts'
+import { dropReplacedEntries } from './queue-changes.ts'
+import { readStoredEntry } from './queue-entry.ts'
+import type { Signal } from '../signal.ts'
+import type { QueueEntry, StoredEntry } from './queue-entry.ts'
+
+export interface KeyValueDisk {
+  getAllKeys: () => Promise<readonly string[]>
+  getItem: (key: string) => Promise<string | null>
+  setItem: (key: string, value: string) => Promise<void>
+  removeItem: (key: string) => Promise<void>
+}
+
+export interface QueueOwner {
+  installationId: string
+  userId: string
+}
+
+export interface UnreadableEntry {
+  slot: string
+  text: string
+}
+
+export interface QueueContents {
+  entries: QueueEntry[]
+  unreadable: UnreadableEntry[]
+}
+
+export interface StoreParts {
+  disk: KeyValueDisk
+  owner: QueueOwner
+  deletePhoto: (id: string) => Promise<void>
+}
+
+export type QueueChange = (
+  entries: readonly StoredEntry[],
+) => readonly StoredEntry[]
+
+/** One user's entries on disk. Every change is written before it is shown. */
+export interface QueueStore {
+  contents: Signal<QueueContents>
+  /** A `sent` entry stays in view until `shownUntil` settles. */
+  change: (
+    change: QueueChange,
+    sent?: { entry: QueueEntry; shownUntil: () => Promise<void> },
+  ) => Promise<void>
+  discardUnreadable: (slot: string) => Promise<void>
+  close: () => void
+}
+
+const photoIdsOf = (entries: readonly StoredEntry[]): string[] =>
+  entries.flatMap(({ photos }) => photos.map(({ id }) => id))
+
+export async function openQueueStore({
+  disk,
+  owner,
+  deletePhoto,
+}: StoreParts): Promise<QueueStore> {
+  const prefix = `queue/${owner.installationId}/${owner.userId}/`
+  const texts = new Map<string, string>()
+  const stored = new Map<string, StoredEntry>()
+  const justSent = new Set<QueueEntry>()
+  const contents = createSignal<QueueContents>({ entries: [], unreadable: [] })
+  let lastChange: Promise<unknown> = Promise.resolve()
+  let closed = false
+
+  function publish(): void {
+    contents.set({
+      entries: [...justSent, ...withStates([...stored.values()])],
+      unreadable: [...texts]
+        .filter(([slot]) => !stored.has(slot))
+        .map(([slot, text]) => ({ slot, text })),
+    })
+  }
+
+  function inTurn(work: () => Promise<void>): Promise<void> {
+    const turn = lastChange.then(async () => {
+      // The next sign-in opens the same keys, and must be their only writer.
+      if (closed) throw new Error('Sign in again to save this')
+      await work().finally(publish)
+    })
+    lastChange = turn.catch(() => undefined)
+    return turn
+  }
+
+  function remember(slot: string, text: string | null): void {
+    const entry = readStoredEntry(text ?? '')
+    if (entry) stored.set(slot, { ...entry, slot })
+    else stored.delete(slot)
+    if (text === null) texts.delete(slot)
+    else texts.set(slot, text)
+  }
+
+  async function write(slot: string, entry?: StoredEntry): Promise<void> {
+    const text = entry ? JSON.stringify(entry) : null
+    if (text) await disk.setItem(prefix + slot, text)
+    else await disk.removeItem(prefix + slot)
+    remember(slot, text)
+  }
+
+  /** True if another browser tab has sent or replaced one of them. */
+  async function readAgain(slots: string[]): Promise<boolean> {
+    let hasChanged = false
+    for (const slot of slots.filter((one) => texts.has(one))) {
+      const text = await disk.getItem(prefix + slot)
+      if (text === texts.get(slot)) continue
+      remember(slot, text)
+      hasChanged = true
+    }
+    return hasChanged
+  }
+
+  async function apply(change: QueueChange): Promise<void> {
+    const before = [...stored.values()]
+    const after = dropReplacedEntries(change(before))
+    const kept = new Set(after.map(({ slot }) => slot))
+    const written = after.filter((entry) => stored.get(entry.slot) !== entry)
+    const erased = before.filter(({ slot }) => !kept.has(slot))
+    if (await readAgain([...written, ...erased].map(({ slot }) => slot)))
+      return apply(change)
+    // In this order, an app that is killed halfway has lost nothing.
+    for (const entry of written) await write(entry.slot, entry)
+    for (const { slot } of erased) await write(slot)
+    const photosKept = new Set(photoIdsOf(after))
+    await Promise.allSettled(
+      photoIdsOf(before)
+        .filter((id) => !photosKept.has(id))
+        .map((id) => deletePhoto(id)),
+    )
+  }
+
+  for (const key of await disk.getAllKeys()) {
+    if (key.startsWith(prefix))
+      remember(
+        key.slice(prefix.length),
+        await disk.getItem(key).catch(() => ''),
+      )
+  }
+  // A full disk must not keep the queue from opening.
+  await inTurn(() => apply((entries) => entries)).catch(() => undefined)
+
+  return {
+    contents,
+    change: (change, sent) =>
+      inTurn(async () => {
+        await apply(change)
+        if (!sent) return
+        const shown = { ...sent.entry, state: 'sent', failure: null } as const
+        justSent.add(shown)
+        void sent.shownUntil().finally(() => {
+          justSent.delete(shown)
+          publish()
+        })
+      }),
+    discardUnreadable: (slot) => inTurn(() => write(slot)),
+    close: () => {
+      closed = true
+    },
+  }
+}

@@ -1,0 +1,187 @@
+// An entry changes only what its author changed, and only if that is still as they saw it.
+import { z } from 'zod'
+
+/** Fields of a record, named as in reads. */
+export type Values = Record<string, unknown>
+
+export const baseField = z
+  .record(z.string(), z.unknown())
+  .nullish()
+  .describe('The record’s fields as the author saw them')
+
+export interface HasBase {
+  base?: Values | null
+}
+
+/** Fields that only make sense together, and so are judged together. */
+export interface FieldGroup {
+  label: string
+  fields: readonly string[]
+  /** Gets a stored record, or an entry's values with its `about`. */
+  format: (values: never) => string
+}
+
+export interface RecordKind {
+  name: string
+  groups: readonly FieldGroup[]
+  /** An entry for a removed record is left to its op's own rules. */
+  isRemoved?: (record: never) => boolean
+}
+
+export interface Correction<TPayload = unknown> {
+  record: RecordKind
+  idOf: (payload: TPayload) => string
+  /** What it asks for; by default, the payload. A field that is undefined is left alone. */
+  values?: (payload: TPayload) => Values
+  /** Puts stored values into the payload; by default, under their own names. Null when nothing is left to do. */
+  withValues?: (payload: TPayload, values: Values) => TPayload | null
+  /** It ends the whole record, so all of that must be as its author saw it. */
+  removes?: true
+}
+
+export function singleField(name: string, label: string): FieldGroup {
+  return {
+    label,
+    fields: [name],
+    format: (values: Values) => String(values[name] ?? ''),
+  }
+}
+
+/** Stands for a value that only the server can work out, such as the id of a typed shoot. */
+export function pendingValue(clue: string): { pending: string } {
+  return { pending: clue }
+}
+
+export function isPendingValue(value: unknown): boolean {
+  return typeof value === 'object' && value !== null && 'pending' in value
+}
+
+const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:[\d.]+)?(Z|[+-]\d\d:\d\d)$/
+
+/** Blanks are all alike, and an instant is the same in any offset. */
+function comparable(value: unknown): unknown {
+  if (typeof value === 'string')
+    return INSTANT.test(value) ? Date.parse(value) : value || null
+  if (typeof value !== 'object' || value === null) return value ?? null
+  const parts = Object.entries(value)
+    .sort(([one], [other]) => one.localeCompare(other))
+    .map(([key, part]) => [key, comparable(part)])
+  return parts.length > 0 ? parts : null
+}
+
+export function agreeOn(
+  fields: readonly string[],
+  one: Values,
+  other: Values,
+): boolean {
+  const textOf = (values: Values): string =>
+    JSON.stringify(fields.map((field) => comparable(values[field])))
+  return textOf(one) === textOf(other)
+}
+
+export function pickFields(fields: readonly string[], from: object): Values {
+  return Object.fromEntries(
+    Object.entries(from).filter(
+      ([field, value]) => fields.includes(field) && value !== undefined,
+    ),
+  )
+}
+
+const givenIn = ({ fields }: FieldGroup, values: Values): string[] =>
+  fields.filter((field) => values[field] !== undefined)
+
+/** What a form sends as `base`: the record as it opened. */
+export function baseOf({ groups }: RecordKind, record: object): Values {
+  return pickFields(
+    groups.flatMap(({ fields }) => fields),
+    record,
+  )
+}
+
+export function valuesOf(correction: Correction, payload: HasBase): Values {
+  if (correction.removes) return {}
+  return correction.values?.(payload) ?? { ...payload }
+}
+
+export function formatGroup(group: FieldGroup, values: object): string {
+  return group.format(values as never) || 'Nothing'
+}
+
+function withValues<TPayload extends HasBase>(
+  correction: Correction,
+  payload: TPayload,
+  values: Values,
+): TPayload | null {
+  if (Object.keys(values).length === 0) return payload
+  return correction.withValues
+    ? (correction.withValues(payload, values) as TPayload | null)
+    : { ...payload, ...values }
+}
+
+export interface Merge<TPayload> {
+  /** With the stored values of what the author left alone. Null when nothing is left to do. */
+  payload: TPayload | null
+  /** What both the author and someone else changed. */
+  clashes: FieldGroup[]
+}
+
+export function mergeWithStored<TPayload extends HasBase>(
+  correction: Correction,
+  payload: TPayload,
+  record: object | undefined,
+): Merge<TPayload> {
+  const { base } = payload
+  if (!base || !record || correction.record.isRemoved?.(record as never))
+    return { payload, clashes: [] }
+  const stored = record as Values
+  const wanted = valuesOf(correction, payload)
+  const kept: Values = {}
+  const clashes = correction.record.groups.filter((group) => {
+    const isAsSeen = agreeOn(givenIn(group, base), base, stored)
+    if (correction.removes) return !isAsSeen
+    const asked = givenIn(group, wanted)
+    if (isAsSeen || agreeOn(asked, wanted, stored)) return false
+    const isLeftAlone = agreeOn(asked, wanted, { ...stored, ...base })
+    if (isLeftAlone) Object.assign(kept, pickFields(group.fields, stored))
+    return !isLeftAlone
+  })
+  return { payload: withValues(correction, payload, kept), clashes }
+}
+
+/**
+ * The entry again, once its author has seen the stored values of each clash, and given way on some.
+ * Null when none of their changes is left.
+ */
+export function settleClashes<TPayload extends HasBase>(
+  correction: Correction,
+  payload: TPayload,
+  seen: Values,
+  givenWayTo: Values,
+): TPayload | null {
+  const base = { ...payload.base, ...seen }
+  if (Object.keys(givenWayTo).length === 0) return { ...payload, base }
+  const settled = withValues(correction, { ...payload, base }, givenWayTo)
+  if (!settled || correction.removes) return null
+  const wanted = valuesOf(correction, settled)
+  const changesNothing = correction.record.groups.every((group) =>
+    agreeOn(givenIn(group, wanted), wanted, base),
+  )
+  return changesNothing ? null : settled
+}
+
+/** For an entry that was made on top of one that never arrived: it now carries that one's changes too. */
+export function withBaseOfEarlier<TPayload extends HasBase>(
+  payload: TPayload,
+  earlier: { correction: Correction; payload: HasBase },
+): TPayload {
+  const promised = valuesOf(earlier.correction, earlier.payload)
+  const seen = payload.base ?? {}
+  const base: Values = {}
+  for (const group of earlier.correction.record.groups) {
+    const asked = givenIn(group, promised)
+    const sawPromise = asked.length > 0 && agreeOn(asked, promised, seen)
+    const source = sawPromise ? (earlier.payload.base ?? {}) : seen
+    Object.assign(base, pickFields(group.fields, source))
+  }
+  return { ...payload, base: Object.keys(base).length > 0 ? base : undefined }
+}

@@ -1,0 +1,61 @@
+import { spellDay } from '../calendar.ts'
+import { agreeOn, pendingValue, singleField } from '../corrections.ts'
+import { spellShift } from './figures.ts'
+import { settleShift } from './shift-rules.ts'
+import { dateOfStamp } from './stamp.ts'
+import type { HasBase, RecordKind, Values } from '../corrections.ts'
+import type { Shift } from './figures.ts'
+
+export interface EnteredDay extends Shift, HasBase {
+  date?: string | null
+  note?: string | null
+  shootId?: string | null
+  shootName?: string | null
+  sameShootAsLast?: boolean | null
+}
+
+export const DAY_RECORD: RecordKind = {
+  name: 'workday',
+  isRemoved: ({ deletedAt }: Values) => Boolean(deletedAt),
+  groups: [
+    {
+      label: 'Times',
+      fields: ['date', 'startAt', 'endAt'],
+      format: (day: EnteredDay) =>
+        `${spellDay(day.date ?? dateOfStamp(day.startAt))}, ${spellShift(day)}`,
+    },
+    {
+      label: 'Meal',
+      fields: ['mealMinutes'],
+      format: ({ mealMinutes }: Shift) => `${mealMinutes} min`,
+    },
+    {
+      label: 'Shoot',
+      fields: ['shootId'],
+      format: ({ shootName, about }: Values) =>
+        String(shootName ?? about ?? ''),
+    },
+    singleField('note', 'Note'),
+  ],
+}
+
+function shootValueOf({ shootId, shootName, base }: EnteredDay): unknown {
+  if (shootId) return shootId
+  if (shootName && shootName === base?.shootName) return base.shootId
+  return pendingValue(shootName ?? '')
+}
+
+/** An entered day's fields, named as in reads. */
+export function dayValuesOf(day: EnteredDay): Values {
+  return {
+    ...settleShift(day),
+    date: day.date ?? undefined,
+    note: day.note ?? undefined,
+    shootId: shootValueOf(day),
+  }
+}
+
+export function leavesShootAlone(day: EnteredDay): boolean {
+  const shoot = { shootId: shootValueOf(day) }
+  return agreeOn(['shootId'], shoot, day.base ?? {})
+}
