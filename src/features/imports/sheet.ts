@@ -68,7 +68,7 @@ function namesByHeader(columns: Columns): Map<string, string> {
 }
 
 function readHeader(
-  { number, cells }: TableRow,
+  { number, cells, columnNumbers }: Table['header'],
   columns: Columns,
   problems: Problems,
 ): Field[] {
@@ -78,7 +78,11 @@ function readHeader(
     if (cellText(cell) === '') return
     const header = lineColumn(nameField).read(cell, {})
     if (header instanceof BadCell)
-      return problems.add(number, String(index + 1), header.cause)
+      return problems.add(
+        number,
+        String(columnNumbers?.[index] ?? index + 1),
+        header.cause,
+      )
     const name = names.get(bareWord(header)) ?? header
     const listed = names.has(bareWord(header))
     const column = (listed && columns[name]) || textColumn(textField)
@@ -89,7 +93,7 @@ function readHeader(
   return [...fields.values()]
 }
 
-/** A habit counts only when every cell that shows it agrees. */
+/** A date order or decimal mark is taken from the file only when no cell contradicts it. */
 function learnHabits(rows: TableRow[], fields: Field[]): Habits {
   const shown = new Map<string, Habits>()
   for (const { index, column } of fields) {
@@ -117,7 +121,7 @@ function checkShape({ header, rows }: Table, problems: Problems): void {
   // Some exports end every row but the header with a separator.
   const width =
     named.length + (rows.length > 1 && narrowest > named.length ? 1 : 0)
-  for (const { number, cells } of rows) {
+  for (const { number, cells, strayColumn } of rows) {
     const unnamed = cells.findIndex(
       (cell, index) => !named[index] && cellText(cell) !== '',
     )
@@ -133,8 +137,12 @@ function checkShape({ header, rows }: Table, problems: Problems): void {
         null,
         `Has one cell where the header has ${named.length}. If it is a note, remove it`,
       )
-    else if (unnamed >= 0)
-      problems.add(number, String(unnamed + 1), 'The column has no header')
+    else if (strayColumn || unnamed >= 0)
+      problems.add(
+        number,
+        String(strayColumn ?? unnamed + 1),
+        'The column has no header',
+      )
   }
 }
 

@@ -5,23 +5,29 @@ import { CsvError, parse } from 'csv-parse/sync'
 import iconv from 'iconv-lite'
 import type { InfoRecord } from 'csv-parse/sync'
 
-import { invalidInput } from '@film-crew/domain/refusal'
+import { RefusalError } from '@film-crew/domain/refusal'
+
+import type { Cell } from './workbook-cells.ts'
 
 export const IMPORT_BYTE_LIMIT = 50 * 1024 * 1024
 export const IMPORT_ROW_LIMIT = 200_000
+/** Rows times the header's columns. */
+const WORKBOOK_CELL_LIMIT = 10_000_000
 const HEADER_SEARCH_ROWS = 50
 
-/** Only a workbook has cells other than text. */
-export type Cell = string | number | boolean | Date
+export type { Cell }
 
 export interface TableRow {
   /** As a spreadsheet numbers it. */
   number: number
   cells: Cell[]
+  /** A workbook's first filled column that has no header. Its cell is not among `cells`. */
+  strayColumn?: number
 }
 
 export interface Table {
-  header: TableRow
+  /** A workbook's columns without a header are left out, so it gives the numbers of the others. */
+  header: TableRow & { columnNumbers?: number[] }
   rows: TableRow[]
 }
 
@@ -41,36 +47,44 @@ const CSV_DIALECT = {
   ltrim: true,
 }
 
+const badFile = (code: string, message: string): RefusalError =>
+  new RefusalError(400, code, message)
+const tooLarge = (message: string): RefusalError =>
+  new RefusalError(413, 'too_large', message)
+
 const isFilled = (cells: Cell[]): boolean =>
   cells.some((cell) => typeof cell !== 'string' || cell.trim() !== '')
 
 function checkRowCount(count: number): void {
   if (count > IMPORT_ROW_LIMIT)
-    throw invalidInput(
-      'An import can hold at most 200,000 rows. Split the file.',
-    )
+    throw tooLarge('An import can hold at most 200,000 rows. Split the file.')
 }
 
+function noHeader({ keyName }: TableRequest): RefusalError {
+  return badFile(
+    'no_header',
+    `Found no header row with the column "${keyName}" in the first ${HEADER_SEARCH_ROWS} rows.`,
+  )
+}
+
+/** The first of the rows that look most like the header. */
 function bestHeader<TCandidate extends { cells: Cell[] }>(
   candidates: TCandidate[],
-  { keyName, scoreHeader }: TableRequest,
-): TCandidate {
+  { scoreHeader }: TableRequest,
+): TCandidate | undefined {
   let best: TCandidate | undefined
   let bestScore = 0
   for (const candidate of candidates) {
     const score = scoreHeader(candidate.cells)
     if (score > bestScore) [best, bestScore] = [candidate, score]
   }
-  if (!best)
-    throw invalidInput(
-      `Found no header row with the column "${keyName}" in the first ${HEADER_SEARCH_ROWS} rows.`,
-    )
   return best
 }
 
 function decode(bytes: Buffer, encoding = 'utf-8'): string {
   if (!iconv.encodingExists(encoding))
-    throw invalidInput(
+    throw badFile(
+      'unknown_encoding',
       `--encoding ${String(encoding)} is not known. Try windows-1252 or utf-16.`,
     )
   const text = iconv.decode(bytes, encoding)
@@ -79,7 +93,8 @@ function decode(bytes: Buffer, encoding = 'utf-8'): string {
     : text.includes('\ufffd') ||
       (!/^(utf|ucs)/i.test(encoding) && isUtf8(bytes) && !isAscii(bytes))
   if (garbled || text.includes('\0'))
-    throw invalidInput(
+    throw badFile(
+      'wrong_encoding',
       `The file is not ${encoding} text. Name its encoding, such as --encoding windows-1252, utf-16 or utf-8, or save it as "CSV UTF-8" or .xlsx.`,
     )
   return text
@@ -107,7 +122,7 @@ function headerCandidates(
   })
 }
 
-/** A stray quote runs on to the next one, and makes one cell of what are plainly whole rows. */
+/** An unclosed quote joins whole rows into one cell. */
 function swallowsRows(
   cells: string[],
   delimiter: string,
@@ -121,6 +136,7 @@ function swallowsRows(
 function readCsv(bytes: Buffer, request: TableRequest): Table {
   const csv = Buffer.from(decode(bytes, request.encoding))
   const header = bestHeader(headerCandidates(csv), request)
+  if (!header) throw noHeader(request)
   const rows: TableRow[] = []
   let number = header.number - 1
   try {
@@ -131,7 +147,8 @@ function readCsv(bytes: Buffer, request: TableRequest): Table {
       on_record: (cells: string[], { records, empty_lines }: InfoRecord) => {
         number = header.number - 1 + records + empty_lines
         if (swallowsRows(cells, header.delimiter, header.cells.length))
-          throw invalidInput(
+          throw badFile(
+            'unclosed_quote',
             `Row ${number}: a quote (") is not closed until a later row.`,
           )
         if (records > 1 && isFilled(cells))
@@ -141,7 +158,8 @@ function readCsv(bytes: Buffer, request: TableRequest): Table {
     })
   } catch (error) {
     if (!(error instanceof CsvError)) throw error
-    throw invalidInput(
+    throw badFile(
+      'unclosed_quote',
       `After row ${number}: a quote (") is opened and not closed properly.`,
     )
   }
@@ -153,31 +171,51 @@ async function readWorkbook(
   request: TableRequest,
 ): Promise<Table> {
   const { readWorkbookSheets } = await import('./workbook.ts')
-  const sheets = await readWorkbookSheets(bytes)
-  const candidates = sheets.flatMap(({ sheet, data }) => {
-    const all = data.map((cells, index) => ({
-      number: index + 1,
-      cells: cells.map((cell) => cell ?? ''),
-    }))
-    return all
-      .slice(0, HEADER_SEARCH_ROWS)
-      .map((row) => ({ ...row, sheet, all }))
-  })
-  const header = bestHeader(candidates, request)
+  const candidates = []
+  for (const sheet of await readWorkbookSheets(bytes)) {
+    const firstRows: Required<Omit<Table['header'], 'strayColumn'>>[] = []
+    await sheet.readRows(
+      ({ number, cells }) =>
+        firstRows.push({
+          number,
+          cells: [...cells.values()],
+          columnNumbers: [...cells.keys()],
+        }),
+      HEADER_SEARCH_ROWS,
+    )
+    const best = bestHeader(firstRows, request)
+    if (best) candidates.push({ ...best, sheet })
+  }
+  const chosen = bestHeader(candidates, request)
+  if (!chosen) throw noHeader(request)
+  const { sheet, ...header } = chosen
   const twin = candidates.find(
-    ({ sheet, cells }) =>
-      sheet !== header.sheet &&
-      request.scoreHeader(cells) >=
+    (other) =>
+      other !== chosen &&
+      request.scoreHeader(other.cells) >=
         Math.min(2, request.scoreHeader(header.cells)),
   )
   if (twin)
-    throw invalidInput(
-      `The sheets "${header.sheet}" and "${twin.sheet}" both have these columns. Save each as a file of its own.`,
+    throw badFile(
+      'ambiguous_sheet',
+      `The sheets "${sheet.name}" and "${twin.sheet.name}" both have these columns. Save each as a file of its own.`,
     )
-  const rows = header.all
-    .slice(header.number)
-    .filter(({ cells }) => isFilled(cells))
-  checkRowCount(rows.length)
+
+  const headed = new Set(header.columnNumbers)
+  const rows: TableRow[] = []
+  await sheet.readRows(({ number, cells }) => {
+    if (number <= header.number) return
+    rows.push({
+      number,
+      cells: header.columnNumbers.map((column) => cells.get(column) ?? ''),
+      strayColumn: [...cells.keys()].find((column) => !headed.has(column)),
+    })
+    checkRowCount(rows.length)
+    if (rows.length * headed.size > WORKBOOK_CELL_LIMIT)
+      throw tooLarge(
+        'An import can hold at most 10 million cells. Remove columns, or split the file.',
+      )
+  })
   return { header, rows }
 }
 
@@ -189,14 +227,15 @@ export async function readTableFile(
   const bytes = await buffer(
     createReadStream(path, { end: IMPORT_BYTE_LIMIT, highWaterMark: 1 << 20 }),
   ).catch((error: NodeJS.ErrnoException) => {
-    throw invalidInput(
+    throw badFile(
+      'unreadable_file',
       error.code === 'ENOENT'
         ? `There is no file ${path}`
         : `Cannot read ${path}: ${error.message}`,
     )
   })
   if (bytes.length > IMPORT_BYTE_LIMIT)
-    throw invalidInput('An import can be at most 50 MB. Split the file.')
+    throw tooLarge('An import can be at most 50 MB. Split the file.')
   return /\.(xls[xmb]?|ods|numbers)$/i.test(path)
     ? readWorkbook(bytes, request)
     : readCsv(bytes, request)
