@@ -33,7 +33,8 @@ export function WeekView({
   const axis = axisFor(days)
   const deleted = reading.data?.deleted ?? []
   const totals = totalsByShoot(
-    days.map(({ shoot, workedMinutes, overtimeMinutes = 0 }) => ({
+    days.map(({ date, shoot, workedMinutes, overtimeMinutes = 0 }) => ({
+      date,
       shootId: shootKey(shoot),
       shootName: shoot.name,
       workedMinutes,

@@ -36,6 +36,8 @@ export const workday = pgTable(
     endAt: instant().notNull(),
     endOffset: smallint().notNull(),
     mealMinutes: smallint().notNull(),
+    /** Stamps, so each keeps the offset that it was typed in. */
+    pauses: jsonb().$type<DayFacts['pauses']>().notNull().default([]),
     note: text().notNull(),
     standardDayMinutes: smallint().notNull(),
     minTurnaroundMinutes: smallint().notNull(),

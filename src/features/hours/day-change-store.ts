@@ -1,5 +1,6 @@
 import { and, asc, desc, eq, gt, lte, sql } from 'drizzle-orm'
 
+import { revisionSchema } from '@film-crew/domain/hours/hours-contract'
 import { offsetOf } from '@film-crew/domain/hours/stamp'
 import type {
   DayFacts,
@@ -122,5 +123,7 @@ export async function selectRevisions(
     .leftJoin(person, eq(person.id, userId))
     .where(eq(workdayRevision.workdayId, workdayId))
     .orderBy(asc(workdayRevision.id))
-  return rows.map((row) => ({ ...row, at: row.at.toISOString() }))
+  return rows.map((row) =>
+    revisionSchema.parse({ ...row, at: row.at.toISOString() }),
+  )
 }

@@ -8,6 +8,8 @@ import type { Scope, UserScope } from '#/lib/company.ts'
 import { selectRevisions } from './day-change-store.ts'
 import { requireOwnDay } from './workday-service.ts'
 import {
+  selectDateCount,
+  selectDateTotals,
   selectDayDatedBefore,
   selectDaysDated,
   selectDaysFiltered,
@@ -45,7 +47,12 @@ export async function readTotals(
   { db, user }: UserScope,
   range: ReadQuery<'workdayTotals'>,
 ): Promise<ReadReply<'workdayTotals'>> {
-  return { totals: await selectTotals(db, user.id, range) }
+  const { from, to } = range
+  return {
+    totals: await selectTotals(db, user.id, range),
+    dayCount: await selectDateCount(db, user.id, range),
+    dates: from && to ? await selectDateTotals(db, user.id, { from, to }) : [],
+  }
 }
 
 export async function readRevisions(

@@ -17,12 +17,7 @@ import {
   spellOverlap,
 } from '@film-crew/domain/hours/shift-rules'
 import { dateOfStamp, minutesBetween } from '@film-crew/domain/hours/stamp'
-import {
-  RefusalError,
-  brokenRule,
-  invalidInput,
-  noSuch,
-} from '@film-crew/domain/refusal'
+import { RefusalError, brokenRule, noSuch } from '@film-crew/domain/refusal'
 import type { DayTerms, Shift } from '@film-crew/domain/hours/figures'
 import type { DayFacts, WorkDay } from '@film-crew/domain/hours/hours-contract'
 import type { OpPayload } from '@film-crew/domain/ops'
@@ -116,7 +111,9 @@ function resolveDate(
 ): string {
   const open = datesOpenTo(startAt)
   if (entry.date && !open.includes(entry.date)) {
-    throw invalidInput(
+    throw new RefusalError(
+      400,
+      'date_not_of_start',
       'The date must be the start’s date, or the day before for a start before 06:00',
     )
   }
@@ -154,7 +151,10 @@ export async function saveDay(
   stored: WorkDay | undefined,
 ): Promise<{ day: WorkDay }> {
   const { db, user, now } = scope
-  const shift = settleShift(entry)
+  const shift = settleShift({
+    ...entry,
+    pauses: entry.pauses ?? stored?.pauses,
+  })
   const problem = findShiftProblem(shift, now)
   if (problem) throw new RefusalError(400, problem.code, problem.message)
 

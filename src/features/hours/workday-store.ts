@@ -1,11 +1,23 @@
-import { and, asc, desc, eq, gte, lt, lte, ne, or, sql } from 'drizzle-orm'
+import {
+  and,
+  asc,
+  countDistinct,
+  desc,
+  eq,
+  gte,
+  lt,
+  lte,
+  ne,
+  or,
+  sql,
+} from 'drizzle-orm'
 import type { SQL } from 'drizzle-orm'
 
 import { isShortTurnaround } from '@film-crew/domain/hours/figures'
 import { DAY_MINUTES, MINUTE_MS, stampAt } from '@film-crew/domain/hours/stamp'
 import type { DateRange } from '@film-crew/domain/calendar'
 import type { Shift, ShootTotal } from '@film-crew/domain/hours/figures'
-import type { WorkDay } from '@film-crew/domain/hours/hours-contract'
+import type { DateTotal, WorkDay } from '@film-crew/domain/hours/hours-contract'
 
 import { isLiveDay, workday, workdayRevision } from '#/db/schema/hours.ts'
 import { shoot } from '#/db/schema/shoots.ts'
@@ -156,6 +168,35 @@ export function selectTotals(
     .where(and(eq(workday.userId, userId), isLiveDay, withinDates(range)))
     .groupBy(shoot.id)
     .orderBy(sql`max(${workday.startAt}) desc`)
+}
+
+export async function selectDateCount(
+  db: Db,
+  userId: string,
+  range: Partial<DateRange>,
+): Promise<number> {
+  const [row] = await db
+    .select({ dates: countDistinct(workday.date) })
+    .from(workday)
+    .where(and(eq(workday.userId, userId), isLiveDay, withinDates(range)))
+  return row?.dates ?? 0
+}
+
+export function selectDateTotals(
+  db: Db,
+  userId: string,
+  range: DateRange,
+): Promise<DateTotal[]> {
+  return db
+    .select({
+      date: workday.date,
+      workedMinutes: sql<number>`sum(${workday.workedMinutes})::int`,
+      overtimeMinutes: sql<number>`sum(${workday.overtimeMinutes})::int`,
+    })
+    .from(workday)
+    .where(and(eq(workday.userId, userId), isLiveDay, withinDates(range)))
+    .groupBy(workday.date)
+    .orderBy(asc(workday.date))
 }
 
 export interface DayFilter extends Partial<DateRange> {

@@ -20,7 +20,7 @@ export const DAY_RECORD: RecordKind = {
   groups: [
     {
       label: 'Times',
-      fields: ['date', 'startAt', 'endAt'],
+      fields: ['date', 'startAt', 'endAt', 'pauses'],
       format: (day: EnteredDay) =>
         `${spellDay(day.date ?? dateOfStamp(day.startAt))}, ${spellShift(day)}`,
     },
@@ -47,8 +47,10 @@ function shootValueOf({ shootId, shootName, base }: EnteredDay): unknown {
 
 /** An entered day's fields, named as in reads. */
 export function dayValuesOf(day: EnteredDay): Values {
+  const shift = settleShift(day)
   return {
-    ...settleShift(day),
+    ...shift,
+    pauses: day.pauses ? shift.pauses : undefined,
     date: day.date ?? undefined,
     note: day.note ?? undefined,
     shootId: shootValueOf(day),

@@ -1,8 +1,16 @@
 import { clockOfStamp, minutesBetween } from './stamp.ts'
 
-export interface Shift {
+export interface TimeSpan {
   startAt: string
   endAt: string
+}
+
+export interface ShiftTimes extends TimeSpan {
+  /** Time off the clock between the parts of a split day, earliest first. */
+  pauses?: TimeSpan[] | null
+}
+
+export interface Shift extends ShiftTimes {
   mealMinutes: number
 }
 
@@ -30,8 +38,38 @@ export function termsOfShoot(shoot: {
   }
 }
 
-export function workedIn({ startAt, endAt, mealMinutes }: Shift): number {
-  return minutesBetween(startAt, endAt) - mealMinutes
+/** The stretches on the clock: one for a usual day, and one more for each pause. */
+export function partsOf({ startAt, endAt, pauses }: ShiftTimes): TimeSpan[] {
+  const starts = [startAt, ...(pauses ?? []).map((pause) => pause.endAt)]
+  return starts.map((start, index) => ({
+    startAt: start,
+    endAt: pauses?.[index]?.startAt ?? endAt,
+  }))
+}
+
+/** The reverse of `partsOf`. Takes one part or more, earliest first. */
+export function joinParts(
+  parts: readonly TimeSpan[],
+): TimeSpan & { pauses: TimeSpan[] } {
+  return {
+    startAt: parts[0]?.startAt ?? '',
+    endAt: parts.at(-1)?.endAt ?? '',
+    pauses: parts.slice(1).map((part, index) => ({
+      startAt: parts[index]?.endAt ?? '',
+      endAt: part.startAt,
+    })),
+  }
+}
+
+export function minutesIn(spans: readonly TimeSpan[]): number {
+  return spans.reduce(
+    (sum, { startAt, endAt }) => sum + minutesBetween(startAt, endAt),
+    0,
+  )
+}
+
+export function workedIn(shift: Shift): number {
+  return minutesIn(partsOf(shift)) - shift.mealMinutes
 }
 
 export function overtimeIn(workedMinutes: number, terms: DayTerms): number {
@@ -54,24 +92,25 @@ export function isShortTurnaround(
   )
 }
 
-export function totalsByShoot(
-  days: readonly Omit<ShootTotal, 'dayCount'>[],
-): ShootTotal[] {
-  const totals = new Map<string, ShootTotal>()
-  for (const { shootId, shootName, workedMinutes, overtimeMinutes } of days) {
-    const total = totals.get(shootId) ?? {
+/** "Days" counts dates: two shoots on one date are one day. */
+export function countDates(days: readonly { date: string }[]): number {
+  return new Set(days.map(({ date }) => date)).size
+}
+
+type CountedDay = Omit<ShootTotal, 'dayCount'> & { date: string }
+
+export function totalsByShoot(days: readonly CountedDay[]): ShootTotal[] {
+  const names = new Map(days.map((day) => [day.shootId, day.shootName]))
+  return [...names].map(([shootId, shootName]) => {
+    const own = days.filter((day) => day.shootId === shootId)
+    return {
       shootId,
       shootName,
-      dayCount: 0,
-      workedMinutes: 0,
-      overtimeMinutes: 0,
+      dayCount: countDates(own),
+      workedMinutes: sumOf(own, 'workedMinutes'),
+      overtimeMinutes: sumOf(own, 'overtimeMinutes'),
     }
-    total.dayCount += 1
-    total.workedMinutes += workedMinutes
-    total.overtimeMinutes += overtimeMinutes
-    totals.set(shootId, total)
-  }
-  return [...totals.values()]
+  })
 }
 
 export function sumOf<TKey extends string>(
@@ -86,9 +125,11 @@ export function spellDuration(minutes: number): string {
   return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`
 }
 
-export function spellShift({
-  startAt,
-  endAt,
-}: Omit<Shift, 'mealMinutes'>): string {
-  return `${clockOfStamp(startAt)}–${clockOfStamp(endAt)}`
+/** "08:00–20:30", or "07:00–11:00, 17:00–23:00" for a split day. */
+export function spellShift(times: ShiftTimes): string {
+  return partsOf(times)
+    .map(
+      ({ startAt, endAt }) => `${clockOfStamp(startAt)}–${clockOfStamp(endAt)}`,
+    )
+    .join(', ')
 }

@@ -13,7 +13,11 @@ import {
 } from '../fields.ts'
 import { DAY_RECORD, dayValuesOf, leavesShootAlone } from './day-record.ts'
 import { spellShift } from './figures.ts'
-import { MEAL_LIMIT_MINUTES, MEAL_RANGE_MESSAGE } from './shift-rules.ts'
+import {
+  MEAL_LIMIT_MINUTES,
+  MEAL_RANGE_MESSAGE,
+  PAUSE_LIMIT,
+} from './shift-rules.ts'
 import { dateOfStamp } from './stamp.ts'
 import type { ReadDefinition } from '../contract.ts'
 import type { EnteredDay } from './day-record.ts'
@@ -26,6 +30,10 @@ export const dayFactsSchema = z.object({
   startAt: z.string(),
   endAt: z.string(),
   mealMinutes: z.number(),
+  // Revisions and op answers that 0.1.0 stored have none.
+  pauses: z
+    .array(z.object({ startAt: z.string(), endAt: z.string() }))
+    .default([]),
   note: z.string(),
   standardDayMinutes: z.number(),
   minTurnaroundMinutes: z.number(),
@@ -72,6 +80,13 @@ const totalsSchema = z.array(
   }),
 )
 
+const dateTotalSchema = z.object({
+  date: z.string(),
+  workedMinutes: z.number(),
+  overtimeMinutes: z.number(),
+})
+export type DateTotal = z.infer<typeof dateTotalSchema>
+
 export const savedDaySchema = z.object({ day: workDaySchema })
 
 export const timesheetQuerySchema = z.object({
@@ -111,7 +126,13 @@ export const hoursReads = {
     summary: 'Your totals per shoot between two dates, or for all time',
     access,
     input: z.object({ from: dateField.optional(), to: dateField.optional() }),
-    reply: z.object({ totals: totalsSchema }),
+    reply: z.object({
+      totals: totalsSchema,
+      /** Dates worked, on any shoot. */
+      dayCount: z.number(),
+      /** Each date worked. Empty unless both `from` and `to` are given. */
+      dates: z.array(dateTotalSchema),
+    }),
   },
   workday: {
     path: '/workdays/{id}',
@@ -151,6 +172,11 @@ export const hoursOps = {
         startAt: instantField,
         endAt: instantField,
         mealMinutes: mealField,
+        pauses: z
+          .array(z.object({ startAt: instantField, endAt: instantField }))
+          .max(PAUSE_LIMIT, `A day can have at most ${PAUSE_LIMIT} pauses`)
+          .nullish()
+          .describe('Time off the clock. Left out, the stored pauses stay.'),
         date: dateField.nullish(),
         note: textField.nullish(),
         shootId: idField.nullish(),

@@ -1,5 +1,5 @@
 import { shiftDate, spellDay } from '../calendar.ts'
-import { spellShift } from './figures.ts'
+import { minutesIn, partsOf, spellShift } from './figures.ts'
 import {
   DAY_MINUTES,
   MINUTE_MS,
@@ -8,10 +8,11 @@ import {
   minutesBetween,
   minutesIntoDayOf,
 } from './stamp.ts'
-import type { Shift } from './figures.ts'
+import type { Shift, TimeSpan } from './figures.ts'
 
 export const MEAL_LIMIT_MINUTES = 240
 export const MEAL_RANGE_MESSAGE = `The meal break must be 0 to ${MEAL_LIMIT_MINUTES} minutes`
+export const PAUSE_LIMIT = 10
 const NIGHT_CALL_ENDS = 6 * 60
 
 export interface ShiftProblem {
@@ -20,15 +21,61 @@ export interface ShiftProblem {
   message: string
 }
 
-/** Drops seconds, and reads an end before the start as falling on the next day. */
-export function settleShift({ startAt, endAt, mealMinutes }: Shift): Shift {
+export function byStart(one: TimeSpan, other: TimeSpan): number {
+  return minutesBetween(other.startAt, one.startAt)
+}
+
+/** Drops seconds, sorts the pauses, and reads an end before the start as falling on the next day. */
+export function settleShift({
+  startAt,
+  endAt,
+  mealMinutes,
+  pauses,
+}: Shift): Shift & { pauses: TimeSpan[] } {
   const start = laterBy(startAt, 0)
   const end = laterBy(endAt, 0)
   return {
     startAt: start,
     endAt: minutesBetween(start, end) < 0 ? laterBy(end, DAY_MINUTES) : end,
     mealMinutes,
+    pauses: (pauses ?? [])
+      .map((pause) => ({
+        startAt: laterBy(pause.startAt, 0),
+        endAt: laterBy(pause.endAt, 0),
+      }))
+      .sort(byStart),
   }
+}
+
+const isEmpty = (span: TimeSpan): boolean => minutesIn([span]) <= 0
+
+function findPauseProblem(shift: Shift): ShiftProblem | null {
+  const pauses = shift.pauses ?? []
+  if (pauses.some(isEmpty)) {
+    return {
+      code: 'empty_pause',
+      field: 'end',
+      message: 'A pause must end after it starts',
+    }
+  }
+  const isOutside = ({ startAt, endAt }: TimeSpan): boolean =>
+    minutesBetween(shift.startAt, startAt) <= 0 ||
+    minutesBetween(endAt, shift.endAt) <= 0
+  if (pauses.some(isOutside)) {
+    return {
+      code: 'pause_outside_shift',
+      field: 'end',
+      message: 'A pause must lie inside the shift',
+    }
+  }
+  if (partsOf(shift).some(isEmpty)) {
+    return {
+      code: 'pauses_overlap',
+      field: 'end',
+      message: 'Pauses must be apart from each other',
+    }
+  }
+  return null
 }
 
 export function findShiftProblem(shift: Shift, now: Date): ShiftProblem | null {
@@ -47,7 +94,9 @@ export function findShiftProblem(shift: Shift, now: Date): ShiftProblem | null {
       message: 'A shift can’t be longer than 24 hours',
     }
   }
-  if (shift.mealMinutes >= length) {
+  const pauseProblem = findPauseProblem(shift)
+  if (pauseProblem) return pauseProblem
+  if (shift.mealMinutes >= minutesIn(partsOf(shift))) {
     return {
       code: 'meal_too_long',
       field: 'meal',
@@ -76,7 +125,7 @@ export function datesOpenTo(startAt: string): string[] {
     : [date]
 }
 
-export function shiftsOverlap(one: Shift, other: Shift): boolean {
+export function shiftsOverlap(one: TimeSpan, other: TimeSpan): boolean {
   return (
     minutesBetween(one.startAt, other.endAt) > 0 &&
     minutesBetween(other.startAt, one.endAt) > 0

@@ -1,0 +1,1 @@
+ALTER TABLE "workday" ADD COLUMN "pauses" jsonb DEFAULT '[]'::jsonb NOT NULL;

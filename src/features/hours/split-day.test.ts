@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto'
+import { expect, test } from 'vitest'
+
+import { baseOf } from '@film-crew/domain/corrections'
+import { DAY_RECORD } from '@film-crew/domain/hours/day-record'
+import { spellShift } from '@film-crew/domain/hours/figures'
+import { savedDaySchema } from '@film-crew/domain/hours/hours-contract'
+
+import { serverForFile } from '#/testing/test-server.ts'
+
+const server = serverForFile()
+
+const at = (clock: string) => `2026-05-04T${clock}:00+02:00`
+const span = (text: string) => ({
+  startAt: at(text.slice(0, 5)),
+  endAt: at(text.slice(6)),
+})
+
+async function crewWithDay() {
+  const crew = await server.hire(['hours'])
+  const entry = {
+    id: randomUUID(),
+    shootId: (await server.addShoot()).id,
+    ...span('07:00-23:00'),
+    mealMinutes: 0,
+  }
+  const save = (more = {}) => crew.op('workday.save', { ...entry, ...more })
+  const read = async () => (await crew.get(`/workdays/${entry.id}`)).body.day
+  return { crew, save, read }
+}
+
+test('pauses are off the clock, stay when left out, and go when emptied', async () => {
+  const { crew, save, read } = await crewWithDay()
+  const pauses = [span('11:00-17:00')]
+  await save({ pauses })
+  expect(await read()).toMatchObject({
+    pauses,
+    workedMinutes: 600,
+    overtimeMinutes: 0,
+  })
+
+  await save({ mealMinutes: 30 })
+  expect(await read()).toMatchObject({ pauses, workedMinutes: 570 })
+  await save({ pauses: [span('19:00-20:00'), ...pauses] })
+  expect(spellShift(await read())).toBe('07:00–11:00, 17:00–19:00, 20:00–23:00')
+  const { day } = (await save({ pauses: [] })).body.result
+  expect(day).toMatchObject({ pauses: [], workedMinutes: 960 })
+
+  const { revisions } = (await crew.get(`/workdays/${day.id}/revisions`)).body
+  expect(revisions[0].after.pauses).toEqual(pauses)
+  const { pauses: _pauses, ...released } = day
+  expect(savedDaySchema.parse({ day: released }).day).toEqual(day)
+})
+
+test.each([
+  ['empty_pause', ['12:00-12:00'], 0],
+  ['empty_pause', ['13:00-12:00'], 0],
+  ['pause_outside_shift', ['07:00-08:00'], 0],
+  ['pause_outside_shift', ['22:00-23:30'], 0],
+  ['pauses_overlap', ['10:00-12:00', '11:00-13:00'], 0],
+  ['pauses_overlap', ['10:00-12:00', '12:00-13:00'], 0],
+  ['meal_too_long', ['08:00-22:00'], 120],
+])('%s: %j', async (code, pauses, mealMinutes) => {
+  const { save } = await crewWithDay()
+  expect(await save({ pauses: pauses.map(span), mealMinutes })).toMatchObject({
+    status: 400,
+    body: { code },
+  })
+})
+
+test('a late note keeps a pause added meanwhile, and a late end clashes with it', async () => {
+  const { save, read } = await crewWithDay()
+  await save()
+  const base = baseOf(DAY_RECORD, await read())
+  await save({ pauses: [span('11:00-17:00')] })
+
+  await save({ base, pauses: [], note: 'Rain' })
+  expect(await read()).toMatchObject({ note: 'Rain', workedMinutes: 600 })
+  const late = await save({ base, pauses: [], endAt: at('22:00') })
+  expect(late.body.code).toBe('changed_meanwhile')
+})
+
+test('two shoots on one date are one day', async () => {
+  const { crew, save } = await crewWithDay()
+  await save(span('07:00-11:00'))
+  await save({
+    id: randomUUID(),
+    shootId: (await server.addShoot()).id,
+    ...span('12:00-15:00'),
+  })
+  expect(
+    (await crew.get('/workdays/totals?from=2026-05-01&to=2026-05-31')).body,
+  ).toMatchObject({
+    totals: [{ dayCount: 1 }, { dayCount: 1 }],
+    dayCount: 1,
+    dates: [{ date: '2026-05-04', workedMinutes: 420 }],
+  })
+})
