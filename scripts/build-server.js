@@ -1,5 +1,6 @@
 import { chmod, readFile, readdir, rm } from 'node:fs/promises'
 import { build } from 'esbuild'
+import { tsImport } from 'tsx/esm/api'
 
 const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'))
 
@@ -20,3 +21,9 @@ await build({
   logLevel: 'warning',
 })
 await chmod('dist/film-crew.js', 0o755)
+
+const { emptyDatabaseArchive } = await tsImport(
+  '../src/db/embedded/empty-database.ts',
+  import.meta.url,
+)
+await emptyDatabaseArchive()

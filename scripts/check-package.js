@@ -101,6 +101,12 @@ run(
   { cwd: scratch },
 )
 
+assert.match(
+  readdirSync(join(scratch, 'lib/node_modules/film-crew/dist')).join(),
+  /empty-database/,
+  'The package lacks the empty database that the build makes',
+)
+
 const server = spawn(command, ['serve', '--demo', '--port', '0'], {
   ...outside('data'),
   stdio: ['ignore', 'pipe', 'inherit'],

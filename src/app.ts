@@ -26,6 +26,7 @@ import {
   warehouseOpHandlers,
 } from '#/features/warehouse/warehouse-router.ts'
 import { addTimesheetRoutes } from '#/features/timesheets/timesheet-router.ts'
+import { createHealthCheck } from '#/features/upkeep/health-service.ts'
 import { servePublic } from '#/lib/http.ts'
 import { addWebBuild } from '#/lib/web-build.ts'
 import type { Company } from '#/lib/company.ts'
@@ -45,6 +46,7 @@ export function createApp(
   { log, proxyCount }: { log: Logger; proxyCount: number },
 ): OpenAPIHono {
   const hono = new OpenAPIHono()
+  const health = createHealthCheck(company)
   const api: Api = {
     hono,
     authenticate: (request) => authenticateRequest(company, request),
@@ -81,11 +83,17 @@ export function createApp(
     {
       method: 'get',
       path: '/health',
-      summary: 'Ready, and which installation this is',
+      summary: 'Which installation this is; 503 while it cannot save',
       reply: healthSchema,
     },
     async (request) => {
-      await company.pool.query('select 1')
+      try {
+        await health.check()
+      } catch (err) {
+        log.error({ err }, 'cannot save')
+        const message = 'The server cannot save. Its log has the cause.'
+        return request.json({ code: 'cannot_save', message }, 503)
+      }
       return request.json({
         status: 'ok',
         installationId: company.installationId,
@@ -114,6 +122,7 @@ export function createApp(
   hono.onError((error, request) => {
     if (error instanceof RefusalError)
       return request.json(error.body, error.status)
+    health.noteFailure()
     // Drizzle's own message lists the query's values, which may be private.
     log.error(
       { err: error.cause ?? error, path: request.req.path },

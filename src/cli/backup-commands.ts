@@ -6,9 +6,10 @@ import { counted } from '@film-crew/domain/text'
 
 import { rowCountOf } from '#/features/backup/backup-format.ts'
 import type { Manifest } from '#/features/backup/backup-format.ts'
+import { print } from './output.ts'
 import { isDemo, settingsFor, withCompany } from './with-company.ts'
 
-function spellContents(manifest: Manifest): string {
+function formatContents(manifest: Manifest): string {
   return [
     counted(rowCountOf(manifest, 'person'), 'person', 'people'),
     ...[
@@ -22,46 +23,64 @@ function spellContents(manifest: Manifest): string {
   ].join(', ')
 }
 
+function formatInstant(instant: string): string {
+  return new Date(instant).toLocaleString('en-GB', {
+    dateStyle: 'full',
+    timeStyle: 'long',
+  })
+}
+
+async function backUp(
+  file: string,
+  _options: unknown,
+  command: Command,
+): Promise<void> {
+  const settings = settingsFor(command)
+  // The sample company is made when it is first opened.
+  if (isDemo(command)) await withCompany(command, 'reads', async () => {})
+  const { writeBackup } = await import('#/features/backup/backup-service.ts')
+  const { manifest, missingPhotoCount, savedAs } = await writeBackup(
+    settings,
+    resolve(file),
+  )
+  if (missingPhotoCount > 0)
+    throw invalidInput(
+      `The backup lacks ${counted(missingPhotoCount, 'photo')}, not found in ${settings.dataFolder}. Is FILM_CREW_DATA the server’s folder? It is saved as ${savedAs}, and ${file} is untouched.`,
+    )
+  print(`Saved ${formatContents(manifest)} in ${file}`)
+}
+
+async function restore(
+  file: string,
+  _options: unknown,
+  command: Command,
+): Promise<void> {
+  if (isDemo(command))
+    throw invalidInput(
+      'The sample company holds data, so nothing can be restored into it.',
+    )
+  const { restoreBackup } = await import('#/features/backup/restore-service.ts')
+  const { manifest, missingPhotoCount } = await restoreBackup(
+    settingsFor(command),
+    file,
+  )
+  print(`Restored ${formatContents(manifest)}, as of ${manifest.madeAt}.
+The backup was made on ${formatInstant(manifest.madeAt)}. Entries that reached the server later are not in it.
+Later account changes are undone: a person disabled since can sign in again, and old passwords and permissions are back. Check "film-crew person list", and make those changes again.
+Everyone signs in again; entries that wait on phones are then sent.`)
+  if (missingPhotoCount > 0)
+    console.error(
+      `The backup was made without ${counted(missingPhotoCount, 'photo')}. Copy the old photos folder into the data folder.`,
+    )
+}
+
 export function addBackupCommands(program: Command): void {
   program
     .command('backup <file>')
     .description('save the database and the photos in one file')
-    .action((file: string, _options: unknown, command: Command) =>
-      withCompany(command, 'reads', async (_scope, company) => {
-        const { writeBackup } =
-          await import('#/features/backup/backup-service.ts')
-        const { manifest, missingPhotoCount, savedAs } = await writeBackup(
-          company,
-          resolve(file),
-        )
-        if (missingPhotoCount > 0)
-          throw invalidInput(
-            `The backup lacks ${counted(missingPhotoCount, 'photo')}, not found in ${company.dataFolder}. Is FILM_CREW_DATA the server’s folder? It is saved as ${savedAs}, and ${file} is untouched.`,
-          )
-        console.log(`Saved ${spellContents(manifest)} in ${file}`)
-      }),
-    )
-
+    .action(backUp)
   program
     .command('restore <file>')
     .description('fill an empty database and data folder from a backup')
-    .action(async (file: string, _options: unknown, command: Command) => {
-      if (isDemo(command))
-        throw invalidInput(
-          'The sample company holds data, so nothing can be restored into it.',
-        )
-      const { restoreBackup } =
-        await import('#/features/backup/restore-service.ts')
-      const { manifest, missingPhotoCount } = await restoreBackup(
-        settingsFor(command),
-        file,
-      )
-      console.log(
-        `Restored ${spellContents(manifest)}, as of ${manifest.madeAt}. Everyone signs in again; entries that wait on phones are then sent.`,
-      )
-      if (missingPhotoCount > 0)
-        console.error(
-          `The backup was made without ${counted(missingPhotoCount, 'photo')}. Copy the old photos folder into the data folder.`,
-        )
-    })
+    .action(restore)
 }

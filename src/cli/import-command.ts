@@ -6,13 +6,15 @@ import type { Command } from 'commander'
 
 import { RefusalError } from '@film-crew/domain/refusal'
 
+import { NO_COMPANY } from '#/db/folder-record.ts'
+import { tidyDatabase } from '#/db/upkeep.ts'
 import { openCompany } from '#/lib/company.ts'
 import type { Company } from '#/lib/company.ts'
-import { tidyDatabase } from '#/features/upkeep/upkeep-service.ts'
 import type { ImportKind } from '#/features/imports/import-service.ts'
 import type { DateOrder } from '#/features/imports/typed-date.ts'
 import { createProgressLine } from './progress-line.ts'
-import { settingsFor, withCompany } from './with-company.ts'
+import { print } from './output.ts'
+import { withCompany } from './with-company.ts'
 
 const DECIMAL_MARKS = { point: '.', comma: ',' } as const
 
@@ -64,21 +66,18 @@ async function importFile(
       )
     },
   })
-  let opened = false
   async function storeIn(company: Company): Promise<void> {
-    opened = true
     const lines = await store(company).finally(progress.clear)
-    console.log(lines.join('\n'))
+    print(lines.join('\n'))
     await tidyDatabase(company)
   }
-  // Wrong settings are refused here, so that below only a missing company is.
-  settingsFor(command)
   await withCompany(
     command,
     flags.dryRun ? 'reads' : 'writes',
     (_scope, company) => storeIn(company),
   ).catch((error: unknown) => {
-    if (opened || !(error instanceof RefusalError)) throw error
+    if (!(error instanceof RefusalError && error.code === NO_COMPANY))
+      throw error
     console.error(
       'There is no company here yet, so the file is checked against an empty one.',
     )

@@ -1,4 +1,3 @@
-import { writeFile } from 'node:fs/promises'
 import { Option } from 'commander'
 import type { Command } from 'commander'
 
@@ -7,11 +6,34 @@ import { LABELLED_TYPES } from '@film-crew/domain/warehouse/label-codes'
 import type { LabelledType } from '@film-crew/domain/warehouse/label-codes'
 
 import { chooseLabels } from '#/features/labels/label-service.ts'
+import { print, saveOutput } from './output.ts'
+import { createProgressLine } from './progress-line.ts'
 import { withCompany } from './with-company.ts'
 
 interface LabelOptions {
   out: string
   type?: LabelledType
+}
+
+async function writeLabels(
+  codes: string[],
+  { out, type }: LabelOptions,
+  command: Command,
+): Promise<void> {
+  const labels = await withCompany(command, 'reads', (scope) =>
+    chooseLabels(scope, codes, type),
+  )
+  const { LABELS_PER_SHEET, drawLabelSheets } =
+    await import('#/features/labels/label-sheet.ts')
+  const progress = createProgressLine()
+  const pdf = await drawLabelSheets(labels, (done) =>
+    progress.show('Drawing labels', done, labels.length),
+  ).finally(progress.clear)
+  await saveOutput(out, pdf)
+  const sheets = Math.ceil(labels.length / LABELS_PER_SHEET)
+  print(
+    `Wrote ${counted(labels.length, 'label')} on ${counted(sheets, 'sheet')} to ${out}. Print at actual size.`,
+  )
 }
 
 export function addLabelsCommand(program: Command): void {
@@ -25,16 +47,5 @@ export function addLabelsCommand(program: Command): void {
         LABELLED_TYPES,
       ),
     )
-    .action((codes: string[], { out, type }: LabelOptions, command: Command) =>
-      withCompany(command, 'reads', async (scope) => {
-        const labels = await chooseLabels(scope, codes, type)
-        const { LABELS_PER_SHEET, drawLabelSheets } =
-          await import('#/features/labels/label-sheet.ts')
-        await writeFile(out, await drawLabelSheets(labels))
-        const sheets = Math.ceil(labels.length / LABELS_PER_SHEET)
-        console.log(
-          `Wrote ${counted(labels.length, 'label')} on ${counted(sheets, 'sheet')} to ${out}. Print at actual size.`,
-        )
-      }),
-    )
+    .action(writeLabels)
 }

@@ -12,6 +12,7 @@ import {
   sealPassword,
   setPersonDisabled,
 } from '#/features/accounts/person-service.ts'
+import { print } from './output.ts'
 import { withCompany } from './with-company.ts'
 
 interface PasswordOptions {
@@ -36,7 +37,7 @@ async function choosePassword({
   return { password, notice: `\nPassword: ${password}` }
 }
 
-const spellPermissions = (permissions: string[]): string =>
+const formatPermissions = (permissions: string[]): string =>
   permissions.join(', ') || 'none'
 
 export function addPersonCommand(program: Command): void {
@@ -69,8 +70,8 @@ export function addPersonCommand(program: Command): void {
             { email, name: options.name, permissions },
             sealed,
           )
-          console.log(
-            `Added ${added.name} <${added.email}>: ${spellPermissions(permissions)}${notice}`,
+          print(
+            `Added ${added.name} <${added.email}>: ${formatPermissions(permissions)}${notice}`,
           )
         })
       },
@@ -89,7 +90,7 @@ export function addPersonCommand(program: Command): void {
             await requirePersonByEmail(scope, email),
             password,
           )
-          console.log(`Changed the password of ${email}${notice}`)
+          print(`Changed the password of ${email}${notice}`)
         })
       },
     )
@@ -106,7 +107,7 @@ export function addPersonCommand(program: Command): void {
             (await requirePersonByEmail(scope, email)).id,
             { permissions },
           )
-          console.log(`${email}: ${spellPermissions(permissions)}`)
+          print(`${email}: ${formatPermissions(permissions)}`)
         }),
     )
 
@@ -128,7 +129,7 @@ export function addPersonCommand(program: Command): void {
             (await requirePersonByEmail(scope, email)).id,
             disabled,
           )
-          console.log(`${email} is ${verb}d`)
+          print(`${email} is ${verb}d`)
         }),
       )
   }
@@ -141,8 +142,8 @@ export function addPersonCommand(program: Command): void {
         for (const { email, name, permissions, disabled } of await listPeople(
           scope,
         )) {
-          console.log(
-            `${email}\t${name}\t${disabled ? 'disabled' : spellPermissions(permissions)}`,
+          print(
+            `${email}\t${name}\t${disabled ? 'disabled' : formatPermissions(permissions)}`,
           )
         }
       }),

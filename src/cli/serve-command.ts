@@ -7,6 +7,7 @@ import type { Command } from 'commander'
 
 import { startUpkeep } from '#/features/upkeep/upkeep-service.ts'
 import { openCompany } from '#/lib/company.ts'
+import { print } from './output.ts'
 import { isDemo, settingsFor } from './with-company.ts'
 
 const SHUTDOWN_GRACE_MS = 5000
@@ -18,12 +19,12 @@ function portNumber(typed: string): number {
 }
 
 async function drain(server: Server): Promise<void> {
-  const impatience = setTimeout(
+  const deadline = setTimeout(
     () => server.closeAllConnections(),
     SHUTDOWN_GRACE_MS,
   )
   await once(server.close(), 'close')
-  clearTimeout(impatience)
+  clearTimeout(deadline)
 }
 
 async function runServer(
@@ -42,7 +43,7 @@ async function runServer(
         ? 'warn'
         : settings.logLevel,
   })
-  const company = await openCompany({ ...settings, mustOwn: true })
+  const company = await openCompany({ ...settings, isServer: true })
   const upkeep = startUpkeep(company, (err) =>
     log.error({ err }, 'upkeep failed'),
   )
@@ -67,7 +68,7 @@ async function runServer(
     const lines = [
       `Film Crew is serving at ${address}`,
       `Data folder: ${company.dataFolder}`,
-      `Database: ${company.isEmbedded ? 'embedded, in that folder' : 'PostgreSQL'}`,
+      `Database: ${settings.databaseUrl ? 'PostgreSQL' : 'embedded, in that folder'}`,
       `Time zone: ${company.timeZone}`,
       ...(signIns.length > 0 ? ['', 'Sample sign-ins:'] : []),
       ...signIns.map(
@@ -75,7 +76,7 @@ async function runServer(
           `  ${email.padEnd(24)}${password}  ${permissions.join(', ')}`,
       ),
     ]
-    console.log(lines.join('\n'))
+    print(lines.join('\n'))
 
     await stopAsked
     await drain(server)

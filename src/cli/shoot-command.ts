@@ -10,6 +10,7 @@ import {
   saveShoot,
 } from '#/features/shoots/shoot-service.ts'
 import { dateOption, hoursOption } from './option-values.ts'
+import { print } from './output.ts'
 import { withCompany } from './with-company.ts'
 
 interface ShootOptions {
@@ -18,7 +19,7 @@ interface ShootOptions {
   subprojects?: string
 }
 
-function spellShoot({
+function formatShoot({
   name,
   standardDayHours,
   minTurnaroundHours,
@@ -51,8 +52,8 @@ export function addShootCommand(program: Command): void {
         const subprojects = options.subprojects
           ?.split('|')
           .filter((one) => one.trim() !== '')
-        console.log(
-          spellShoot(
+        print(
+          formatShoot(
             await saveShoot(scope, {
               ...options,
               name,
@@ -72,8 +73,8 @@ export function addShootCommand(program: Command): void {
     .action((name: string, _options: unknown, command: Command) =>
       withCompany(command, 'reads', async (scope) => {
         const stored = await requireShootByName(scope, name)
-        console.log(
-          spellShoot(
+        print(
+          formatShoot(
             await saveShoot(scope, { name: stored.name, active: false }),
           ),
         )
@@ -90,9 +91,7 @@ export function addShootCommand(program: Command): void {
       withCompany(command, 'reads', async (scope) => {
         const stored = await requireShootByName(scope, name)
         const changed = await recalculateShoot(scope, stored, from)
-        console.log(
-          `${spellShoot(stored)}\nRecalculated ${counted(changed, 'day')}`,
-        )
+        print(`${formatShoot(stored)}\nRecalculated ${counted(changed, 'day')}`)
       }),
     )
 
@@ -101,7 +100,7 @@ export function addShootCommand(program: Command): void {
     .description('list every shoot')
     .action((_options: unknown, command: Command) =>
       withCompany(command, 'reads', async (scope) => {
-        for (const one of await listShoots(scope)) console.log(spellShoot(one))
+        for (const one of await listShoots(scope)) print(formatShoot(one))
       }),
     )
 }

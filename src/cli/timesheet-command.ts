@@ -1,4 +1,3 @@
-import { writeFile } from 'node:fs/promises'
 import { Option } from 'commander'
 import type { Command } from 'commander'
 
@@ -11,6 +10,7 @@ import {
 import { requireShootByName } from '#/features/shoots/shoot-service.ts'
 import { makeTimesheet } from '#/features/timesheets/timesheet-service.ts'
 import { dateOption } from './option-values.ts'
+import { saveOutput, writeOutput } from './output.ts'
 import { withCompany } from './with-company.ts'
 
 interface TimesheetOptions {
@@ -23,28 +23,28 @@ interface TimesheetOptions {
   out?: string
 }
 
-function writeTimesheet(
+async function writeTimesheet(
   { shoot, person, out, format: asked, ...dates }: TimesheetOptions,
   command: Command,
 ): Promise<void> {
   const format = asked ?? (out?.toLowerCase().endsWith('.pdf') ? 'pdf' : 'csv')
   if (format === 'pdf' && !out && process.stdout.isTTY)
     throw invalidInput('Name a file for the PDF with --out')
-  return withCompany(command, 'reads', async (scope) => {
+  const file = await withCompany(command, 'reads', async (scope) => {
     const people = person
       ? [await requirePersonByEmail(scope, person)]
       : await listPeople(scope)
     const shootId = shoot
       ? (await requireShootByName(scope, shoot)).id
       : undefined
-    const file = await makeTimesheet(scope, people, {
+    return makeTimesheet(scope, people, {
       ...dates,
       shootId,
       format,
     })
-    if (out) await writeFile(out, file)
-    else process.stdout.write(file)
   })
+  if (out) await saveOutput(out, file)
+  else writeOutput(file)
 }
 
 export function addTimesheetCommand(program: Command): void {

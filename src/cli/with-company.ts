@@ -13,23 +13,28 @@ export function settingsFor(command: Command): Settings {
   return readSettings({ demo: isDemo(command) })
 }
 
-/** `reads` refuses a folder with no database; `writes` makes one. */
-export async function withCompany(
+/** `reads` refuses to start a new company. The database is closed when this returns, so do slow work after it. */
+export async function withCompany<TResult>(
   command: Command,
   intent: 'reads' | 'writes',
-  work: (scope: Scope, company: Company) => Promise<void>,
-): Promise<void> {
+  work: (scope: Scope, company: Company) => Promise<TResult>,
+): Promise<TResult> {
   const demo = isDemo(command)
+  const settings = settingsFor(command)
   const company = await openCompany({
-    ...settingsFor(command),
+    ...settings,
     mustExist: intent === 'reads' && !demo,
+    onCreated: () => {
+      if (!demo)
+        console.error(`Started a new company in ${settings.dataFolder}`)
+    },
   })
   try {
     if (demo)
       await (
         await import('#/sample/sample-company.ts')
       ).ensureSampleCompany(company)
-    await work(scopeOf(company), company)
+    return await work(scopeOf(company), company)
   } finally {
     await company.close()
   }

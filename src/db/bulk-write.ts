@@ -15,7 +15,7 @@ type Row = Record<string, unknown>
 function statementsFor(
   table: PgTable,
   rows: Row[],
-  spell: (
+  toSql: (
     target: string,
     source: string,
     fields: { column: string; given: string; key: string }[],
@@ -44,7 +44,7 @@ function statementsFor(
     })
     const source = `json_to_recordset($1) as given(${fields.map(({ definition }) => definition).join()})`
     return {
-      text: spell(pg.escapeIdentifier(getTableName(table)), source, fields),
+      text: toSql(pg.escapeIdentifier(getTableName(table)), source, fields),
       rows: JSON.stringify(group),
     }
   })

@@ -3,16 +3,16 @@ import { sql } from 'drizzle-orm'
 import pg from 'pg'
 
 import { drizzleOn } from './dialect.ts'
+import { inClientTransaction } from './transaction.ts'
 import type { BulkStatement } from './bulk-write.ts'
 import type { Db, OpenDatabase } from './database.ts'
 
-// The embedded database has one session, so one long transaction would stall every phone. There, a long
-// write is first copied to a journal and accepted in one commit, which is the moment of "all or none".
-// Its slices then go in one by one, between the phones' requests. If the command dies meanwhile, the
-// server or the next command finishes the work. Nothing may then stand in a slice's way, so bulk writes take
-// turns, and the keys that waiting slices claim are refused to everyone else.
+// The embedded database has one session, so one long transaction would stall every phone. A long write is
+// therefore copied to a journal and accepted in one commit, then applied slice by slice between the phones'
+// requests. If the command dies, the server or the next command finishes it. An accepted slice must not
+// fail, so bulk writes run one at a time, and the keys that it will store are refused to everyone else.
 
-/** Statements that commit together and take a few dozen milliseconds. A slice may lean on earlier ones. */
+/** Statements that commit together and take a few dozen milliseconds. A slice may depend on earlier ones. */
 export type Slice = BulkStatement[]
 
 export interface BulkWrite {
@@ -26,7 +26,7 @@ export interface WriteWatcher {
   afterSlice?: () => void
 }
 
-/** So few are one transaction, which no phone would notice. */
+/** Up to this many slices go in one transaction, which is too short for a phone to notice. */
 const BRIEF_SLICES = 4
 const CLAIMS_PER_SLICE = 20_000
 
@@ -46,27 +46,6 @@ const CREATE_JOURNAL = `
 const STAGE_SLICE =
   'insert into journal.slice (write_id, statements, claims) values ($1, $2, $3)'
 
-export async function inClientTransaction<TResult>(
-  pool: pg.Pool,
-  work: (client: pg.PoolClient) => Promise<TResult>,
-  begin = 'begin',
-): Promise<TResult> {
-  const client = await pool.connect()
-  try {
-    await client.query(begin)
-    const result = await work(client)
-    await client.query('commit')
-    client.release()
-    return result
-  } catch (error) {
-    await client.query('rollback').then(
-      () => client.release(),
-      () => client.release(true),
-    )
-    throw error
-  }
-}
-
 function isConflict(error: unknown): boolean {
   return error instanceof pg.DatabaseError && !!error.code?.startsWith('23')
 }
@@ -75,12 +54,16 @@ async function runSlice(client: pg.PoolClient, slice: Slice): Promise<void> {
   for (const { text, rows } of slice) await client.query(text, [rows])
 }
 
-/** Where the journal stands, or null when no accepted write is unfinished. */
-export async function nextSlicePosition(pool: pg.Pool): Promise<string | null> {
-  const journal = await pool.query(
+async function hasJournal(pool: pg.Pool): Promise<boolean> {
+  const { rowCount } = await pool.query(
     `select where to_regclass('journal.slice') is not null`,
   )
-  if (journal.rowCount === 0) return null
+  return rowCount === 1
+}
+
+/** Where the journal stands, or null when no accepted write is unfinished. */
+export async function nextSlicePosition(pool: pg.Pool): Promise<string | null> {
+  if (!(await hasJournal(pool))) return null
   const { rows } = await pool.query<{ next: string | null }>(
     'select min(position) as next from journal.slice where accepted',
   )
@@ -116,6 +99,11 @@ export async function finishLongWrites(
 ): Promise<void> {
   if ((await nextSlicePosition(pool)) === null) return
   while (await applyNextSlice(pool)) afterSlice?.()
+}
+
+/** Removes what commands that were killed before acceptance had copied to the journal. */
+export async function clearAbandonedSlices(pool: pg.Pool): Promise<void> {
+  if (!(await hasJournal(pool))) return
   await pool.query(
     `delete from journal.slice where not accepted and staged_at < now() - interval '1 day'`,
   )

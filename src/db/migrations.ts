@@ -3,11 +3,16 @@ import type { MigrationMeta } from 'drizzle-orm/migrator'
 import type pg from 'pg'
 
 import { MIGRATIONS_FOLDER } from '#/lib/package-files.ts'
+import { finishLongWrites } from './long-write.ts'
+import { inClientTransaction } from './transaction.ts'
 
 // Drizzle's files and ledger, without its migrator, which commits by itself and can't stop part-way:
 // a restore migrates to the backup's level, loads it and migrates on, all in one transaction.
 
 const MIGRATION_LOCK = 7_141_027
+
+/** In a released migration, but nothing ever used it, and a later one drops it. */
+const SKIPPED_STATEMENT = 'CREATE EXTENSION IF NOT EXISTS pg_trgm;'
 
 const shippedMigrations = (): MigrationMeta[] =>
   readMigrationFiles({ migrationsFolder: MIGRATIONS_FOLDER })
@@ -51,10 +56,20 @@ export async function applyMigrations(
     )
   for (const { folderMillis, sql, hash } of shippedMigrations()) {
     if (folderMillis <= last || folderMillis > through) continue
-    for (const statement of sql) await client.query(statement)
+    for (const statement of sql)
+      if (statement.trim() !== SKIPPED_STATEMENT) await client.query(statement)
     await client.query(
       'insert into drizzle.__drizzle_migrations (hash, created_at) values ($1, $2)',
       [hash, folderMillis],
     )
   }
+}
+
+export async function migrateDatabase(pool: pg.Pool): Promise<void> {
+  // A waiting import's SQL was written for the tables as they are now.
+  await finishLongWrites(pool)
+  await inClientTransaction(pool, async (client) => {
+    await lockMigrations(client)
+    await applyMigrations(client)
+  })
 }

@@ -1,13 +1,17 @@
 import { existsSync } from 'node:fs'
-import { join } from 'node:path'
 import { TZDate } from '@date-fns/tz'
-import { ne, sql } from 'drizzle-orm'
+import { ne } from 'drizzle-orm'
 
 import { localDateOf } from '@film-crew/domain/calendar'
-import { invalidInput } from '@film-crew/domain/refusal'
 import type { User } from '@film-crew/domain/accounts/account-contract'
 
-import { connectDatabase, migrateDatabase, onlyRow } from '#/db/database.ts'
+import { connectDatabase, onlyRow } from '#/db/database.ts'
+import {
+  checkDatabase,
+  checkFolder,
+  recordDatabase,
+} from '#/db/folder-record.ts'
+import { migrateDatabase } from '#/db/migrations.ts'
 import { installation } from '#/db/schema/installation.ts'
 import type { DatabaseOptions, Db, OpenDatabase } from '#/db/database.ts'
 
@@ -38,6 +42,8 @@ export interface CompanyOptions extends DatabaseOptions {
   timeZone?: string
   /** For commands that only read: an empty answer from a mistyped folder would look like a true one. */
   mustExist?: boolean
+  /** Called when there was no company, and one has been started. */
+  onCreated?: () => void
   clock?: () => Date
 }
 
@@ -70,17 +76,10 @@ export function companyMidnight(
   return new Date(new TZDate(year, month - 1, day, timeZone).getTime())
 }
 
-async function hasTables(db: Db): Promise<boolean> {
-  const { rows } = await db.execute(
-    sql`select 1 where to_regclass('installation') is not null`,
-  )
-  return rows.length > 0
-}
-
 /** Only a server moves a company to another zone: a report run with a stray setting must not. */
 async function setUpInstallation(
   db: Db,
-  { timeZone, mustOwn: isServer }: CompanyOptions,
+  { timeZone, isServer }: CompanyOptions,
 ): Promise<void> {
   await db
     .insert(installation)
@@ -109,26 +108,18 @@ export async function readInstallation(
 }
 
 export async function openCompany(options: CompanyOptions): Promise<Company> {
-  const {
-    dataFolder,
-    databaseUrl,
-    mustExist,
-    clock = () => new Date(),
-  } = options
-  if (mustExist && !databaseUrl && !existsSync(join(dataFolder, 'database'))) {
-    throw invalidInput(
-      `There is no database in ${dataFolder}. Set FILM_CREW_DATA to the company’s data folder.`,
-    )
-  }
+  const { dataFolder, mustExist = false, clock = () => new Date() } = options
+  await checkFolder(options, mustExist)
   const database = await connectDatabase(options)
   try {
-    if (mustExist && !(await hasTables(database.db))) {
-      throw invalidInput(
-        'That database holds no company. Check DATABASE_URL and FILM_CREW_DATA.',
-      )
-    }
-    await migrateDatabase(database)
+    const existed = await checkDatabase(options, database.pool, mustExist)
+    await migrateDatabase(database.pool)
     await setUpInstallation(database.db, options)
+    // A command can't tell whether an embedded database of 0.1.0 is stale, so it records nothing.
+    const usesPostgres = options.databaseUrl && existsSync(dataFolder)
+    if (!options.inMemory && (options.isServer || !existed || usesPostgres))
+      await recordDatabase(options, database.pool)
+    if (!existed) options.onCreated?.()
     const stored = await readInstallation(database.db)
     return { ...database, ...stored, dataFolder, clock }
   } catch (error) {

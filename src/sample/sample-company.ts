@@ -28,7 +28,7 @@ async function addSampleCast(
   scope: Scope,
   signIns: SampleSignIn[],
 ): Promise<SampleCast> {
-  async function hire(
+  async function addRole(
     role: string,
     name: string,
     permissions: Permission[],
@@ -47,19 +47,19 @@ async function addSampleCast(
   }
   return {
     people: {
-      all: await hire('all', 'Sample Producer', [
+      all: await addRole('all', 'Sample Producer', [
         'hours',
         'warehouse',
         'fleet',
         'tech',
       ]),
-      crew: await hire('crew', 'Sample Crew', ['hours']),
-      warehouse: await hire('warehouse', 'Sample Storekeeper', [
+      crew: await addRole('crew', 'Sample Crew', ['hours']),
+      warehouse: await addRole('warehouse', 'Sample Storekeeper', [
         'hours',
         'warehouse',
       ]),
-      fleet: await hire('fleet', 'Sample Driver', ['hours', 'fleet']),
-      tech: await hire('tech', 'Sample Technician', ['tech']),
+      fleet: await addRole('fleet', 'Sample Driver', ['hours', 'fleet']),
+      tech: await addRole('tech', 'Sample Technician', ['tech']),
     },
     shoots: {
       feature: await saveShoot(scope, {

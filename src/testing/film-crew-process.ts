@@ -31,8 +31,13 @@ function launch(args: string[], env: CommandEnv, wrapper: string[] = []) {
   })
 }
 
-export async function runFilmCrew(args: string[], env: CommandEnv, input = '') {
-  const child = launch(args, env)
+export async function runFilmCrew(
+  args: string[],
+  env: CommandEnv,
+  input = '',
+  wrapper: string[] = [],
+) {
+  const child = launch(args, env, wrapper)
   child.stdin.end(input)
   const [stdout, stderr, [code]] = await Promise.all([
     text(child.stdout),

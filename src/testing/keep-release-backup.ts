@@ -78,9 +78,9 @@ const people = []
 for (const signIn of signIns) people.push(await viewsOf(signIn))
 
 fs.mkdirSync(RELEASED_FOLDER, { recursive: true })
-const { manifest } = await writeBackup(company, file)
+const { manifest } = await writeBackup({ dataFolder }, file)
 const views: ReleasedViews = {
-  madeAt: manifest.madeAt,
+  madeAt: now.toISOString(),
   installationId: company.installationId,
   rowCounts: Object.fromEntries(
     manifest.tables.map(({ name, rowCount }) => [name, rowCount]),

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
 
 import { connectDatabase } from '#/db/database.ts'
-import { inClientTransaction } from '#/db/long-write.ts'
+import { inClientTransaction } from '#/db/transaction.ts'
 import { listPhotoFiles } from '#/features/backup/backup-files.ts'
 import { SIGN_IN_TABLES } from '#/features/backup/backup-service.ts'
 import { selectTableShapes } from '#/features/backup/backup-store.ts'

@@ -75,7 +75,7 @@ test('commands started together on a new folder lose nothing', async () => {
       runFilmCrew(['shoot', 'add', name], env),
     ),
   )
-  expect(runs.map(({ stderr }) => stderr)).toEqual(['', '', '', ''])
+  expect(runs.map(({ code }) => code)).toEqual([0, 0, 0, 0])
   expect(
     (await runFilmCrew(['shoot', 'list'], env)).stdout.match(/^\w/gm),
   ).toEqual(['A', 'B', 'C', 'D'])
@@ -138,7 +138,7 @@ test('a server waits for a long command to finish with the database', async () =
   const options = { dataFolder: join(scratch, 'waited'), inMemory: true }
   const command = await connectDatabase(options)
   const said = vi.spyOn(console, 'error').mockReturnValue()
-  const starting = connectDatabase({ ...options, mustOwn: true })
+  const starting = connectDatabase({ ...options, isServer: true })
   await vi.waitUntil(() => said.mock.calls.length > 0, { timeout: 30_000 })
   vi.setSystemTime(Date.now() + 60_000)
   await new Promise((resume) => setTimeout(resume, 600))

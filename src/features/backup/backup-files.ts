@@ -1,54 +1,11 @@
-import { rmSync } from 'node:fs'
-import {
-  mkdir,
-  mkdtemp,
-  open,
-  readFile,
-  readdir,
-  rm,
-  stat,
-} from 'node:fs/promises'
-import { constants } from 'node:os'
+import { createReadStream } from 'node:fs'
+import { readFile, readdir } from 'node:fs/promises'
 import { join, relative } from 'node:path'
+import { text } from 'node:stream/consumers'
+import { Parser } from 'tar'
 
 import { tableFileOf } from './backup-format.ts'
 import type { Manifest } from './backup-format.ts'
-
-const WORKBENCH_PREFIX = 'workbench-'
-const ABANDONED_MS = 24 * 60 * 60_000
-
-/** Removes the path when the work ends, also if it is interrupted. */
-export async function removingAfter<TResult>(
-  path: string,
-  work: () => Promise<TResult>,
-): Promise<TResult> {
-  const remove = (): void => rmSync(path, { recursive: true, force: true })
-  const leave = (signal: NodeJS.Signals): void =>
-    process.exit(128 + constants.signals[signal])
-  process.on('exit', remove).on('SIGINT', leave).on('SIGTERM', leave)
-  try {
-    return await work()
-  } finally {
-    process.off('exit', remove).off('SIGINT', leave).off('SIGTERM', leave)
-    remove()
-  }
-}
-
-/** A scratch folder inside the data folder, which is private, on a real disk, and a rename away from the photos. */
-export async function onWorkbench<TResult>(
-  dataFolder: string,
-  work: (workbench: string) => Promise<TResult>,
-): Promise<TResult> {
-  await mkdir(dataFolder, { recursive: true })
-  for (const name of await readdir(dataFolder)) {
-    if (!name.startsWith(WORKBENCH_PREFIX)) continue
-    const found = await stat(join(dataFolder, name)).catch(() => null)
-    if (found && found.mtimeMs < Date.now() - ABANDONED_MS)
-      await rm(join(dataFolder, name), { recursive: true, force: true })
-  }
-  const workbench = await mkdtemp(join(dataFolder, WORKBENCH_PREFIX))
-  return removingAfter(workbench, () => work(workbench))
-}
 
 /** Relative paths. An upload that is still being written ends in .tmp. */
 export async function listPhotoFiles(folder: string): Promise<string[]> {
@@ -65,26 +22,45 @@ export async function listPhotoFiles(folder: string): Promise<string[]> {
     .sort()
 }
 
-export async function flushToDisk(path: string): Promise<void> {
-  const handle = await open(path)
-  await handle.sync().finally(() => handle.close())
-}
-
-/** How many of the saved photo rows have no picture among these files. */
-export async function countMissingPhotos(
-  workbench: string,
-  { tables }: Manifest,
-  files: string[],
-): Promise<number> {
-  const idAt = tables
-    .find(({ name }) => name === 'photo')
-    ?.columns.indexOf('id')
-  if (idAt === undefined) return 0
-  const present = new Set(files)
-  const lines = (await readFile(join(workbench, tableFileOf('photo')), 'utf8'))
+/** The `id` of each row of a table in an unpacked backup. */
+export async function readSavedIds(
+  folder: string,
+  { tables }: Pick<Manifest, 'tables'>,
+  table: string,
+): Promise<string[]> {
+  const idAt = tables.find(({ name }) => name === table)?.columns.indexOf('id')
+  if (idAt === undefined) return []
+  return (await readFile(join(folder, tableFileOf(table)), 'utf8'))
     .split('\n')
     .filter(Boolean)
-  return lines.filter(
-    (line) => !present.has(`${(JSON.parse(line) as string[])[idAt]}.jpg`),
-  ).length
+    .flatMap((line) => (JSON.parse(line) as string[])[idAt] ?? [])
+}
+
+/** How many of the saved photo rows have no file among these. A thumbnail doesn't count. */
+export async function countMissingPhotos(
+  folder: string,
+  manifest: Manifest,
+  files: string[],
+): Promise<number> {
+  const present = new Set(files.map((name) => name.replace(/\.\w+$/, '')))
+  const ids = await readSavedIds(folder, manifest, 'photo')
+  return ids.filter((id) => !present.has(id)).length
+}
+
+/** One file's text, reading no further than that. Null when the archive lacks it or is no archive. */
+export function readFromArchive(
+  archive: string,
+  path: string,
+): Promise<string | null> {
+  const source = createReadStream(archive)
+  return new Promise<string | null>((resolve) => {
+    const parser = new Parser({
+      strict: true,
+      filter: (entryPath) => entryPath === path,
+      onReadEntry: (entry) => resolve(text(entry)),
+    })
+    const notFound = (): void => resolve(null)
+    parser.on('error', notFound).on('end', notFound)
+    source.on('error', notFound).pipe(parser)
+  }).finally(() => source.destroy())
 }

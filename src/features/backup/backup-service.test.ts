@@ -97,8 +97,8 @@ test('a backup made while serving restores whole, and so does a backup of that',
   expect(saved.photos).toHaveProperty([`${photoId}.jpg`])
   expect(fs.statSync(backup).mode & 0o777).toBe(0o600)
   const target = await newTarget()
-  expect((await runFilmCrew(['restore', backup], target)).stdout).toContain(
-    'Restored 5 people',
+  expect((await runFilmCrew(['restore', backup], target)).stdout).toMatch(
+    /Restored 5 people.*\nThe backup was made on \w+day.*\nLater account changes are undone/,
   )
   expect(await storedCompany(target)).toEqual(saved)
 
@@ -111,6 +111,7 @@ test('a backup made while serving restores whole, and so does a backup of that',
   expect(await storedCompany(embedded)).toEqual(saved)
   expect(fs.readdirSync(embedded.FILM_CREW_DATA).sort()).toEqual([
     'database',
+    'database.json',
     'photos',
     'run',
   ])

@@ -1,25 +1,24 @@
 import { createWriteStream } from 'node:fs'
-import { mkdir, rename, stat, symlink, writeFile } from 'node:fs/promises'
-import { dirname, join } from 'node:path'
+import { mkdir, stat, writeFile } from 'node:fs/promises'
+import { dirname, join, relative, resolve } from 'node:path'
 import { pipeline } from 'node:stream/promises'
 import { createGzip } from 'node:zlib'
 import { create as createTar } from 'tar'
 import type pg from 'pg'
 
-import { invalidInput } from '@film-crew/domain/refusal'
+import { brokenRule, invalidInput } from '@film-crew/domain/refusal'
 
-import { connectDatabase } from '#/db/database.ts'
-import { copyCluster } from '#/db/embedded/cluster-copy.ts'
-import { finishLongWrites, inClientTransaction } from '#/db/long-write.ts'
+import { checkDatabase, checkFolder } from '#/db/folder-record.ts'
 import { selectLastMigration } from '#/db/migrations.ts'
-import type { Company } from '#/lib/company.ts'
+import { readSnapshot } from '#/db/snapshot.ts'
+import { moveIntoPlace, withScratchFolder } from '#/lib/scratch-files.ts'
+import type { DatabaseOptions } from '#/db/database.ts'
 import { version } from '../../../package.json'
 import {
   countMissingPhotos,
-  flushToDisk,
   listPhotoFiles,
-  onWorkbench,
-  removingAfter,
+  readFromArchive,
+  readSavedIds,
 } from './backup-files.ts'
 import {
   BACKUP_FORMAT,
@@ -38,14 +37,16 @@ import type { Manifest, SavedTable } from './backup-format.ts'
 /** Saved empty, so that a stolen or restored backup signs nobody in. */
 export const SIGN_IN_TABLES = ['session', 'verification', 'password_attempt']
 
-type Snapshot = Pick<Manifest, 'migration' | 'tables'>
+type Snapshot = Pick<Manifest, 'madeAt' | 'migration' | 'tables'>
 
 async function saveTables(
   client: pg.ClientBase,
-  workbench: string,
+  scratch: string,
 ): Promise<Snapshot> {
+  const madeAt = new Date().toISOString()
   const tables: SavedTable[] = []
-  await mkdir(join(workbench, TABLES_FOLDER))
+  await client.query(PLAIN_TEXT_SETTINGS)
+  await mkdir(join(scratch, TABLES_FOLDER))
   for (const shape of await selectTableShapes(client)) {
     const { name, columns } = shape
     let rowCount = 0
@@ -57,38 +58,11 @@ async function saveTables(
           yield `${page.join('\n')}\n`
         }
       },
-      createWriteStream(join(workbench, tableFileOf(name))),
+      createWriteStream(join(scratch, tableFileOf(name))),
     )
     tables.push({ name, columns: columns.map((one) => one.name), rowCount })
   }
-  return { migration: await selectLastMigration(client), tables }
-}
-
-async function saveSnapshot(
-  company: Company,
-  workbench: string,
-): Promise<Snapshot> {
-  const saveFrom = (pool: pg.Pool): Promise<Snapshot> =>
-    inClientTransaction(
-      pool,
-      (client) => saveTables(client, workbench),
-      `begin isolation level repeatable read read only; ${PLAIN_TEXT_SETTINGS}`,
-    )
-  if (!company.isEmbedded) return saveFrom(company.pool)
-
-  // Reading the live embedded database in one transaction would stall the phones until it ended.
-  await copyCluster(
-    company.pool,
-    join(company.dataFolder, 'database'),
-    join(workbench, 'database'),
-  )
-  const copy = await connectDatabase({ dataFolder: workbench })
-  try {
-    await finishLongWrites(copy.pool)
-    return await saveFrom(copy.pool)
-  } finally {
-    await copy.close()
-  }
+  return { madeAt, migration: await selectLastMigration(client), tables }
 }
 
 async function checkDestination(file: string): Promise<void> {
@@ -103,50 +77,94 @@ async function checkDestination(file: string): Promise<void> {
     )
 }
 
-/** An earlier file of that name is replaced only by a whole backup; one that lacks photos is saved beside it. */
+/** A company started by a mistyped folder must not replace the real one's backups. */
+async function refuseAnotherCompanysBackup(
+  file: string,
+  installationId = '',
+): Promise<void> {
+  const saved = await readFromArchive(file, tableFileOf('installation'))
+  if (saved && !saved.includes(installationId))
+    throw brokenRule(
+      'another_companys_backup',
+      `${file} is the backup of another company, so it is untouched. Check FILM_CREW_DATA and DATABASE_URL, or name another file.`,
+    )
+}
+
+/** `sources` maps each name in the archive to its file. */
+async function writeArchive(
+  path: string,
+  sources: Map<string, string>,
+): Promise<void> {
+  const names = new Map(
+    [...sources].map(([name, source]) => [relative('/', source), name]),
+  )
+  await pipeline(
+    createTar(
+      {
+        cwd: '/',
+        portable: true,
+        strict: true,
+        // A file that is linked twice, as de-duplicating tools leave them, is still saved as a file.
+        linkCache: Object.assign(new Map(), { get: () => undefined }),
+        onWriteEntry: (entry) => {
+          entry.path = names.get(entry.path) ?? entry.path
+        },
+      },
+      [...names.keys()],
+    ),
+    createGzip({ level: 1, chunkSize: 1 << 20 }),
+    createWriteStream(path, { mode: 0o600 }),
+  )
+}
+
+/**
+ * Works beside `file` and writes nothing in the data folder. An earlier file of that name is replaced
+ * only by a whole backup; one that lacks photos is saved beside it.
+ */
 export async function writeBackup(
-  company: Company,
+  source: DatabaseOptions,
   file: string,
 ): Promise<{ manifest: Manifest; missingPhotoCount: number; savedAs: string }> {
   await checkDestination(file)
-  return onWorkbench(company.dataFolder, async (workbench) => {
-    const snapshot = await saveSnapshot(company, workbench)
+  await checkFolder(source, true)
+  return withScratchFolder(dirname(file), async (scratch) => {
+    const snapshot = await readSnapshot(source, scratch, async (client) => {
+      await checkDatabase(source, client, true)
+      return saveTables(client, scratch)
+    })
+    const [id] = await readSavedIds(scratch, snapshot, 'installation')
+    await refuseAnotherCompanysBackup(file, id)
+
     // Listed after the snapshot: a photo's files are written before its row.
-    const photos = join(company.dataFolder, PHOTOS_FOLDER)
+    const photos = resolve(source.dataFolder, PHOTOS_FOLDER)
     const photoFiles = await listPhotoFiles(photos)
-    await symlink(photos, join(workbench, PHOTOS_FOLDER))
     const manifest: Manifest = {
       product: 'film-crew',
       format: BACKUP_FORMAT,
       release: version,
-      madeAt: company.clock().toISOString(),
       ...snapshot,
       photoFileCount: photoFiles.length,
     }
-    await writeFile(join(workbench, MANIFEST_FILE), JSON.stringify(manifest))
+    await writeFile(join(scratch, MANIFEST_FILE), JSON.stringify(manifest))
+
+    const sources = new Map<string, string>()
+    for (const name of [
+      MANIFEST_FILE,
+      ...snapshot.tables.map((table) => tableFileOf(table.name)),
+    ])
+      sources.set(name, join(scratch, name))
+    for (const name of photoFiles)
+      sources.set(join(PHOTOS_FOLDER, name), join(photos, name))
+    const draft = join(scratch, 'draft')
+    await writeArchive(draft, sources)
 
     const missingPhotoCount = await countMissingPhotos(
-      workbench,
+      scratch,
       manifest,
       photoFiles,
     )
     const savedAs = missingPhotoCount > 0 ? `${file}.incomplete` : file
-    const draft = `${file}.${process.pid}.partial`
-    await removingAfter(draft, async () => {
-      // A file that is linked twice, as de-duplicating tools leave them, is still saved as a file.
-      const linkCache = Object.assign(new Map(), { get: () => undefined })
-      await pipeline(
-        createTar({ cwd: workbench, portable: true, strict: true, linkCache }, [
-          MANIFEST_FILE,
-          ...snapshot.tables.map(({ name }) => tableFileOf(name)),
-          ...photoFiles.map((name) => join(PHOTOS_FOLDER, name)),
-        ]),
-        createGzip({ level: 1, chunkSize: 1 << 20 }),
-        createWriteStream(draft, { mode: 0o600, flush: true }),
-      )
-      await rename(draft, savedAs)
-      await flushToDisk(dirname(file))
-    })
+    await moveIntoPlace(draft, savedAs)
     return { manifest, missingPhotoCount, savedAs }
   })
 }

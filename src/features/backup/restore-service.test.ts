@@ -4,7 +4,7 @@ import { gunzipSync } from 'node:zlib'
 import { afterAll, expect, test } from 'vitest'
 
 import { connectDatabase } from '#/db/database.ts'
-import { inClientTransaction } from '#/db/long-write.ts'
+import { inClientTransaction } from '#/db/transaction.ts'
 import { applyMigrations } from '#/db/migrations.ts'
 import { openCompany } from '#/lib/company.ts'
 import { scratchFolder } from '#/testing/film-crew-process.ts'
@@ -88,17 +88,9 @@ test('a backup from before the latest migrations is loaded at its own level, the
     `insert into shoot (name, folded_name) values ('Faro', 'faro')`,
   )
   const file = join(scratch, 'old.tar.gz')
-  const identity = {
-    installationId: '',
-    timeZone: 'UTC',
-    restoredAt: null,
-    clock: () => new Date(),
-  }
-  const { manifest } = await writeBackup(
-    { ...old, ...identity, dataFolder },
-    file,
-  )
+  await old.pool.query(`insert into installation (time_zone) values ('UTC')`)
   await old.close()
+  const { manifest } = await writeBackup({ dataFolder }, file)
   expect(manifest.tables.map(({ name }) => name)).not.toContain('vehicle')
 
   const target = await newTarget('new')

@@ -10,20 +10,17 @@ import type pg from 'pg'
 import { brokenRule, invalidInput } from '@film-crew/domain/refusal'
 
 import { connectDatabase } from '#/db/database.ts'
-import { inClientTransaction } from '#/db/long-write.ts'
+import { checkRestoreTarget, recordDatabase } from '#/db/folder-record.ts'
 import {
   applyMigrations,
   isKnownMigration,
   lockMigrations,
 } from '#/db/migrations.ts'
+import { inClientTransaction } from '#/db/transaction.ts'
 import { UPKEEP_TICK_MS } from '#/features/upkeep/upkeep-service.ts'
+import { flushToDisk, withScratchFolder } from '#/lib/scratch-files.ts'
 import type { DatabaseOptions } from '#/db/database.ts'
-import {
-  countMissingPhotos,
-  flushToDisk,
-  listPhotoFiles,
-  onWorkbench,
-} from './backup-files.ts'
+import { countMissingPhotos, listPhotoFiles } from './backup-files.ts'
 import {
   MANIFEST_FILE,
   PHOTOS_FOLDER,
@@ -43,15 +40,15 @@ import {
 } from './backup-store.ts'
 import type { Manifest } from './backup-format.ts'
 
-/** A server that has only been started has filled these, and nobody would miss them. */
+/** Starting a server fills these, so rows in them don't count as data. */
 const SET_UP_TABLES = ['installation', ...SIGN_IN_TABLES]
 
-async function unpack(file: string, workbench: string): Promise<Manifest> {
+async function unpack(file: string, scratch: string): Promise<Manifest> {
   await pipeline(
     createReadStream(file),
     createGunzip({ chunkSize: 1 << 20 }),
     new Unpack({
-      cwd: workbench,
+      cwd: scratch,
       strict: true,
       preserveOwner: false,
       filter: (_path, entry) => 'type' in entry && entry.type === 'File',
@@ -62,7 +59,7 @@ async function unpack(file: string, workbench: string): Promise<Manifest> {
       : error
   })
   const manifest = parseManifest(
-    await readFile(join(workbench, MANIFEST_FILE), 'utf8')
+    await readFile(join(scratch, MANIFEST_FILE), 'utf8')
       .then((text): unknown => JSON.parse(text))
       .catch(() => null),
   )
@@ -100,14 +97,14 @@ async function refuseIfInUse(client: pg.ClientBase): Promise<boolean> {
 async function loadTables(
   client: pg.ClientBase,
   manifest: Manifest,
-  workbench: string,
+  scratch: string,
 ): Promise<void> {
   await dropEverything(client)
   await applyMigrations(client, manifest.migration)
   await withoutKeysAndTriggers(client, async () => {
     for (const shape of await selectTableShapes(client)) {
       const saved = manifest.tables.find(({ name }) => name === shape.name)
-      const path = join(workbench, tableFileOf(shape.name))
+      const path = join(scratch, tableFileOf(shape.name))
       const isWhole =
         saved &&
         existsSync(path) &&
@@ -159,17 +156,19 @@ export async function restoreBackup(
   file: string,
 ): Promise<{ manifest: Manifest; missingPhotoCount: number }> {
   if (!existsSync(file)) throw invalidInput(`There is no file ${file}`)
+  await checkRestoreTarget(target)
   const { pool, close } = await connectDatabase(target)
   const begin = `begin; ${PLAIN_TEXT_SETTINGS}`
   try {
     // Asked first, to refuse quickly, and again once nobody can write.
     const wasSetUp = await inClientTransaction(pool, refuseIfInUse, begin)
-    return await onWorkbench(target.dataFolder, async (workbench) => {
-      const manifest = await unpack(file, workbench)
+    await mkdir(target.dataFolder, { recursive: true })
+    return await withScratchFolder(target.dataFolder, async (scratch) => {
+      const manifest = await unpack(file, scratch)
       const addedPhotos: string[] = []
       try {
         await placePhotos(
-          join(workbench, PHOTOS_FOLDER),
+          join(scratch, PHOTOS_FOLDER),
           join(target.dataFolder, PHOTOS_FOLDER),
           manifest.photoFileCount,
           addedPhotos,
@@ -179,7 +178,7 @@ export async function restoreBackup(
           async (client) => {
             await lockMigrations(client)
             await refuseIfInUse(client)
-            await loadTables(client, manifest, workbench)
+            await loadTables(client, manifest, scratch)
           },
           begin,
         )
@@ -187,18 +186,15 @@ export async function restoreBackup(
         for (const path of addedPhotos) await rm(path, { force: true })
         throw error
       }
-      // Gives such a server time to take up the restored installation id.
+      await recordDatabase(target, pool)
+      // Gives a running server time to take up the restored installation id.
       if (wasSetUp) await sleep(UPKEEP_TICK_MS * 1.5)
       const photos = await listPhotoFiles(
         join(target.dataFolder, PHOTOS_FOLDER),
       )
       return {
         manifest,
-        missingPhotoCount: await countMissingPhotos(
-          workbench,
-          manifest,
-          photos,
-        ),
+        missingPhotoCount: await countMissingPhotos(scratch, manifest, photos),
       }
     })
   } finally {

@@ -24,7 +24,7 @@ export type ReadImport = (company: Company) => Promise<string[]>
 
 const RACE_TRIES = 3
 
-function spellPlan<TColumns extends Columns>(
+function describePlan<TColumns extends Columns>(
   { noun, layout }: Importer<TColumns>,
   { rows, otherHeaders }: Sheet<TColumns>,
   { added, changed, notes = [] }: ImportPlan,
@@ -57,7 +57,7 @@ function readerFor<TColumns extends Columns>(importer: Importer<TColumns>) {
         const turn = await nextTurn(company)
         const plan = await importer.plan(scopeOf(company), sheet)
         sheet.problems.refuseIfAny()
-        const lines = spellPlan(importer, sheet, plan)
+        const lines = describePlan(importer, sheet, plan)
         if (dryRun) return [...lines, 'This was a dry run: nothing was stored']
 
         const slices = await plan.prepare(progress)

@@ -33,8 +33,18 @@ test('labels are for every item, device and vehicle in use that has a code, or f
 test.each([
   [21, 1],
   [22, 2],
-])('%i labels with long names fill %i sheets', async (length, sheets) => {
-  const label = { code: 'X'.repeat(200), name: 'Cámara '.repeat(28) }
-  const pdf = await drawLabelSheets(Array.from({ length }, () => label))
-  expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(sheets)
-})
+])(
+  '%i labels with long names fill %i sheets, with progress at each',
+  async (length, sheets) => {
+    const label = { code: 'X'.repeat(200), name: 'Cámara '.repeat(28) }
+    const progress: number[] = []
+    const pdf = await drawLabelSheets(
+      Array.from({ length }, () => label),
+      (done) => progress.push(done),
+    )
+    expect(progress).toEqual([0, 21].slice(0, sheets))
+    expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(
+      sheets,
+    )
+  },
+)

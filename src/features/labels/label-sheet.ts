@@ -1,7 +1,8 @@
-import { createRequire } from 'node:module'
 import { buffer } from 'node:stream/consumers'
+import { setImmediate as nextTurn } from 'node:timers/promises'
 import bwip from 'bwip-js/node'
-import PDFDocument from 'pdfkit'
+
+import { createPdf } from '#/lib/pdf-document.ts'
 
 interface LabelText {
   code: string
@@ -22,11 +23,6 @@ const QR_SIDE = 21 * MM
 const TEXT_WIDTH = LABEL.width - QR_SIDE - 2.75 * MARGIN
 const CODE_POINTS = { largest: 12, smallest: 7 }
 
-const fontFile = (weight: string): string =>
-  createRequire(import.meta.url).resolve(
-    `@expo-google-fonts/ibm-plex-sans/${weight}/IBMPlexSans_${weight}.ttf`,
-  )
-
 /** Drawn as lines of whole modules, so that it prints sharp at any resolution. */
 function drawQr(pdf: PDFKit.PDFDocument, code: string): void {
   const [symbol] = bwip.raw('qrcode', code, 'eclevel=Q')
@@ -45,7 +41,7 @@ function drawQr(pdf: PDFKit.PDFDocument, code: string): void {
 function drawCaption(pdf: PDFKit.PDFDocument, { code, name }: LabelText): void {
   const left = QR_SIDE + MARGIN
   const box = { width: TEXT_WIDTH, ellipsis: true }
-  const oneLine = TEXT_WIDTH / pdf.font('bold', 1).widthOfString(code)
+  const oneLine = TEXT_WIDTH / pdf.font('strong', 1).widthOfString(code)
   const points = Math.min(CODE_POINTS.largest, oneLine * 0.98)
   pdf.fontSize(Math.max(points, CODE_POINTS.smallest))
   pdf.text(code, left, -2, { ...box, height: QR_SIDE / 2 })
@@ -55,18 +51,20 @@ function drawCaption(pdf: PDFKit.PDFDocument, { code, name }: LabelText): void {
     .text(name, left, top, { ...box, height: QR_SIDE + MARGIN - top })
 }
 
-export function drawLabelSheets(labels: LabelText[]): Promise<Buffer> {
-  const pdf = new PDFDocument({
-    size: 'A4',
-    margin: 0,
-    autoFirstPage: false,
-    info: { Title: 'Labels' },
-  })
-  pdf.registerFont('regular', fontFile('400Regular'))
-  pdf.registerFont('bold', fontFile('600SemiBold'))
-  labels.forEach((label, index) => {
+export async function drawLabelSheets(
+  labels: LabelText[],
+  onProgress?: (done: number) => void,
+): Promise<Buffer> {
+  const pdf = createPdf({ size: 'A4', margin: 0, info: { Title: 'Labels' } })
+  const bytes = buffer(pdf)
+  for (const [index, label] of labels.entries()) {
     const place = index % LABELS_PER_SHEET
-    if (place === 0) pdf.addPage()
+    if (place === 0) {
+      onProgress?.(index)
+      // Lets the progress line and the finished pages be written.
+      await nextTurn()
+      pdf.addPage()
+    }
     const [column, row] = [place % COLUMNS, Math.floor(place / COLUMNS)]
     pdf.save()
     pdf.translate(
@@ -76,7 +74,7 @@ export function drawLabelSheets(labels: LabelText[]): Promise<Buffer> {
     drawQr(pdf, label.code)
     drawCaption(pdf, label)
     pdf.restore()
-  })
+  }
   pdf.end()
-  return buffer(pdf)
+  return bytes
 }

@@ -7,11 +7,12 @@ import {
   nextTurn,
   writeSlices,
 } from '#/db/long-write.ts'
-import { migrateDatabase } from '#/db/database.ts'
+import { migrateDatabase } from '#/db/migrations.ts'
+import { tidyDatabase } from '#/db/upkeep.ts'
 import { openCompany } from '#/lib/company.ts'
 import { scratchFolder } from '#/testing/film-crew-process.ts'
 import type { Company } from '#/lib/company.ts'
-import { startUpkeep, tidyDatabase } from './upkeep-service.ts'
+import { startUpkeep } from './upkeep-service.ts'
 
 const dataFolder = scratchFolder()
 let company: Company
@@ -78,7 +79,7 @@ test('so does the next command, when no server runs', async () => {
     await nextTurn(company),
     await markSlices('reopened', [1, 2, 3]),
   )
-  await migrateDatabase(company)
+  await migrateDatabase(company.pool)
   expect(await valueOf('select count(*) from reopened')).toBe(3)
 })
 
