@@ -4,6 +4,7 @@ import { spellDuration } from '@film-crew/domain/hours/figures'
 import { clockOfStamp } from '@film-crew/domain/hours/stamp'
 import type { WorkDay } from '@film-crew/domain/hours/hours-contract'
 
+import { createPacer } from '#/lib/pacer.ts'
 import type { PersonSheet, Timesheet } from './timesheet.ts'
 
 type Cell = (day: WorkDay, person: PersonSheet) => string | number | null
@@ -41,18 +42,31 @@ const COLUMNS: Record<string, Cell> = {
   day_id: (day) => day.id,
 }
 
-export function timesheetCsv({ people }: Timesheet): Buffer {
-  const cells = Object.values(COLUMNS)
-  const rows = people.flatMap((person) =>
-    person.days.map((day) => cells.map((cell) => cell(day, person))),
-  )
-  return Buffer.from(
-    stringify([Object.keys(COLUMNS), ...rows], {
-      // Excel needs the mark to read accents. Many locales also split on semicolons, so those are quoted.
-      bom: true,
+const ROWS_AT_ONCE = 50
+
+const csvOf = (rows: ReturnType<Cell>[][]): Buffer =>
+  Buffer.from(
+    stringify(rows, {
       record_delimiter: 'windows',
+      // Excel splits on semicolons in many locales.
       quoted_match: /[;\t\r\n]/,
       escape_formulas: true,
     }),
   )
+
+export async function timesheetCsv({ people }: Timesheet): Promise<Buffer> {
+  const cells = Object.values(COLUMNS)
+  // Excel needs the byte-order mark to read accents.
+  const pieces = [Buffer.from('\ufeff'), csvOf([Object.keys(COLUMNS)])]
+  const pace = createPacer()
+  for (const person of people) {
+    for (let first = 0; first < person.days.length; first += ROWS_AT_ONCE) {
+      const days = person.days.slice(first, first + ROWS_AT_ONCE)
+      pieces.push(
+        csvOf(days.map((day) => cells.map((cell) => cell(day, person)))),
+      )
+      await pace()
+    }
+  }
+  return Buffer.concat(pieces)
 }

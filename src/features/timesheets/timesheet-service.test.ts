@@ -53,7 +53,7 @@ test('three days of 10:20 are 31:00 with 1:00 overtime, on one’s own sheet onl
     turnaround_short: 'no',
   })
   const [page] = await pagesOf((await crew.get(`${week}&format=pdf`)).body)
-  expect(page).toContain('All shoots 3 31:00 (1860) 1:00 (60)')
+  expect(page).toContain('All shoots 3 31:00 1:00')
   expect(page).toContain('Łukasz Peña: signature and date')
   expect(
     (await crew.get('/timesheet?from=2026-05-10&to=2026-05-04')).status,

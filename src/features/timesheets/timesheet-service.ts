@@ -1,4 +1,4 @@
-import { invalidInput } from '@film-crew/domain/refusal'
+import { RefusalError } from '@film-crew/domain/refusal'
 import type { User } from '@film-crew/domain/accounts/account-contract'
 import type { TimesheetQuery } from '@film-crew/domain/hours/hours-contract'
 
@@ -10,7 +10,7 @@ import { timesheetCsv } from './timesheet-csv.ts'
 import { payableFigures } from './timesheet.ts'
 import type { Timesheet } from './timesheet.ts'
 
-/** The one maker of timesheets, for a person's own and for the office's. */
+/** A person's own timesheet, or the office's for many. */
 export async function makeTimesheet(
   scope: Scope,
   people: Pick<User, 'id' | 'name' | 'email'>[],
@@ -22,7 +22,11 @@ export async function makeTimesheet(
 ): Promise<Buffer> {
   const { from, to, shootId } = filter
   if (from && to && from > to)
-    throw invalidInput(`The first date, ${from}, is after the last, ${to}`)
+    throw new RefusalError(
+      400,
+      'dates_reversed',
+      `The first date, ${from}, is after the last, ${to}`,
+    )
   const shootName = shootId && (await requireShoot(scope, shootId)).name
   const sheet: Timesheet = {
     from,

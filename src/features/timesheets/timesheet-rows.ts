@@ -1,0 +1,62 @@
+import { daysFrom, spellDay } from '@film-crew/domain/calendar'
+import {
+  spellDuration,
+  sumOf,
+  totalsByShoot,
+} from '@film-crew/domain/hours/figures'
+import { clockOfStamp, dateOfStamp } from '@film-crew/domain/hours/stamp'
+import type { ShootTotal } from '@film-crew/domain/hours/figures'
+import type { WorkDay } from '@film-crew/domain/hours/hours-contract'
+
+import { printable } from '#/lib/pdf-document.ts'
+import type { Row } from './pdf-table.ts'
+
+function clockOn(date: string, stamp: string): string {
+  const daysLater = daysFrom(date, dateOfStamp(stamp))
+  return daysLater > 0
+    ? `${clockOfStamp(stamp)} +${daysLater}`
+    : clockOfStamp(stamp)
+}
+
+export function dayRow(day: WorkDay): Row {
+  const flags = [
+    day.deletedAt && 'Deleted.',
+    day.turnaroundShort && 'Short turnaround.',
+    day.correctedAt && 'Corrected.',
+  ]
+  const cells = [
+    `${spellDay(day.date)} ${day.date.slice(0, 4)}`,
+    printable(day.shootName),
+    clockOn(day.date, day.startAt),
+    clockOn(day.date, day.endAt),
+    ...[
+      day.mealMinutes,
+      day.workedMinutes,
+      day.overtimeMinutes,
+      day.turnaroundMinutes,
+    ].map((minutes) => (minutes === null ? '' : spellDuration(minutes))),
+    '',
+    flags.filter(Boolean).join(' '),
+  ]
+  return { cells, note: day.note && `Note: ${printable(day.note)}` }
+}
+
+/** A row for each shoot, then one for them all. */
+export function totalRows(allDays: WorkDay[]): Row[] {
+  const days = allDays.filter((day) => !day.deletedAt)
+  const all: Omit<ShootTotal, 'shootId'> = {
+    shootName: 'All shoots',
+    dayCount: new Set(days.map(({ date }) => date)).size,
+    workedMinutes: sumOf(days, 'workedMinutes'),
+    overtimeMinutes: sumOf(days, 'overtimeMinutes'),
+  }
+  return [...totalsByShoot(days), all].map((total) => ({
+    isStrong: total === all,
+    cells: [
+      printable(total.shootName),
+      String(total.dayCount),
+      spellDuration(total.workedMinutes),
+      spellDuration(total.overtimeMinutes),
+    ],
+  }))
+}
