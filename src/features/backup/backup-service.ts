@@ -37,13 +37,12 @@ import type { Manifest, SavedTable } from './backup-format.ts'
 /** Saved empty, so that a stolen or restored backup signs nobody in. */
 export const SIGN_IN_TABLES = ['session', 'verification', 'password_attempt']
 
-type Snapshot = Pick<Manifest, 'madeAt' | 'migration' | 'tables'>
+type Snapshot = Pick<Manifest, 'migration' | 'tables'>
 
 async function saveTables(
   client: pg.ClientBase,
   scratch: string,
 ): Promise<Snapshot> {
-  const madeAt = new Date().toISOString()
   const tables: SavedTable[] = []
   await client.query(PLAIN_TEXT_SETTINGS)
   await mkdir(join(scratch, TABLES_FOLDER))
@@ -62,7 +61,7 @@ async function saveTables(
     )
     tables.push({ name, columns: columns.map((one) => one.name), rowCount })
   }
-  return { madeAt, migration: await selectLastMigration(client), tables }
+  return { migration: await selectLastMigration(client), tables }
 }
 
 async function checkDestination(file: string): Promise<void> {
@@ -127,6 +126,7 @@ export async function writeBackup(
 ): Promise<{ manifest: Manifest; missingPhotoCount: number; savedAs: string }> {
   await checkDestination(file)
   await checkFolder(source, true)
+  const madeAt = new Date().toISOString()
   return withScratchFolder(dirname(file), async (scratch) => {
     const snapshot = await readSnapshot(source, scratch, async (client) => {
       await checkDatabase(source, client, true)
@@ -142,6 +142,7 @@ export async function writeBackup(
       product: 'film-crew',
       format: BACKUP_FORMAT,
       release: version,
+      madeAt,
       ...snapshot,
       photoFileCount: photoFiles.length,
     }
