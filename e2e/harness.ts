@@ -2,7 +2,7 @@ import { rmSync } from 'node:fs'
 import { join } from 'node:path'
 import { AxeBuilder } from '@axe-core/playwright'
 import { test as base, expect } from '@playwright/test'
-import type { Page } from '@playwright/test'
+import type { Locator, Page } from '@playwright/test'
 
 import {
   prepareCompanyFolder,
@@ -15,6 +15,8 @@ export { expect }
 interface Fixtures {
   /** `test.use({ sample: true })` serves the sample company instead of an empty one. */
   sample: boolean
+  /** `test.use({ guardsTaps: true })` leaves the guard against second taps armed. */
+  guardsTaps: boolean
   company: ServedCompany
   signIn: (role: Role) => Promise<void>
 }
@@ -22,6 +24,7 @@ interface Fixtures {
 /** Each test has its own real server, and ends by checking what the phone kept and whom it called. */
 export const test = base.extend<Fixtures, { preparedFolder: string }>({
   sample: [false, { option: true }],
+  guardsTaps: [false, { option: true }],
   preparedFolder: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern
     async ({}, use) => {
@@ -37,7 +40,16 @@ export const test = base.extend<Fixtures, { preparedFolder: string }>({
     await company.stop()
   },
   baseURL: ({ company }, use) => use(company.url),
-  page: async ({ page, company }, use) => {
+  page: async ({ page, company, guardsTaps }, use) => {
+    // Playwright's next click can come sooner than any thumb's. The guard stands down after typing.
+    if (!guardsTaps)
+      await page.addInitScript(() =>
+        addEventListener(
+          'pointerup',
+          () => dispatchEvent(new Event('input')),
+          true,
+        ),
+      )
     const problems: string[] = []
     page.on('pageerror', (error) => problems.push(error.message))
     page.on('request', (request) => {
@@ -72,6 +84,23 @@ export const test = base.extend<Fixtures, { preparedFolder: string }>({
 
 export function button(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true })
+}
+
+/** Two taps on one spot, 150 ms apart by their own clocks however busy the machine is. */
+export async function tapTwice(target: Locator) {
+  const page = target.page()
+  await target.hover()
+  const box = (await target.boundingBox())!
+  const spot = { x: box.x + box.width / 2, y: box.y + box.height / 2 }
+  const browser = await page.context().newCDPSession(page)
+  const now = Date.now() / 1000
+  for (const timestamp of [now, now + 0.15]) {
+    for (const type of ['mousePressed', 'mouseReleased'] as const) {
+      const press = { type, button: 'left', clickCount: 1, timestamp } as const
+      await browser.send('Input.dispatchMouseEvent', { ...spot, ...press })
+    }
+    await page.waitForTimeout(150)
+  }
 }
 
 /** Text on the screen in front; the screens beneath stay in the page. */

@@ -30,6 +30,8 @@ export function QuestionSheet(): ReactNode {
         />
         <View className="w-full max-w-160 shrink self-center rounded-t-card bg-raised">
           <ScrollView
+            // New buttons for a new question, so that a second tap is known for one.
+            key={question.title}
             contentContainerStyle={{
               gap: 12,
               padding: 16,
