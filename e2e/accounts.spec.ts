@@ -75,3 +75,59 @@ test('a changed password is the one that signs in', async ({
   await button(page, 'Sign in').click()
   await expect(page.getByRole('link', { name: 'Hours' })).toBeVisible()
 })
+
+test('a link opened while signed out opens after sign-in', async ({
+  page,
+  company,
+}) => {
+  const { email, password } = company.credentials('crew')
+  await page.goto('/hours/day?date=2026-05-04')
+  await page.getByLabel('Email').fill(email)
+  await page.getByLabel('Password').fill(password)
+  await page.route('**/auth/sign-in', async (route) => {
+    await expect(button(page, 'Signing in…')).toBeVisible()
+    await route.continue()
+  })
+  await button(page, 'Sign in').click()
+  await expect(page.getByLabel('Date', { exact: true })).toHaveValue(
+    '2026-05-04',
+  )
+  await button(page, 'Back').click()
+  await expect(button(page, 'Settings')).toBeVisible()
+})
+
+test('with no answer, a password may have changed, and a sign-out is told later', async ({
+  page,
+  company,
+  signIn,
+}) => {
+  await signIn('crew')
+  const stored = () => page.evaluate(() => localStorage.getItem('session')!)
+  const { token } = JSON.parse(await stored())
+  const status = async () =>
+    (
+      await fetch(`${company.url}/me`, {
+        headers: { Authorization: `Bearer ${token}` },
+      })
+    ).status
+  const reconnect = await cutOffApi(page)
+  await button(page, 'Settings').click()
+  await button(page, 'Change password').click()
+  for (const field of await page.getByLabel(/password$/).all())
+    await field.fill('a better password')
+  await button(page, 'Save').click()
+  await expect(shown(page, /the password may have changed/)).toBeVisible()
+
+  await button(page, 'Back').click()
+  await button(page, 'Sign out').click()
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Sign out' })
+    .click()
+  await page.reload()
+  await expect(button(page, 'Sign in')).toBeVisible()
+  expect(await status()).toBe(200)
+  await reconnect()
+  await expect.poll(status).toBe(401)
+  await expect.poll(stored).not.toContain(token)
+})

@@ -5,6 +5,7 @@ import { shiftDate } from '@film-crew/domain/calendar'
 import type { ApiTarget } from '@film-crew/api-client'
 
 import { openOutbox } from '@/lib/queue/outbox.ts'
+import type { NewEntry } from '@/lib/queue/queue-entry.ts'
 
 export function memoryDisk(files = new Map<string, string>()) {
   return {
@@ -56,4 +57,42 @@ export function dayEntry(
     ...more,
   }
   return { type: 'workday.save', payload } as const
+}
+
+export const noSignal = () =>
+  Promise.reject(new TypeError('Network request failed'))
+
+/** A phone whose signal can be cut. */
+export async function phoneWithSignal(
+  user: { id: string; token: string },
+  fetch: NonNullable<ApiTarget['fetch']>,
+  more: Parameters<typeof openPhone>[3] = {},
+) {
+  const network = { signal: 'on' as 'on' | 'off' | 'loses replies' }
+  const outbox = await openPhone(
+    memoryDisk(),
+    user,
+    (url, init) =>
+      network.signal === 'off'
+        ? noSignal()
+        : network.signal === 'on'
+          ? fetch(url, init)
+          : fetch(url, init).then(noSignal),
+    more,
+  )
+  const unsent = () =>
+    outbox.contents.get().entries.filter(({ state }) => state !== 'sent')
+  return {
+    ...outbox,
+    network,
+    unsent,
+    /** Adds entries with no signal, then connects. Returns the states of those left. */
+    enter: async (...entries: object[]) => {
+      network.signal = 'off'
+      for (const entry of entries) await outbox.add(entry as NewEntry)
+      network.signal = 'on'
+      await outbox.sendNow()
+      return unsent().map(({ state }) => state)
+    },
+  }
 }

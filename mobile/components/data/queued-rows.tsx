@@ -3,23 +3,20 @@ import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
 import { StatusTag, WAITING_LOOK } from '@/components/ui/status-tag.tsx'
+import { explainUnsent } from '@/lib/queue/entry-texts.ts'
 import { describeEntry } from '@/lib/queue/queue-entry.ts'
+import { useQueueContents } from '@/lib/queue/use-queue.ts'
 import type { QueueEntry } from '@/lib/queue/queue-entry.ts'
 import { ListRow } from './list-row.tsx'
 
 export function EntryTag({ entry }: { entry: QueueEntry }): ReactNode {
-  if (entry.failure)
-    return (
-      <StatusTag
-        icon="warning-outline"
-        tone="warn"
-        label={`Not saved: ${entry.failure.message}`}
-      />
-    )
+  const { entries } = useQueueContents()
+  if (entry.state === 'waiting') return <StatusTag {...WAITING_LOOK} />
   return (
     <StatusTag
-      {...WAITING_LOOK}
-      label={entry.state === 'held' ? 'Waiting for a failed entry' : 'Waiting'}
+      icon={entry.failure ? 'warning-outline' : 'pause-outline'}
+      tone="warn"
+      label={explainUnsent(entry, entries)}
     />
   )
 }

@@ -13,7 +13,7 @@ export interface Choice<TValue extends string = string> {
 }
 
 /** In browsers only buttons answer to the space bar. */
-function pressOnSpace(onPress: () => void): object {
+export function pressOnSpace(onPress: () => void): object {
   if (Platform.OS !== 'web') return {}
   return {
     onKeyDown: (event: KeyboardEvent) => {

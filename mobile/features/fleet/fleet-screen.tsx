@@ -16,7 +16,8 @@ import { Page } from '@/components/layout/page.tsx'
 import { Button, IconButton } from '@/components/ui/button.tsx'
 import { TextBox } from '@/components/ui/text-field.tsx'
 import { entriesAbout, fleetEntries } from '@/lib/fleet/vehicle-entries.ts'
-import { isUnsent, useQueueContents } from '@/lib/queue/use-queue.ts'
+import { countsAsState } from '@/lib/queue/entry-states.ts'
+import { isWaiting, useQueueContents } from '@/lib/queue/use-queue.ts'
 import { useSignedIn } from '@/lib/session/use-session.ts'
 import { useRead } from '@/lib/use-read.ts'
 import { FilterChips } from './filter-chips.tsx'
@@ -151,7 +152,7 @@ export function FleetScreen(): ReactNode {
         ListHeaderComponent={
           <QueuedRows
             entries={entries.filter(
-              (entry) => entry.failure !== null || !onRows.has(entry),
+              (entry) => !countsAsState(entry) || !onRows.has(entry),
             )}
           />
         }
@@ -159,7 +160,7 @@ export function FleetScreen(): ReactNode {
           <VehicleRow
             vehicle={item}
             today={today}
-            waiting={entriesAbout(entries, item).some(isUnsent)}
+            waiting={entriesAbout(entries, item).some(isWaiting)}
           />
         )}
         ListEmptyComponent={

@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import type { ReactNode } from 'react'
 
+import { NoConnectionError } from '@film-crew/api-client'
 import { passwordChangeSchema } from '@film-crew/domain/accounts/account-contract'
 
 import { FormPage } from '@/components/layout/form-page.tsx'
@@ -49,7 +50,11 @@ export function PasswordScreen(): ReactNode {
       announce('Password changed. Your other phones are signed out.')
       leaveScreen()
     } catch (error) {
-      setErrors({ form: (error as Error).message })
+      const form =
+        error instanceof NoConnectionError
+          ? 'No answer came, so the password may have changed. If the old one is refused, use the new one.'
+          : (error as Error).message
+      setErrors({ form })
       setBusy(false)
     }
   }
@@ -57,6 +62,7 @@ export function PasswordScreen(): ReactNode {
   return (
     <FormPage
       title="Change password"
+      submitLabel={busy ? 'Saving…' : 'Save'}
       saving={busy}
       problem={errors.form}
       onSubmit={submit}

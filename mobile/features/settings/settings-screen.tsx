@@ -17,7 +17,8 @@ import { amendSession, signOutHere } from '@/lib/session/session.ts'
 import { useSignedIn } from '@/lib/session/use-session.ts'
 import { useRead } from '@/lib/use-read.ts'
 import { turnOnBiometrics } from '../sign-in/use-biometric-offer.ts'
-import { FailedList, WaitingList } from './queue-lists.tsx'
+import { FailedList } from './failed-list.tsx'
+import { WaitingList } from './waiting-list.tsx'
 
 function BiometricSwitch(): ReactNode {
   const { biometric } = useSignedIn().stored

@@ -11,13 +11,16 @@ import type { ReactNode } from 'react'
 import { Announcer } from '@/components/layout/announcer.tsx'
 import { QuestionSheet } from '@/components/layout/question-sheet.tsx'
 import { usePalette } from '@/lib/palette.ts'
+import { whenConnectionMayBeBack } from '@/lib/session/connection.ts'
 import {
+  endLeftSessions,
   fallBackToPassword,
   resumeSession,
   sessionState,
 } from '@/lib/session/session.ts'
 import { forgetSharedFiles } from '@/lib/share-file'
 import { useSignal } from '@/lib/signal.ts'
+import { secondTapGuard } from '@/lib/taps/second-tap-guard'
 import { LockScreen } from '../sign-in/lock-screen.tsx'
 
 void SplashScreen.preventAutoHideAsync()
@@ -34,11 +37,12 @@ export function AppRoot(): ReactNode {
 
   useEffect(() => {
     forgetSharedFiles()
-    resumeSession().catch(() =>
+    resumeSession().then(endLeftSessions, () =>
       fallBackToPassword(
         'The phone’s storage could not be read. Sign in to try again.',
       ),
     )
+    return whenConnectionMayBeBack(() => void endLeftSessions())
   }, [])
   useEffect(() => {
     if (ready) SplashScreen.hide()
@@ -48,7 +52,7 @@ export function AppRoot(): ReactNode {
   // In place of the stack, so that a link or a tapped reminder still opens after unlocking.
   if (phase === 'locked') return <LockScreen />
   return (
-    <View className="flex-1 bg-canvas">
+    <View className="flex-1 bg-canvas" {...secondTapGuard}>
       <Stack
         screenOptions={{
           headerShown: false,

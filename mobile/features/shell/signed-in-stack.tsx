@@ -8,6 +8,7 @@ import type { Access } from '@film-crew/domain/access'
 import { usePalette } from '@/lib/palette.ts'
 import { announceProblem } from '@/lib/prompts.ts'
 import { accessForRoute } from '@/lib/sections.ts'
+import { takeOpenedLink } from '@/lib/session/opened-link.ts'
 import { amendSession, sessionState } from '@/lib/session/session.ts'
 import {
   SignedInContext,
@@ -37,12 +38,22 @@ function SectionGuard({
 
 function GuardedStack(): ReactNode {
   const { canvas } = usePalette()
-  const { stored } = useSignedIn()
-  const present = useRead('me', {}).data?.user.permissions
+  const { stored, isNew } = useSignedIn()
+  const me = useRead('me', {}).data
   useEffect(() => {
-    if (present && present.join() !== stored.permissions.join())
-      void amendSession({ permissions: present })
-  }, [present, stored.permissions])
+    if (!me) return
+    const { user, restoredAt = null } = me
+    if (
+      user.permissions.join() !== stored.permissions.join() ||
+      restoredAt !== stored.restoredAt
+    )
+      void amendSession({ permissions: user.permissions, restoredAt })
+  }, [me, stored])
+  useEffect(() => {
+    // With a session from before, the router has opened the link by itself.
+    const link = takeOpenedLink()
+    if (link && isNew) router.push(link)
+  }, [isNew])
   // Read now, so that the pickers have it if the signal drops.
   useRead('shoots', {}, { forPicker: true })
 

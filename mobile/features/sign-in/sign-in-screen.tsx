@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { Platform } from 'react-native'
 import type { ReactNode } from 'react'
 import type { TextInput } from 'react-native'
@@ -11,6 +11,7 @@ import { FormPage } from '@/components/layout/form-page.tsx'
 import { Button } from '@/components/ui/button.tsx'
 import { TextField } from '@/components/ui/text-field.tsx'
 import { errorsByField } from '@/lib/field-errors.ts'
+import { watchOpenedLinks } from '@/lib/session/opened-link.ts'
 import { readServerAddress } from '@/lib/session/server-address.ts'
 import { sessionState, signInAt } from '@/lib/session/session.ts'
 import { useSignal } from '@/lib/signal.ts'
@@ -33,6 +34,7 @@ export function SignInScreen(): ReactNode {
   const [errors, setErrors] = useState<Partial<Record<string, string>>>({})
   const [busy, setBusy] = useState(false)
   const passwordInput = useRef<TextInput>(null)
+  useEffect(watchOpenedLinks, [])
 
   async function submit(): Promise<void> {
     const credentials = credentialsSchema.safeParse({ email, password })
@@ -59,7 +61,7 @@ export function SignInScreen(): ReactNode {
       title="Film Crew"
       subtitle="Hours, vans and gear"
       back={false}
-      submitLabel="Sign in"
+      submitLabel={busy ? 'Signing in…' : 'Sign in'}
       saving={busy}
       problem={errors.form}
       onSubmit={submit}

@@ -13,7 +13,6 @@ type Identity = Partial<Record<IdentityName, string | number | null>>
 
 export interface IdentityField {
   name: IdentityName
-  label: string
   input?: 'capitals' | 'whole' | 'date' | 'phone' | 'long'
   unit?: 'km' | 'kg' | 'cm'
   suggestions?: string[]
@@ -24,43 +23,38 @@ export const IDENTITY_GROUPS: { title: string; fields: IdentityField[] }[] = [
   {
     title: 'Vehicle',
     fields: [
-      { name: 'plate', label: 'Plate', input: 'capitals' },
-      { name: 'model', label: 'Model' },
+      { name: 'plate', input: 'capitals' },
+      { name: 'model' },
       {
         name: 'type',
-        label: 'Type',
         suggestions: ['Van', 'Box truck', 'Car', 'Minibus'],
       },
-      { name: 'odometerKm', label: 'Odometer', input: 'whole', unit: 'km' },
+      { name: 'odometerKm', input: 'whole', unit: 'km' },
       {
         name: 'fuel',
-        label: 'Fuel',
         suggestions: ['Diesel', 'Petrol', 'Electric', 'Hybrid'],
       },
-      { name: 'seats', label: 'Seats', input: 'whole' },
+      { name: 'seats', input: 'whole' },
     ],
   },
   {
     title: 'Size and load',
     fields: [
-      { name: 'heightCm', label: 'Height', input: 'whole', unit: 'cm' },
-      { name: 'payloadKg', label: 'Payload', input: 'whole', unit: 'kg' },
-      { name: 'maxMassKg', label: 'Maximum mass', input: 'whole', unit: 'kg' },
+      { name: 'heightCm', input: 'whole', unit: 'cm' },
+      { name: 'payloadKg', input: 'whole', unit: 'kg' },
+      { name: 'maxMassKg', input: 'whole', unit: 'kg' },
       {
         name: 'cargoLengthCm',
-        label: 'Cargo length',
         input: 'whole',
         unit: 'cm',
       },
       {
         name: 'cargoWidthCm',
-        label: 'Cargo width',
         input: 'whole',
         unit: 'cm',
       },
       {
         name: 'cargoHeightCm',
-        label: 'Cargo height',
         input: 'whole',
         unit: 'cm',
       },
@@ -69,16 +63,16 @@ export const IDENTITY_GROUPS: { title: string; fields: IdentityField[] }[] = [
   {
     title: 'Registration',
     fields: [
-      { name: 'vin', label: 'VIN', input: 'capitals' },
-      { name: 'firstRegistration', label: 'First registration', input: 'date' },
-      { name: 'code', label: 'Label code', input: 'capitals' },
+      { name: 'vin', input: 'capitals' },
+      { name: 'firstRegistration', input: 'date' },
+      { name: 'code', input: 'capitals' },
     ],
   },
   {
     title: 'On the road',
     fields: [
-      { name: 'assistancePhone', label: 'Roadside assistance', input: 'phone' },
-      { name: 'notes', label: 'Notes', input: 'long' },
+      { name: 'assistancePhone', input: 'phone' },
+      { name: 'notes', input: 'long' },
     ],
   },
 ]

@@ -1,10 +1,12 @@
 import type { Booking } from '@film-crew/domain/fleet/vehicle'
 
-import { useQueued } from '../queue/use-queue.ts'
+import { applyEntries } from '../queue/apply-entries.ts'
+import { useQueueContents } from '../queue/use-queue.ts'
 import { useRead } from '../use-read.ts'
+import type { Shown } from '../queue/apply-entries.ts'
 import type { Reading } from '../use-read.ts'
 
-export type ShownBooking = Omit<Booking, 'createdBy'> & { waiting?: boolean }
+export type ShownBooking = Shown<Omit<Booking, 'createdBy'>>
 
 export interface WeekBookings {
   reading: Reading<unknown>
@@ -15,27 +17,32 @@ export interface WeekBookings {
 export function useBookings(week: string): WeekBookings {
   const reading = useRead('bookings', { week })
   const shoots = useRead('shoots', {}, { forPicker: true }).remembered?.shoots
-  const entries = useQueued(
-    'booking.create',
-    'booking.workshop',
-    'booking.cancel',
+  const idOf = ({ id }: { id: string }): string => id
+  const bookings = applyEntries<ShownBooking>(
+    reading.data?.bookings ?? [],
+    useQueueContents().entries,
+    {
+      'booking.create': {
+        idOf,
+        apply: (_before, { payload }) => ({
+          ...payload,
+          kind: 'shoot',
+          shootName:
+            shoots?.find(({ id }) => id === payload.shootId)?.name ?? null,
+        }),
+      },
+      'booking.workshop': {
+        idOf,
+        apply: (_before, { payload }) => ({
+          ...payload,
+          kind: 'workshop',
+          shootId: null,
+          shootName: null,
+        }),
+      },
+      'booking.cancel': { idOf, apply: () => undefined },
+    },
   )
-  let bookings: ShownBooking[] = reading.data?.bookings ?? []
-
-  for (const entry of entries) {
-    if (entry.state === 'failed') continue
-    bookings = bookings.filter(({ id }) => id !== entry.payload.id)
-    if (entry.type === 'booking.cancel') continue
-    const shootId =
-      entry.type === 'booking.create' ? entry.payload.shootId : null
-    bookings.push({
-      ...entry.payload,
-      shootId,
-      shootName: shoots?.find(({ id }) => id === shootId)?.name ?? null,
-      kind: shootId ? 'shoot' : 'workshop',
-      waiting: entry.state !== 'sent',
-    })
-  }
   return {
     reading,
     bookingOn: (vehicleId, date) =>

@@ -9,7 +9,8 @@ import { readTypedWhole } from '@film-crew/domain/typed-number'
 
 import { askToConfirm } from '../prompts.ts'
 import { useQueueContents } from '../queue/use-queue.ts'
-import { entriesAbout, lastKmAfter } from './vehicle-entries.ts'
+import { useSignedIn } from '../session/use-session.ts'
+import { entriesAbout, vehicleUseAfter } from './vehicle-entries.ts'
 import type { VehicleChoice } from './use-vehicle-choice.ts'
 
 export interface Odometer {
@@ -35,8 +36,8 @@ export function useOdometer(
     id: vehicleId ?? '',
     plate: vehicle?.plate ?? plate,
   })
-  const lastKm =
-    retriedKm === undefined ? lastKmAfter(entries, vehicle) : undefined
+  const use = vehicleUseAfter(entries, vehicle, useSignedIn().stored.userId)
+  const lastKm = retriedKm === undefined ? use.lastKm : undefined
   const parsed = kmField.safeParse(readTypedWhole(typed))
   const km = parsed.data
   const gain = km === undefined || lastKm === undefined ? 0 : km - lastKm

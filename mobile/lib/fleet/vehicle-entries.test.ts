@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 
-import { entriesAbout, keeperAfter, lastKmAfter } from './vehicle-entries.ts'
+import { entriesAbout, vehicleUseAfter } from './vehicle-entries.ts'
 import type { QueueEntry } from '../queue/queue-entry.ts'
 
 const queued = (type: string, payload: object, more = {}) =>
@@ -31,10 +31,15 @@ test('waiting entries decide who has the van and its last reading; failed ones d
     { state: 'failed' },
   )
 
-  expect(keeperAfter([take, failedReturn], van, 'ana')).toBe('me')
-  expect(keeperAfter([], { currentDriverId: 'bo' }, 'ana')).toBe('someone')
-  expect(lastKmAfter([take, failedReturn], van)).toBe(110)
-  expect(lastKmAfter([queued('mileage.void', {})], van)).toBeUndefined()
+  expect([
+    vehicleUseAfter([take, failedReturn], van, 'ana'),
+    vehicleUseAfter([], { ...van, currentDriverId: 'bo' }, 'ana'),
+    vehicleUseAfter([queued('mileage.void', {})], van, 'ana'),
+  ]).toMatchObject([
+    { keeper: 'me', lastKm: 110 },
+    { keeper: 'someone', lastKm: 100 },
+    { keeper: 'nobody', lastKm: undefined },
+  ])
 })
 
 test('a return held behind a refused take frees nothing', () => {
@@ -43,8 +48,8 @@ test('a return held behind a refused take frees nothing', () => {
     queued('vehicle.take', { km: 110 }, { state: 'failed' }),
     queued('vehicle.return', { km: 150 }, { state: 'held' }),
   ]
-  expect([keeperAfter(entries, van, 'me'), lastKmAfter(entries, van)]).toEqual([
-    'someone',
-    100,
-  ])
+  expect(vehicleUseAfter(entries, van, 'me')).toMatchObject({
+    keeper: 'someone',
+    lastKm: 100,
+  })
 })

@@ -1,6 +1,15 @@
+import { stateOn } from '@film-crew/domain/fleet/documents'
 import { foldPlate } from '@film-crew/domain/fleet/plate'
+import type { VehicleDocument } from '@film-crew/domain/fleet/documents'
 import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
+import type { OpPayload, OpType } from '@film-crew/domain/ops'
 
+import { applyEntries } from '../queue/apply-entries.ts'
+import type {
+  EntryEffect,
+  EntryEffects,
+  Shown,
+} from '../queue/apply-entries.ts'
 import type { QueueEntry } from '../queue/queue-entry.ts'
 
 /** The vehicle that a queued entry is about, by id or typed plate. Null for an entry about something else. */
@@ -54,32 +63,83 @@ export function entriesAbout(
 
 export type Keeper = 'me' | 'someone' | 'nobody' | 'unknown'
 
-/** Who has the vehicle, once the user's own takes and returns have arrived. */
-export function keeperAfter(
-  entries: readonly QueueEntry[],
-  vehicle: Pick<Vehicle, 'currentDriverId'> | undefined,
-  userId: string,
-): Keeper {
-  const last = entries
-    .filter(({ state }) => state !== 'failed' && state !== 'held')
-    .filter(({ type }) => type === 'vehicle.take' || type === 'vehicle.return')
-    .at(-1)
-  if (last) return last.type === 'vehicle.take' ? 'me' : 'nobody'
-  if (!vehicle) return 'unknown'
-  if (!vehicle.currentDriverId) return 'nobody'
-  return vehicle.currentDriverId === userId ? 'me' : 'someone'
+export interface VehicleUse {
+  keeper: Keeper
+  /** The reading that a new one follows. Unknown with no reading yet, or while a wrong one is being voided. */
+  lastKm: number | undefined
 }
 
-/** The reading that a new one follows. Unknown with no reading yet, or while a wrong one is being voided. */
-export function lastKmAfter(
-  entries: readonly QueueEntry[],
-  vehicle: Pick<Vehicle, 'odometerKm'> | undefined,
-): number | undefined {
-  let lastKm = vehicle?.odometerKm === 0 ? undefined : vehicle?.odometerKm
-  for (const { type, state, payload } of entries) {
-    if (state === 'failed' || state === 'held') continue
-    if (type === 'mileage.void') lastKm = undefined
-    if ('km' in payload) lastKm = payload.km
+// Entries name a vehicle by id or by plate, so they are picked out first and all count as one id's.
+const ONE_VEHICLE = 'vehicle'
+type UseRecord = VehicleUse & { id: string }
+
+function changeUse<TType extends OpType>(
+  changes: (payload: OpPayload<TType>) => Partial<VehicleUse>,
+): EntryEffect<UseRecord, TType> {
+  return {
+    idOf: () => ONE_VEHICLE,
+    apply: (use, entry) =>
+      use && { ...use, ...changes(entry.payload as OpPayload<TType>) },
   }
-  return lastKm
+}
+
+const USE_EFFECTS: EntryEffects<UseRecord> = {
+  'vehicle.take': changeUse(({ km }) => ({ keeper: 'me', lastKm: km })),
+  'vehicle.return': changeUse(({ km }) => ({ keeper: 'nobody', lastKm: km })),
+  'mileage.log': changeUse(({ km }) => ({ lastKm: km })),
+  'mileage.void': changeUse(() => ({ lastKm: undefined })),
+}
+
+function keeperOf(driverId: string | null | undefined, userId: string): Keeper {
+  if (driverId === undefined) return 'unknown'
+  if (driverId === null) return 'nobody'
+  return driverId === userId ? 'me' : 'someone'
+}
+
+/** Takes the entries about one vehicle. */
+export function vehicleUseAfter(
+  entries: readonly QueueEntry[],
+  vehicle: Pick<Vehicle, 'currentDriverId' | 'odometerKm'> | undefined,
+  userId: string,
+): VehicleUse {
+  const stored = {
+    id: ONE_VEHICLE,
+    keeper: keeperOf(vehicle?.currentDriverId, userId),
+    lastKm: vehicle?.odometerKm || undefined,
+  }
+  return applyEntries([stored], entries, USE_EFFECTS)[0] ?? stored
+}
+
+export function identityAfter(
+  entries: readonly QueueEntry[],
+  vehicle: Vehicle,
+): Vehicle {
+  const [shown = vehicle] = applyEntries([vehicle], entries, {
+    'vehicle.save': {
+      idOf: ({ id }) => id,
+      apply: (before, { payload }) =>
+        before && ({ ...before, ...payload } as Vehicle),
+    },
+  })
+  return shown
+}
+
+export function documentsAfter(
+  entries: readonly QueueEntry[],
+  documents: readonly VehicleDocument[],
+  today: string,
+): Shown<VehicleDocument>[] {
+  return applyEntries(documents, entries, {
+    'document.save': {
+      idOf: ({ id }) => id,
+      apply: (before, { payload }) => ({
+        ...payload,
+        number: payload.number ?? before?.number ?? '',
+        issuer: payload.issuer ?? before?.issuer ?? '',
+        photoIds: payload.photoIds ?? before?.photoIds ?? [],
+        state: stateOn(today, payload.expiresOn),
+      }),
+    },
+    'document.remove': { idOf: ({ id }) => id, apply: () => undefined },
+  })
 }

@@ -1,14 +1,18 @@
 import { expect, test, vi } from 'vitest'
 
 import { TEST_PASSWORD, serverForFile } from '#/testing/test-server.ts'
-import { dayEntry, memoryDisk, openPhone } from '@/testing/queue-rig.ts'
+import {
+  dayEntry,
+  memoryDisk,
+  noSignal,
+  openPhone,
+} from '@/testing/queue-rig.ts'
 import type { TestPerson } from '#/testing/test-server.ts'
 import { retryDelayMs } from './queue-sender.ts'
 import type { Outbox } from './outbox.ts'
 
 const server = serverForFile()
 
-const noSignal = () => Promise.reject(new TypeError('Network request failed'))
 const statesOf = (phone: Outbox) =>
   phone.contents
     .get()

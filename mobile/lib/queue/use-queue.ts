@@ -2,9 +2,11 @@ import { useMemo } from 'react'
 
 import type { OpType } from '@film-crew/domain/ops'
 
+import { announceProblem } from '../prompts.ts'
 import { useSignedIn } from '../session/use-session.ts'
 import { useSignal } from '../signal.ts'
-import type { QueueEntry } from './queue-entry.ts'
+import { saveEntry } from './save-entry.ts'
+import type { NewEntry, QueueEntry } from './queue-entry.ts'
 import type { QueueContents } from './queue-store.ts'
 
 export function useQueueContents(): QueueContents {
@@ -26,6 +28,16 @@ export function useQueued<TType extends OpType>(
   )
 }
 
+/** For an action that has no form of its own. */
+export function useSaveEntry(): (entry: NewEntry) => Promise<unknown> {
+  const { outbox } = useSignedIn()
+  return (entry) => saveEntry(outbox, entry).catch(announceProblem)
+}
+
 export function isUnsent({ state }: Pick<QueueEntry, 'state'>): boolean {
   return state === 'waiting' || state === 'held'
+}
+
+export function isWaiting({ state }: Pick<QueueEntry, 'state'>): boolean {
+  return state === 'waiting'
 }

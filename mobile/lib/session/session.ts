@@ -1,4 +1,5 @@
 import { createApiClient } from '@film-crew/api-client'
+import { RefusalError } from '@film-crew/domain/refusal'
 import type { Credentials } from '@film-crew/domain/accounts/account-contract'
 
 import { announcement, openQuestion } from '../prompts.ts'
@@ -12,6 +13,8 @@ export interface SignedInSession extends LiveSession {
   phase: 'signed-in'
   stored: StoredSession & { token: string }
   mayOfferBiometrics: boolean
+  /** The password was typed just now. */
+  isNew: boolean
 }
 
 export type SessionState =
@@ -39,10 +42,11 @@ function formsAreClosed(): Promise<void> {
 
 async function enter(
   stored: StoredSession & { token: string },
-  mayOfferBiometrics = false,
+  { mayOfferBiometrics = false, isNew = false } = {},
 ): Promise<SignedInSession> {
   const entering = openLiveSession(
     stored,
+    () => sessionState.get().stored?.restoredAt ?? null,
     () =>
       void entering
         .then(formsAreClosed)
@@ -53,9 +57,35 @@ async function enter(
     phase: 'signed-in',
     stored,
     mayOfferBiometrics,
+    isNew,
   }
   sessionState.set(session)
   return session
+}
+
+function tokensOf(stored?: StoredSession | null): StoredSession['tokensToEnd'] {
+  if (!stored?.token) return stored?.tokensToEnd ?? []
+  const { serverUrl, token } = stored
+  return [...stored.tokensToEnd, { serverUrl, token }]
+}
+
+/** Tells the server of each sign-out that it has not heard of. */
+export async function endLeftSessions(): Promise<void> {
+  for (const { serverUrl, token } of sessionState.get().stored?.tokensToEnd ??
+    []) {
+    const hasEnded = await createApiClient({ baseUrl: serverUrl, token })
+      .signOut()
+      .then(
+        () => true,
+        (error: unknown) =>
+          error instanceof RefusalError && error.status === 401,
+      )
+    if (!hasEnded) continue
+    const left = sessionState.get().stored?.tokensToEnd ?? []
+    await amendSession({
+      tokensToEnd: left.filter((one) => one.token !== token),
+    })
+  }
 }
 
 /** Takes the token, so that a late 401 for an earlier session can't end this one. */
@@ -68,7 +98,13 @@ async function leave(token: string, reason?: string): Promise<void> {
   const kept = keptEntries
     ? 'Your unsent entries are kept on this phone until you sign in.'
     : undefined
-  const stored = { ...session.stored, token: null, permissions: [] }
+  const stored = {
+    ...session.stored,
+    token: null,
+    permissions: [],
+    // With a reason, it was the server that ended it.
+    tokensToEnd: reason ? session.stored.tokensToEnd : tokensOf(session.stored),
+  }
   session.close()
   openQuestion.get()?.settle(null)
   announcement.set(null)
@@ -119,26 +155,31 @@ export async function signInAt(
     serverUrl,
     installationId,
     biometric,
+    restoredAt: null,
+    tokensToEnd: tokensOf(earlier),
   }
   await saveStoredSession(stored)
-  const { queries } = await enter(stored, !user.biometricOffered && !biometric)
-  queries.setQueryData(['me', {}], { user })
+  const { queries } = await enter(stored, {
+    mayOfferBiometrics: !user.biometricOffered && !biometric,
+    isNew: true,
+  })
+  queries.setQueryData(['me', {}], { user, restoredAt: null }, { updatedAt: 1 })
+  void endLeftSessions()
 }
 
 export async function signOutHere(): Promise<void> {
   const session = sessionState.get()
   if (session.phase !== 'signed-in') return
   await leave(session.stored.token)
-  // With no signal the token is only forgotten, and runs out by itself.
-  await session.api.signOut().catch(() => undefined)
+  await endLeftSessions()
 }
 
 export async function amendSession(
-  changes: Partial<Pick<StoredSession, 'permissions' | 'biometric'>>,
+  changes: Partial<Omit<StoredSession, 'token'>>,
 ): Promise<void> {
   const session = sessionState.get()
-  if (session.phase !== 'signed-in') return
+  if (!session.stored) return
   const stored = { ...session.stored, ...changes }
-  sessionState.set({ ...session, stored })
+  sessionState.set({ ...session, stored } as SessionState)
   await saveStoredSession(stored)
 }

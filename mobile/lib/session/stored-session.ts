@@ -12,6 +12,12 @@ const storedSessionSchema = z.object({
   serverUrl: z.string(),
   installationId: z.string(),
   biometric: z.boolean(),
+  /** When the server was last restored from a backup. */
+  restoredAt: z.string().nullable().default(null),
+  /** Sessions that were left with no signal, and that the server has yet to end. */
+  tokensToEnd: z
+    .array(z.object({ serverUrl: z.string(), token: z.string() }))
+    .default([]),
 })
 export type StoredSession = z.infer<typeof storedSessionSchema>
 

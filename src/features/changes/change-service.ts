@@ -51,9 +51,11 @@ function explainClash(
   { label, storedText, changed }: Clash,
 ): string {
   const value = `“${excerptOf(storedText)}”`
-  if (!changed) return `${label}: it is now ${value}.`
+  // An abbreviation, such as VIN, keeps its capitals.
+  const what = label.replace(/^.(?=[a-z])/, (first) => first.toLowerCase())
+  if (!changed) return `The server now has ${value} as the ${what}.`
   const when = format(new TZDate(changed.at, timeZone), "EEE d MMM 'at' HH:mm")
-  return `${label}: ${changed.by} changed it to ${value} on ${when}.`
+  return `${changed.by} changed the ${what} to ${value} on ${when}.`
 }
 
 async function refuseClashes(

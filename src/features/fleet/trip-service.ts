@@ -28,7 +28,7 @@ import {
 import { lockVehicle, refuseIfRetired } from './vehicle-service.ts'
 import type { DrivenTrip } from './trip-store.ts'
 
-/** A take this shortly before an open trip or a booking lost the race for the vehicle. */
+/** A take this shortly before an open trip, a booking or a retirement lost the race for the vehicle. */
 const SAME_MOMENT_MS = 5 * 60_000
 
 function inUse(scope: Scope, trip: DrivenTrip): RefusalError {
@@ -68,7 +68,7 @@ export async function takeVehicle(
   const at = happenedAt(scope, entry.at)
   const vehicle = await lockVehicle(scope, entry)
   const vehicleId = vehicle.id
-  refuseIfRetired(vehicle, at)
+  refuseIfRetired(vehicle, new Date(at.getTime() + SAME_MOMENT_MS))
   const booking = await selectBookingOn(db, vehicleId, companyDate(scope, at))
   const shootId =
     entry.shootId ?? (entry.forItsBooking ? (booking?.shootId ?? null) : null)

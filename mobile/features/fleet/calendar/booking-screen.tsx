@@ -92,7 +92,7 @@ export function BookingScreen(): ReactNode {
       />
       <ShootChoice
         label="For"
-        other={WORKSHOP}
+        others={[WORKSHOP]}
         value={purpose}
         onChange={setPurpose}
         error={

@@ -9,8 +9,8 @@ import { Icon } from '@/components/ui/icon.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import type { ShownBooking } from '@/lib/fleet/use-bookings.ts'
 import { newId } from '@/lib/new-id.ts'
-import { announceProblem, askToConfirm } from '@/lib/prompts.ts'
-import { useSignedIn } from '@/lib/session/use-session.ts'
+import { askToConfirm } from '@/lib/prompts.ts'
+import { useSaveEntry } from '@/lib/queue/use-queue.ts'
 import { openFleetForm } from '../fleet-routes.ts'
 
 interface Props {
@@ -23,7 +23,7 @@ const CELL =
   'min-h-13 flex-1 items-center justify-center overflow-hidden rounded-bar px-0.5 active:opacity-60'
 
 function FreeCell({ vehicle, date }: Props): ReactNode {
-  const { outbox } = useSignedIn()
+  const save = useSaveEntry()
   const { id: vehicleId, plate } = vehicle
 
   async function markWorkshop(): Promise<void> {
@@ -33,14 +33,12 @@ function FreeCell({ vehicle, date }: Props): ReactNode {
       label: 'Mark as in the workshop',
     })
     if (!confirmed) return
-    await outbox
-      .add({
-        type: 'booking.workshop',
-        payload: { id: newId(), vehicleId, date },
-        about: plate,
-        formPath: `/fleet/book?vehicleId=${vehicleId}`,
-      })
-      .catch(announceProblem)
+    await save({
+      type: 'booking.workshop',
+      payload: { id: newId(), vehicleId, date },
+      about: plate,
+      formPath: `/fleet/book?vehicleId=${vehicleId}`,
+    })
   }
 
   return (
@@ -63,7 +61,7 @@ function TakenCell({
   date,
   booking,
 }: Props & { booking: ShownBooking }): ReactNode {
-  const { outbox } = useSignedIn()
+  const save = useSaveEntry()
   const { id, kind, shootName, waiting } = booking
   const isWorkshop = kind === 'workshop'
   const what = isWorkshop ? 'Workshop' : (shootName ?? 'Booked')
@@ -79,9 +77,11 @@ function TakenCell({
       cancelLabel: 'Keep it',
     })
     if (!confirmed) return
-    await outbox
-      .add({ type: 'booking.cancel', payload: { id }, about: vehicle.plate })
-      .catch(announceProblem)
+    await save({
+      type: 'booking.cancel',
+      payload: { id },
+      about: vehicle.plate,
+    })
   }
 
   return (

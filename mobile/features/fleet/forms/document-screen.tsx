@@ -3,10 +3,12 @@ import { useState } from 'react'
 import type { ReactNode } from 'react'
 
 import { spellDate } from '@film-crew/domain/calendar'
+import { baseOf } from '@film-crew/domain/corrections'
 import { NAME_LIMIT } from '@film-crew/domain/fields'
 import {
   DOCUMENT_KINDS,
   DOCUMENT_NAMES,
+  DOCUMENT_RECORD,
   proposeRenewal,
   spellDaysLeft,
 } from '@film-crew/domain/fleet/documents'
@@ -23,10 +25,11 @@ import { CalendarField } from '@/components/ui/calendar-field.tsx'
 import { TextField } from '@/components/ui/text-field.tsx'
 import { PhotoField } from '@/features/photos/photo-field.tsx'
 import { useKnownFleet } from '@/lib/fleet/use-fleet.ts'
+import { documentsAfter } from '@/lib/fleet/vehicle-entries.ts'
 import { newId } from '@/lib/new-id.ts'
 import { useDraftPhotos } from '@/lib/photos/use-draft-photos.ts'
 import { useEntryForm, useRetriedEntry } from '@/lib/queue/use-entry-form.ts'
-import { useQueued } from '@/lib/queue/use-queue.ts'
+import { useQueueContents } from '@/lib/queue/use-queue.ts'
 import { useRead } from '@/lib/use-read.ts'
 
 interface Props {
@@ -40,13 +43,12 @@ interface Props {
 function DocumentForm({ vehicleId, kind, filed, corrected }: Props): ReactNode {
   const { vehicles, today } = useKnownFleet()
   const retried = useRetriedEntry('document.save')
-  const waiting = useQueued('document.save')
-    .filter(
-      ({ state, payload }) =>
-        state !== 'failed' && payload.id === corrected?.id,
-    )
-    .at(-1)
-  const source = retried?.payload ?? waiting?.payload ?? corrected
+  const source = retried?.payload ?? corrected
+  const [base] = useState(
+    retried
+      ? retried.payload.base
+      : corrected && baseOf(DOCUMENT_RECORD, corrected),
+  )
   const [[last, beforeLast]] = useState(corrected ? [] : filed)
   const [first] = useState(() => ({
     id: source?.id ?? newId(),
@@ -75,7 +77,7 @@ function DocumentForm({ vehicleId, kind, filed, corrected }: Props): ReactNode {
     if (!expiresOn) return
     await form.submit({
       type: 'document.save',
-      payload: { ...typed, vehicleId, kind, photoIds: photos.ids },
+      payload: { ...typed, vehicleId, kind, photoIds: photos.ids, base },
       about: plate,
       photos: photos.queuedFor('vehicle', vehicleId),
     })
@@ -133,9 +135,13 @@ export function DocumentScreen(): ReactNode {
   const kind = DOCUMENT_KINDS.find((one) => one === params.kind) ?? 'insurance'
   const reading = useRead('vehicleDocuments', { id: vehicleId })
   const isRetry = useRetriedEntry('document.save') !== undefined
-  const filed = (reading.remembered?.documents ?? []).filter(
-    (one) => one.kind === kind,
+  const filed = documentsAfter(
+    useQueueContents().entries,
+    reading.remembered?.documents ?? [],
+    useKnownFleet().today,
   )
+    .filter((one) => one.vehicleId === vehicleId && one.kind === kind)
+    .sort((one, other) => other.expiresOn.localeCompare(one.expiresOn))
   const corrected = filed.find(({ id }) => id === documentId)
   // Once open, the form stays, whatever becomes of the read.
   const [isOpen, setIsOpen] = useState(isRetry)

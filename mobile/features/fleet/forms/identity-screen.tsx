@@ -5,7 +5,9 @@ import type { TextInputProps } from 'react-native'
 import type { ReactNode } from 'react'
 
 import { foldPlate } from '@film-crew/domain/fleet/plate'
-import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
+import { IDENTITY_LABELS } from '@film-crew/domain/fleet/vehicle'
+import type { Values } from '@film-crew/domain/corrections'
+import type { IdentityName, Vehicle } from '@film-crew/domain/fleet/vehicle'
 
 import { WhenRead } from '@/components/data/when-read.tsx'
 import { FormPage } from '@/components/layout/form-page.tsx'
@@ -20,9 +22,10 @@ import {
 } from '@/lib/fleet/identity-form.ts'
 import type { IdentityField, IdentityTexts } from '@/lib/fleet/identity-form.ts'
 import { useKnownFleet } from '@/lib/fleet/use-fleet.ts'
+import { identityAfter } from '@/lib/fleet/vehicle-entries.ts'
 import { newId } from '@/lib/new-id.ts'
 import { useEntryForm, useRetriedEntry } from '@/lib/queue/use-entry-form.ts'
-import { isUnsent, useQueued } from '@/lib/queue/use-queue.ts'
+import { useQueueContents } from '@/lib/queue/use-queue.ts'
 import { useRead } from '@/lib/use-read.ts'
 import { SuggestedField } from './suggested-field.tsx'
 
@@ -41,7 +44,8 @@ interface InputProps {
 }
 
 function IdentityInput({ field, onChange, ...shown }: InputProps): ReactNode {
-  const { label, unit, input, suggestions } = field
+  const { name, unit, input, suggestions } = field
+  const label = IDENTITY_LABELS[name]
   return (
     <View
       className={
@@ -72,12 +76,13 @@ function IdentityForm({ vehicle }: { vehicle?: Vehicle }): ReactNode {
   const earlier = useRetriedEntry('vehicle.save')?.payload
   const { vehicles, live } = useKnownFleet()
   const [id] = useState(vehicle?.id ?? earlier?.id ?? newId)
-  const waiting = useQueued('vehicle.save')
-    .filter((entry) => isUnsent(entry) && entry.payload.id === id)
-    .map(({ payload }) => payload)
-  const stored = textsOf(Object.assign({}, vehicle, ...waiting))
+  const { entries } = useQueueContents()
+  const shown = vehicle && identityAfter(entries, vehicle)
+  const stored = textsOf(shown ?? {})
   // Only the edits are state, so that the other fields follow a fresher read.
   const [edits, setEdits] = useState<Partial<IdentityTexts>>({})
+  // Each field as it read when its edit began.
+  const [base, setBase] = useState<Values>(earlier?.base ?? {})
   const [tried, setTried] = useState(false)
   const form = useEntryForm({ dirty: Object.keys(edits).length > 0 })
 
@@ -96,14 +101,19 @@ function IdentityForm({ vehicle }: { vehicle?: Vehicle }): ReactNode {
     errors.plate = `${twin.plate} is already in the fleet${twin.retired ? ', retired' : ''}`
   const toCheck = IDENTITY_GROUPS.flatMap(({ fields }) => fields)
     .filter(({ name }) => tried && errors[name])
-    .map(({ label }) => label)
+    .map(({ name }) => IDENTITY_LABELS[name])
+
+  function edit(name: IdentityName, value: string): void {
+    setEdits((before) => ({ ...before, [name]: value }))
+    setBase((before) => ({ [name]: shown?.[name], ...before }))
+  }
 
   async function save(): Promise<void> {
     setTried(true)
     if (entry && !twin)
       await form.submit({
         type: 'vehicle.save',
-        payload: entry,
+        payload: { ...entry, base: shown && base },
         about: entry.plate ? undefined : typed.plate,
       })
   }
@@ -129,9 +139,7 @@ function IdentityForm({ vehicle }: { vehicle?: Vehicle }): ReactNode {
                   field={field}
                   value={typed[field.name]}
                   error={tried ? errors[field.name] : undefined}
-                  onChange={(value) =>
-                    setEdits((before) => ({ ...before, [field.name]: value }))
-                  }
+                  onChange={(value) => edit(field.name, value)}
                 />
               ))}
           </View>

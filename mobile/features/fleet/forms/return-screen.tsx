@@ -4,12 +4,23 @@ import type { ReactNode } from 'react'
 import { spellMoment } from '@film-crew/domain/calendar'
 
 import { Notice } from '@/components/data/notice.tsx'
+import { useRetriedEntry } from '@/lib/queue/use-entry-form.ts'
+import { isWaiting, useQueued } from '@/lib/queue/use-queue.ts'
+import { useSignedIn } from '@/lib/session/use-session.ts'
 import { ReadingForm, useReadingVehicle } from './reading-form.tsx'
 
 export function ReturnScreen(): ReactNode {
   const { tripId } = useLocalSearchParams<{ tripId?: string }>()
   const choice = useReadingVehicle()
   const trip = choice.vehicle?.trip
+  const isRetry = useRetriedEntry('vehicle.return') !== undefined
+  const { userId } = useSignedIn().stored
+  const isTakingAgain = useQueued('vehicle.take').some(isWaiting)
+  // Named when it is known, so that the return need not wait for an older take that failed.
+  const ownTripId =
+    choice.fleet.live && trip?.driverId === userId && !isTakingAgain
+      ? trip.id
+      : undefined
   const action = tripId ? 'Close trip' : 'Return vehicle'
   return (
     <ReadingForm
@@ -18,7 +29,10 @@ export function ReturnScreen(): ReactNode {
       choice={choice}
       entryFor={(reading) => ({
         type: 'vehicle.return',
-        payload: { ...reading, tripId },
+        payload: {
+          ...reading,
+          tripId: tripId ?? (isRetry ? undefined : ownTripId),
+        },
       })}
       above={
         trip &&

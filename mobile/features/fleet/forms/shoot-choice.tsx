@@ -10,20 +10,20 @@ const MOST_CHIPS = 6
 
 interface Props {
   label: string
-  /** The choice that is no shoot. */
-  other: Choice
+  /** The choices that name no shoot. */
+  others: Choice[]
   value: string | undefined
   onChange: (value: string) => void
   error?: string
 }
 
-export function ShootChoice({ other, error, ...chooser }: Props): ReactNode {
+export function ShootChoice({ others, error, ...chooser }: Props): ReactNode {
   const shoots = useRead('shoots', {}, { forPicker: true }).remembered?.shoots
   const choices = [
     ...(shoots ?? [])
       .filter(({ id, active }) => active || id === chooser.value)
       .map(({ id, name }) => ({ value: id, label: name })),
-    other,
+    ...others,
   ]
   if (choices.length > MOST_CHIPS)
     return <SelectField {...chooser} choices={choices} error={error} />

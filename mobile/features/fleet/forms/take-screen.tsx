@@ -11,12 +11,16 @@ import { ReadingForm, useReadingVehicle } from './reading-form.tsx'
 import { ShootChoice } from './shoot-choice.tsx'
 
 const NO_SHOOT = { value: 'none', label: 'No shoot' }
+/** With no signal, only the server knows today's booking. */
+const ITS_BOOKING = { value: 'booking', label: 'The shoot it is booked for' }
 
 export function TakeScreen(): ReactNode {
   const choice = useReadingVehicle()
   const { vehicleId, vehicle, fleet } = choice
   const earlier = useRetriedEntry('vehicle.take')?.payload
-  const [picked, setPicked] = useState(earlier?.shootId ?? undefined)
+  const [picked, setPicked] = useState(
+    earlier?.forItsBooking ? ITS_BOOKING.value : earlier?.shootId,
+  )
   const record = useRead(
     'vehicle',
     { id: vehicleId ?? '' },
@@ -26,7 +30,10 @@ export function TakeScreen(): ReactNode {
   const shoot = picked ?? booking?.shootId ?? NO_SHOOT.value
   // A retried take may be from another day, and with no signal the booking may have been cancelled.
   const needsOtherShoot =
-    fleet.live && !earlier && booking?.shootId && booking.shootId !== shoot
+    fleet.live &&
+    !earlier &&
+    booking?.shootId &&
+    ![booking.shootId, ITS_BOOKING.value].includes(shoot)
 
   return (
     <ReadingForm
@@ -35,11 +42,13 @@ export function TakeScreen(): ReactNode {
       submitLabel="Take vehicle"
       choice={choice}
       entryFor={(reading) => {
-        const shootId = shoot === NO_SHOOT.value ? undefined : shoot
+        const forItsBooking = shoot === ITS_BOOKING.value || undefined
+        const shootId =
+          forItsBooking || shoot === NO_SHOOT.value ? undefined : shoot
         return !needsOtherShoot
           ? {
               type: 'vehicle.take',
-              payload: { ...reading, shootId },
+              payload: { ...reading, shootId, forItsBooking },
             }
           : null
       }}
@@ -69,7 +78,11 @@ export function TakeScreen(): ReactNode {
     >
       <ShootChoice
         label="Shoot"
-        other={NO_SHOOT}
+        others={
+          fleet.live && shoot !== ITS_BOOKING.value
+            ? [NO_SHOOT]
+            : [ITS_BOOKING, NO_SHOOT]
+        }
         value={shoot}
         onChange={setPicked}
         error={

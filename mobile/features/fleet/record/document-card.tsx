@@ -116,7 +116,11 @@ function EarlierDocument({
 
 export function DocumentCard(props: Props): ReactNode {
   const { vehicle, today, kind, state, current, earlier } = props
-  const { file, setRequired, offerChanges } = useDocumentActions(vehicle, kind)
+  const { file, setRequired, offerChanges } = useDocumentActions(
+    vehicle,
+    kind,
+    today,
+  )
   const [showsEarlier, setShowsEarlier] = useState(false)
   const name = DOCUMENT_NAMES[kind].toLowerCase()
   const isWaived = state === 'not_required'

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react'
 
 import { spellDate } from '@film-crew/domain/calendar'
 import { standingsOn, warningsOn } from '@film-crew/domain/fleet/documents'
+import { IDENTITY_LABELS } from '@film-crew/domain/fleet/vehicle'
 import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
 
 import { Figure, FigureRow } from '@/components/data/figure.tsx'
@@ -16,7 +17,7 @@ import { Text } from '@/components/ui/text.tsx'
 import { PhotoStrip } from '@/features/photos/photo-strip.tsx'
 import { IDENTITY_GROUPS, spellIdentity } from '@/lib/fleet/identity-form.ts'
 import { announceProblem, askToConfirm } from '@/lib/prompts.ts'
-import { useSignedIn } from '@/lib/session/use-session.ts'
+import { useSaveEntry } from '@/lib/queue/use-queue.ts'
 import { missingLook, warningLook } from '../fleet-looks.ts'
 import { openVehicleReport } from '../fleet-routes.ts'
 import { VehicleCautions } from '../vehicle-cautions.tsx'
@@ -90,7 +91,7 @@ function callAssistance(phone: string): Promise<unknown> {
 }
 
 function RetireButton({ id, plate, retired, trip }: Vehicle): ReactNode {
-  const { outbox } = useSignedIn()
+  const save = useSaveEntry()
   async function change(): Promise<void> {
     if (trip)
       return announceProblem(`${trip.driverName} has not returned it yet`)
@@ -102,9 +103,7 @@ function RetireButton({ id, plate, retired, trip }: Vehicle): ReactNode {
     }
     if (!retired && !(await askToConfirm(question))) return
     const payload = { vehicleId: id, retired: !retired }
-    await outbox
-      .add({ type: 'vehicle.retire', payload, about: plate })
-      .catch(announceProblem)
+    await save({ type: 'vehicle.retire', payload, about: plate })
   }
   return (
     <Button
@@ -122,7 +121,7 @@ function IdentityFacts({ vehicle }: { vehicle: Vehicle }): ReactNode {
       .filter(({ name }) => !SHOWN_APART.includes(name))
       .flatMap((field) => {
         const value = spellIdentity(field, vehicle)
-        return value ? [{ label: field.label, value }] : []
+        return value ? [{ label: IDENTITY_LABELS[field.name], value }] : []
       })
     return (
       facts.length > 0 && (

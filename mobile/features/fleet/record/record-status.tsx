@@ -8,9 +8,9 @@ import type { OpenTrip, Vehicle } from '@film-crew/domain/fleet/vehicle'
 import { Button } from '@/components/ui/button.tsx'
 import { StatusTag, WAITING_LOOK } from '@/components/ui/status-tag.tsx'
 import { Text } from '@/components/ui/text.tsx'
-import { keeperAfter } from '@/lib/fleet/vehicle-entries.ts'
+import { vehicleUseAfter } from '@/lib/fleet/vehicle-entries.ts'
 import { askToConfirm } from '@/lib/prompts.ts'
-import { isUnsent } from '@/lib/queue/use-queue.ts'
+import { isWaiting } from '@/lib/queue/use-queue.ts'
 import { useSignedIn } from '@/lib/session/use-session.ts'
 import { spellAvailability, statusLook } from '../fleet-looks.ts'
 import { openFleetForm } from '../fleet-routes.ts'
@@ -37,7 +37,11 @@ interface Props {
 /** Where the vehicle is now, and the one action that fits. */
 export function RecordStatus({ shown, known }: Props): ReactNode {
   const { id: vehicleId, entries, reading } = useOpenRecord()
-  const keeper = keeperAfter(entries, known, useSignedIn().stored.userId)
+  const { keeper } = vehicleUseAfter(
+    entries,
+    known,
+    useSignedIn().stored.userId,
+  )
   const today = reading.data?.today
   const detail = shown && today ? spellAvailability(today, shown) : ''
   const trip = known?.trip
@@ -50,7 +54,7 @@ export function RecordStatus({ shown, known }: Props): ReactNode {
         <View className="grow basis-30 gap-1">
           <View className="flex-row flex-wrap gap-1.5">
             {shown && <StatusTag {...statusLook(shown)} />}
-            {entries.some(isUnsent) && <StatusTag {...WAITING_LOOK} />}
+            {entries.some(isWaiting) && <StatusTag {...WAITING_LOOK} />}
           </View>
           {detail ? (
             <Text

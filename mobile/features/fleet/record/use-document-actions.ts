@@ -1,14 +1,19 @@
 import { spellDate } from '@film-crew/domain/calendar'
-import { DOCUMENT_NAMES } from '@film-crew/domain/fleet/documents'
+import { baseOf } from '@film-crew/domain/corrections'
+import {
+  DOCUMENT_NAMES,
+  DOCUMENT_RECORD,
+} from '@film-crew/domain/fleet/documents'
 import type {
   DocumentKind,
   VehicleDocument,
 } from '@film-crew/domain/fleet/documents'
 import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
 
-import { announceProblem, ask, askToConfirm } from '@/lib/prompts.ts'
+import { documentsAfter } from '@/lib/fleet/vehicle-entries.ts'
+import { ask, askToConfirm } from '@/lib/prompts.ts'
 import type { Answer } from '@/lib/prompts.ts'
-import { useSignedIn } from '@/lib/session/use-session.ts'
+import { useQueueContents, useSaveEntry } from '@/lib/queue/use-queue.ts'
 import { openFleetForm } from '../fleet-routes.ts'
 
 interface DocumentActions {
@@ -26,20 +31,21 @@ const CHANGES: Answer<'correct' | 'remove' | 'waive'>[] = [
 export function useDocumentActions(
   { id: vehicleId, plate: about }: Vehicle,
   kind: DocumentKind,
+  today: string,
 ): DocumentActions {
-  const { outbox } = useSignedIn()
+  const save = useSaveEntry()
+  const { entries } = useQueueContents()
 
-  function setRequired(required: boolean): Promise<void> {
+  async function setRequired(required: boolean): Promise<void> {
     const payload = { vehicleId, kind, required }
-    return outbox
-      .add({ type: 'document.require', payload, about })
-      .catch(announceProblem)
+    await save({ type: 'document.require', payload, about })
   }
 
   async function offerChanges(
-    { id, expiresOn }: VehicleDocument,
+    document: VehicleDocument,
     isCurrent: boolean,
   ): Promise<void> {
+    const { id, expiresOn } = document
     const title = `${DOCUMENT_NAMES[kind]} until ${spellDate(expiresOn)}`
     const answers = CHANGES.filter(
       ({ value }) => isCurrent || value !== 'waive',
@@ -55,11 +61,10 @@ export function useDocumentActions(
       label: 'Remove document',
       kind: 'danger',
     })
-    if (confirmed) {
-      await outbox
-        .add({ type: 'document.remove', payload: { id }, about })
-        .catch(announceProblem)
-    }
+    const [shown = document] = documentsAfter(entries, [document], today)
+    const base = baseOf(DOCUMENT_RECORD, shown)
+    if (confirmed)
+      await save({ type: 'document.remove', payload: { id, base }, about })
   }
 
   return {

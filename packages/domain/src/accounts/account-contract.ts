@@ -55,7 +55,11 @@ export const accountReads = {
     summary: 'The signed-in person, with their present permissions',
     access: 'signed-in',
     input: z.object({}),
-    reply: z.object({ user: userSchema }),
+    reply: z.object({
+      user: userSchema,
+      /** When the server was last restored from a backup. */
+      restoredAt: z.string().nullish(),
+    }),
   },
   people: {
     path: '/people',

@@ -1,0 +1,1 @@
+export { ClashScreen as default } from '@/features/settings/clash-screen.tsx'

@@ -1,0 +1,84 @@
+import { Fragment } from 'react'
+import type { ReactNode } from 'react'
+
+import { Card, Section } from '@/components/layout/section.tsx'
+import { Button } from '@/components/ui/button.tsx'
+import { Text } from '@/components/ui/text.tsx'
+import { openForRetry, retryPathOf } from '@/lib/navigate.ts'
+import { announceProblem } from '@/lib/prompts.ts'
+import { canRetryAsItIs } from '@/lib/queue/queue-entry.ts'
+import { useQueueContents } from '@/lib/queue/use-queue.ts'
+import { useSignedIn } from '@/lib/session/use-session.ts'
+import type { QueueEntry } from '@/lib/queue/queue-entry.ts'
+import type { UnreadableEntry } from '@/lib/queue/queue-store.ts'
+import { DiscardButton, EntryCard, confirmDiscard } from './entry-card.tsx'
+
+/** Entries that failed for one cause. */
+function FailedGroup({ entries }: { entries: QueueEntry[] }): ReactNode {
+  const { outbox } = useSignedIn()
+  const retry = (some: QueueEntry[]): Promise<void> =>
+    outbox.retry(some).catch(announceProblem)
+  return (
+    <Fragment>
+      {entries.length > 1 && entries.every(canRetryAsItIs) && (
+        <Button
+          label={`Retry these ${entries.length}`}
+          icon="refresh-outline"
+          kind="secondary"
+          onPress={() => retry(entries)}
+        />
+      )}
+      {entries.map((entry) => (
+        <EntryCard key={entry.slot} entry={entry}>
+          <DiscardButton entry={entry} />
+          <Button
+            label={retryPathOf(entry) ? 'Edit and retry' : 'Retry'}
+            className="grow"
+            onPress={() =>
+              retryPathOf(entry) ? openForRetry(entry) : retry([entry])
+            }
+          />
+        </EntryCard>
+      ))}
+    </Fragment>
+  )
+}
+
+function UnreadableCard({ slot, text }: UnreadableEntry): ReactNode {
+  const { outbox } = useSignedIn()
+  async function discard(): Promise<void> {
+    if (await confirmDiscard('this entry', 'It can’t be brought back.'))
+      await outbox.discardUnreadable(slot).catch(announceProblem)
+  }
+  return (
+    <Card>
+      <Text kind="strong">An entry can’t be read</Text>
+      <Text kind="small" ink="muted">
+        It is kept as it is. Update the app, or show this to the office.
+      </Text>
+      <Text kind="caption" selectable>
+        {text.slice(0, 2000)}
+      </Text>
+      <Button label="Discard" kind="secondary" onPress={discard} />
+    </Card>
+  )
+}
+
+export function FailedList(): ReactNode {
+  const { entries, unreadable } = useQueueContents()
+  const causes = new Set(entries.flatMap(({ failure }) => failure?.code ?? []))
+  if (causes.size + unreadable.length === 0) return null
+  return (
+    <Section title="Failed" icon="warning-outline">
+      {[...causes].map((code) => (
+        <FailedGroup
+          key={code}
+          entries={entries.filter(({ failure }) => failure?.code === code)}
+        />
+      ))}
+      {unreadable.map((entry) => (
+        <UnreadableCard key={entry.slot} {...entry} />
+      ))}
+    </Section>
+  )
+}

@@ -1,0 +1,26 @@
+import { addEventListener, getLinkingURL, parse } from 'expo-linking'
+
+// Read as the app loads, before the router leaves it for Sign-in.
+let link = getLinkingURL()
+
+/** Call it while Sign-in is shown. Returns how to stop. */
+export function watchOpenedLinks(): () => void {
+  // Browsers load the app anew for each link.
+  if (process.env.EXPO_OS === 'web') return () => undefined
+  const listener = addEventListener('url', ({ url }) => {
+    link = url
+  })
+  return () => listener.remove()
+}
+
+/** The path of the link that was last opened, once. */
+export function takeOpenedLink(): string | null {
+  if (!link) return null
+  const { scheme, hostname, path } = parse(link)
+  const query = /\?[^#]*/.exec(link)?.[0] ?? ''
+  link = null
+  // In the app's own scheme, the first part of the path reads as a host.
+  const parts = [scheme?.startsWith('http') ? null : hostname, path]
+  const route = parts.filter(Boolean).join('/')
+  return route && route !== 'sign-in' ? `/${route}${query}` : null
+}

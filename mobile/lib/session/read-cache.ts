@@ -1,0 +1,38 @@
+import { QueryClient } from '@tanstack/react-query'
+
+import { NoConnectionError } from '@film-crew/api-client'
+
+const OFFLINE_RETRY_MS = 8000
+
+export interface ReadCache {
+  queries: QueryClient
+  /** Resolves once the screens hold what the server had at the call, or later. */
+  reload: () => Promise<void>
+}
+
+export function createReadCache(): ReadCache {
+  const queries = new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        staleTime: 5000,
+        gcTime: 30 * 60_000,
+        refetchOnWindowFocus: false,
+        refetchInterval: (query) =>
+          query.state.error instanceof NoConnectionError
+            ? OFFLINE_RETRY_MS
+            : false,
+      },
+    },
+  })
+  let latest = Promise.resolve()
+
+  async function reload(): Promise<void> {
+    // Cancelled first, or a first load already under way would be taken for the fresh answer.
+    latest = queries.cancelQueries().then(() => queries.invalidateQueries())
+    // A later reload may cut this one short.
+    for (let awaited; awaited !== latest;) await (awaited = latest)
+  }
+  return { queries, reload }
+}
