@@ -73,6 +73,7 @@ const OP_TYPES: Record<string, Who> = {
   'device.register': 'tech',
   'device.assign': 'tech',
   'device.recover': 'tech',
+  'device.lose': 'tech',
   'fault.create': 'its-target',
   'fault.update': 'its-target',
   'photo.add': 'its-target',

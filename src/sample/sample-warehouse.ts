@@ -18,7 +18,7 @@ function measured(...figures: number[]): Partial<NewItem> {
   return { lengthCm, widthCm, heightCm, weightKg }
 }
 
-function shelf(
+function itemAdder(
   scope: Scope,
   categoryPath: string,
   shared: Partial<NewItem> = {},
@@ -38,7 +38,7 @@ async function addCameraGear(
   { people }: SampleCast,
   unit: Partial<NewItem>,
 ): Promise<void> {
-  const body = shelf(scope, 'Camera > Bodies')
+  const body = itemAdder(scope, 'Camera > Bodies')
   await body('CAM-001', 'Alexa Mini LF', {
     ...unit,
     ...measured(19, 14, 15, 2.6),
@@ -53,18 +53,22 @@ async function addCameraGear(
     serial: '4012877',
     specs: { Mount: 'E', Media: 'CFexpress A' },
   })
-  const parentId = await shelf(scope, 'Cases', unit)('BOX-001', 'Prime case', {
-    kind: 'box',
-    legacyCode: 'ABC123',
-  })
-  const prime = shelf(scope, 'Camera > Lenses', { ...unit, parentId })
+  const parentId = await itemAdder(scope, 'Cases', unit)(
+    'BOX-001',
+    'Prime case',
+    {
+      kind: 'box',
+      legacyCode: 'ABC123',
+    },
+  )
+  const prime = itemAdder(scope, 'Camera > Lenses', { ...unit, parentId })
   for (const focal of [25, 35, 50, 85]) {
     await prime(`LEN-0${focal}`, `Prime ${focal} mm T1.8`, {
       serial: `S${focal}-0412`,
       specs: { Mount: 'PL', 'Front diameter': '95 mm' },
     })
   }
-  await shelf(scope, 'Camera > Monitors')('MON-001', 'Director’s monitor', {
+  await itemAdder(scope, 'Camera > Monitors')('MON-001', 'Director’s monitor', {
     ...measured(33, 23, 8, 3.1),
     status: 'in_repair',
   })
@@ -74,7 +78,7 @@ async function addGripGear(
   scope: Scope,
   unit: Partial<NewItem>,
 ): Promise<void> {
-  const support = shelf(scope, 'Grip > Support', unit)
+  const support = itemAdder(scope, 'Grip > Support', unit)
   const parentId = await support('GRP-001', 'Tripod set', { kind: 'group' })
   await support('TRI-001', 'Tripod legs', {
     ...measured(80, 20, 20, 3),
@@ -86,20 +90,20 @@ async function addGripGear(
     serial: 'FH-9921',
   })
   await support('SLD-001', 'Slider, 90 cm')
-  const stand = shelf(scope, 'Grip > Stands', measured(134, 25, 12, 6.2))
+  const stand = itemAdder(scope, 'Grip > Stands', measured(134, 25, 12, 6.2))
   await stand('STD-001', 'C-stand with arm')
   await stand('STD-002', 'C-stand with arm', { status: 'lost' })
 }
 
 async function addLightAndSound(scope: Scope, shootId: string): Promise<void> {
-  const light = shelf(scope, 'Lighting > LED', { shootId })
+  const light = itemAdder(scope, 'Lighting > LED', { shootId })
   await light('LGT-001', 'LED panel, 60 × 30', {
     status: 'out',
     holderShootId: shootId,
-    specs: { Power: '400 W', 'Colour temperature': '2,800–10,000 K' },
+    specs: { Power: '400 W', 'Colour temperature': '2800–10 000 K' },
   })
   await light('LGT-002', 'LED tube, 120 cm')
-  const sound = shelf(scope, 'Sound')
+  const sound = itemAdder(scope, 'Sound')
   await sound('SND-001', 'Field recorder, 8 tracks', { shootId })
   await sound('SND-002', 'Boom pole', measured(84, 4, 4, 0.55))
 }
@@ -119,7 +123,11 @@ async function addDevices(
     const id = randomUUID()
     const code = `TEC-00${index + 1}`
     await registerDevice(scope, { id, type, name, serial, code })
-    if (holder) await assignDevice(scope, { deviceId: id, ...holder })
+    if (holder)
+      await assignDevice(
+        { ...scope, user: people.tech },
+        { deviceId: id, ...holder },
+      )
   }
 }
 

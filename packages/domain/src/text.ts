@@ -12,6 +12,13 @@ export function counted(count: number, one: string, many = `${one}s`): string {
   return `${count.toLocaleString('en')} ${count === 1 ? one : many}`
 }
 
+/** `1250` or `154 754`. A comma or a point would read as a decimal mark in some countries. */
+export function formatWhole(whole: number): string {
+  return whole
+    .toLocaleString('en')
+    .replaceAll(',', whole < 10_000 ? '' : '\u00a0')
+}
+
 const EXCERPT_LENGTH = 90
 
 /** The start of a long text, for a row or a banner. */

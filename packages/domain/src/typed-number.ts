@@ -25,7 +25,7 @@ export function isAmbiguousNumber(typed: string): boolean {
 }
 
 /**
- * Reads `4,5`, `4.5`, `1.234,5` or `1 234.5`. In an ambiguous number the mark parts decimals,
+ * Reads `4,5`, `4.5`, `4.`, `1.234,5` or `1 234.5`. In an ambiguous number the mark parts decimals,
  * as it does on a phone's decimal pad, unless the other mark is known to.
  */
 export function readTypedDecimal(
@@ -36,8 +36,8 @@ export function readTypedDecimal(
   if (isAmbiguousNumber(text) && decimalMark && !text.includes(decimalMark))
     return readTypedWhole(text)
   const [, whole = '', mark, fraction] =
-    /^([\d., ]{0,19})([.,])(\d{1,17})$/.exec(text) ?? []
+    /^([\d., ]{0,19})([.,])(\d{0,17})$/.exec(text) ?? []
   if (!mark || whole.includes(mark)) return readTypedWhole(text)
-  const digits = withoutThousands(whole || '0')
+  const digits = withoutThousands(whole || (fraction ? '0' : ''))
   return digits === null ? null : Number(`${digits}.${fraction}`)
 }

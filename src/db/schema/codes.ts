@@ -20,14 +20,17 @@ export const labelCode = pgTable(
     code: text().notNull(),
     /** codeKey(code) */
     key: text().notNull(),
+    /** Stored beside a code that differs only in case, when that was still allowed. */
+    twin: boolean().notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.targetId, table.targetType, table.legacy] }),
     // Records may share a legacy code: a maker's barcode is the same on every unit.
     uniqueIndex('label_code_once').on(
       table.key,
-      table.code,
-      sql`(case when ${table.legacy} then ${table.targetId}::text else '' end)`,
+      sql`lower(${table.code})`,
+      table.legacy,
+      sql`(case when ${table.legacy} or ${table.twin} then ${table.targetId}::text else '' end)`,
     ),
   ],
 )

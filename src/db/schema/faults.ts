@@ -31,5 +31,8 @@ export const fault = pgTable(
     index('fault_open_by_target')
       .on(table.targetId, sql`(${table.severity} = 'urgent')`, table.createdAt)
       .where(sql`${table.state} <> 'closed'`),
+    index('fault_closed_by_target')
+      .on(table.targetId, table.createdAt)
+      .where(sql`${table.state} = 'closed'`),
   ],
 )

@@ -54,6 +54,7 @@ export const item = pgTable(
     status: text().$type<ItemStatus>().notNull().default('available'),
     holderUserId: uuid().references(() => person.id),
     holderShootId: uuid().references(() => shoot.id),
+    lastFaultId: uuid(),
     shootId: uuid().references(() => shoot.id),
     subprojectId: uuid().references(() => subproject.id),
     parentId: uuid().references((): AnyPgColumn => item.id),
@@ -71,8 +72,11 @@ export const item = pgTable(
       .on(table.parentId)
       .where(sql`${table.parentId} is not null`),
     index('item_by_shoot')
-      .on(table.shootId)
+      .on(table.shootId, table.code)
       .where(sql`${table.shootId} is not null`),
+    index('item_by_serial')
+      .on(sql`lower(${table.serial})`)
+      .where(sql`${table.serial} is not null`),
     check(
       'item_known_values',
       sql`${table.kind} in ('item', 'box', 'group') and ${table.status} in ('available', 'out', 'damaged', 'in_repair', 'lost')`,

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { beforeAll, expect, test } from 'vitest'
 
+import { labelCode } from '#/db/schema/codes.ts'
+import { device } from '#/db/schema/warehouse.ts'
 import { addItem } from '#/features/warehouse/gear-service.ts'
 import { serverForFile } from '#/testing/test-server.ts'
 import type { TestPerson } from '#/testing/test-server.ts'
@@ -19,11 +21,42 @@ const byCode = (code: string) =>
 const codesFound = async (code: string) =>
   (await scan(code)).body.matches.map((match: any) => match.code).sort()
 
+async function storeTwinDevice(code: string) {
+  const { db } = server.scope()
+  const id = randomUUID()
+  await db
+    .insert(device)
+    .values({ id, type: 'phone', name: 'Twin', serial: '', code })
+  await db.insert(labelCode).values({
+    targetId: id,
+    targetType: 'device',
+    legacy: false,
+    code,
+    key: code.toLowerCase(),
+    twin: true,
+  })
+  return id
+}
+
 beforeAll(async () => {
   staff = await server.hire(['warehouse', 'tech', 'fleet'])
   await stock('CAM-001', '012345678905')
   await stock('EAN-001', '0098765432109')
-  await stock('50%/Ñ #1?')
+  for (const code of [
+    '50%/Ñ #1?',
+    '00003001',
+    '00000100',
+    '77',
+    'BOX17',
+    '40156789',
+  ])
+    await stock(code)
+  await addItem(server.scope(), {
+    code: 'LEN-1',
+    name: 'Lens',
+    serial: 'Sn-4012',
+  })
+  await addItem(server.scope(), { code: 'LEN-2', name: 'Lens', serial: '3001' })
 })
 
 test.each([
@@ -36,6 +69,11 @@ test.each([
   ['098765432109', 'EAN-001'],
   ['https://old.example/ht/CAM-001', 'CAM-001'],
   ['https://old.example/ht/cam-001/?utm=1', 'CAM-001'],
+  ['https://old.example/hardware/bytag?assetTag=CAM-001', 'CAM-001'],
+  ['3001', '00003001'],
+  ['00077', '77'],
+  ['BOX17X', 'BOX17'],
+  ['SN-4012', 'LEN-1'],
   ['50%/ñ #1?', '50%/Ñ #1?'],
 ])('scanning %j finds %s', async (scanned, code) => {
   expect(await codesFound(scanned)).toEqual([code])
@@ -43,20 +81,50 @@ test.each([
 })
 
 test('an unknown code is not found, and an endless one is refused', async () => {
-  for (const code of ['CAM-00', 'CAM-%', 'https://old.example/%00', ' ']) {
+  for (const code of [
+    'CAM-00',
+    'CAM-%',
+    'https://old.example/%00',
+    ' ',
+    'BOX17A',
+    '00000130',
+    'https://old.example/list?page=77',
+  ]) {
     expect((await scan(code)).status).toBe(404)
     expect((await byCode(code)).status).toBe(404)
   }
   expect((await scan('x'.repeat(4001))).status).toBe(400)
 })
 
-test('an exact match wins, and two loose ones are both offered', async () => {
-  await stock('mic-1')
-  await stock('MIC-1')
+test('control characters are dropped only for the symbology that has them', async () => {
+  const status = async (code: string, symbology: string) =>
+    (await staff.get(`/codes/${code}?symbology=${symbology}`)).status
+  expect(await status('A40156789B', 'codabar')).toBe(200)
+  expect(await status('A40156789B', 'code128')).toBe(404)
+  expect(await status('BOX17X', 'code39')).toBe(200)
+  expect(await status('BOX17X', 'qr')).toBe(404)
+})
 
+test('a code that differs only in case is refused on any kind of record', async () => {
+  const van = { id: randomUUID(), plate: '1 AAA', model: 'Vito', type: 'van' }
+  expect((await register('cam-001')).body.code).toBe('code_taken')
+  expect(
+    (await staff.op('vehicle.save', { ...van, code: 'Cam-001' })).body.code,
+  ).toBe('code_taken')
+  await expect(stock('cam-001')).rejects.toThrow('already on an item')
+  const id = randomUUID()
+  await register('own-1', id)
+  expect((await register('OWN-1', id)).status).toBe(200)
+})
+
+test('of twins from an earlier release, the exact one wins, both are offered, and each keeps its code', async () => {
+  await stock('mic-1')
+  const id = await storeTwinDevice('MIC-1')
+
+  expect((await register('MIC-1', id)).status).toBe(200)
+  expect((await register('Mic-1', id)).status).toBe(409)
   expect(await codesFound('mic-1')).toEqual(['mic-1'])
   expect(await codesFound('Mic-1')).toEqual(['MIC-1', 'mic-1'])
-  expect((await byCode('Mic-1')).body.code).toBe('ambiguous_code')
 })
 
 test('records that share an old label are all offered, each once', async () => {
@@ -65,6 +133,9 @@ test('records that share an old label are all offered, each once', async () => {
 
   expect(await codesFound('BAT-1')).toEqual(['BAT-1', 'BAT-2'])
   expect((await byCode('BAT-1')).body.item.code).toBe('BAT-1')
+  await stock('BAT-3', 'OLD-BAT')
+  await stock('BAT-4', 'OLD-BAT')
+  expect((await byCode('OLD-BAT')).body.code).toBe('ambiguous_code')
 })
 
 test('a code is unique across kinds of record, and free again once changed', async () => {
@@ -84,7 +155,9 @@ test('a code is unique across kinds of record, and free again once changed', asy
 })
 
 test('of several who claim one code at once, one gets it', async () => {
-  const answers = await Promise.all([1, 2, 3, 4].map(() => register('RACE')))
+  const answers = await Promise.all(
+    ['RACE', 'RACE', 'race', 'Race'].map((code) => register(code)),
+  )
   expect(answers.map(({ status }) => status).sort()).toEqual([
     200, 409, 409, 409,
   ])
@@ -92,8 +165,8 @@ test('of several who claim one code at once, one gets it', async () => {
 
 test('a code needs the permission of what it is on', async () => {
   const storekeeper = await server.hire(['warehouse'])
-  await register('HOT-1')
   await stock('hot-1')
+  await storeTwinDevice('HOT-1')
 
   expect((await scan('HOT-1', storekeeper)).status).toBe(403)
   expect((await scan('Hot-1', storekeeper)).body.matches).toMatchObject([

@@ -28,10 +28,10 @@ export async function listCaptions(
 
 export async function readCodeMatches(
   scope: UserScope,
-  { code }: ReadQuery<'codeMatches'>,
+  { code, symbology }: ReadQuery<'codeMatches'>,
 ): Promise<ReadReply<'codeMatches'>> {
   // Matched before the permission check, or a hidden exact match would give way to a wrong loose one.
-  const labels = await findLabels(scope, code, LABELLED_TYPES)
+  const labels = await findLabels(scope, code, LABELLED_TYPES, symbology)
   if (labels.length === 0) throw noSuch('Code')
   const allowed = LABELLED_TYPES.filter((type) =>
     scope.user.permissions.includes(OWNER_PERMISSION[type]),

@@ -1,16 +1,47 @@
 import { noSuch } from '@film-crew/domain/refusal'
+import { excerptOf } from '@film-crew/domain/text'
 import type { Fault } from '@film-crew/domain/faults/fault-contract'
 import type { Owner } from '@film-crew/domain/photos/photo-contract'
 
 import { requireOwnerPermission } from '#/features/photos/photo-service.ts'
 import type { Scope, UserScope } from '#/lib/company.ts'
-import { selectFault, selectOpenFaults } from './fault-store.ts'
+import {
+  selectClosedFaults,
+  selectFault,
+  selectFirstOpenFaults,
+  selectOpenFaults,
+} from './fault-store.ts'
 
-const OPEN_FAULTS_SHOWN = 30
+const FAULTS_SHOWN = 30
 
 /** Those that are not closed: urgent ones first, then the newest. */
 export function listOpenFaults({ db }: Scope, target: Owner): Promise<Fault[]> {
-  return selectOpenFaults(db, target, OPEN_FAULTS_SHOWN)
+  return selectOpenFaults(db, target, FAULTS_SHOWN)
+}
+
+export async function listFaults(
+  scope: Scope,
+  target: Owner,
+): Promise<{ openFaults: Fault[]; closedFaults: Fault[] }> {
+  return {
+    openFaults: await listOpenFaults(scope, target),
+    closedFaults: await selectClosedFaults(scope.db, target, FAULTS_SHOWN),
+  }
+}
+
+/** By the id of each target that has one: the first of its open faults, with the start of its text. */
+export async function findOpenFaultOfEach(
+  { db }: Scope,
+  type: Owner['type'],
+  ids: string[],
+): Promise<Map<string, Pick<Fault, 'id' | 'severity' | 'text'>>> {
+  const faults = await selectFirstOpenFaults(db, type, ids)
+  return new Map(
+    faults.map(({ targetId, ...one }) => [
+      targetId,
+      { ...one, text: excerptOf(one.text) },
+    ]),
+  )
 }
 
 export async function requireFault(

@@ -1,4 +1,5 @@
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm'
+import type { SQL } from 'drizzle-orm'
 
 import type { Fault } from '@film-crew/domain/faults/fault-contract'
 import type { Owner } from '@film-crew/domain/photos/photo-contract'
@@ -12,6 +13,14 @@ const faultColumns = {
   ...getTableColumns(fault),
   reporterName: sql<string>`(select name from person where person.id = fault.reporter_id)`,
 }
+
+const isAbout = ({ id, type }: Owner): SQL | undefined =>
+  and(eq(fault.targetId, id), eq(fault.targetType, type))
+const isOpen = sql`${fault.state} <> 'closed'`
+const URGENT_FIRST = [
+  sql`(${fault.severity} = 'urgent') desc`,
+  desc(fault.createdAt),
+]
 
 function toFault(row: FaultRow & { reporterName: string }): Fault {
   return { ...row, createdAt: row.createdAt.toISOString() }
@@ -34,16 +43,43 @@ export async function selectOpenFaults(
   const rows = await db
     .select(faultColumns)
     .from(fault)
-    .where(
-      and(
-        eq(fault.targetId, target.id),
-        eq(fault.targetType, target.type),
-        sql`${fault.state} <> 'closed'`,
-      ),
-    )
-    .orderBy(sql`(${fault.severity} = 'urgent') desc`, desc(fault.createdAt))
+    .where(and(isAbout(target), isOpen))
+    .orderBy(...URGENT_FIRST)
     .limit(limit)
   return rows.map(toFault)
+}
+
+export async function selectClosedFaults(
+  db: Db,
+  target: Owner,
+  limit: number,
+): Promise<Fault[]> {
+  const rows = await db
+    .select(faultColumns)
+    .from(fault)
+    .where(and(isAbout(target), sql`${fault.state} = 'closed'`))
+    .orderBy(desc(fault.createdAt))
+    .limit(limit)
+  return rows.map(toFault)
+}
+
+export function selectFirstOpenFaults(
+  db: Db,
+  targetType: Owner['type'],
+  targetIds: string[],
+): Promise<Pick<Fault, 'id' | 'targetId' | 'severity' | 'text'>[]> {
+  const { id, targetId, severity, text } = fault
+  return db
+    .selectDistinctOn([targetId], { id, targetId, severity, text })
+    .from(fault)
+    .where(
+      and(
+        sql`${targetId} = any(${sql.param(targetIds)}::uuid[])`,
+        eq(fault.targetType, targetType),
+        isOpen,
+      ),
+    )
+    .orderBy(targetId, ...URGENT_FIRST)
 }
 
 export async function insertFault(db: Db, row: FaultRow): Promise<void> {

@@ -11,7 +11,7 @@ import {
 import { alreadySaved } from '#/features/fleet/vehicle-service.ts'
 import { requireOwner } from '#/features/photos/owner-service.ts'
 import { claimPhotos } from '#/features/photos/photo-service.ts'
-import { setItemStatus } from '#/features/warehouse/gear-service.ts'
+import { markItemAsReported } from '#/features/warehouse/gear-service.ts'
 import type { UserScope } from '#/lib/company.ts'
 import { insertFault, selectFault, updateFault } from './fault-store.ts'
 
@@ -48,10 +48,7 @@ export async function reportFault(
     createdAt: at,
     changes: [],
   })
-  if (targetType === 'item') {
-    const status = entry.itemStatus ?? 'damaged'
-    await setItemStatus(scope, { itemId: target.id, status })
-  }
+  if (targetType === 'item') await markItemAsReported(scope, target.id, entry)
   if (targetType === 'vehicle') {
     const happening = { kind: 'fault', ...report } as const
     await recordHappening(scope, target.id, happening, { id, at })

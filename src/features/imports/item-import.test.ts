@@ -140,7 +140,7 @@ test('a long file goes in whole, in any order, with progress', async () => {
   expect(await importItems(file)).toContain('2,500 unchanged')
 })
 
-test('a code that is nearly a stored one neither overwrites that item nor doubles it unasked', async () => {
+test('a code that is nearly a stored one neither overwrites that item nor doubles it', async () => {
   await importItems('code,name\nab-1,Lower\n012345678912,Short\n')
   expect(
     await problemsOf(
@@ -150,9 +150,12 @@ test('a code that is nearly a stored one neither overwrites that item nor double
     expect.stringContaining('"AB-1" is nearly the stored "ab-1"'),
     expect.stringContaining('nearly the stored "012345678912"'),
   ])
-  expect(await importItems('code,name\nAB-1,Upper\nab-1,Lower\n')).toContain(
-    '1 added, 0 changed',
-  )
+  expect(
+    await problemsOf(importItems('code,name\nAB-2,Upper\nab-2,Lower\n')),
+  ).toEqual([expect.stringContaining('"ab-2" is nearly "AB-2", in row 2')])
+  expect(
+    await importItems('code,name\n00000100,Tag\n00000130,Another tag\n'),
+  ).toContain('2 added')
 })
 
 test.each(['Checking', 'Storing'])(

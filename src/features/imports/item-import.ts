@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto'
 
-import { codeKey } from '@film-crew/domain/warehouse/label-codes'
+import { foldCode } from '@film-crew/domain/warehouse/label-codes'
 
+import type { Db } from '#/db/database.ts'
 import { differences, hasFields, inSlices } from './import-plan.ts'
 import {
   addCategories,
@@ -19,8 +20,6 @@ import type { ItemRow } from './item-columns.ts'
 import type { ItemReferences } from './item-references.ts'
 import type { Problems } from './problems.ts'
 
-const OTHER_RECORDS = { types: ['device', 'vehicle'] } as const
-
 /** An item as it will be once the file is in. */
 interface Placed {
   id: string
@@ -32,20 +31,35 @@ interface Placed {
   depth?: number
 }
 
-/** Finds items by code: exactly, or else by the one that differs only as a scan may. */
+/** Finds items by code: exactly, or else by the one that folds alike. */
 class ItemIndex {
   readonly exact = new Map<string, Placed>()
-  private readonly loose = new Map<string, Placed | null>()
+  private readonly folded = new Map<string, Placed[]>()
 
   add(placed: Placed): void {
-    const key = codeKey(placed.code)
     this.exact.set(placed.code, placed)
-    this.loose.set(key, this.loose.has(key) ? null : placed)
+    this.folded.set(foldCode(placed.code), [...this.alike(placed.code), placed])
+  }
+
+  alike(code: string): Placed[] {
+    return this.folded.get(foldCode(code)) ?? []
   }
 
   find(code: string): Placed | undefined {
-    return this.exact.get(code) ?? this.loose.get(codeKey(code)) ?? undefined
+    const [only, another] = this.alike(code)
+    return this.exact.get(code) ?? (another ? undefined : only)
   }
+}
+
+/** By folded code. */
+async function codesOfOtherRecords(db: Db): Promise<Map<string, string>> {
+  const labels = await selectOwnCodes(db, { types: ['device', 'vehicle'] })
+  return new Map(
+    [...labels.values()].map(({ code, targetType }) => [
+      foldCode(code),
+      targetType,
+    ]),
+  )
 }
 
 function placeItems(
@@ -65,22 +79,25 @@ function placeItems(
     index.add(placed)
     byId.set(placed.id, placed)
   }
-  const fileCodes = new Set(rows.map(({ key }) => key))
   for (const row of rows) {
-    const near = index.find(row.key)
-    const isSame = near?.code === row.key
-    if (near && !fileCodes.has(near.code))
+    const same = index.exact.get(row.key)
+    const [near] = index.alike(row.key)
+    if (near && !same)
       problems.add(
         row.number,
         'code',
-        `${quoted(row.key)} is nearly the stored ${quoted(near.code)}. Write it that way to update that item, or list both to add another`,
+        near.stored
+          ? `${quoted(row.key)} is nearly the stored ${quoted(near.code)}. Write it that way to update that item, or give it another code`
+          : `${quoted(row.key)} is nearly ${quoted(near.code)}, in row ${near.row?.number}`,
       )
-    const placed: Placed = isSame
-      ? near
-      : { id: randomUUID(), code: row.key, kind: 'item' }
+    const placed: Placed = same ?? {
+      id: randomUUID(),
+      code: row.key,
+      kind: 'item',
+    }
     placed.row = row
     placed.kind = row.values.kind ?? placed.kind
-    if (!isSame) index.add(placed)
+    if (!same) index.add(placed)
   }
 
   for (const placed of index.exact.values()) {
@@ -176,7 +193,7 @@ export const itemImporter: Importer<typeof itemColumns> = {
   },
   plan: async (scope, { rows, problems }) => {
     const references = await loadItemReferences(scope, problems)
-    const taken = await selectOwnCodes(scope.db, OTHER_RECORDS)
+    const taken = await codesOfOtherRecords(scope.db)
     const items = placeItems(await selectAllItems(scope.db), rows, problems)
     measureDepths(items, problems)
     // A box goes in before its contents.
@@ -188,24 +205,26 @@ export const itemImporter: Importer<typeof itemColumns> = {
       if (!row) continue
       if (!stored && !row.values.name)
         problems.add(row.number, 'name', 'Required for a new item')
-      const owner = taken.get(code)
+      const owner = !stored && taken.get(foldCode(code))
       if (owner)
         problems.add(
           row.number,
           'code',
-          `${quoted(code)} is already on a ${owner.targetType}`,
+          `${quoted(code)} is already on a ${owner}`,
         )
       const change = changeOf(placed, row, references)
       if (change) changes.push(change)
     }
-    const newCodes = new Set(changes.flatMap(({ added }) => added?.code ?? []))
+    const newCodes = new Set(
+      changes.flatMap(({ added }) => (added ? foldCode(added.code) : [])),
+    )
     return {
       added: newCodes.size,
       changed: changes.length - newCodes.size,
       claims: {
         keys: [...newCodes],
         areFree: async (db) =>
-          [...(await selectOwnCodes(db, OTHER_RECORDS)).keys()].every(
+          [...(await codesOfOtherRecords(db)).keys()].every(
             (code) => !newCodes.has(code),
           ),
       },

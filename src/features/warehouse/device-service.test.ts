@@ -63,3 +63,42 @@ test('a handover needs exactly one holder, who exists', async () => {
   expect(await assign({ shootId: randomUUID() })).toBe(404)
   expect((await read(deviceId)).status).toBe('in_stock')
 })
+
+test('a late recovery or loss leaves a device with its new holder, and a late correction is kept', async () => {
+  const [deviceId, ben] = [await register(), await server.hire(['tech'], 'Ben')]
+  await tech.op('device.assign', { deviceId, userId: tech.id })
+  const base = await read(deviceId)
+  await ben.op('device.recover', { deviceId, base })
+  await ben.op('device.assign', { deviceId, userId: ben.id })
+  await ben.op('device.register', { ...base, serial: 'S2', base })
+
+  for (const type of ['device.recover', 'device.lose'])
+    expect((await tech.op(type, { deviceId, base })).body).toMatchObject({
+      code: 'changed_meanwhile',
+      clashes: [{ storedText: 'Ben', changed: { by: 'Ben' } }],
+    })
+  await tech.op('device.register', { ...base, name: 'DIT laptop', base })
+  expect(await read(deviceId)).toMatchObject({
+    name: 'DIT laptop',
+    serial: 'S2',
+    holderName: 'Ben',
+  })
+})
+
+test('a lost device is handed out only once it is recovered', async () => {
+  const deviceId = await register()
+  const assign = () => tech.op('device.assign', { deviceId, userId: tech.id })
+  await assign()
+  await tech.op('device.lose', { deviceId })
+
+  expect(await read(deviceId)).toMatchObject({
+    status: 'lost',
+    holderName: null,
+  })
+  expect((await assign()).body.code).toBe('device_lost')
+  await tech.op('device.recover', { deviceId })
+  expect((await assign()).status).toBe(200)
+  expect(
+    (await tech.op('device.lose', { deviceId: randomUUID() })).status,
+  ).toBe(404)
+})

@@ -1,12 +1,19 @@
 import { brokenRule, noSuch } from '@film-crew/domain/refusal'
-import { explainNoHandover } from '@film-crew/domain/warehouse/device-schemas'
+import {
+  DEVICE_RECORD,
+  IN_STOCK,
+  LOST,
+  assignedTo,
+  explainNoHandover,
+} from '@film-crew/domain/warehouse/device-schemas'
 import type { OpPayload } from '@film-crew/domain/ops'
 import type { Device } from '@film-crew/domain/warehouse/device-schemas'
 
 import { requirePerson } from '#/features/accounts/person-service.ts'
+import { recordChanges } from '#/features/changes/change-service.ts'
 import { assignLabelCodes } from '#/features/codes/code-service.ts'
 import { requireShoot } from '#/features/shoots/shoot-service.ts'
-import type { Scope } from '#/lib/company.ts'
+import type { Scope, UserScope } from '#/lib/company.ts'
 import {
   lockDevice,
   selectDevice,
@@ -36,6 +43,14 @@ export async function lockAndReadDevice(
   return selectDevice(db, id)
 }
 
+export async function lockKnownDevice(
+  scope: Scope,
+  { deviceId }: { deviceId: string },
+): Promise<Device> {
+  await lockDevice(scope.db, deviceId)
+  return requireDevice(scope, deviceId)
+}
+
 /** A known id corrects that device's details. */
 export async function registerDevice(
   scope: Scope,
@@ -46,32 +61,37 @@ export async function registerDevice(
 }
 
 export async function assignDevice(
-  scope: Scope,
+  scope: UserScope,
   { deviceId, userId, shootId }: OpPayload<'device.assign'>,
 ): Promise<void> {
-  await lockDevice(scope.db, deviceId)
-  const obstacle = explainNoHandover(await requireDevice(scope, deviceId))
+  const device = await lockKnownDevice(scope, { deviceId })
+  const obstacle = explainNoHandover(device)
   if (obstacle)
-    throw brokenRule('already_assigned', `Already assigned: ${obstacle}`)
+    throw device.status === 'lost'
+      ? brokenRule('device_lost', obstacle)
+      : brokenRule('already_assigned', `Already assigned: ${obstacle}`)
   if (shootId) await requireShoot(scope, shootId)
   if (userId && (await requirePerson(scope, userId)).disabled)
     throw brokenRule('person_disabled', 'That person’s account is disabled')
-  await updateDeviceHolder(scope.db, deviceId, {
-    status: 'assigned',
-    assignedUserId: userId ?? null,
-    assignedShootId: shootId ?? null,
+  const holder = assignedTo({ userId, shootId })
+  await updateDeviceHolder(scope.db, deviceId, holder)
+  await recordChanges(scope, DEVICE_RECORD, deviceId, device, {
+    ...device,
+    ...holder,
   })
 }
 
 /** Recovering a device that is in stock changes nothing, so that two people can both note its return. */
-export async function recoverDevice(
-  scope: Scope,
+export function recoverDevice(
+  { db }: Scope,
   { deviceId }: OpPayload<'device.recover'>,
 ): Promise<void> {
-  await requireDevice(scope, deviceId)
-  await updateDeviceHolder(scope.db, deviceId, {
-    status: 'in_stock',
-    assignedUserId: null,
-    assignedShootId: null,
-  })
+  return updateDeviceHolder(db, deviceId, IN_STOCK)
+}
+
+export function markDeviceLost(
+  { db }: Scope,
+  { deviceId }: OpPayload<'device.lose'>,
+): Promise<void> {
+  return updateDeviceHolder(db, deviceId, LOST)
 }

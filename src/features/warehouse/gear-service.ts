@@ -1,11 +1,26 @@
-import { noSuch } from '@film-crew/domain/refusal'
-import type { ItemStatus } from '@film-crew/domain/warehouse/item-schemas'
+import { brokenRule, noSuch } from '@film-crew/domain/refusal'
+import { ITEM_RECORD } from '@film-crew/domain/warehouse/item-schemas'
+import {
+  isHeld,
+  withFaultReport,
+  withKitStatuses,
+  withStatus,
+} from '@film-crew/domain/warehouse/item-status'
+import type { OpPayload } from '@film-crew/domain/ops'
 
+import { onlyRow } from '#/db/database.ts'
+import { recordChanges } from '#/features/changes/change-service.ts'
 import { assignLabelCodes } from '#/features/codes/code-service.ts'
 import { inTransaction } from '#/lib/company.ts'
 import type { Scope, UserScope } from '#/lib/company.ts'
 import { markCatalogueChanged } from './catalogue-service.ts'
-import { insertItem, lockItem, selectItems, amendItem } from './item-store.ts'
+import {
+  insertItem,
+  lockItem,
+  selectItems,
+  selectKitsAround,
+  updateItem,
+} from './item-store.ts'
 import type { NewItem, StoredItem } from './item-store.ts'
 
 export type { NewItem }
@@ -19,12 +34,14 @@ export async function requireItem(
   return found
 }
 
-export async function lockAndReadItem(
-  scope: Scope,
-  { itemId }: { itemId: string },
-): Promise<StoredItem> {
-  await lockItem(scope.db, itemId)
-  return requireItem(scope, itemId)
+/** The items with the status and holder that they read as, which may be those of a kit around them. */
+export async function followKits(
+  { db }: Scope,
+  items: StoredItem[],
+): Promise<StoredItem[]> {
+  const available = items.filter(({ status }) => status === 'available')
+  const kits = await selectKitsAround(db, available)
+  return withKitStatuses([...items, ...kits]).slice(0, items.length)
 }
 
 export function addItem(scope: Scope, details: NewItem): Promise<string> {
@@ -40,17 +57,51 @@ export function addItem(scope: Scope, details: NewItem): Promise<string> {
   })
 }
 
-/** "Out" makes the user its holder if it has none; "available" clears the holder. */
+function storeStatus({ db }: Scope, item: StoredItem): Promise<void> {
+  const { id, status, holderUserId, holderShootId } = item
+  return updateItem(db, id, { status, holderUserId, holderShootId })
+}
+
+/** What would otherwise be accepted and change nothing, while its author believes that it did. */
+async function refuseIfNoEffect(
+  scope: UserScope,
+  { status, base }: OpPayload<'item.status'>,
+  item: StoredItem,
+): Promise<void> {
+  const isWithAnother =
+    item.status === 'out' && isHeld(item) && item.holderUserId !== scope.user.id
+  if (status === 'out' && base?.status !== 'out' && isWithAnother)
+    throw brokenRule('already_out', `Already out with ${item.holderName}`)
+  if (status === 'available' && item.followsKitId) {
+    const kit = await requireItem(scope, item.followsKitId)
+    throw brokenRule(
+      'kit_away',
+      `It is part of ${kit.name}, and is available once that is`,
+      kit.id,
+    )
+  }
+}
+
 export async function setItemStatus(
   scope: UserScope,
-  { itemId, status }: { itemId: string; status: ItemStatus },
+  entry: OpPayload<'item.status'>,
+  item: StoredItem,
+): Promise<void> {
+  if (entry.base) await refuseIfNoEffect(scope, entry, item)
+  await storeStatus(scope, withStatus(item, entry.status, scope.user))
+}
+
+export async function markItemAsReported(
+  scope: UserScope,
+  itemId: string,
+  report: OpPayload<'fault.create'>,
 ): Promise<void> {
   await lockItem(scope.db, itemId)
-  const { holderUserId, holderShootId } = await requireItem(scope, itemId)
-  const isHeld = holderUserId !== null || holderShootId !== null
-  await amendItem(scope.db, itemId, {
-    status,
-    ...(status === 'out' && !isHeld && { holderUserId: scope.user.id }),
-    ...(status === 'available' && { holderUserId: null, holderShootId: null }),
-  })
+  const before = onlyRow(
+    await followKits(scope, [await requireItem(scope, itemId)]),
+  )
+  const after = withFaultReport(before, report)
+  await updateItem(scope.db, itemId, { lastFaultId: report.id })
+  if (after.status !== before.status) await storeStatus(scope, after)
+  await recordChanges(scope, ITEM_RECORD, itemId, before, after)
 }

@@ -38,6 +38,25 @@ describe('search', () => {
       expect(await names({ q }), q).toEqual([])
   })
 
+  test.each([
+    ['Director’s viewfinder', ["director's", 'directors', 'director´s']],
+    ['Panel 60 × 30', ['60x30', '60 x 30', '60×30']],
+    ['V-Lock plate', ['vlock', 'v lock', 'v-lock']],
+    ['V Mount charger', ['vmount']],
+    ['Røde NTG 5', ['rode ntg5']],
+    ['HMI 1.2 kW', ['1,2kw', 'hmi 1.2']],
+  ])('finds %s as people type it', async (name, queries) => {
+    await stock({ name })
+    for (const q of queries) expect(await names({ q }), q).toEqual([name])
+  })
+
+  test('takes a code without its hyphen, but joins neither words nor decimals', async () => {
+    await stock({ name: 'Solar monitor', code: 'CAM-002' })
+    expect(await names({ q: 'cam002' })).toEqual(['Solar monitor'])
+    for (const q of ['larmon', 'hmi 12kw'])
+      expect(await names({ q }), q).toEqual([])
+  })
+
   test('puts a whole code first, and sees what was added since the last search', async () => {
     await stock({ name: 'Arm', code: 'RIG-10' })
     expect(await names({ q: 'rig-1' })).toEqual(['Arm'])
@@ -94,6 +113,25 @@ describe('a group', () => {
     expect((await search({ q: 'SET-1' })).items[0].weightKg).toBe(1.305)
   })
 
+  test('counts what lies in a box that was weighed empty, once', async () => {
+    const kit = await stock({ kind: 'group' })
+    await stock({ parentId: kit, weightKg: 0.5 })
+    const bag = await stock({ kind: 'box', parentId: kit, weightKg: 1 })
+    const recorder = await stock({ parentId: bag })
+    const weigh = async (itemId: string, figures: object) => {
+      const size = { lengthCm: 20, widthCm: 20, heightCm: 20 }
+      await staff.op('measurement.save', { itemId, ...size, ...figures })
+      return (await read(kit)).item.weightKg
+    }
+
+    expect((await read(kit)).item.weightKg).toBeNull()
+    expect(await weigh(recorder, { weightKg: 5 })).toBe(6.5)
+    expect((await read(bag)).item.weightKg).toBe(1)
+    expect(await weigh(bag, { weightKg: 7, weighedWithContents: true })).toBe(
+      7.5,
+    )
+  })
+
   test('has no weight while it is empty or a piece lacks one', async () => {
     const parentId = await stock({ kind: 'group' })
     expect((await read(parentId)).item.weightKg).toBeNull()
@@ -111,11 +149,12 @@ describe('status', () => {
     return item.holderName
   }
 
-  test('out makes the user the holder if there is none, and available clears it', async () => {
+  test('out makes the user the holder unless it is out with someone, and available clears it', async () => {
     const [id, other] = [await stock(), await server.hire(['warehouse'])]
     expect(await holderAfter(id, 'out')).toBe('Test Storekeeper')
-    expect(await holderAfter(id, 'damaged', other)).toBe('Test Storekeeper')
     expect(await holderAfter(id, 'out', other)).toBe('Test Storekeeper')
+    expect(await holderAfter(id, 'damaged', other)).toBe('Test Storekeeper')
+    expect(await holderAfter(id, 'out', other)).toBe('Test Person')
     expect(await holderAfter(id, 'available')).toBeNull()
   })
 

@@ -4,12 +4,16 @@ import type { ReadQuery, ReadReply } from '@film-crew/domain/reads'
 import type { Item } from '@film-crew/domain/warehouse/item-schemas'
 
 import { findLabels } from '#/features/codes/code-service.ts'
-import { listOpenFaults } from '#/features/faults/fault-service.ts'
+import {
+  findOpenFaultOfEach,
+  listFaults,
+} from '#/features/faults/fault-service.ts'
 import { listPhotoIdsOfEach } from '#/features/photos/photo-service.ts'
 import { onlyRow } from '#/db/database.ts'
 import type { Scope } from '#/lib/company.ts'
-import { requireItem } from './gear-service.ts'
+import { followKits, requireItem } from './gear-service.ts'
 import {
+  lockItem,
   selectContents,
   selectItems,
   selectPiecesWithin,
@@ -17,7 +21,7 @@ import {
 import type { StoredItem } from './item-store.ts'
 import { searchCatalogue } from './search-service.ts'
 
-/** Adds what is not in an item's own row: a group's weight, and photos. */
+/** Adds what is not in an item's own row: a group's weight, a kit's status, photos and an open fault. */
 async function completeItems(
   scope: Scope,
   items: StoredItem[],
@@ -25,20 +29,27 @@ async function completeItems(
   if (items.length === 0) return []
   const groups = items.filter(({ kind }) => kind === 'group')
   const byParent = piecesByParent(await selectPiecesWithin(scope.db, groups))
-  const photoIds = await listPhotoIdsOfEach(
-    scope,
-    'item',
-    items.map(({ id }) => id),
-  )
-  return items.map((item) => ({
+  const ids = items.map(({ id }) => id)
+  const photoIds = await listPhotoIdsOfEach(scope, 'item', ids)
+  const faults = await findOpenFaultOfEach(scope, 'item', ids)
+  return (await followKits(scope, items)).map((item) => ({
     ...item,
     weightKg: weightOf(item, byParent),
     photoIds: photoIds.get(item.id) ?? [],
+    openFault: faults.get(item.id) ?? null,
   }))
 }
 
 async function readOneItem(scope: Scope, id: string): Promise<Item> {
   return onlyRow(await completeItems(scope, [await requireItem(scope, id)]))
+}
+
+export async function lockAndReadItem(
+  scope: Scope,
+  { itemId }: { itemId: string },
+): Promise<Item> {
+  await lockItem(scope.db, itemId)
+  return readOneItem(scope, itemId)
 }
 
 export async function searchItems(
@@ -71,6 +82,6 @@ export async function readItem(
     item,
     parent: item.parentId ? await readOneItem(scope, item.parentId) : null,
     contents: await completeItems(scope, await selectContents(scope.db, id)),
-    openFaults: await listOpenFaults(scope, { type: 'item', id }),
+    ...(await listFaults(scope, { type: 'item', id })),
   }
 }

@@ -1,4 +1,4 @@
-import { and, asc, eq, getTableColumns, sql } from 'drizzle-orm'
+import { and, asc, eq, getTableColumns, gt, sql } from 'drizzle-orm'
 import type { SQL } from 'drizzle-orm'
 import type { PgColumn } from 'drizzle-orm/pg-core'
 
@@ -9,12 +9,16 @@ import { item } from '#/db/schema/warehouse.ts'
 import type { Db } from '#/db/database.ts'
 import { holderNameOf } from './holder-store.ts'
 
-export type StoredItem = Omit<Item, 'photoIds'>
+export type StoredItem = Omit<Item, 'photoIds' | 'openFault'>
 export type NewItem = typeof item.$inferInsert
+
+/** Small enough that phones' requests get their turns in between. */
+const BATCH = 2000
 
 const itemColumns = {
   ...getTableColumns(item),
   holderName: holderNameOf(item.holderUserId, item.holderShootId),
+  followsKitId: sql<string | null>`null`,
 }
 
 const pieceColumns = {
@@ -48,35 +52,84 @@ export function selectContents(
     .orderBy(asc(item.code))
 }
 
-function selectPieces(db: Db, where?: SQL): Promise<Piece[]> {
-  return db.select(pieceColumns).from(item).where(where).orderBy(asc(item.code))
+async function inBatches<TRow>(
+  ids: string[],
+  select: (batch: string[]) => Promise<TRow[]>,
+): Promise<TRow[]> {
+  const batches: TRow[][] = []
+  for (let start = 0; start < ids.length; start += BATCH)
+    batches.push(await select(ids.slice(start, start + BATCH)))
+  return batches.flat()
 }
 
-export function selectPiecesOfShoot(
-  db: Db,
-  shootId: string,
-  subprojectId?: string,
-): Promise<Piece[]> {
-  return selectPieces(
-    db,
-    and(
-      eq(item.shootId, shootId),
-      subprojectId ? eq(item.subprojectId, subprojectId) : undefined,
-    ),
+/** In order of code. The ids come first, as one value, so that the rows can follow in batches. */
+async function selectPieces(db: Db, where?: SQL): Promise<Piece[]> {
+  const { ids } = onlyRow(
+    await db
+      .select({
+        ids: sql<
+          string | null
+        >`string_agg(${item.id}::text, ',' order by ${item.code})`,
+      })
+      .from(item)
+      .where(where),
+  )
+  return inBatches(ids?.split(',') ?? [], (batch) =>
+    db
+      .select(pieceColumns)
+      .from(item)
+      .where(isOneOf(item.id, batch))
+      .orderBy(asc(item.code)),
   )
 }
 
-/** Follows a link from level to level. */
-async function selectLevels(
+export interface ShootPart {
+  shootId: string
+  subprojectId?: string
+}
+
+const isOnShoot = ({ shootId, subprojectId }: ShootPart): SQL | undefined =>
+  and(
+    eq(item.shootId, shootId),
+    subprojectId ? eq(item.subprojectId, subprojectId) : undefined,
+  )
+
+export function selectPiecesOfShoot(db: Db, part: ShootPart): Promise<Piece[]> {
+  return selectPieces(db, isOnShoot(part))
+}
+
+/** Unmeasured items, and the boxes and groups that may hold some. */
+export function selectPiecesToMeasure(
   db: Db,
-  firstIds: string[],
-  column: PgColumn,
-  nextIds: (level: Piece[]) => string[],
+  part: ShootPart,
+  afterCode: string,
+  limit: number,
 ): Promise<Piece[]> {
-  const found = new Map<string, Piece>()
-  let ids = firstIds
+  const { kind, lengthCm, widthCm, heightCm, weightKg } = item
+  return db
+    .select(pieceColumns)
+    .from(item)
+    .where(
+      and(
+        isOnShoot(part),
+        gt(item.code, afterCode),
+        sql`(${kind} <> 'item' or num_nulls(${lengthCm}, ${widthCm}, ${heightCm}, ${weightKg}) > 0)`,
+      ),
+    )
+    .orderBy(asc(item.code))
+    .limit(limit)
+}
+
+/** Follows a link from level to level. */
+async function selectLevels<TRow extends Piece>(
+  start: Piece[],
+  nextIds: (level: Piece[]) => string[],
+  select: (ids: string[]) => Promise<TRow[]>,
+): Promise<TRow[]> {
+  const found = new Map<string, TRow>()
+  let ids = nextIds(start)
   while (ids.length > 0) {
-    const rows = await selectPieces(db, isOneOf(column, ids))
+    const rows = await inBatches([...new Set(ids)], select)
     const level = rows.filter(({ id }) => !found.has(id))
     for (const piece of level) found.set(piece.id, piece)
     ids = nextIds(level)
@@ -86,16 +139,23 @@ async function selectLevels(
 
 /** What lies inside these pieces, at any depth. */
 export function selectPiecesWithin(db: Db, pieces: Piece[]): Promise<Piece[]> {
-  const containerIds = (level: Piece[]): string[] =>
-    level.filter(({ kind }) => kind !== 'item').map(({ id }) => id)
-  return selectLevels(db, containerIds(pieces), item.parentId, containerIds)
+  return selectLevels(
+    pieces,
+    (level) => level.filter(({ kind }) => kind !== 'item').map(({ id }) => id),
+    (ids) => selectPieces(db, isOneOf(item.parentId, ids)),
+  )
 }
 
 /** The boxes and groups that these pieces lie in, at any depth. */
-export function selectPiecesAround(db: Db, pieces: Piece[]): Promise<Piece[]> {
-  const parentIds = (level: Piece[]): string[] =>
-    level.flatMap(({ parentId }) => parentId ?? [])
-  return selectLevels(db, parentIds(pieces), item.id, parentIds)
+export function selectKitsAround(
+  db: Db,
+  pieces: Piece[],
+): Promise<StoredItem[]> {
+  return selectLevels(
+    pieces,
+    (level) => level.flatMap(({ parentId }) => parentId ?? []),
+    (ids) => selectItems(db, ids),
+  )
 }
 
 export async function insertItem(db: Db, values: NewItem): Promise<string> {
@@ -112,7 +172,7 @@ export async function lockItem(db: Db, id: string): Promise<void> {
     .for('no key update')
 }
 
-export async function amendItem(
+export async function updateItem(
   db: Db,
   id: string,
   changes: Partial<NewItem>,

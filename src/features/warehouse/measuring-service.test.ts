@@ -59,6 +59,27 @@ test('a run keeps to its subproject, and leaves out what is in a whole box from 
   expect(await steps(shootId)).toEqual(['Lamp'])
 })
 
+test('a run in parts meets what the whole run does, and passes over finished boxes', async () => {
+  const { id: shootId } = await server.addShoot()
+  for (const name of ['Done', 'Also done'])
+    await stock(name, { kind: 'box', shootId, ...FIGURES })
+  const parentId = await stock('Case', { kind: 'box', shootId, ...FIGURES })
+  await stock('Lens', { parentId })
+  await stock('Measured', { shootId, ...FIGURES })
+  for (const name of ['Lamp', 'Stand']) await stock(name, { shootId })
+
+  const parts = []
+  for (let cursor = ''; parts.length === 0 || cursor;) {
+    const { body } = await staff.get(
+      `/measuring-run?shootId=${shootId}&limit=2&cursor=${cursor}`,
+    )
+    parts.push(stepsOfRun(body.pieces).map(({ name }) => name))
+    cursor = body.nextCursor
+  }
+  expect(parts).toEqual([['Lens', 'Lamp'], ['Stand']])
+  expect(parts.flat()).toEqual(await steps(shootId))
+})
+
 test('figures are stored as given, up to their limits', async () => {
   const id = await stock('Crane')
   const limits = { lengthCm: 500, widthCm: 1, heightCm: 19.25, weightKg: 0.01 }

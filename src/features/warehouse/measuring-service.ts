@@ -1,31 +1,59 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises'
+
 import { brokenRule } from '@film-crew/domain/refusal'
-import { walkPieces } from '@film-crew/domain/warehouse/measuring-run'
+import {
+  stepsOfRun,
+  walkPieces,
+} from '@film-crew/domain/warehouse/measuring-run'
 import type { OpPayload } from '@film-crew/domain/ops'
 import type { ReadQuery, ReadReply } from '@film-crew/domain/reads'
+import type { Piece } from '@film-crew/domain/warehouse/item-schemas'
 
 import { requireShoot } from '#/features/shoots/shoot-service.ts'
 import type { Scope } from '#/lib/company.ts'
-import { requireItem } from './gear-service.ts'
 import {
-  selectPiecesAround,
+  selectKitsAround,
   selectPiecesOfShoot,
+  selectPiecesToMeasure,
   selectPiecesWithin,
-  amendItem,
+  updateItem,
 } from './item-store.ts'
+
+/** These pieces and their contents, in the order of the run. */
+async function runOf({ db }: Scope, listed: Piece[]): Promise<Piece[]> {
+  const byId = new Map(listed.map((piece) => [piece.id, piece]))
+  for (const piece of await selectPiecesWithin(db, listed))
+    byId.set(piece.id, piece)
+  // A box weighed whole takes out its contents even when it is not itself on this shoot.
+  const outermost = listed.filter(
+    ({ parentId }) => parentId && !byId.has(parentId),
+  )
+  const around = (await selectKitsAround(db, outermost)).filter(
+    ({ id }) => !byId.has(id),
+  )
+  await letOthersRun()
+  const walked = walkPieces([...byId.values(), ...around])
+  await letOthersRun()
+  return walked.filter(({ id }) => byId.has(id))
+}
 
 export async function readMeasuringRun(
   scope: Scope,
-  { shootId, subprojectId }: ReadQuery<'measuringRun'>,
+  { limit, cursor = '', ...part }: ReadQuery<'measuringRun'>,
 ): Promise<ReadReply<'measuringRun'>> {
-  await requireShoot(scope, shootId)
-  const listed = await selectPiecesOfShoot(scope.db, shootId, subprojectId)
-  const gear = listed.concat(await selectPiecesWithin(scope.db, listed))
-  // A box weighed whole takes out its contents even when it is not itself on this shoot.
-  const containers = await selectPiecesAround(scope.db, listed)
-  const gearIds = new Set(gear.map(({ id }) => id))
-  const once = new Map(gear.concat(containers).map((one) => [one.id, one]))
-  return {
-    pieces: walkPieces([...once.values()]).filter(({ id }) => gearIds.has(id)),
+  await requireShoot(scope, part.shootId)
+  if (!limit) {
+    const listed = await selectPiecesOfShoot(scope.db, part)
+    return { pieces: await runOf(scope, listed), nextCursor: null }
+  }
+  // Parts with nothing left to do are passed over.
+  for (let after = cursor; ;) {
+    const found = await selectPiecesToMeasure(scope.db, part, after, limit + 1)
+    const pieces = await runOf(scope, found.slice(0, limit))
+    const nextCursor = found.length > limit ? found[limit - 1]?.code : null
+    if (!nextCursor || stepsOfRun(pieces).length > 0)
+      return { pieces, nextCursor: nextCursor ?? null }
+    after = nextCursor
   }
 }
 
@@ -37,8 +65,8 @@ export async function saveMeasurement(
     base: _base,
     ...figures
   }: OpPayload<'measurement.save'>,
+  { kind }: Piece,
 ): Promise<void> {
-  const { kind } = await requireItem(scope, itemId)
   if (kind === 'group')
     throw brokenRule(
       'group_not_measured',
@@ -46,7 +74,7 @@ export async function saveMeasurement(
     )
   if (weighedWithContents && kind !== 'box')
     throw brokenRule('not_a_box', 'Only a box is weighed with its contents')
-  await amendItem(scope.db, itemId, {
+  await updateItem(scope.db, itemId, {
     ...figures,
     weighedWithContents: weighedWithContents ?? false,
   })

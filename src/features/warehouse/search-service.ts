@@ -1,5 +1,4 @@
 import { invalidInput } from '@film-crew/domain/refusal'
-import { foldText } from '@film-crew/domain/text'
 import { categoryBranch } from '@film-crew/domain/warehouse/category-tree'
 import type { ReadQuery } from '@film-crew/domain/reads'
 
@@ -11,6 +10,7 @@ import {
   selectListings,
 } from './catalogue-store.ts'
 import type { Listing } from './catalogue-store.ts'
+import { searchTextOf, searchWordsOf } from './search-text.ts'
 
 // Search reads a copy of the names and codes in memory. A trigram index can't serve one or two
 // letters, and slows imports, which hold up every phone on the embedded database.
@@ -37,7 +37,11 @@ let copy: { edition: string; entries: Promise<SearchEntry[]> } | undefined
 function entryOf(listing: Listing): SearchEntry {
   const { id, categoryId, name, code, legacyCode, serial } = listing
   const fields = [name, code, legacyCode ?? '', serial ?? '', '']
-  return { id, categoryId, text: fields.map(foldText).join('\n') }
+  return {
+    id,
+    categoryId,
+    text: fields.map((field) => field && searchTextOf(field)).join('\n'),
+  }
 }
 
 async function loadEntries(db: Db): Promise<SearchEntry[]> {
@@ -83,11 +87,9 @@ export async function searchCatalogue(
   { db }: Scope,
   { q = '', categoryId, cursor }: ReadQuery<'items'>,
 ): Promise<SearchPage> {
-  const query = foldText(q)
-  // The longest word is likely the rarest.
-  const words = [...new Set(query.split(' '))].sort(
-    (one, other) => other.length - one.length,
-  )
+  const query = searchTextOf(q)
+  const words = searchWordsOf(q)
+  if (q && words.length === 0) return { ids: [], total: 0, nextCursor: null }
   const wholeField = `\n${query}\n`
   const branch = categoryId
     ? new Set<string | null>(

@@ -1,5 +1,5 @@
 import { readCodeMatches } from '#/features/codes/scan-service.ts'
-import { listOpenFaults } from '#/features/faults/fault-service.ts'
+import { listFaults } from '#/features/faults/fault-service.ts'
 import { serveRead } from '#/lib/http.ts'
 import type { Api } from '#/lib/http.ts'
 import type { OpHandlers } from '#/lib/op-handlers.ts'
@@ -8,12 +8,19 @@ import {
   assignDevice,
   listDevices,
   lockAndReadDevice,
+  lockKnownDevice,
+  markDeviceLost,
   recoverDevice,
   registerDevice,
   requireDevice,
 } from './device-service.ts'
-import { readItem, readItemByCode, searchItems } from './inventory-service.ts'
-import { lockAndReadItem, setItemStatus } from './gear-service.ts'
+import {
+  lockAndReadItem,
+  readItem,
+  readItemByCode,
+  searchItems,
+} from './inventory-service.ts'
+import { setItemStatus } from './gear-service.ts'
 import { readMeasuringRun, saveMeasurement } from './measuring-service.ts'
 
 export const warehouseOpHandlers = {
@@ -24,10 +31,8 @@ export const warehouseOpHandlers = {
     apply: registerDevice,
   },
   'device.assign': assignDevice,
-  'device.recover': {
-    lock: (scope, { deviceId }) => lockAndReadDevice(scope, deviceId),
-    apply: recoverDevice,
-  },
+  'device.recover': { lock: lockKnownDevice, apply: recoverDevice },
+  'device.lose': { lock: lockKnownDevice, apply: markDeviceLost },
 } satisfies Partial<OpHandlers>
 
 export function addWarehouseRoutes(api: Api): void {
@@ -44,6 +49,6 @@ export function addWarehouseRoutes(api: Api): void {
   }))
   serveRead(api, 'deviceFaults', async (scope, { id }) => {
     await requireDevice(scope, id)
-    return { openFaults: await listOpenFaults(scope, { type: 'device', id }) }
+    return listFaults(scope, { type: 'device', id })
   })
 }

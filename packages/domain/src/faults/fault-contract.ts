@@ -88,6 +88,8 @@ export const faultOps = {
         text: faultTextField,
         photoIds: photoIdsField.nullish(),
         itemStatus: z.enum(FAULT_ITEM_STATUSES).nullish(),
+        /** Of the item. The report is always filed, but leaves a status that has changed since. */
+        base: baseField,
         at: instantField.nullish(),
       })
       .refine(

@@ -35,6 +35,23 @@ export const deviceSchema = z.object({
 })
 export type Device = z.infer<typeof deviceSchema>
 
+type Holder = Pick<Device, 'status' | 'assignedUserId' | 'assignedShootId'>
+
+const NOBODY = { assignedUserId: null, assignedShootId: null }
+export const IN_STOCK: Holder = { ...NOBODY, status: 'in_stock' }
+export const LOST: Holder = { ...NOBODY, status: 'lost' }
+
+export function assignedTo(holder: {
+  userId?: string | null
+  shootId?: string | null
+}): Holder {
+  return {
+    status: 'assigned',
+    assignedUserId: holder.userId ?? null,
+    assignedShootId: holder.shootId ?? null,
+  }
+}
+
 /** Why a device can't be handed out, or null when it can. */
 export function explainNoHandover({
   name,

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 
+import { faultSchema } from '../faults/fault-contract.ts'
 import type { RecordKind } from '../corrections.ts'
 
 export const ITEM_KINDS = ['item', 'box', 'group'] as const
@@ -23,7 +24,7 @@ export const ITEM_STATUS_LABELS: Record<ItemStatus, string> = {
 }
 
 const DIMENSION_RANGE = 'Must be 1 to 500 cm'
-const WEIGHT_RANGE = 'Must be 0.01 to 2,000 kg'
+const WEIGHT_RANGE = 'Must be 0.01 to 2000 kg'
 
 export const dimensionField = z
   .number(DIMENSION_RANGE)
@@ -74,6 +75,14 @@ export const itemSchema = pieceSchema.extend({
   holderShootId: z.string().nullable(),
   /** The name of the person or shoot that holds it. */
   holderName: z.string().nullable(),
+  /** The box or group whose status and holder it shows, while that is away. */
+  followsKitId: z.string().nullable(),
+  /** The last one reported, open or not. */
+  lastFaultId: z.string().nullable(),
+  /** The most serious one, with the start of its text. */
+  openFault: faultSchema
+    .pick({ id: true, severity: true, text: true })
+    .nullable(),
   shootId: z.string().nullable(),
   subprojectId: z.string().nullable(),
   specs: z.record(z.string(), z.string()),
@@ -81,20 +90,39 @@ export const itemSchema = pieceSchema.extend({
 })
 export type Item = z.infer<typeof itemSchema>
 
-export function formatMeasurement(measured: Measurement): string {
+export function formatMeasurement(
+  measured: Measurement | Pick<Piece, keyof Measurement>,
+): string {
   const { lengthCm, widthCm, heightCm, weightKg } = measured
+  const size = [lengthCm, widthCm, heightCm].map((side) => side ?? '?')
   const whole = measured.weighedWithContents ? ' with contents' : ''
-  return `${lengthCm} × ${widthCm} × ${heightCm} cm, ${weightKg} kg${whole}`
+  return `${size.join(' × ')} cm, ${weightKg ?? '?'} kg${whole}`
 }
+
+function formatStatus(item: Pick<Item, 'status'> & Partial<Item>): string {
+  const { status, holderName, followsKitId, openFault } = item
+  return [
+    ITEM_STATUS_LABELS[status],
+    holderName && `with ${holderName}`,
+    followsKitId && 'as part of its kit',
+    openFault && `${openFault.severity} fault: ${openFault.text}`,
+  ]
+    .filter(Boolean)
+    .join(', ')
+}
+
+/** A new holder or a new report is a change, even when the status is the same word. */
+export const ITEM_STATUS_FIELDS = [
+  'status',
+  'holderUserId',
+  'holderShootId',
+  'lastFaultId',
+] as const
 
 export const ITEM_RECORD: RecordKind = {
   name: 'item',
   groups: [
-    {
-      label: 'Status',
-      fields: ['status'],
-      format: ({ status }: Item) => ITEM_STATUS_LABELS[status],
-    },
+    { label: 'Status', fields: ITEM_STATUS_FIELDS, format: formatStatus },
     {
       label: 'Measurements',
       fields: Object.keys(measurementSchema.shape),

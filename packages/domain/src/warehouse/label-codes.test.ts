@@ -1,18 +1,19 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 
-import { codeKey, labelsMeantBy, urlTail } from './label-codes.ts'
+import { codeKey } from './label-codes.ts'
+import { codesInUrl, labelsMeantBy, readingsOf } from './scans.ts'
 
 test.each([
-  ['https://old.example/ht/CAM-001', 'CAM-001'],
-  ['HTTP://OLD.EXAMPLE/ht/CAM-001/?from=label#top', 'CAM-001'],
-  ['https://old.example/ht/C%C3%A1m%201', 'Cám 1'],
-  ['https://old.example/ht/100%', '100%'],
-  ['https://old.example', null],
-  ['https://old.example/?next=/CAM-001', null],
-  ['SHELF/12', null],
-])('the last part of %s is %s', (scanned, tail) => {
-  expect(urlTail(scanned)).toBe(tail)
+  ['https://old.example/ht/CAM-001', ['CAM-001']],
+  ['HTTP://OLD.EXAMPLE/ht/CAM-001/?page=2#top', ['CAM-001']],
+  ['https://old.example/ht/C%C3%A1m%201', ['Cám 1']],
+  ['https://old.example/ht/100%', ['100%']],
+  ['https://old.example/bytag?assetTag=17&c=A+1', ['bytag', '17', 'A 1']],
+  ['https://old.example', []],
+  ['SHELF/12', []],
+])('%s holds the codes %j', (scanned, codes) => {
+  expect(codesInUrl(scanned)).toEqual(codes)
 })
 
 test('only an EAN-13 loses its leading zero', () => {
@@ -38,9 +39,9 @@ test('any scanned text finds the label that holds exactly it', () => {
   )
   fc.assert(
     fc.property(anyScan, (code) => {
-      const rivals = [` ${code}`, urlTail(code) ?? `${code}x`]
+      const rivals = [` ${code}`, `${code}x`, ...codesInUrl(code)]
       const labels = [...rivals, code].map((one) => ({ code: one }))
-      expect(labelsMeantBy(code, labels)).toEqual([{ code }])
+      expect(labelsMeantBy(readingsOf(code), labels)).toEqual([{ code }])
     }),
     { seed: 5, numRuns: 500 },
   )

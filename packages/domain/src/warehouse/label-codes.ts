@@ -20,35 +20,25 @@ function expandUpcE(code: string): string {
   return `${digits.slice(0, cut)}00000${digits.slice(cut)}${check}`
 }
 
-/** What the spellings of one code have in common: no case or outer spaces, and a retail barcode as its UPC-A. */
+/** Two records can't have codes that fold alike: no case or outer spaces, and an EAN-13 as its UPC-A. */
+export function foldCode(code: string): string {
+  return code
+    .trim()
+    .normalize()
+    .toLowerCase()
+    .replace(/^0(?=\d{12}$)/, '')
+}
+
+/** What a code is stored under. Several UPC-Es expand alike, so different codes can share a key. */
 export function codeKey(code: string): string {
-  const folded = code.trim().normalize().toLowerCase()
-  return expandUpcE(folded).replace(/^0(?=\d{12}$)/, '')
+  return expandUpcE(foldCode(code))
 }
 
-/** The last part of a scanned URL's path, or null for any other code. */
-export function urlTail(scanned: string): string | null {
-  const [, path = ''] =
-    /^[a-z][a-z\d+.-]*:\/\/[^/?#]*(\/[^?#]*)/i.exec(scanned.trim()) ?? []
-  const tail = path.split('/').filter(Boolean).pop()
-  if (!tail) return null
-  try {
-    return decodeURIComponent(tail).replaceAll('\0', '')
-  } catch {
-    return tail
-  }
-}
-
-/** The labels that a scan means: exact ones if there are any, else the loose ones, else those that its URL ends in. */
-export function labelsMeantBy<TLabel extends { code: string }>(
-  scanned: string,
-  labels: TLabel[],
-): TLabel[] {
-  for (const text of [scanned, urlTail(scanned)]) {
-    if (text === null) continue
-    const loose = labels.filter(({ code }) => codeKey(code) === codeKey(text))
-    const exact = loose.filter(({ code }) => code === text)
-    if (loose.length > 0) return exact.length > 0 ? exact : loose
-  }
-  return []
+/** Also true of a UPC-E and its UPC-A. */
+export function isSameCode(one: string, other: string): boolean {
+  return (
+    codeKey(one) === foldCode(other) ||
+    foldCode(one) === codeKey(other) ||
+    foldCode(one) === foldCode(other)
+  )
 }

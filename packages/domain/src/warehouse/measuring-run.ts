@@ -1,4 +1,4 @@
-import { piecesByParent } from './weights.ts'
+import { isWeighedWhole, piecesByParent } from './weights.ts'
 import type { Measurement, Piece } from './item-schemas.ts'
 
 export function lacksMeasurements(piece: Piece): boolean {
@@ -7,12 +7,6 @@ export function lacksMeasurements(piece: Piece): boolean {
     [piece.lengthCm, piece.widthCm, piece.heightCm, piece.weightKg].includes(
       null,
     )
-  )
-}
-
-export function isWeighedWhole(piece: Piece): boolean {
-  return (
-    piece.kind === 'box' && piece.weighedWithContents && piece.weightKg !== null
   )
 }
 
@@ -37,12 +31,14 @@ export function withMeasurement<TPiece extends Piece>(
 export function walkPieces(pieces: Piece[]): Piece[] {
   const byParent = piecesByParent(pieces)
   const ids = new Set<string | null>(pieces.map(({ id }) => id))
-  function walk(piece: Piece): Piece[] {
-    if (isWeighedWhole(piece)) return [piece]
-    const inside = (byParent.get(piece.id) ?? []).flatMap(walk)
-    return piece.kind === 'group' ? [...inside, piece] : [piece, ...inside]
+  const met: Piece[] = []
+  function walk(piece: Piece): void {
+    if (piece.kind !== 'group') met.push(piece)
+    if (!isWeighedWhole(piece)) byParent.get(piece.id)?.forEach(walk)
+    if (piece.kind === 'group') met.push(piece)
   }
-  return pieces.filter(({ parentId }) => !ids.has(parentId)).flatMap(walk)
+  pieces.filter(({ parentId }) => !ids.has(parentId)).forEach(walk)
+  return met
 }
 
 /** What a run still has to show: each piece that lacks a measurement, and each group. */

@@ -7,6 +7,8 @@ import { TEXT_LIMIT, idField, textField } from '../fields.ts'
 import { ANY_OWNER_ACCESS } from '../photos/photo-contract.ts'
 import {
   DEVICE_RECORD,
+  IN_STOCK,
+  LOST,
   deviceDetailsSchema,
   deviceSchema,
 } from './device-schemas.ts'
@@ -41,13 +43,21 @@ export const codeMatchSchema = z.object({
 })
 export type CodeMatch = z.infer<typeof codeMatchSchema>
 
+const faultLists = {
+  openFaults: z.array(faultSchema),
+  closedFaults: z.array(faultSchema),
+}
+
 export const warehouseReads = {
   codeMatches: {
     path: '/codes/{code}',
     summary:
       'The items, devices and vehicles that a scanned code can mean, of those that you may see',
     access: ANY_OWNER_ACCESS,
-    input: z.object({ code: scannedField }),
+    input: z.object({
+      code: scannedField,
+      symbology: textField.optional().describe('Such as code39 or codabar'),
+    }),
     reply: z.object({ matches: z.array(codeMatchSchema) }),
   },
   categories: {
@@ -76,21 +86,21 @@ export const warehouseReads = {
   itemByCode: {
     path: '/items/by-code/{code}',
     summary:
-      'The item with this code or legacy code; 409 when several share it',
+      'The item that a scan of this code or legacy code finds; 409 when it finds several',
     access: warehouse,
     input: z.object({ code: scannedField }),
     reply: z.object({ item: itemSchema }),
   },
   item: {
     path: '/items/{id}',
-    summary: 'An item, with what it is in, what is in it and its open faults',
+    summary: 'An item, with what it is in, what is in it and its faults',
     access: warehouse,
     input: z.object({ id: idField }),
     reply: z.object({
       item: itemSchema,
       parent: itemSchema.nullable(),
       contents: z.array(itemSchema),
-      openFaults: z.array(faultSchema),
+      ...faultLists,
     }),
   },
   measuringRun: {
@@ -98,8 +108,24 @@ export const warehouseReads = {
     summary:
       "A shoot's or subproject's gear and its contents, less what lies in a box weighed whole",
     access: warehouse,
-    input: z.object({ shootId: idField, subprojectId: idField.optional() }),
-    reply: z.object({ pieces: z.array(pieceSchema) }),
+    input: z.object({
+      shootId: idField,
+      subprojectId: idField.optional(),
+      limit: z.coerce
+        .number<number>()
+        .int()
+        .min(1)
+        .max(1000)
+        .optional()
+        .describe(
+          'Gives a part: this many boxes, groups and unmeasured items, with their contents',
+        ),
+      cursor: textField.optional(),
+    }),
+    reply: z.object({
+      pieces: z.array(pieceSchema),
+      nextCursor: z.string().nullable(),
+    }),
   },
   devices: {
     path: '/devices',
@@ -110,10 +136,10 @@ export const warehouseReads = {
   },
   deviceFaults: {
     path: '/devices/{id}/faults',
-    summary: "A device's open faults",
+    summary: "A device's faults",
     access: tech,
     input: z.object({ id: idField }),
-    reply: z.object({ openFaults: z.array(faultSchema) }),
+    reply: z.object(faultLists),
   },
 } satisfies Record<string, ReadDefinition>
 
@@ -181,11 +207,19 @@ export const warehouseOps = {
     corrects: {
       record: DEVICE_RECORD,
       idOf: ({ deviceId }) => deviceId,
-      values: () => ({
-        status: 'in_stock',
-        assignedUserId: null,
-        assignedShootId: null,
-      }),
+      values: () => IN_STOCK,
+      withValues: () => null,
+    },
+  }),
+  'device.lose': defineCorrection({
+    payload: z.object({ deviceId: idField, base: baseField }),
+    access: tech,
+    describe: () => 'Mark a device as lost',
+    needs: ({ deviceId }) => [deviceKey(deviceId)],
+    corrects: {
+      record: DEVICE_RECORD,
+      idOf: ({ deviceId }) => deviceId,
+      values: () => LOST,
       withValues: () => null,
     },
   }),

@@ -14,23 +14,42 @@ export function piecesByParent(pieces: Piece[]): PiecesByParent {
   return byParent
 }
 
-/** A group weighs the sum of its pieces: null while it has none, or one has no weight. */
-export function weightOf(
+export function isWeighedWhole(piece: Piece): boolean {
+  return (
+    piece.kind === 'box' && piece.weighedWithContents && piece.weightKg !== null
+  )
+}
+
+/** What it weighs with all that is in it. Null while any of that has no weight, or a group is empty. */
+export function packedWeightOf(
   piece: Piece,
   byParent: PiecesByParent,
   within: string[] = [],
 ): number | null {
-  if (piece.kind !== 'group') return piece.weightKg
-  const pieces = byParent.get(piece.id)
-  if (!pieces || within.includes(piece.id)) return null
+  const inside = isWeighedWhole(piece) ? undefined : byParent.get(piece.id)
+  const isGroup = piece.kind === 'group'
+  if (!inside) return isGroup ? null : piece.weightKg
+  if (within.includes(piece.id)) return null
+  const weights = inside
+    .map((one) => packedWeightOf(one, byParent, [...within, piece.id]))
+    .concat(isGroup ? 0 : piece.weightKg)
   // Whole milligrams add exactly; 0.1 + 0.2 kg would not.
   let milligrams = 0
-  for (const one of pieces) {
-    const weight = weightOf(one, byParent, [...within, piece.id])
+  for (const weight of weights) {
     if (weight === null) return null
     milligrams += Math.round(weight * MILLIGRAMS_PER_KG)
   }
   return milligrams / MILLIGRAMS_PER_KG
+}
+
+/** The weight that a record shows: what was weighed, or for a group the sum of its packed pieces. */
+export function weightOf(
+  piece: Piece,
+  byParent: PiecesByParent,
+): number | null {
+  return piece.kind === 'group'
+    ? packedWeightOf(piece, byParent)
+    : piece.weightKg
 }
 
 export function spellWeight({
