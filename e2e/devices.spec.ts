@@ -55,7 +55,7 @@ test('acceptance check 11: an assigned laptop is refused to another person until
     .toMatchObject([{ status: 'assigned', holderName: 'Test fleet' }])
 })
 
-test('a handover that someone else beat goes to the failed list', async ({
+test('a handover that someone else beat goes to the failed list, and a late recovery too', async ({
   page,
   company,
   signIn,
@@ -73,9 +73,19 @@ test('a handover that someone else beat goes to the failed list', async ({
 
   await expect(button(page, /Not saved: Already assigned/)).toBeVisible()
   await expect(shown(page, /^With Test tech/)).toBeVisible()
+
+  const reconnectAgain = await cutOffApi(page)
+  await button(page, 'Recover').click()
+  await button(page, 'Recover it').click()
+  const fleet = await company.as('fleet')
+  await tech.op('device.recover', { deviceId })
+  await tech.op('device.assign', { deviceId, userId: fleet.user.id })
+  await reconnectAgain()
+  await expect(button(page, /^Recover a device.*Test fleet/)).toBeVisible()
+  await expect(shown(page, /^With Test fleet/)).toBeVisible()
 })
 
-test('a device is registered, mended when its code is taken, and handed to a shoot', async ({
+test('a device is registered, mended when its code is taken, handed to a shoot, corrected and lost', async ({
   page,
   company,
   signIn,
@@ -90,7 +100,7 @@ test('a device is registered, mended when its code is taken, and handed to a sho
   await expectAccessible(page, 'device-register')
   await page.getByRole('radio', { name: 'Hotspot' }).click()
   await page.getByLabel('Name').fill('Unit base 5G')
-  await page.getByLabel('Code').fill('CAM-1')
+  await page.getByLabel('Code').fill('cam-1')
   await button(page, 'Register').click()
 
   await button(
@@ -110,4 +120,15 @@ test('a device is registered, mended when its code is taken, and handed to a sho
   await expectAccessible(page, 'device-hand-over')
   await button(page, 'Hand it over').click()
   await expect(shown(page, 'With Marea Baja')).toBeVisible()
+
+  await button(page, 'Correct details').click()
+  await page.getByLabel('Serial').fill('8642')
+  await expectAccessible(page, 'device-correct')
+  await button(page, 'Save').click()
+  await button(page, 'Mark as lost').click()
+  await button(page, 'Confirm').click()
+  const tech = await company.as('tech')
+  await expect
+    .poll(async () => (await tech.get('/devices')).devices)
+    .toMatchObject([{ status: 'lost', serial: '8642', code: 'TEC-2' }])
 })

@@ -93,7 +93,7 @@ test('acceptance check 5: scanning a legacy barcode opens the item with its spec
 test('each kind of old label is read', async ({ page, company }) => {
   const labels = [
     ['code128', 'Old-128'],
-    ['code39', 'OLD39'],
+    ['code39', 'BOX17X', 'BOX17'],
     ['ean13', '9780764544200'],
     ['ean8', '96385074'],
     ['upce', '01234565'],

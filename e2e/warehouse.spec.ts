@@ -104,8 +104,9 @@ test('acceptance check 6: an available item is marked damaged in two taps', asyn
   await expect(button(page, /^Fluid head.*Damaged/)).toBeVisible()
 })
 
-test('an item takes a photo and a damage report, and lists the open fault', async ({
+test('an item takes a photo and a damage report, shows the open fault, and keeps it once closed', async ({
   page,
+  company,
 }) => {
   const buffer = await sharp({
     create: { width: 800, height: 600, channels: 3, background: 'teal' },
@@ -130,6 +131,28 @@ test('an item takes a photo and a damage report, and lists the open fault', asyn
   await expect(button(page, /^The SDI port is loose/)).toBeVisible()
   await expect(chip(page, 'In repair')).toBeChecked()
   await expectAccessible(page, 'item-fault')
+
+  await chip(page, 'Available').click()
+  await expect(shown(page, /Open fault: The SDI port is loose/)).toBeVisible()
+  await expectAccessible(page, 'item-status-question')
+  await button(page, 'Cancel').click()
+  await button(page, 'Back').click()
+  await expect(button(page, /^Cámara.*Open fault: The SDI/)).toBeVisible()
+  await expectAccessible(page, 'inventory-fault')
+  await button(page, /^Cámara/).click()
+  await button(page, /^The SDI port is loose/).click()
+  await field(page, 'Note').fill('Resoldered')
+  await button(page, 'Close fault').click()
+  await expect(shown(page, 'Cámara Alexa Mini LF is in repair.')).toBeVisible()
+  await expectAccessible(page, 'fault-close')
+  await button(page, 'Close, and mark it available').click()
+  await expectStored(company, 'CAM-001', {
+    status: 'available',
+    openFault: null,
+  })
+  await expect(heading(page, 'Closed faults')).toBeVisible()
+  await button(page, /^The SDI port is loose/).click()
+  await expect(shown(page, 'Closed: Resoldered')).toBeVisible()
 })
 
 test('with no signal an item shows nothing, but its status can still be queued', async ({
@@ -150,13 +173,21 @@ test('with no signal an item shows nothing, but its status can still be queued',
   await expectStored(company, 'HED-001', { holderName: 'Test warehouse' })
 })
 
-test('a box lists its contents, and a group its pieces and weight', async ({
+test('a box lists its contents, and a group its weight and its pieces, which go out with it', async ({
   page,
 }) => {
   await openItem(page, 'Tripod set')
   await expect(shown(page, /^7.5 kg$/)).toBeVisible()
   await expect(button(page, /^Fluid head.*4.5 kg/)).toBeVisible()
+  await chip(page, 'Out').click()
+  await button(page, 'Confirm').click()
+  await expect(button(page, /^Fluid head.*Out.*Test warehouse/)).toBeVisible()
   await expectAccessible(page, 'item-group')
+  await button(page, /^Fluid head/).click()
+  await chip(page, 'Available').click()
+  await expect(heading(page, 'Its kit is not back')).toBeVisible()
+  await button(page, 'Cancel').click()
+  await button(page, 'Back').click()
   await button(page, 'Back').click()
   await button(page, /^Lens case/).click()
   await button(page, /^Prime 35 mm/).click()
@@ -217,12 +248,15 @@ test('a box weighed whole takes its contents out of the run, and can be measured
   await button(page, 'Measure').click()
   await expect(field(page, 'Length')).toHaveValue('60')
   await chip(page, 'Empty box').click()
-  await field(page, 'Weight').fill('3.2')
+  await field(page, 'Weight').fill('1,250')
   await button(page, 'Save').click()
-  await expect(shown(page, '3.2 kg empty')).toBeVisible()
+  await expect(button(page, '1250 kg')).toBeVisible()
+  await expectAccessible(page, 'run-weight-question')
+  await button(page, /^1.25 kg/).click()
+  await expect(shown(page, '1.25 kg empty')).toBeVisible()
 })
 
-test('a run that has begun carries on with no signal', async ({
+test('a run that has begun carries on with no signal, and does not overwrite a colleague’s figures', async ({
   page,
   company,
 }) => {
@@ -242,6 +276,34 @@ test('a run that has begun carries on with no signal', async ({
   await expect(shown(page, '1 skipped')).toBeVisible()
   await expect(shown(page, 'Waiting')).toHaveCount(2)
 
+  const colleague = await company.as('all')
+  const { item } = await colleague.get('/items/by-code/LGT-001')
+  const figures = { lengthCm: 61, widthCm: 31, heightCm: 12, weightKg: 5 }
+  await colleague.op('measurement.save', { itemId: item.id, ...figures })
   await reconnect()
   await expectStored(company, 'LGT-003', { heightCm: 45, weightKg: 11 })
+  await expectStored(company, 'LGT-001', figures)
+  await expect(shown(page, '1 done')).toBeVisible()
+  await expect(shown(page, /61 × 31 × 12 cm, 5 kg/).first()).toBeVisible()
+  await expectAccessible(page, 'run-clash')
+})
+
+test('a large shoot is measured in parts', async ({ page, company }) => {
+  const rows = Array.from(
+    { length: 301 },
+    (_, index) =>
+      `B-${100 + index},Bag ${index},Spot Otoño,${index > 0 && index < 300 ? 'box,9,9,9,9' : 'item,,,,'}`,
+  )
+  await company.importCsv(
+    'items',
+    [
+      'code,name,shoot,kind,length_cm,width_cm,height_cm,weight_kg',
+      ...rows,
+    ].join('\n'),
+  )
+  await startRun(page, 'Spot Otoño')
+  await button(page, 'Skip').click()
+  await expect(shown(page, '1 skipped')).toBeVisible()
+  await button(page, 'Measure more').click()
+  await expect(heading(page, 'Bag 300')).toBeVisible()
 })

@@ -2,7 +2,11 @@ import { router, useLocalSearchParams } from 'expo-router'
 import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { explainNoHandover } from '@film-crew/domain/warehouse/device-schemas'
+import { baseOf } from '@film-crew/domain/corrections'
+import {
+  DEVICE_RECORD,
+  explainNoHandover,
+} from '@film-crew/domain/warehouse/device-schemas'
 import type { Device } from '@film-crew/domain/warehouse/device-schemas'
 
 import { FactRow } from '@/components/data/list-row.tsx'
@@ -11,31 +15,50 @@ import { Notice } from '@/components/data/notice.tsx'
 import { QueuedRows } from '@/components/data/queued-rows.tsx'
 import { WhenRead } from '@/components/data/when-read.tsx'
 import { Page } from '@/components/layout/page.tsx'
-import { Button } from '@/components/ui/button.tsx'
-import { announceProblem, askToConfirm } from '@/lib/prompts.ts'
-import { explainSaveError } from '@/lib/queue/use-entry-form.ts'
+import { Button, IconButton } from '@/components/ui/button.tsx'
+import { askToConfirm } from '@/lib/prompts.ts'
 import { useQueued } from '@/lib/queue/use-queue.ts'
 import { useSignedIn } from '@/lib/session/use-session.ts'
 import { useRead } from '@/lib/use-read.ts'
-import { OpenFaults, openReportForm } from '../inventory/open-faults.tsx'
+import { deviceIdOf } from '@/lib/warehouse/device-entries.ts'
+import { nameAndCode } from '@/lib/warehouse/item-entries.ts'
+import { saveOrAnnounce } from '@/lib/warehouse/save-or-announce.ts'
+import { FaultSection, openReportForm } from '../faults/fault-section.tsx'
 import { DEVICE_STATUS_LOOKS, DEVICE_TYPE_LOOKS } from './device-looks.ts'
-import { deviceIdOf, useDevices } from './use-devices.ts'
+import { useDevices } from './use-devices.ts'
+
+/** Asks, then queues a change of holder that counts only if the device is still as it is shown. */
+function useHolderChange(): (
+  type: 'device.recover' | 'device.lose',
+  device: Device,
+  question: { title: string; message: string; label: string },
+) => Promise<void> {
+  const { outbox } = useSignedIn()
+  return async (type, device, question) => {
+    if (!(await askToConfirm(question))) return
+    const payload = { deviceId: device.id, base: baseOf(DEVICE_RECORD, device) }
+    await saveOrAnnounce(outbox, { type, payload, about: nameAndCode(device) })
+  }
+}
 
 function HandoverButtons({ device }: { device: Device }): ReactNode {
-  const { outbox } = useSignedIn()
-  const { id: deviceId, name, code } = device
-  const about = `${name} (${code})`
+  const changeHolder = useHolderChange()
+  const deviceId = device.id
+  const about = nameAndCode(device)
   const obstacle = explainNoHandover(device)
-
-  async function recover(title: string, message: string): Promise<void> {
-    if (!(await askToConfirm({ title, message, label: 'Recover it' }))) return
-    await outbox
-      .add({ type: 'device.recover', payload: { deviceId }, about })
-      .catch((error) => announceProblem(explainSaveError(error)))
-  }
+  const recover = (title: string, message: string): Promise<void> =>
+    changeHolder('device.recover', device, {
+      title,
+      message,
+      label: 'Recover it',
+    })
 
   async function handOver(): Promise<void> {
-    if (obstacle) await recover('Already assigned', obstacle)
+    if (obstacle)
+      await recover(
+        device.status === 'lost' ? 'Marked as lost' : 'Already assigned',
+        obstacle,
+      )
     else
       router.push({ pathname: '/tech/hand-over', params: { deviceId, about } })
   }
@@ -80,7 +103,8 @@ export function DeviceScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>()
   const { reading, devices, entries } = useDevices()
   const device = devices.find((one) => one.id === id)
-  const faults = useRead('deviceFaults', { id }).data?.openFaults ?? []
+  const faults = useRead('deviceFaults', { id }).data
+  const changeHolder = useHolderChange()
   const own = [
     ...entries.filter((one) => deviceIdOf(one) === id),
     ...useQueued('fault.create').filter(
@@ -90,6 +114,15 @@ export function DeviceScreen(): ReactNode {
   return (
     <Page
       title={device?.name ?? 'Device'}
+      actions={
+        device && (
+          <IconButton
+            icon="create-outline"
+            label="Correct details"
+            onPress={() => router.push(`/tech/register?deviceId=${id}`)}
+          />
+        )
+      }
       onRefresh={reading.reload}
       footer={device && <HandoverButtons device={device} />}
     >
@@ -106,15 +139,32 @@ export function DeviceScreen(): ReactNode {
         }
       </WhenRead>
       <QueuedRows entries={own} />
-      <OpenFaults faults={faults} />
+      <FaultSection title="Open faults" faults={faults?.openFaults} />
       {device && (
-        <Button
-          label="Report a fault"
-          icon="warning-outline"
-          kind="secondary"
-          onPress={() => openReportForm('/report', 'device', device)}
-        />
+        <View className="gap-3">
+          <Button
+            label="Report a fault"
+            icon="warning-outline"
+            kind="secondary"
+            onPress={() => openReportForm('/report', 'device', device)}
+          />
+          {device.status !== 'lost' && (
+            <Button
+              label="Mark as lost"
+              icon={DEVICE_STATUS_LOOKS.lost.icon}
+              kind="secondary"
+              onPress={() =>
+                changeHolder('device.lose', device, {
+                  title: 'Mark as lost?',
+                  message: nameAndCode(device),
+                  label: 'Confirm',
+                })
+              }
+            />
+          )}
+        </View>
       )}
+      <FaultSection title="Closed faults" faults={faults?.closedFaults} />
     </Page>
   )
 }

@@ -12,19 +12,14 @@ import { Page } from '@/components/layout/page.tsx'
 import { Button } from '@/components/ui/button.tsx'
 import { Icon } from '@/components/ui/icon.tsx'
 import { StatusTag, WAITING_LOOK } from '@/components/ui/status-tag.tsx'
-import { isUnsent } from '@/lib/queue/use-queue.ts'
+import { countsAsState } from '@/lib/queue/entry-states.ts'
+import type { Shown } from '@/lib/queue/apply-entries.ts'
 import { DEVICE_STATUS_LOOKS, DEVICE_TYPE_LOOKS } from './device-looks.ts'
-import { deviceIdOf, useDevices } from './use-devices.ts'
+import { useDevices } from './use-devices.ts'
 
 const register = (): void => router.push('/tech/register')
 
-function DeviceRow({
-  device,
-  waiting,
-}: {
-  device: Device
-  waiting: boolean
-}): ReactNode {
+function DeviceRow({ device }: { device: Shown<Device> }): ReactNode {
   const { icon, label } = DEVICE_TYPE_LOOKS[device.type]
   return (
     <ListRow
@@ -45,7 +40,7 @@ function DeviceRow({
               label={device.holderName}
             />
           ) : null}
-          {waiting && <StatusTag {...WAITING_LOOK} />}
+          {device.waiting && <StatusTag {...WAITING_LOOK} />}
         </>
       }
       onPress={() => router.push(`/tech/${device.id}`)}
@@ -55,9 +50,8 @@ function DeviceRow({
 
 export function DevicesScreen(): ReactNode {
   const { reading, devices, entries } = useDevices()
-  const waitingIds = entries.filter(isUnsent).map(deviceIdOf)
   const notInList = entries.filter(
-    ({ state }) => state === 'failed' || !reading.data,
+    (entry) => !countsAsState(entry) || !reading.data,
   )
   return (
     <Page
@@ -79,11 +73,7 @@ export function DevicesScreen(): ReactNode {
           ) : (
             <View>
               {devices.map((device) => (
-                <DeviceRow
-                  key={device.id}
-                  device={device}
-                  waiting={waitingIds.includes(device.id)}
-                />
+                <DeviceRow key={device.id} device={device} />
               ))}
             </View>
           )

@@ -1,4 +1,5 @@
 import type {
+  Fault,
   FaultState,
   Severity,
 } from '@film-crew/domain/faults/fault-contract'
@@ -15,4 +16,11 @@ export const FAULT_STATE_LOOKS: Record<FaultState, StatusLook> = {
   open: { icon: 'ellipse-outline', label: 'Open', tone: 'neutral' },
   fixing: { icon: 'build-outline', label: 'Fixing', tone: 'accent' },
   closed: { icon: 'checkmark-circle-outline', label: 'Closed', tone: 'good' },
+}
+
+export function nameOfOpenFault({
+  severity,
+  text,
+}: Pick<Fault, 'severity' | 'text'>): string {
+  return `${severity === 'urgent' ? 'Urgent' : 'Open'} fault: ${text}`
 }

@@ -3,14 +3,14 @@ import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
 import { spellMoment } from '@film-crew/domain/calendar'
-import { excerptOf } from '@film-crew/domain/text'
-import { counted } from '@film-crew/domain/text'
+import { counted, excerptOf } from '@film-crew/domain/text'
 import type { Fault } from '@film-crew/domain/faults/fault-contract'
 import type { OwnerType } from '@film-crew/domain/photos/photo-contract'
 
 import { ListRow } from '@/components/data/list-row.tsx'
 import { StatusTag, WAITING_LOOK } from '@/components/ui/status-tag.tsx'
-import { isUnsent, useQueued } from '@/lib/queue/use-queue.ts'
+import { useQueued } from '@/lib/queue/use-queue.ts'
+import { faultsWithEntries } from '@/lib/warehouse/fault-entries.ts'
 import { FAULT_STATE_LOOKS, SEVERITY_LOOKS } from './fault-looks.ts'
 
 export function openFault(id: string, targetType: OwnerType): void {
@@ -32,10 +32,10 @@ export function FaultTags({
 
 /** Each row opens its fault, where it can be moved on. */
 export function FaultRows({ faults }: { faults: readonly Fault[] }): ReactNode {
-  const updates = useQueued('fault.update').filter(isUnsent)
+  const updates = useQueued('fault.update')
   return (
     <View>
-      {faults.map((fault) => {
+      {faultsWithEntries(faults, updates).map((fault) => {
         const { id, text, reporterName, createdAt, photoIds } = fault
         const photos = photoIds.length > 0 && counted(photoIds.length, 'photo')
         return (
@@ -48,9 +48,7 @@ export function FaultRows({ faults }: { faults: readonly Fault[] }): ReactNode {
             tags={
               <>
                 <FaultTags {...fault} />
-                {updates.some(({ payload }) => payload.id === id) && (
-                  <StatusTag {...WAITING_LOOK} />
-                )}
+                {fault.waiting && <StatusTag {...WAITING_LOOK} />}
               </>
             }
             onPress={() => openFault(id, fault.targetType)}

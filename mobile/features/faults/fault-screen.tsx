@@ -4,6 +4,8 @@ import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
 import { spellMoment } from '@film-crew/domain/calendar'
+import { baseOf } from '@film-crew/domain/corrections'
+import { FAULT_RECORD } from '@film-crew/domain/faults/fault-contract'
 import { excerptOf } from '@film-crew/domain/text'
 import { TEXT_LIMIT } from '@film-crew/domain/fields'
 import type { Fault, FaultState } from '@film-crew/domain/faults/fault-contract'
@@ -18,13 +20,22 @@ import { Icon } from '@/components/ui/icon.tsx'
 import { TextField } from '@/components/ui/text-field.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { PhotoStrip } from '@/features/photos/photo-strip.tsx'
+import { ask } from '@/lib/prompts.ts'
 import { useEntryForm, useRetriedEntry } from '@/lib/queue/use-entry-form.ts'
-import { isUnsent, useQueued } from '@/lib/queue/use-queue.ts'
+import { useQueued } from '@/lib/queue/use-queue.ts'
+import { useSignedIn } from '@/lib/session/use-session.ts'
 import { useRead } from '@/lib/use-read.ts'
+import {
+  closingQuestion,
+  faultsWithEntries,
+} from '@/lib/warehouse/fault-entries.ts'
+import { statusEntry } from '@/lib/warehouse/item-entries.ts'
+import { saveOrAnnounce } from '@/lib/warehouse/save-or-announce.ts'
+import { useItem } from '@/lib/warehouse/use-items.ts'
 import { FAULT_STATE_LOOKS } from './fault-looks.ts'
 import { FaultTags } from './fault-rows.tsx'
 
-function FaultStory({ fault }: { fault: Fault }): ReactNode {
+function FaultDetails({ fault }: { fault: Fault }): ReactNode {
   const steps = [
     {
       state: 'open',
@@ -65,21 +76,44 @@ function FaultStory({ fault }: { fault: Fault }): ReactNode {
 export function FaultScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>()
   const reading = useRead('fault', { id })
-  const earlierNote = useRetriedEntry('fault.update')?.payload.note ?? ''
-  const queued = useQueued('fault.update').filter(
-    ({ payload }) => payload.id === id,
-  )
+  const { outbox } = useSignedIn()
+  const retried = useRetriedEntry('fault.update')?.payload
+  const earlierNote = retried?.note ?? ''
+  const updates = useQueued('fault.update')
   const [note, setNote] = useState(earlierNote)
   const form = useEntryForm({ dirty: note !== earlierNote })
-  const fault = reading.remembered?.fault
-  const state = queued.filter(isUnsent).at(-1)?.payload.state ?? fault?.state
+  const stored = reading.remembered?.fault
+  const [fault] = faultsWithEntries(stored ? [stored] : [], updates)
+  const state = fault?.state
+  const target = useItem(
+    fault?.targetType === 'item' ? fault.targetId : undefined,
+  )
 
   const moveTo = (next: FaultState): Promise<boolean> =>
     form.submit({
       type: 'fault.update',
-      payload: { id, state: next, note, at: new Date().toISOString() },
+      payload: {
+        id,
+        state: next,
+        note,
+        at: new Date().toISOString(),
+        base: retried?.base ?? (fault && baseOf(FAULT_RECORD, fault)),
+      },
       about: fault && excerptOf(fault.text),
     })
+
+  // The item's status is an entry of its own, so that a clash over it leaves the fault closed.
+  async function close(): Promise<void> {
+    const { item } = target
+    const others = faultsWithEntries(
+      target.reading.remembered?.openFaults ?? [],
+      updates,
+    ).filter((other) => other.id !== id && other.state !== 'closed')
+    const answer = await ask(closingQuestion(item, others))
+    if (!answer || !(await moveTo('closed'))) return
+    if (item && answer === 'release')
+      await saveOrAnnounce(outbox, statusEntry(item, 'available'))
+  }
 
   return (
     <Page
@@ -101,7 +135,7 @@ export function FaultScreen(): ReactNode {
                   label="Close fault"
                   className="grow"
                   disabled={form.saving}
-                  onPress={() => moveTo('closed')}
+                  onPress={close}
                 />
               )}
             </View>
@@ -110,9 +144,11 @@ export function FaultScreen(): ReactNode {
       }
     >
       <WhenRead reading={reading}>
-        {(data) => <FaultStory fault={data.fault} />}
+        {() => fault && <FaultDetails fault={fault} />}
       </WhenRead>
-      <QueuedRows entries={queued} />
+      <QueuedRows
+        entries={updates.filter(({ payload }) => payload.id === id)}
+      />
       {state && (
         <TextField
           label="Note"

@@ -2,10 +2,12 @@ import { useLocalSearchParams } from 'expo-router'
 import { useState } from 'react'
 import type { ReactNode } from 'react'
 
+import { baseOf } from '@film-crew/domain/corrections'
 import {
   SEVERITIES,
   faultTextField,
 } from '@film-crew/domain/faults/fault-contract'
+import { ITEM_RECORD } from '@film-crew/domain/warehouse/item-schemas'
 import type { OwnerType } from '@film-crew/domain/photos/photo-contract'
 
 import { FormPage } from '@/components/layout/form-page.tsx'
@@ -18,6 +20,7 @@ import { useVehicleChoice } from '@/lib/fleet/use-vehicle-choice.ts'
 import { newId } from '@/lib/new-id.ts'
 import { useDraftPhotos } from '@/lib/photos/use-draft-photos.ts'
 import { useEntryForm, useRetriedEntry } from '@/lib/queue/use-entry-form.ts'
+import { useAsOpened, useItem } from '@/lib/warehouse/use-items.ts'
 import { SEVERITY_LOOKS } from './fault-looks.ts'
 
 const SEVERITY_CHOICES = SEVERITIES.map((value) => ({
@@ -42,6 +45,9 @@ function ReportForm(target: Target): ReactNode {
   const { targetType, targetId, plate, name, renderPicker } = target
   const retried = useRetriedEntry('fault.create')
   const earlier = retried?.payload
+  const item = useAsOpened(
+    useItem(targetType === 'item' ? targetId : undefined).item,
+  )
   const [severity, setSeverity] = useState(earlier?.severity ?? 'medium')
   const [text, setText] = useState(earlier?.text ?? '')
   const [itemStatus, setItemStatus] = useState(earlier?.itemStatus ?? 'damaged')
@@ -74,6 +80,7 @@ function ReportForm(target: Target): ReactNode {
         text,
         photoIds: photos.ids,
         itemStatus: targetType === 'item' ? itemStatus : undefined,
+        base: earlier?.base ?? (item && baseOf(ITEM_RECORD, item)),
         at: earlier?.at ?? new Date().toISOString(),
       },
       about: name,
@@ -106,7 +113,7 @@ function ReportForm(target: Target): ReactNode {
         onChangeText={setText}
         error={tried ? textError : undefined}
       />
-      {targetType === 'item' && (
+      {targetType === 'item' && item?.status !== 'in_repair' && (
         <Field label="Mark the item as">
           <ChipGroup
             label="Mark the item as"

@@ -16,20 +16,18 @@ import { Card, Section } from '@/components/layout/section.tsx'
 import { Button, IconButton } from '@/components/ui/button.tsx'
 import { StatusTag, WAITING_LOOK } from '@/components/ui/status-tag.tsx'
 import { Text } from '@/components/ui/text.tsx'
-import { isUnsent, useQueued } from '@/lib/queue/use-queue.ts'
+import { useQueued } from '@/lib/queue/use-queue.ts'
 import { useRead } from '@/lib/use-read.ts'
+import { ITEM_OPS, itemIdOf } from '@/lib/warehouse/item-entries.ts'
+import { useItem } from '@/lib/warehouse/use-items.ts'
+import type { Shown } from '@/lib/queue/apply-entries.ts'
 import type { QueueEntry } from '@/lib/queue/queue-entry.ts'
+import type { ItemRecord } from '@/lib/warehouse/use-items.ts'
+import { FaultSection, openReportForm } from '../faults/fault-section.tsx'
 import { PhotoStrip } from '../photos/photo-strip.tsx'
 import { KIND_LOOKS } from './gear-looks.ts'
 import { GearRow } from './gear-row.tsx'
-import { OpenFaults, openReportForm } from './open-faults.tsx'
 import { StatusChips } from './status-chips.tsx'
-import {
-  entriesAbout,
-  useGearEntries,
-  withEntries,
-} from './use-gear-entries.ts'
-import type { GearEntry } from './use-gear-entries.ts'
 
 function Measurements({ item }: { item: Item }): ReactNode {
   const isGroup = item.kind === 'group'
@@ -77,11 +75,9 @@ function Facts({
 function RelatedGear({
   title,
   items,
-  entries,
 }: {
   title: string
-  items: Item[]
-  entries: GearEntry[]
+  items: Shown<Item>[]
 }): ReactNode {
   return (
     <Section title={title}>
@@ -90,7 +86,7 @@ function RelatedGear({
           <Text ink="muted">Nothing is listed in it.</Text>
         )}
         {items.map((item) => (
-          <GearRow key={item.id} item={item} entries={entries} withWeight />
+          <GearRow key={item.id} item={item} withWeight />
         ))}
       </View>
     </Section>
@@ -98,13 +94,12 @@ function RelatedGear({
 }
 
 function GearRecord({
-  record: { item: stored, parent, contents, openFaults },
-  entries,
+  record: { item, parent, contents },
+  faults: { openFaults, closedFaults },
 }: {
-  record: ReadReply<'item'>
-  entries: GearEntry[]
+  record: ItemRecord & { item: Shown<Item> }
+  faults: Pick<ReadReply<'item'>, 'openFaults' | 'closedFaults'>
 }): ReactNode {
-  const item = withEntries(stored, entries)
   const categories = useRead('categories', {}, { forPicker: true }).remembered
   const path = categoryPath(categories?.categories ?? [], item.categoryId)
   return (
@@ -113,21 +108,16 @@ function GearRecord({
       <Measurements item={item} />
       <Section
         title="Status"
-        action={
-          entriesAbout(entries, item.id).some(isUnsent) && (
-            <StatusTag {...WAITING_LOOK} />
-          )
-        }
+        action={item.waiting && <StatusTag {...WAITING_LOOK} />}
       >
-        <StatusChips item={item} status={item.status} />
+        <StatusChips item={item} isCurrent />
         <FactRow label="Holder" value={item.holderName ?? 'Nobody'} />
       </Section>
-      <OpenFaults faults={openFaults} />
+      <FaultSection title="Open faults" faults={openFaults} />
       {item.kind !== 'item' && (
         <RelatedGear
           title={item.kind === 'box' ? 'Contents' : 'Pieces'}
           items={contents}
-          entries={entries}
         />
       )}
       <Facts title="Technical specs" facts={Object.entries(item.specs)} />
@@ -140,22 +130,20 @@ function GearRecord({
           ['Old label', item.legacyCode],
         ]}
       />
-      {parent && (
-        <RelatedGear title="Part of" items={[parent]} entries={entries} />
-      )}
+      {parent && <RelatedGear title="Part of" items={[parent]} />}
+      <FaultSection title="Closed faults" faults={closedFaults} />
     </>
   )
 }
 
 export function GearRecordScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>()
-  const reading = useRead('item', { id })
-  const entries = useGearEntries()
-  const known = reading.remembered?.item
+  const record = useItem(id)
+  const { reading, item: known } = record
   // An entry that is on its first try already shows in the record, and a row would only flash by.
   const isWorthARow = ({ attempts, state }: QueueEntry): boolean =>
     attempts > 0 || state !== 'waiting' || !reading.data
-  const own = entriesAbout(entries, id)
+  const own = useQueued(...ITEM_OPS).filter((entry) => itemIdOf(entry) === id)
   const photos = useQueued('photo.add').filter(
     ({ payload }) => payload.ownerId === id,
   )
@@ -185,7 +173,11 @@ export function GearRecordScreen(): ReactNode {
     >
       <QueuedRows entries={[...own, ...photos].filter(isWorthARow)} />
       <WhenRead reading={reading}>
-        {(record) => <GearRecord record={record} entries={entries} />}
+        {(faults) =>
+          known && (
+            <GearRecord record={{ ...record, item: known }} faults={faults} />
+          )
+        }
       </WhenRead>
       {known && reading.state === 'offline' && (
         <Section title="Status">

@@ -7,24 +7,20 @@ import type { Item } from '@film-crew/domain/warehouse/item-schemas'
 
 import { ListRow } from '@/components/data/list-row.tsx'
 import { StatusTag, WAITING_LOOK } from '@/components/ui/status-tag.tsx'
-import { isUnsent } from '@/lib/queue/use-queue.ts'
+import type { Shown } from '@/lib/queue/apply-entries.ts'
+import { SEVERITY_LOOKS, nameOfOpenFault } from '../faults/fault-looks.ts'
 import { KIND_LOOKS, lookOfStatus } from './gear-looks.ts'
-import { entriesAbout, withEntries } from './use-gear-entries.ts'
-import type { GearEntry } from './use-gear-entries.ts'
 
 interface Props {
-  item: Item
-  entries: GearEntry[]
+  item: Shown<Item>
   withWeight?: boolean
 }
 
 export const GearRow = memo(function GearRow({
-  item: stored,
-  entries,
+  item,
   withWeight,
 }: Props): ReactNode {
-  const item = withEntries(stored, entries)
-  const { id, name, code, serial, kind, status, holderName } = item
+  const { id, name, code, serial, kind, status, holderName, openFault } = item
   return (
     <ListRow
       title={name}
@@ -44,9 +40,13 @@ export const GearRow = memo(function GearRow({
           {kind !== 'item' && (
             <StatusTag {...KIND_LOOKS[kind]} tone="neutral" />
           )}
-          {entriesAbout(entries, id).some(isUnsent) && (
-            <StatusTag {...WAITING_LOOK} />
+          {openFault && (
+            <StatusTag
+              {...SEVERITY_LOOKS[openFault.severity]}
+              label={nameOfOpenFault(openFault)}
+            />
           )}
+          {item.waiting && <StatusTag {...WAITING_LOOK} />}
         </>
       }
       onPress={() => router.push(`/inventory/${id}`)}

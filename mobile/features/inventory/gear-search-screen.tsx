@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router'
-import { useEffect, useState } from 'react'
+import { useEffect, useMemo, useState } from 'react'
 import { FlatList, ScrollView } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { ReactNode } from 'react'
 
 import { NAME_LIMIT } from '@film-crew/domain/fields'
-import { counted } from '@film-crew/domain/text'
+import { formatWhole } from '@film-crew/domain/text'
 
 import { NothingHere } from '@/components/data/nothing-here.tsx'
 import { QueuedRows } from '@/components/data/queued-rows.tsx'
@@ -13,10 +13,12 @@ import { WhenRead } from '@/components/data/when-read.tsx'
 import { Page } from '@/components/layout/page.tsx'
 import { Button } from '@/components/ui/button.tsx'
 import { TextBox } from '@/components/ui/text-field.tsx'
+import { useQueued } from '@/lib/queue/use-queue.ts'
 import { usePagedRead, useRead } from '@/lib/use-read.ts'
+import { ITEM_OPS } from '@/lib/warehouse/item-entries.ts'
+import { useShownItems } from '@/lib/warehouse/use-items.ts'
 import { CategoryPicker } from './category-picker.tsx'
 import { GearRow } from './gear-row.tsx'
-import { useGearEntries } from './use-gear-entries.ts'
 
 const TYPING_PAUSE_MS = 80
 
@@ -40,9 +42,14 @@ export function GearSearchScreen(): ReactNode {
     { q, categoryId: categoryId ?? undefined },
     { keepPrevious: true },
   )
-  const entries = useGearEntries()
+  const entries = useQueued(...ITEM_OPS)
   const { bottom } = useSafeAreaInsets()
-  const rows = results.data?.flatMap(({ items }) => items) ?? []
+  const rows = useShownItems(
+    useMemo(
+      () => results.data?.flatMap(({ items }) => items) ?? [],
+      [results.data],
+    ),
+  )
   const total = results.data?.[0]?.total
 
   const whenEmpty = (
@@ -70,7 +77,11 @@ export function GearSearchScreen(): ReactNode {
   return (
     <Page
       title="Inventory"
-      subtitle={total === undefined ? ' ' : counted(total, 'item')}
+      subtitle={
+        total === undefined
+          ? ' '
+          : `${formatWhole(total)} ${total === 1 ? 'item' : 'items'}`
+      }
       scroll={false}
       pinned={
         <>
@@ -102,7 +113,7 @@ export function GearSearchScreen(): ReactNode {
           key={`${categoryId} ${q}`}
           data={rows}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <GearRow item={item} entries={entries} />}
+          renderItem={({ item }) => <GearRow item={item} />}
           ListFooterComponent={
             results.hasMore ? (
               <Button

@@ -6,7 +6,8 @@ import type { TextInput } from 'react-native'
 import { ChipGroup } from '@/components/ui/chip.tsx'
 import { Field } from '@/components/ui/field.tsx'
 import { TextField } from '@/components/ui/text-field.tsx'
-import type { FigureName, MeasurementDraft } from './use-measurement-draft.ts'
+import type { FigureName } from '@/lib/warehouse/measurement-form.ts'
+import type { MeasurementDraft } from './use-measurement-draft.ts'
 
 const FIGURES: { name: FigureName; label: string }[] = [
   { name: 'lengthCm', label: 'Length (cm)' },

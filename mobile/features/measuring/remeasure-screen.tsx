@@ -1,30 +1,34 @@
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 
+import { baseOf } from '@film-crew/domain/corrections'
+import { ITEM_RECORD } from '@film-crew/domain/warehouse/item-schemas'
+import type { HasBase } from '@film-crew/domain/corrections'
+
 import { WhenRead } from '@/components/data/when-read.tsx'
 import { FormPage } from '@/components/layout/form-page.tsx'
 import { Page } from '@/components/layout/page.tsx'
 import { useEntryForm, useRetriedEntry } from '@/lib/queue/use-entry-form.ts'
-import { useRead } from '@/lib/use-read.ts'
-import { useGearEntries, withEntries } from '../inventory/use-gear-entries.ts'
+import { nameAndCode } from '@/lib/warehouse/item-entries.ts'
+import { useAsOpened, useItem } from '@/lib/warehouse/use-items.ts'
+import type { Measurable } from '@/lib/warehouse/measurement-form.ts'
 import { MeasurementFields } from './measurement-fields.tsx'
 import { useMeasurementDraft } from './use-measurement-draft.ts'
-import type { Measurable } from './use-measurement-draft.ts'
 
-interface Props {
+interface Props extends HasBase {
   itemId: string
   about?: string
   piece: Measurable
 }
 
-function RemeasureForm({ itemId, about, piece }: Props): ReactNode {
+function RemeasureForm({ itemId, about, piece, base }: Props): ReactNode {
   const draft = useMeasurementDraft(piece)
   const { submit, saving, problem } = useEntryForm({ dirty: draft.dirty })
 
   async function save(): Promise<void> {
-    const measurement = draft.finish()
+    const measurement = await draft.finish()
     if (!measurement) return
-    const payload = { itemId, ...measurement }
+    const payload = { itemId, ...measurement, base }
     await submit({ type: 'measurement.save', payload, about })
   }
 
@@ -45,9 +49,8 @@ function RemeasureForm({ itemId, about, piece }: Props): ReactNode {
 export function RemeasureScreen(): ReactNode {
   const { itemId } = useLocalSearchParams<{ itemId: string }>()
   const retried = useRetriedEntry('measurement.save')
-  const reading = useRead('item', { id: itemId })
-  const entries = useGearEntries()
-  const item = reading.remembered?.item
+  const { reading, item: latest } = useItem(itemId)
+  const item = useAsOpened(latest)
 
   if (retried) {
     // Only a box's entry says how it was weighed.
@@ -57,6 +60,7 @@ export function RemeasureScreen(): ReactNode {
       <RemeasureForm
         itemId={itemId}
         about={retried.about}
+        base={retried.payload.base}
         piece={{
           ...retried.payload,
           kind,
@@ -68,8 +72,9 @@ export function RemeasureScreen(): ReactNode {
   return item ? (
     <RemeasureForm
       itemId={itemId}
-      about={`${item.name} (${item.code})`}
-      piece={withEntries(item, entries)}
+      about={nameAndCode(item)}
+      piece={item}
+      base={baseOf(ITEM_RECORD, item)}
     />
   ) : (
     <Page title="Measure" blue>

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router'
+import { router, useLocalSearchParams } from 'expo-router'
 import { useState } from 'react'
 import type { ReactNode } from 'react'
 
@@ -20,7 +20,14 @@ import { RunSummary } from './run-summary.tsx'
 import { useRunPieces } from './use-run-pieces.ts'
 
 /** Works on its own copy of the gear, so it needs no signal once begun and no reload reorders it. */
-function Run({ gear }: { gear: Piece[] }): ReactNode {
+function Run({
+  gear,
+  nextCursor,
+}: {
+  gear: Piece[]
+  nextCursor?: string | null
+}): ReactNode {
+  const [cursor] = useState(nextCursor)
   const [pieces, setPieces] = useState(gear)
   const [planned] = useState(
     () => new Set(stepsOfRun(gear).map(({ id }) => id)),
@@ -32,7 +39,13 @@ function Run({ gear }: { gear: Piece[] }): ReactNode {
     .filter(({ id }) => planned.has(id))
     .map((piece) => ({ ...piece, weightKg: weightOf(piece, byParent) }))
   const piece = steps[position]
-  if (!piece) return <RunSummary steps={steps} />
+  if (!piece)
+    return (
+      <RunSummary
+        steps={steps}
+        onContinue={cursor ? () => router.setParams({ cursor }) : undefined}
+      />
+    )
 
   function advance(measurement?: Measurement): void {
     if (measurement)
@@ -53,13 +66,18 @@ function Run({ gear }: { gear: Piece[] }): ReactNode {
 }
 
 export function RunScreen(): ReactNode {
-  const { shootId, subprojectId } = useLocalSearchParams<{
+  const { shootId, subprojectId, cursor } = useLocalSearchParams<{
     shootId: string
     subprojectId?: string
+    cursor?: string
   }>()
-  const { reading, pieces } = useRunPieces(shootId, subprojectId)
+  const { reading, pieces } = useRunPieces(shootId, subprojectId, cursor)
   return pieces ? (
-    <Run gear={pieces} />
+    <Run
+      key={cursor}
+      gear={pieces}
+      nextCursor={reading.remembered?.nextCursor}
+    />
   ) : (
     <Page title="Measure" blue>
       <WhenRead reading={reading} />

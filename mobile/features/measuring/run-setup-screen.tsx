@@ -25,9 +25,15 @@ import { useRunPieces } from './use-run-pieces.ts'
 const WHOLE_SHOOT = 'all'
 const LISTED_STEPS = 50
 
-function StepList({ steps }: { steps: Piece[] }): ReactNode {
+function StepList({
+  steps,
+  hasMore,
+}: {
+  steps: Piece[]
+  hasMore: boolean
+}): ReactNode {
   const missing = steps.filter(({ kind }) => kind !== 'group').length
-  if (steps.length === 0)
+  if (steps.length === 0 && !hasMore)
     return (
       <NothingHere
         icon="checkmark-done-outline"
@@ -35,7 +41,9 @@ function StepList({ steps }: { steps: Piece[] }): ReactNode {
       />
     )
   return (
-    <Section title={`${counted(missing, 'item')} to measure`}>
+    <Section
+      title={`${counted(missing, 'item')} to measure${hasMore ? ' first' : ''}`}
+    >
       <View>
         {steps.slice(0, LISTED_STEPS).map(({ id, name, code, kind }) => (
           <ListRow
@@ -67,6 +75,7 @@ export function RunSetupScreen(): ReactNode {
   const subprojectId = part === WHOLE_SHOOT ? undefined : part
   const { reading, pieces } = useRunPieces(shootId, subprojectId)
   const steps = useMemo(() => stepsOfRun(pieces ?? []), [pieces])
+  const hasMore = Boolean(reading.remembered?.nextCursor)
   const entries = useQueued('measurement.save')
 
   function start(): void {
@@ -78,7 +87,9 @@ export function RunSetupScreen(): ReactNode {
     <Page
       title="Measure"
       footer={
-        steps.length > 0 && <Button label="Start measuring" onPress={start} />
+        (steps.length > 0 || hasMore) && (
+          <Button label="Start measuring" onPress={start} />
+        )
       }
     >
       {shoots ? (
@@ -112,7 +123,7 @@ export function RunSetupScreen(): ReactNode {
       )}
       {shootId && (
         <WhenRead reading={reading}>
-          {() => <StepList steps={steps} />}
+          {() => <StepList steps={steps} hasMore={hasMore} />}
         </WhenRead>
       )}
       <QueuedRows entries={entries} />

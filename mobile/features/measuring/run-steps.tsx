@@ -2,7 +2,12 @@ import { useRef, useState } from 'react'
 import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { spellWeight, weightOf } from '@film-crew/domain/warehouse/weights'
+import { baseOf } from '@film-crew/domain/corrections'
+import { ITEM_RECORD } from '@film-crew/domain/warehouse/item-schemas'
+import {
+  packedWeightOf,
+  spellWeight,
+} from '@film-crew/domain/warehouse/weights'
 import type {
   Measurement,
   Piece,
@@ -16,9 +21,11 @@ import { Card, Section } from '@/components/layout/section.tsx'
 import { Button } from '@/components/ui/button.tsx'
 import { FieldError } from '@/components/ui/field.tsx'
 import { askToConfirm } from '@/lib/prompts.ts'
+import { saveEntry } from '@/lib/queue/save-entry.ts'
 import { explainSaveError } from '@/lib/queue/use-entry-form.ts'
 import { useLeaveGuard } from '@/lib/use-leave-guard.ts'
 import { useSignedIn } from '@/lib/session/use-session.ts'
+import { nameAndCode } from '@/lib/warehouse/item-entries.ts'
 import { KIND_LOOKS } from '../inventory/gear-looks.ts'
 import { MeasurementFields } from './measurement-fields.tsx'
 import { useMeasurementDraft } from './use-measurement-draft.ts'
@@ -92,17 +99,21 @@ export function PieceStep(step: StepProps): ReactNode {
   useLeaveGuard(draft.dirty)
 
   async function save(): Promise<void> {
-    const measurement = draft.finish()
+    const measurement = await draft.finish()
     if (!measurement || isSaving.current) return
     isSaving.current = true
     try {
-      await outbox.add({
+      isSaving.current = await saveEntry(outbox, {
         type: 'measurement.save',
-        payload: { itemId: piece.id, ...measurement },
-        about: `${piece.name} (${piece.code})`,
+        payload: {
+          itemId: piece.id,
+          ...measurement,
+          base: baseOf(ITEM_RECORD, piece),
+        },
+        about: nameAndCode(piece),
         formPath: `/measure/item?itemId=${piece.id}`,
       })
-      onAdvance(measurement)
+      if (isSaving.current) onAdvance(measurement)
     } catch (error) {
       isSaving.current = false
       setProblem(explainSaveError(error))
@@ -140,7 +151,11 @@ export function GroupStep({
             <FactRow
               key={one.id}
               label={one.name}
-              value={spellWeight({ ...one, weightKg: weightOf(one, byParent) })}
+              value={spellWeight({
+                ...one,
+                weightKg: packedWeightOf(one, byParent),
+                weighedWithContents: true,
+              })}
             />
           ))}
         </View>

@@ -15,6 +15,7 @@ import { Text } from '@/components/ui/text.tsx'
 import { leaveScreen } from '@/lib/navigate.ts'
 import { useQueued } from '@/lib/queue/use-queue.ts'
 import type { StatusLook } from '@/components/ui/status-tag.tsx'
+import type { QueueEntry } from '@/lib/queue/queue-entry.ts'
 
 function outcomeOf(
   piece: Piece,
@@ -27,35 +28,62 @@ function outcomeOf(
   return { icon: 'checkmark-circle-outline', ink: 'good', label }
 }
 
-export function RunSummary({ steps }: { steps: Piece[] }): ReactNode {
+export function RunSummary({
+  steps,
+  onContinue,
+}: {
+  steps: Piece[]
+  /** Given while the shoot has more to measure. */
+  onContinue?: () => void
+}): ReactNode {
   const unsent = useQueued('measurement.save').filter(
     ({ state }) => state !== 'sent',
   )
-  const asked = steps.filter(({ kind }) => kind !== 'group').length
-  const skipped = steps.filter(lacksMeasurements).length
+  const entryOf = ({ id }: Piece): QueueEntry | undefined =>
+    unsent.filter(({ payload }) => payload.itemId === id).at(-1)
+  const asked = steps.filter(({ kind }) => kind !== 'group')
+  const measured = asked.filter((piece) => !lacksMeasurements(piece))
+  const skipped = asked.length - measured.length
+  const failed = measured.filter((piece) => entryOf(piece)?.failure).length
   return (
     <Page
       title="Summary"
-      footer={<Button label="Done" onPress={leaveScreen} />}
+      footer={
+        <>
+          {onContinue && (
+            <Button
+              label="Measure more"
+              kind="secondary"
+              onPress={onContinue}
+            />
+          )}
+          <Button label="Done" onPress={leaveScreen} />
+        </>
+      }
     >
       <Card tinted>
         <View>
-          <Text kind="figure">{asked - skipped} done</Text>
+          <Text kind="figure">{measured.length - failed} done</Text>
+          {failed > 0 && <Text ink="warn">{failed} not saved</Text>}
           {skipped > 0 && <Text ink="muted">{skipped} skipped</Text>}
         </View>
       </Card>
       <View>
         {steps.map((piece) => {
           const { icon, ink, label } = outcomeOf(piece)
-          const entry = unsent.find(
-            ({ payload }) => payload.itemId === piece.id,
-          )
+          const entry = entryOf(piece)
           return (
             <ListRow
               key={piece.id}
               title={piece.name}
               detail={`${piece.code} · ${label}`}
-              leading={<Icon name={icon} ink={ink} />}
+              leading={
+                entry?.failure ? (
+                  <Icon name="warning-outline" ink="warn" />
+                ) : (
+                  <Icon name={icon} ink={ink} />
+                )
+              }
               tags={entry && <EntryTag entry={entry} />}
             />
           )

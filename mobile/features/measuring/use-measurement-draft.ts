@@ -1,71 +1,59 @@
 import { useState } from 'react'
 
-import { readTypedDecimal } from '@film-crew/domain/typed-number'
-import { measurementSchema } from '@film-crew/domain/warehouse/item-schemas'
+import type { Measurement } from '@film-crew/domain/warehouse/item-schemas'
+
+import { ask } from '@/lib/prompts.ts'
+import {
+  readMeasurementForm,
+  typedMeasurementOf,
+} from '@/lib/warehouse/measurement-form.ts'
 import type {
-  Measurement,
-  Piece,
-} from '@film-crew/domain/warehouse/item-schemas'
-
-import { errorsByField } from '@/lib/field-errors.ts'
-
-export type FigureName = 'lengthCm' | 'widthCm' | 'heightCm' | 'weightKg'
-export type Weighing = 'whole' | 'empty'
-export type Measurable = Pick<
-  Piece,
-  FigureName | 'kind' | 'weighedWithContents'
->
-
-type Typed = Record<FigureName, string> & { weighing: Weighing | null }
+  Measurable,
+  TypedMeasurement,
+} from '@/lib/warehouse/measurement-form.ts'
 
 export interface MeasurementDraft {
-  typed: Typed
+  typed: TypedMeasurement
   isBox: boolean
   dirty: boolean
   errors: Partial<Record<string, string>>
-  change: (changes: Partial<Typed>) => void
-  /** The measurement, or null, in which case the fields now say what is wrong. */
-  finish: () => Measurement | null
-}
-
-function typedFrom(piece: Measurable): Typed {
-  const weighing = piece.weighedWithContents ? 'whole' : 'empty'
-  return {
-    lengthCm: String(piece.lengthCm ?? ''),
-    widthCm: String(piece.widthCm ?? ''),
-    heightCm: String(piece.heightCm ?? ''),
-    weightKg: String(piece.weightKg ?? ''),
-    // No default, since the wrong one would store a wrong weight unnoticed.
-    weighing: piece.weightKg === null ? null : weighing,
-  }
+  change: (changes: Partial<TypedMeasurement>) => void
+  /** Null when the fields now say what is wrong, or the user would not say which weight they meant. */
+  finish: () => Promise<Measurement | null>
 }
 
 export function useMeasurementDraft(piece: Measurable): MeasurementDraft {
-  const [initial] = useState(() => typedFrom(piece))
+  const [initial] = useState(() => typedMeasurementOf(piece))
   const [typed, setTyped] = useState(initial)
   const [tried, setTried] = useState(false)
-  const isBox = piece.kind === 'box'
-  const lacksWeighing = isBox && typed.weighing === null
-  const { data, error } = measurementSchema.safeParse({
-    lengthCm: readTypedDecimal(typed.lengthCm),
-    widthCm: readTypedDecimal(typed.widthCm),
-    heightCm: readTypedDecimal(typed.heightCm),
-    weightKg: readTypedDecimal(typed.weightKg),
-    weighedWithContents: isBox ? typed.weighing === 'whole' : undefined,
-  })
-  const errors = {
-    ...errorsByField(error),
-    weighing: lacksWeighing ? 'Choose how you weighed it' : undefined,
+  const { measurement, errors, otherWeightKg } = readMeasurementForm(
+    typed,
+    piece,
+  )
+
+  async function finish(): Promise<Measurement | null> {
+    setTried(true)
+    if (!measurement || !otherWeightKg) return measurement ?? null
+    const meant = await ask({
+      title: 'Which weight do you mean?',
+      answers: [measurement.weightKg, otherWeightKg].map((kg) => ({
+        value: String(kg),
+        // In grams too, since 1.255 would be as unclear as what was typed.
+        label:
+          kg === otherWeightKg ? `${kg} kg` : `${kg} kg (${otherWeightKg} g)`,
+        kind: 'secondary',
+      })),
+      cancelLabel: 'Keep editing',
+    })
+    return meant ? { ...measurement, weightKg: Number(meant) } : null
   }
+
   return {
     typed,
-    isBox,
+    isBox: piece.kind === 'box',
     dirty: JSON.stringify(typed) !== JSON.stringify(initial),
     errors: tried ? errors : {},
     change: (changes) => setTyped((before) => ({ ...before, ...changes })),
-    finish: () => {
-      setTried(true)
-      return data && !lacksWeighing ? data : null
-    },
+    finish,
   }
 }

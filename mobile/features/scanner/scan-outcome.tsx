@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import { ScrollView } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { urlTail } from '@film-crew/domain/warehouse/label-codes'
+import { codesInUrl } from '@film-crew/domain/warehouse/scans'
 
 import { ListRow } from '@/components/data/list-row.tsx'
 import { Notice } from '@/components/data/notice.tsx'
@@ -54,7 +54,9 @@ export function ScanOutcome({
             label="Not found"
             detail={detail}
           />
-          <ManualSearchButton q={urlTail(scan.code) ?? scan.code.trim()} />
+          <ManualSearchButton
+            q={codesInUrl(scan.code).at(-1) ?? scan.code.trim()}
+          />
         </>
       )
     case 'refused':

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { Camera, CameraView } from 'expo-camera'
 import { openSettings } from 'expo-linking'
 import { AppState } from 'react-native'
@@ -78,6 +78,20 @@ test('one scan that fires five events makes one look-up and opens one screen', a
 
   seeLabel('tidied for display', { raw: 'https://old.example/ht/GRP-001' })
   await screen.findByText('7.5 kg')
+})
+
+test('a label that was not found is looked up again, and opens once it is known', async () => {
+  await openScanner()
+  seeLabel('NEW-1')
+  await screen.findByText('Not found')
+  await company.importCsv('items', 'code,name\nNEW-1,New dolly')
+  await waitFor(
+    () => {
+      if (screen.UNSAFE_queryByType(CameraView)) seeLabel('NEW-1')
+      expect(screen.getAllByText('New dolly')).not.toEqual([])
+    },
+    { interval: 200, timeout: 10_000 },
+  )
 })
 
 test('a scan with no signal can be tried again, and one that is not allowed says so', async () => {

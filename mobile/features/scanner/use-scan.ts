@@ -8,7 +8,7 @@ import type { CodeMatch } from '@film-crew/domain/warehouse/warehouse-contract'
 
 import { useSignedIn } from '@/lib/session/use-session.ts'
 
-/** A code that was in view this recently is still the same scan. */
+/** A code that was in view this recently is still the same scan. One that found nothing is tried this often. */
 const SAME_SCAN_MS = 2000
 const SECTION_OF = { item: 'inventory', device: 'tech', vehicle: 'fleet' }
 
@@ -29,16 +29,13 @@ async function lookUp(
 ): Promise<Scan> {
   const scanned = { code, symbology }
   try {
-    const { matches } = await api.read('codeMatches', { code })
+    const { matches } = await api.read('codeMatches', scanned)
     return { ...scanned, state: 'found', matches }
   } catch (error) {
     if (!(error instanceof RefusalError))
       return { ...scanned, state: 'offline' }
     if (error.status !== 404)
       return { ...scanned, state: 'refused', message: error.message }
-    // Decoders report Codabar's start and stop letters, which labels seldom print.
-    if (symbology === 'codabar' && /^[A-D].+[A-D]$/i.test(code))
-      return { ...(await lookUp(api, code.slice(1, -1), '')), ...scanned }
     return { ...scanned, state: 'unknown' }
   }
 }
@@ -62,6 +59,7 @@ export function useScan(): {
   const navigation = useNavigation()
   const [scan, setScan] = useState<Scan | null>(null)
   const latest = useRef(scan)
+  const isLooking = useRef(false)
   const seenAt = useRef(new Map<string, number>())
 
   function show(next: Scan): void {
@@ -71,8 +69,11 @@ export function useScan(): {
 
   async function resolve(code: string, symbology: string): Promise<void> {
     const before = onlyMatch(latest.current)
-    show({ code, symbology, state: 'looking' })
+    isLooking.current = true
+    if (code !== latest.current?.code)
+      show({ code, symbology, state: 'looking' })
     show(await lookUp(api, code, symbology))
+    isLooking.current = false
     const match = onlyMatch(latest.current)
     // Back from a record, the camera often still points at it. It stays one tap away.
     if (match && match.targetId !== before?.targetId && navigation.isFocused())
@@ -82,11 +83,12 @@ export function useScan(): {
   function onBarcode({ data, raw, type }: BarcodeScanningResult): void {
     // Android's `data` is tidied for display; `raw` is what the label holds.
     const code = raw ?? data
-    if (!code || latest.current?.state === 'looking' || !navigation.isFocused())
-      return
+    if (!code || isLooking.current || !navigation.isFocused()) return
     const isRepeat = Date.now() - (seenAt.current.get(code) ?? 0) < SAME_SCAN_MS
-    seenAt.current.set(code, Date.now())
-    if (!isRepeat && code !== latest.current?.code) void resolve(code, type)
+    const state = code === latest.current?.code && latest.current.state
+    const isMiss = state === 'unknown' || state === 'offline'
+    if (!isRepeat || !isMiss) seenAt.current.set(code, Date.now())
+    if (!isRepeat && (!state || isMiss)) void resolve(code, type)
   }
 
   return {

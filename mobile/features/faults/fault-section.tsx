@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 import type { Fault } from '@film-crew/domain/faults/fault-contract'
 
 import { Section } from '@/components/layout/section.tsx'
-import { FaultRows } from '../faults/fault-rows.tsx'
+import { FaultRows } from './fault-rows.tsx'
 
 export function openReportForm(
   pathname: '/report' | '/report/photo',
@@ -14,10 +14,16 @@ export function openReportForm(
   router.push({ pathname, params: { targetType, targetId: id, name } })
 }
 
-export function OpenFaults({ faults }: { faults: Fault[] }): ReactNode {
+export function FaultSection({
+  title,
+  faults = [],
+}: {
+  title: string
+  faults?: Fault[]
+}): ReactNode {
   if (faults.length === 0) return null
   return (
-    <Section title="Open faults">
+    <Section title={title}>
       <FaultRows faults={faults} />
     </Section>
   )
