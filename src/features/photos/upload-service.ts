@@ -19,7 +19,7 @@ import { writePhotoFiles } from './photo-files.ts'
 import { resizePhoto } from './photo-image.ts'
 import { claimPhotos } from './photo-service.ts'
 import { insertPhoto, selectPhotos, updateHeldPhotos } from './photo-store.ts'
-import type { ImageSource } from './photo-image.ts'
+import type { ImageSource } from './resize-process.ts'
 import type { PhotoRow } from './photo-store.ts'
 
 /** A held photo follows its entry, which may have been refused and then edited to name another vehicle. */
