@@ -50,6 +50,8 @@ export async function claimPhotos(
 ): Promise<string[]> {
   const ids = [...new Set(photoIds)]
   if (ids.length === 0) return ids
+  // First, so that upkeep can't clear one between the check and the claim. A refusal undoes it.
+  await updateHeldPhotos(db, ids, { place })
   const owned = (await selectPhotos(db, ids)).filter(
     ({ ownerType, ownerId }) =>
       ownerType === owner.type && ownerId === owner.id,
@@ -60,7 +62,6 @@ export async function claimPhotos(
       `A photo has not been uploaded for this ${owner.type}`,
     )
   }
-  await updateHeldPhotos(db, ids, { place })
   return ids
 }
 

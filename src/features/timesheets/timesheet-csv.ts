@@ -1,6 +1,10 @@
 import { stringify } from 'csv-stringify/sync'
 
-import { spellDuration } from '@film-crew/domain/hours/figures'
+import {
+  minutesIn,
+  spellDuration,
+  spellShift,
+} from '@film-crew/domain/hours/figures'
 import { clockOfStamp } from '@film-crew/domain/hours/stamp'
 import type { WorkDay } from '@film-crew/domain/hours/hours-contract'
 
@@ -13,15 +17,18 @@ const yesOrNo = (flag: unknown): string => (flag ? 'yes' : 'no')
 
 function duration(
   name: string,
-  key:
-    'mealMinutes' | 'workedMinutes' | 'overtimeMinutes' | 'turnaroundMinutes',
+  minutesOf: (day: WorkDay) => number | null,
 ): Record<string, Cell> {
   return {
-    [name]: (day) => (day[key] === null ? null : spellDuration(day[key])),
-    [`${name}_minutes`]: (day) => day[key],
+    [name]: (day) => {
+      const minutes = minutesOf(day)
+      return minutes === null ? null : spellDuration(minutes)
+    },
+    [`${name}_minutes`]: minutesOf,
   }
 }
 
+// Payroll programs read these by position, so a new column goes last.
 const COLUMNS: Record<string, Cell> = {
   person: (_day, { name }) => name,
   email: (_day, { email }) => email,
@@ -29,10 +36,10 @@ const COLUMNS: Record<string, Cell> = {
   shoot: (day) => day.shootName,
   start: (day) => clockOfStamp(day.startAt),
   end: (day) => clockOfStamp(day.endAt),
-  ...duration('meal', 'mealMinutes'),
-  ...duration('worked', 'workedMinutes'),
-  ...duration('overtime', 'overtimeMinutes'),
-  ...duration('turnaround', 'turnaroundMinutes'),
+  ...duration('meal', (day) => day.mealMinutes),
+  ...duration('worked', (day) => day.workedMinutes),
+  ...duration('overtime', (day) => day.overtimeMinutes),
+  ...duration('turnaround', (day) => day.turnaroundMinutes),
   turnaround_short: (day) => yesOrNo(day.turnaroundShort),
   corrected: (day) => yesOrNo(day.correctedAt),
   deleted: (day) => yesOrNo(day.deletedAt),
@@ -40,6 +47,8 @@ const COLUMNS: Record<string, Cell> = {
   start_at: (day) => day.startAt,
   end_at: (day) => day.endAt,
   day_id: (day) => day.id,
+  parts: spellShift,
+  ...duration('pause', (day) => minutesIn(day.pauses)),
 }
 
 const ROWS_AT_ONCE = 50

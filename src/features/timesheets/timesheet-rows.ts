@@ -1,5 +1,7 @@
 import { daysFrom, spellDay } from '@film-crew/domain/calendar'
 import {
+  countDates,
+  partsOf,
   spellDuration,
   sumOf,
   totalsByShoot,
@@ -24,11 +26,16 @@ export function dayRow(day: WorkDay): Row {
     day.turnaroundShort && 'Short turnaround.',
     day.correctedAt && 'Corrected.',
   ]
+  // A split day has a line for each part.
+  const clocks = (edge: 'startAt' | 'endAt'): string =>
+    partsOf(day)
+      .map((part) => clockOn(day.date, part[edge]))
+      .join('\n')
   const cells = [
     `${spellDay(day.date)} ${day.date.slice(0, 4)}`,
     printable(day.shootName),
-    clockOn(day.date, day.startAt),
-    clockOn(day.date, day.endAt),
+    clocks('startAt'),
+    clocks('endAt'),
     ...[
       day.mealMinutes,
       day.workedMinutes,
@@ -46,7 +53,7 @@ export function totalRows(allDays: WorkDay[]): Row[] {
   const days = allDays.filter((day) => !day.deletedAt)
   const all: Omit<ShootTotal, 'shootId'> = {
     shootName: 'All shoots',
-    dayCount: new Set(days.map(({ date }) => date)).size,
+    dayCount: countDates(days),
     workedMinutes: sumOf(days, 'workedMinutes'),
     overtimeMinutes: sumOf(days, 'overtimeMinutes'),
   }

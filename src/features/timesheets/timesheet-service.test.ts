@@ -138,3 +138,38 @@ test('text that the font lacks is marked, not dropped', async () => {
     /the CSV has the full text.*Timesheet: \?\? Ли.*2026 \?\? 08:00/s,
   )
 })
+
+test('a split day shows its parts, and two shoots on one date are one day', async () => {
+  const [crew, night, other] = [
+    await server.hire(['hours']),
+    await server.addShoot({ name: 'Noche' }),
+    await server.addShoot({ name: 'Otro' }),
+  ]
+  const at = (day: number, clock: string) => `2026-05-0${day}T${clock}+02:00`
+  await log(crew, other.id, '2026-05-04', {
+    startAt: at(4, '04:00'),
+    endAt: at(4, '06:00'),
+  })
+  await log(crew, night.id, '2026-05-04', {
+    startAt: at(4, '07:00'),
+    pauses: [{ startAt: at(4, '11:00'), endAt: at(4, '19:00') }],
+    endAt: at(5, '01:00'),
+    mealMinutes: 0,
+  })
+  const rows = rowsOf((await crew.get('/timesheet')).body)
+  const [page] = await pagesOf((await crew.get('/timesheet?format=pdf')).body)
+
+  expect(Object.keys(rows[0]!).join()).toBe(
+    'person,email,date,shoot,start,end,meal,meal_minutes,worked,worked_minutes,overtime,overtime_minutes,turnaround,turnaround_minutes,turnaround_short,corrected,deleted,note,start_at,end_at,day_id,parts,pause,pause_minutes',
+  )
+  expect(rows).toMatchObject([
+    { parts: '04:00–06:00', pause: '0:00' },
+    {
+      parts: '07:00–11:00, 19:00–01:00',
+      pause_minutes: '480',
+      worked: '10:00',
+    },
+  ])
+  expect(page).toMatch(/Noche 07:00\s19:00\s11:00\s01:00 \+1\s0:00 10:00 0:00/)
+  expect(page).toContain('All shoots 1 11:30 0:00')
+})
