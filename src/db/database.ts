@@ -1,14 +1,12 @@
 import pg from 'pg'
-import type { NodePgQueryResultHKT } from 'drizzle-orm/node-postgres'
-import type { PgDatabase } from 'drizzle-orm/pg-core'
 
-import { drizzleOn } from './dialect.ts'
+import { drizzleOnPool } from './dialect.ts'
 import { connectEmbedded } from './embedded/connection.ts'
 import { connectPostgres } from './postgres.ts'
+import type { Db } from './dialect.ts'
 import type { Connection } from './pool.ts'
 
-/** The database, or a transaction on it. Inside a transaction use only that one: the embedded database has one session. */
-export type Db = PgDatabase<NodePgQueryResultHKT>
+export type { Db }
 
 export interface DatabaseOptions {
   dataFolder: string
@@ -35,7 +33,7 @@ export async function connectDatabase(
   return {
     ...connection,
     isEmbedded: !databaseUrl,
-    db: drizzleOn(connection.pool),
+    db: drizzleOnPool(connection.pool),
   }
 }
 

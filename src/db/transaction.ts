@@ -1,5 +1,8 @@
 import type pg from 'pg'
 
+import { drizzleOn } from './dialect.ts'
+import type { Db } from './dialect.ts'
+
 /** A transaction for plain SQL, without Drizzle. */
 export async function inClientTransaction<TResult>(
   pool: pg.Pool,
@@ -20,4 +23,14 @@ export async function inClientTransaction<TResult>(
     )
     throw error
   }
+}
+
+/** Inside another transaction it is a savepoint. */
+export function inDbTransaction<TResult>(
+  db: Db,
+  work: (db: Db) => Promise<TResult>,
+): Promise<TResult> {
+  return db.pool
+    ? inClientTransaction(db.pool, (client) => work(drizzleOn(client)))
+    : db.transaction(work)
 }

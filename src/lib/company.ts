@@ -13,6 +13,7 @@ import {
 } from '#/db/folder-record.ts'
 import { migrateDatabase } from '#/db/migrations.ts'
 import { installation } from '#/db/schema/installation.ts'
+import { inDbTransaction } from '#/db/transaction.ts'
 import type { DatabaseOptions, Db, OpenDatabase } from '#/db/database.ts'
 
 /** One installation: its database, its folder and its clock. */
@@ -56,7 +57,7 @@ export function inTransaction<TScope extends Scope, TResult>(
   scope: TScope,
   work: (scope: TScope) => Promise<TResult>,
 ): Promise<TResult> {
-  return scope.db.transaction((db) => work({ ...scope, db }))
+  return inDbTransaction(scope.db, (db) => work({ ...scope, db }))
 }
 
 /** The date in the company's time zone, now or at another moment. */

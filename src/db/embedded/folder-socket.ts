@@ -7,9 +7,6 @@ import { join } from 'node:path'
 export const SOCKET_NAME = '.s.PGSQL.5432'
 const SOCKET_PATH_LIMIT = 100
 
-/** The `application_name` by which the process that runs the database tells its own connection from a command's. */
-export const OWNER_NAME = 'film-crew owner'
-
 export const databaseFolderIn = (dataFolder: string): string =>
   join(dataFolder, 'database')
 

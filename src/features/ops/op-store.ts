@@ -1,6 +1,8 @@
 import { and, eq } from 'drizzle-orm'
 
+import { columnsOf, prepared } from '#/db/prepared.ts'
 import { processedOp } from '#/db/schema/ops.ts'
+import type { Given, WholeRow } from '#/db/prepared.ts'
 import type { UserScope } from '#/lib/company.ts'
 
 export interface OpAnswer {
@@ -8,16 +10,22 @@ export interface OpAnswer {
   body: unknown
 }
 
+const insertAnswer = prepared(
+  (db, { row }: Given<{ row: WholeRow<typeof processedOp> }>) =>
+    db
+      .insert(processedOp)
+      .values(columnsOf(processedOp, row))
+      .onConflictDoNothing(),
+)
+
 /** False when the op already has an answer. A twin that is still running is waited for. */
 export async function recordAnswer(
   { db, user, now }: UserScope,
   opId: string,
   answer: OpAnswer,
 ): Promise<boolean> {
-  const { rowCount } = await db
-    .insert(processedOp)
-    .values({ userId: user.id, opId, at: now, ...answer })
-    .onConflictDoNothing()
+  const row = { userId: user.id, opId, at: now, ...answer }
+  const { rowCount } = await insertAnswer(db, { row })
   return rowCount === 1
 }
 
