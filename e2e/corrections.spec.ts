@@ -5,6 +5,7 @@ import {
   chip,
   crewOnServer,
   openHours,
+  saveButton,
   setPhoneClock,
   timeBox,
   typeDay,
@@ -29,8 +30,8 @@ test('the editor follows a correction made elsewhere, and won’t move a day ont
   await expect(timeBox(page, 'End')).toHaveValue('22:00')
 
   await page.getByLabel('Date', { exact: true }).fill('2026-05-06')
-  await button(page, 'Save').click()
-  await expect(shown(page, 'Already logged').first()).toBeVisible()
+  await saveButton(page).click()
+  await expect(shown(page, 'Already logged')).toHaveCount(1)
   await expect(button(page, /Correct that day/)).toHaveCount(0)
   expect(await days()).toMatchObject([
     { workedMinutes: 810 },
@@ -60,7 +61,7 @@ test('typed text outlasts the browser’s Back and the end of the session', asyn
     page.waitForResponse((reply) => reply.status() === 401),
     context.setOffline(false),
   ])
-  await button(page, 'Save').click()
+  await saveButton(page).click()
   await expect(shown(page, /kept on this phone/)).toBeVisible()
   await signIn('crew')
   await expect.poll((await crewOnServer(company)).days).toHaveLength(2)
@@ -124,16 +125,16 @@ test('a night call counts for the day before, and stays on it when its start is 
   await typeDay(page, '0015', '8')
   await chip(page, 'Mon 4 May').press('Space')
   await expectAccessible(page, 'editor-night')
-  await button(page, 'Save').click()
+  await saveButton(page).click()
   await expect
     .poll(days)
     .toMatchObject([
       { date: '2026-05-04', startAt: '2026-05-05T00:15:00+02:00' },
     ])
 
-  await button(page, /00:15–08:00/).click()
+  await button(page, /00:15–08:00.*counts for the day before/).click()
   await button(page, 'Start 15 minutes earlier').dblclick()
-  await button(page, 'Save').click()
+  await saveButton(page).click()
   await expect.poll(days).toMatchObject([
     {
       date: '2026-05-04',

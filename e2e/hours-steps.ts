@@ -32,6 +32,8 @@ export const chip = (page: Page, name: string) =>
   page.getByRole('radio', { name, exact: true })
 export const figure = (page: Page, name: string) =>
   page.getByRole('group', { name, exact: true })
+/** It names the date, when that is not today. */
+export const saveButton = (page: Page) => button(page, /^Save( for .+)?$/)
 export const openHours = (page: Page) =>
   page.getByRole('link', { name: 'Hours' }).click()
 
@@ -47,6 +49,6 @@ export async function typeDay(
 }
 
 export async function pickShoot(page: Page, name: string) {
-  await button(page, /^Shoot: /).click()
+  await button(page, /^(Shoot: |Other shoot)/).click()
   await page.getByRole('dialog').getByRole('button', { name }).click()
 }

@@ -7,6 +7,7 @@ import {
   figure,
   openHours,
   pickShoot,
+  saveButton,
   setPhoneClock,
   timeBox,
   typeDay,
@@ -35,10 +36,8 @@ test('acceptance check 2: 08:00–20:30 with a 30 min meal is 12:00 worked, 2:00
   await button(page, 'Log a day').click()
   await typeDay(page, '8.5', '2030')
   await chip(page, '30').click()
-  await button(page, 'Save').click()
-  await expect(
-    shown(page, 'Type a time such as 830 or 20:15').first(),
-  ).toBeVisible()
+  await saveButton(page).click()
+  await expect(shown(page, 'Type a time such as 830 or 20:15')).toHaveCount(1)
   await expectAccessible(page, 'editor-errors')
   await timeBox(page, 'Start').fill('8')
   await button(page, /^Shoot: /).click()
@@ -47,7 +46,7 @@ test('acceptance check 2: 08:00–20:30 with a 30 min meal is 12:00 worked, 2:00
   await pickShoot(page, 'Marea Baja')
   await expect(figure(page, 'Worked 12:00')).toBeVisible()
   await expect(figure(page, 'Overtime 2:00')).toBeVisible()
-  await button(page, 'Save').click()
+  await saveButton(page).click()
 
   await expect(
     button(page, /Marea Baja.*12:00.*08:00–20:30.*Overtime 2:00/),
@@ -74,7 +73,7 @@ test('acceptance check 3: a 9:00 turnaround is flagged, until the day before is 
   await typeDay(page, '0800', '1800')
   await expect(figure(page, 'Short turnaround 9:00')).toBeVisible()
   await expectAccessible(page, 'editor')
-  await button(page, 'Save').click()
+  await saveButton(page).click()
   await expect(shown(page, 'Short turnaround 9:00')).toHaveCSS(
     'color',
     'rgb(185, 28, 28)',
@@ -82,7 +81,7 @@ test('acceptance check 3: a 9:00 turnaround is flagged, until the day before is 
 
   await button(page, /10:00–23:00/).click()
   await timeBox(page, 'End').fill('19')
-  await button(page, 'Save').click()
+  await saveButton(page).click()
   await expect(shown(page, /^Turnaround 13:00/)).toBeVisible()
   await expect(shown(page, 'Short turnaround')).toHaveCount(0)
 
@@ -120,7 +119,7 @@ test('two taps log a day like the last, and three and the digits one with anothe
     await countTaps(async () => {
       await button(page, 'Log today').click()
       await expect(shown(page, 'Ends the next day, Wed 6 May')).toBeVisible()
-      await button(page, 'Save').click()
+      await button(page, 'Save for Tue 5 May').click()
     }),
   ).toBe(2)
   await expect(shown(page, 'Rested at 20:00')).toBeVisible()
@@ -131,7 +130,7 @@ test('two taps log a day like the last, and three and the digits one with anothe
       await button(page, 'Log today').click()
       await timeBox(page, 'End').click()
       await page.keyboard.type('915', { delay: 100 })
-      await button(page, 'Save').click()
+      await saveButton(page).click()
     }),
   ).toBe(3)
   await expect.poll(days).toMatchObject([
@@ -146,12 +145,9 @@ test('two taps log a day like the last, and three and the digits one with anothe
   ])
 
   await button(page, 'Log today').click()
-  await expect(page.getByRole('heading', { name: 'Correct day' })).toBeVisible()
-  await button(
-    page,
-    /Wed 6 May is already logged.*Log Thu 7 May instead/,
-  ).click()
-  await expect(page.getByRole('heading', { name: 'Log a day' })).toBeVisible()
+  await button(page, /^Already logged: Wed 6 May/).click()
+  await button(page, 'Log Thu 7 May instead').click()
+  await expect(button(page, 'Save')).toBeVisible()
 })
 
 test('the editor asks before losing changes, saving ahead, doubling a day or deleting one', async ({
@@ -164,16 +160,16 @@ test('the editor asks before losing changes, saving ahead, doubling a day or del
   await setPhoneClock(page, '02:00')
   await signIn('crew')
   await openHours(page)
-  await button(page, 'Log a day').click()
+  await button(page, 'Log Thu 7 May').click()
   await typeDay(page, '14', '130')
   await button(page, 'Back').click()
   await button(page, 'Keep editing').click()
 
-  await button(page, 'Save').click()
-  await button(page, 'It started on Wed 6 May').click()
-  await button(page, 'Save').click()
+  await saveButton(page).click()
+  await button(page, 'It was yesterday, Wed 6 May').click()
+  await saveButton(page).click()
   await button(page, 'Correct that day').click()
-  await button(page, 'Save').click()
+  await saveButton(page).click()
   await expect
     .poll(days)
     .toMatchObject([{ date: '2026-05-06', endAt: '2026-05-07T01:30:00+02:00' }])
@@ -222,6 +218,11 @@ test('a week, a month and a whole shoot have totals and timesheets', async ({
     text: expect.stringMatching(/^%PDF/),
   })
   await page.getByRole('tab', { name: 'Month' }).click()
+  await expect(
+    button(page, 'Thu 7 May, 12:30 worked, 2:30 overtime'),
+  ).toBeVisible()
+  await expect(button(page, 'Log Fri 1 May')).toBeVisible()
+  await expectAccessible(page, 'hours-month')
   await button(page, 'Previous month').click()
   await expect(figure(page, 'Worked 10:20')).toBeVisible()
   await page.getByRole('tab', { name: 'Shoots' }).click()
@@ -248,7 +249,7 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
       await page.goto(`/hours/day?id=${result.day.id}`)
       await expect(timeBox(page, 'Start')).toHaveValue('08:00')
       await button(page, 'End 15 minutes later').click()
-      await button(page, 'Save').click()
+      await saveButton(page).click()
       await expect.poll(days).toMatchObject([
         {
           startAt: '2026-05-04T08:00:00+02:00',

@@ -6,14 +6,18 @@ import type { ReactNode } from 'react'
 import { Icon } from '@/components/ui/icon.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { announcement } from '@/lib/prompts.ts'
-import { useSignal } from '@/lib/signal.ts'
+import { createSignal, useSignal } from '@/lib/signal.ts'
 
 const SHOWN_MS = 5000
-const CLEAR_OF_BUTTONS = 88
+const MARGIN = 12
+
+/** Of the page in front. An announcement sits above it, clear of its figures and buttons. */
+export const footerHeight = createSignal(0)
 
 /** Shows what `announce` says. Taps pass through it. */
 export function Announcer(): ReactNode {
   const shown = useSignal(announcement)
+  const footer = useSignal(footerHeight)
   const { bottom } = useSafeAreaInsets()
 
   useEffect(() => {
@@ -27,7 +31,7 @@ export function Announcer(): ReactNode {
     <View
       role="status"
       className="absolute right-4 left-4"
-      style={{ bottom: bottom + CLEAR_OF_BUTTONS, pointerEvents: 'none' }}
+      style={{ bottom: bottom + footer + MARGIN, pointerEvents: 'none' }}
     >
       {shown && (
         <View className="flex-row items-center gap-2 rounded-control bg-ink px-4 py-3">

@@ -1,10 +1,9 @@
 import { clsx } from 'clsx'
 import { useIsFocused } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import {
   KeyboardAvoidingView,
-  Pressable,
   RefreshControl,
   ScrollView,
   View,
@@ -12,10 +11,10 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { ReactNode, Ref } from 'react'
 
-import { IconButton } from '@/components/ui/button.tsx'
-import { Icon } from '@/components/ui/icon.tsx'
+import { Button, IconButton } from '@/components/ui/button.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { leaveScreen } from '@/lib/navigate.ts'
+import { footerHeight } from './announcer.tsx'
 
 export interface PageProps {
   title: string
@@ -30,7 +29,7 @@ export interface PageProps {
   pinned?: ReactNode
   /** Stays put above the keyboard. */
   footer?: ReactNode
-  /** The round + button. */
+  /** The + button. It sits in the footer, where it covers nothing. */
   add?: { label: string; onPress: () => void }
   /** False when the children bring their own list or fill the screen. */
   scroll?: boolean
@@ -94,13 +93,21 @@ function PageHeader({
   )
 }
 
-function PageBody({
+interface PageScrollProps extends Pick<
+  PageProps,
+  'scrollRef' | 'onRefresh' | 'children'
+> {
+  /** The child that stays at the top once it gets there. */
+  stickyIndex?: number
+}
+
+/** A page's scrolling body. Page makes one itself, unless `scroll` is false. */
+export function PageScroll({
   scrollRef,
   onRefresh,
-  add,
-  footer,
+  stickyIndex,
   children,
-}: PageProps): ReactNode {
+}: PageScrollProps): ReactNode {
   const [refreshing, setRefreshing] = useState(false)
   const { bottom } = useSafeAreaInsets()
 
@@ -113,6 +120,9 @@ function PageBody({
     <ScrollView
       ref={scrollRef}
       tabIndex={process.env.EXPO_OS === 'web' ? 0 : undefined}
+      stickyHeaderIndices={
+        stickyIndex === undefined ? undefined : [stickyIndex]
+      }
       keyboardShouldPersistTaps="handled"
       refreshControl={
         onRefresh && (
@@ -123,11 +133,35 @@ function PageBody({
         flexGrow: 1,
         gap: 24,
         padding: 16,
-        paddingBottom: (footer ? 0 : bottom) + (add ? 96 : 24),
+        paddingBottom: bottom + 24,
       }}
     >
       {children}
     </ScrollView>
+  )
+}
+
+function PageFooter({ children }: { children: ReactNode }): ReactNode {
+  const { bottom } = useSafeAreaInsets()
+  const isFocused = useIsFocused()
+  const [height, setHeight] = useState(0)
+  useEffect(() => {
+    if (!isFocused) return
+    footerHeight.set(height)
+    return () => footerHeight.set(0)
+  }, [isFocused, height])
+  return (
+    <View
+      className="border-t border-hairline bg-canvas"
+      style={{ paddingBottom: bottom }}
+    >
+      <View
+        className="gap-3 px-4 py-3"
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      >
+        {children}
+      </View>
+    </View>
   )
 }
 
@@ -145,28 +179,14 @@ export function Page(props: PageProps): ReactNode {
         <PageHeader {...props} />
         {pinned ? <View className="gap-3 px-4 pb-2">{pinned}</View> : null}
         <View className="flex-1">
-          {scroll ? <PageBody {...props} /> : children}
+          {scroll ? <PageScroll {...props} /> : children}
         </View>
-        {footer ? (
-          <View
-            className="border-t border-hairline bg-canvas"
-            style={{ paddingBottom: bottom }}
-          >
-            <View className="gap-3 px-4 py-3">{footer}</View>
-          </View>
+        {footer || add ? (
+          <PageFooter>
+            {footer}
+            {add && <Button icon="add" {...add} />}
+          </PageFooter>
         ) : null}
-        {add && (
-          <View className="absolute right-4" style={{ bottom: bottom + 16 }}>
-            <Pressable
-              role="button"
-              aria-label={add.label}
-              onPress={add.onPress}
-              className="size-14 items-center justify-center rounded-pill bg-primary active:opacity-70"
-            >
-              <Icon name="add" ink="on-primary" size={30} />
-            </Pressable>
-          </View>
-        )}
       </View>
     </KeyboardAvoidingView>
   )

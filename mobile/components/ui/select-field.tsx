@@ -23,6 +23,8 @@ interface Props<TValue extends string>
   placeholder?: string
   /** Quick choices, shown under the control. */
   children?: ReactNode
+  /** Stands in for the usual control, and opens the list. */
+  trigger?: (openList: () => void) => ReactNode
 }
 
 /** The dropdown's own trigger and rows have no roles and ignore the theme, so it lies unseen under ours and only opens its list. */
@@ -32,6 +34,7 @@ export function SelectField<TValue extends string>({
   onChange,
   placeholder = 'Choose',
   children,
+  trigger,
   ...field
 }: Props<TValue>): ReactNode {
   const palette = usePalette()
@@ -132,14 +135,16 @@ export function SelectField<TValue extends string>({
             )}
           />
         </View>
-        <PickerTrigger
-          label={field.label}
-          shown={choices.find((choice) => choice.value === value)?.label}
-          placeholder={placeholder}
-          icon="chevron-down"
-          error={field.error}
-          onPress={() => void open()}
-        />
+        {trigger?.(() => void open()) ?? (
+          <PickerTrigger
+            label={field.label}
+            shown={choices.find((choice) => choice.value === value)?.label}
+            placeholder={placeholder}
+            icon="chevron-down"
+            error={field.error}
+            onPress={() => void open()}
+          />
+        )}
       </View>
       {children}
     </Field>

@@ -59,42 +59,27 @@ export function LiveFigures({
   )
 }
 
-export interface Tally {
-  dayCount: number
-  workedMinutes: number
-  overtimeMinutes: number
-}
-
-export function tallyOfDays(days: readonly DayFigures[]): Tally[] {
-  return days.map(({ workedMinutes, overtimeMinutes = 0 }) => ({
-    dayCount: 1,
-    workedMinutes,
-    overtimeMinutes,
-  }))
-}
-
 export function PeriodFigures({
-  tallies,
+  rows,
+  dayCount,
 }: {
-  tallies: readonly Tally[]
+  /** Days, or totals per shoot. */
+  rows: readonly Pick<DayFigures, 'workedMinutes' | 'overtimeMinutes'>[]
+  dayCount: number
 }): ReactNode {
   return (
     <FigureRow>
       <Figure
         size="figure"
         label="Worked"
-        value={spellDuration(sumOf(tallies, 'workedMinutes'))}
+        value={spellDuration(sumOf(rows, 'workedMinutes'))}
       />
       <Figure
         size="figure"
         label="Overtime"
-        value={spellDuration(sumOf(tallies, 'overtimeMinutes'))}
+        value={spellDuration(sumOf(rows, 'overtimeMinutes'))}
       />
-      <Figure
-        size="figure"
-        label="Days"
-        value={String(sumOf(tallies, 'dayCount'))}
-      />
+      <Figure size="figure" label="Days" value={String(dayCount)} />
     </FigureRow>
   )
 }

@@ -6,12 +6,16 @@ import type { ReactNode } from 'react'
 
 import { spellDate, spellDay } from '@film-crew/domain/calendar'
 import { spellDuration, spellShift } from '@film-crew/domain/hours/figures'
-import { DAY_MINUTES, spellClock } from '@film-crew/domain/hours/stamp'
+import {
+  DAY_MINUTES,
+  dateOfStamp,
+  spellClock,
+} from '@film-crew/domain/hours/stamp'
 
 import { Icon } from '@/components/ui/icon.tsx'
 import { StatusTag, WAITING_LOOK } from '@/components/ui/status-tag.tsx'
 import { Text } from '@/components/ui/text.tsx'
-import { spanOfDay, ticksOf } from '@/lib/hours/clock-axis.ts'
+import { barsOfDay, ticksOf } from '@/lib/hours/clock-axis.ts'
 import type { ClockSpan } from '@/lib/hours/clock-axis.ts'
 import type { WeekDay } from './use-logged-days.ts'
 
@@ -23,7 +27,7 @@ function AxisLabels({ axis }: { axis: ClockSpan }): ReactNode {
   return (
     <View
       aria-hidden
-      className="ml-14 flex-row justify-between border-b border-hairline pb-1"
+      className="flex-row justify-between border-b border-hairline bg-canvas py-1 pl-14"
     >
       {ticksOf(axis).map((tick) => (
         <Text key={tick} kind="caption" ink="muted" maxFontSizeMultiplier={1.3}>
@@ -38,10 +42,8 @@ function AxisLabels({ axis }: { axis: ClockSpan }): ReactNode {
 }
 
 function ShiftBar({ day, axis }: { day: WeekDay; axis: ClockSpan }): ReactNode {
-  const { from, to } = spanOfDay(day)
-  const overtime = day.overtimeMinutes ?? 0
   return (
-    <View className="h-3 flex-row overflow-hidden rounded-bar bg-sunken">
+    <View className="h-3 overflow-hidden rounded-bar bg-sunken">
       {ticksOf(axis)
         .slice(1, -1)
         .map((tick) => (
@@ -51,23 +53,30 @@ function ShiftBar({ day, axis }: { day: WeekDay; axis: ClockSpan }): ReactNode {
             style={{ left: shareOf(axis, tick - axis.from) }}
           />
         ))}
-      <View style={{ width: shareOf(axis, from - axis.from) }} />
-      <View
-        className="min-w-1 flex-row gap-0.5 overflow-hidden rounded-bar"
-        style={{ width: shareOf(axis, Math.max(0, to - from)) }}
-      >
-        <View
-          className={
-            day.waiting
-              ? 'rounded-bar border border-accent bg-accent-tint'
-              : 'bg-primary'
-          }
-          style={{ flex: Math.max(1, to - from - overtime) }}
-        />
-        {overtime > 0 && (
-          <View className="bg-warn-fill" style={{ flex: overtime }} />
-        )}
-      </View>
+      {barsOfDay(day, day.overtimeMinutes ?? 0).map(
+        ({ from, to, overtime }) => (
+          <View
+            key={from}
+            className="absolute h-3 min-w-1 flex-row gap-0.5 overflow-hidden rounded-bar"
+            style={{
+              left: shareOf(axis, from - axis.from),
+              width: shareOf(axis, Math.max(0, to - from)),
+            }}
+          >
+            <View
+              className={
+                day.waiting
+                  ? 'rounded-bar border border-accent bg-accent-tint'
+                  : 'bg-primary'
+              }
+              style={{ flex: Math.max(1, to - from - overtime) }}
+            />
+            {overtime > 0 && (
+              <View className="bg-warn-fill" style={{ flex: overtime }} />
+            )}
+          </View>
+        ),
+      )}
     </View>
   )
 }
@@ -111,6 +120,13 @@ function DayTags({ day }: { day: WeekDay }): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-1.5">
       {day.waiting && <StatusTag {...WAITING_LOOK} />}
+      {day.date !== dateOfStamp(day.startAt) && (
+        <StatusTag
+          icon="moon-outline"
+          tone="accent"
+          label={`Starts ${spellDate(dateOfStamp(day.startAt), 'EEE d')}, counts for the day before`}
+        />
+      )}
       {overtimeMinutes === undefined && (
         <StatusTag
           icon="hourglass-outline"

@@ -8,6 +8,7 @@ import {
   spellDay,
   weekOf,
 } from '@film-crew/domain/calendar'
+import { countDates } from '@film-crew/domain/hours/figures'
 import { clockOfStamp, dateOfStamp } from '@film-crew/domain/hours/stamp'
 
 import { OFFLINE_MESSAGE } from '@/components/data/when-read.tsx'
@@ -15,9 +16,9 @@ import { Card } from '@/components/layout/section.tsx'
 import { Button } from '@/components/ui/button.tsx'
 import { Icon } from '@/components/ui/icon.tsx'
 import { Text } from '@/components/ui/text.tsx'
-import { restedAt } from '@/lib/hours/day-proposal.ts'
+import { restedAt } from '@/lib/hours/logged-days.ts'
 import { useNow } from '@/lib/use-now.ts'
-import { PeriodFigures, tallyOfDays } from './day-figures.tsx'
+import { PeriodFigures } from './day-figures.tsx'
 import { useDayEntries, useKnownDays, useWeekDays } from './use-logged-days.ts'
 
 function spellRest(stamp: string, now: Date): string {
@@ -42,7 +43,7 @@ export function HoursCard(): ReactNode {
       {/* One height while loading, so that the button does not move under a thumb. */}
       <View className="min-h-21 justify-center gap-3">
         {reading.data ? (
-          <PeriodFigures tallies={tallyOfDays(days)} />
+          <PeriodFigures rows={days} dayCount={countDates(days)} />
         ) : (
           <Text ink="muted">
             {reading.state === 'loading' ? 'Loading…' : OFFLINE_MESSAGE}

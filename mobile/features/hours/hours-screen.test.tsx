@@ -36,11 +36,11 @@ test('a day is logged from the empty week, with live figures, and then corrected
   )
   await screen.findByLabelText('Worked 12:00')
   await screen.findByLabelText('Overtime 2:00')
-  await tap('Save')
+  await tap(/^Save for Wed/)
 
   await tap(/08:00–20:30/)
   await tap('End 15 minutes later')
-  await tap('Save')
+  await tap(/^Save for Wed/)
   await screen.findByText('Corrected')
   expect((await onServer.get('/workdays/recent')).days).toMatchObject([
     { workedMinutes: 735, shootName: 'Faro Norte' },
@@ -55,7 +55,7 @@ test('with no signal a day is kept through a restart, and sent once', async () =
   await typeInto('End', '17')
   await tap('Type its name', 'radio')
   await typeInto('Shoot name', 'faro norte')
-  const save = screen.getByRole('button', { name: 'Save' })
+  const save = screen.getByRole('button', { name: /^Save/ })
   fireEvent.press(save)
   fireEvent.press(save)
   await screen.findByLabelText('1 waiting to be sent')

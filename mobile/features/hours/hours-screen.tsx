@@ -1,8 +1,10 @@
 import { router } from 'expo-router'
 import { useEffect, useState } from 'react'
+import { ActivityIndicator, View } from 'react-native'
 import type { ReactNode } from 'react'
 
 import {
+  datesOfWeek,
   localDateOf,
   monthRange,
   shiftDate,
@@ -17,10 +19,12 @@ import { Page } from '@/components/layout/page.tsx'
 import { Button, IconButton } from '@/components/ui/button.tsx'
 import { Segments } from '@/components/ui/segments.tsx'
 import { PeriodStepper } from '@/components/ui/stepper.tsx'
+import { Text } from '@/components/ui/text.tsx'
+import { usePalette } from '@/lib/palette.ts'
 import { useSignedIn } from '@/lib/session/use-session.ts'
 import { useNow } from '@/lib/use-now.ts'
-import { PeriodTotals } from './shoot-totals.tsx'
-import { justSavedDay } from './use-logged-days.ts'
+import { PeriodTotals } from './period-totals.tsx'
+import { justSavedDay, useWeekDays } from './use-logged-days.ts'
 import { useShareTimesheet } from './use-share-timesheet.ts'
 import { WeekView } from './week-view.tsx'
 
@@ -30,13 +34,27 @@ const PERIODS = [
   { value: 'shoot', label: 'Shoots' },
 ] as const
 
+function Preparing(): ReactNode {
+  return (
+    <View
+      role="status"
+      className="flex-row items-center gap-3 rounded-control bg-accent-tint px-4 py-3"
+    >
+      <ActivityIndicator aria-label="Loading" color={usePalette().accent} />
+      <Text kind="label" ink="accent" className="flex-1">
+        Preparing the timesheet…
+      </Text>
+    </View>
+  )
+}
+
 export function HoursScreen(): ReactNode {
   const { queries } = useSignedIn()
   const today = localDateOf(useNow())
   const [period, setPeriod] =
     useState<(typeof PERIODS)[number]['value']>('week')
   const [turnedTo, turnTo] = useState<string>()
-  const share = useShareTimesheet()
+  const { share, isPreparing } = useShareTimesheet()
 
   const date = turnedTo ?? today
   const week = weekOf(date)
@@ -53,18 +71,29 @@ export function HoursScreen(): ReactNode {
   )
   const isPresent =
     period === 'shoot' || (today >= range.from && today <= range.to)
+  const { days } = useWeekDays(week)
+  const freeDate =
+    period === 'week' && range.to < today
+      ? datesOfWeek(week).find((one) => !days.some((day) => day.date === one))
+      : undefined
+  const month = period === 'month' ? range : undefined
+  const refresh = (): Promise<void> => queries.invalidateQueries()
+
+  function openWeek(dateInWeek: string): void {
+    turnTo(dateInWeek)
+    setPeriod('week')
+  }
 
   return (
     <Page
       title="Hours"
-      onRefresh={() => queries.invalidateQueries()}
+      scroll={period !== 'week'}
+      onRefresh={refresh}
       add={{
         label: 'Log a day',
         onPress: () =>
           router.push(
-            isPresent || range.from > today
-              ? '/hours/day?another=1'
-              : `/hours/day?date=${range.from}`,
+            freeDate ? `/hours/day?date=${freeDate}` : '/hours/day?another=1',
           ),
       }}
       actions={
@@ -80,6 +109,7 @@ export function HoursScreen(): ReactNode {
             <IconButton
               icon="share-outline"
               label="Share timesheet"
+              disabled={isPreparing}
               onPress={() => share(range, title)}
             />
           )}
@@ -106,12 +136,25 @@ export function HoursScreen(): ReactNode {
               }
             />
           )}
+          {isPreparing && <Preparing />}
         </>
       }
     >
-      {period === 'week' && <WeekView week={week} today={today} />}
-      {period === 'month' && <PeriodTotals range={range} title={title} />}
-      {period === 'shoot' && <PeriodTotals range={{}} title="whole shoot" />}
+      {period === 'week' ? (
+        <WeekView week={week} today={today} onRefresh={refresh} />
+      ) : (
+        <PeriodTotals
+          month={month}
+          today={today}
+          onOpenWeek={openWeek}
+          onShare={({ shootId, shootName }) =>
+            void share(
+              { ...month, shootId },
+              `${shootName}, ${month ? title : 'whole shoot'}`,
+            )
+          }
+        />
+      )}
     </Page>
   )
 }

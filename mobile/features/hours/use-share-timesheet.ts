@@ -1,8 +1,10 @@
+import { useState } from 'react'
+
 import { foldText } from '@film-crew/domain/text'
 import type { TimesheetQuery } from '@film-crew/domain/hours/hours-contract'
 
+import { explainUnsent, unsentWithin } from '@/lib/hours/unsent-days.ts'
 import { announceProblem, ask } from '@/lib/prompts.ts'
-import { isUnsent } from '@/lib/queue/use-queue.ts'
 import { useSignedIn } from '@/lib/session/use-session.ts'
 import { shareFile } from '@/lib/share-file'
 import { useDayEntries } from './use-logged-days.ts'
@@ -12,27 +14,33 @@ const FORMATS = {
   csv: { mimeType: 'text/csv', uti: 'public.comma-separated-values-text' },
 }
 
-export function useShareTimesheet(): (
-  query: Omit<TimesheetQuery, 'format'>,
-  title: string,
-) => Promise<void> {
-  const { api } = useSignedIn()
-  const hasUnsent = useDayEntries().some(isUnsent)
+interface TimesheetSharing {
+  share: (query: Omit<TimesheetQuery, 'format'>, title: string) => Promise<void>
+  isPreparing: boolean
+}
 
-  return async (query, title) => {
+export function useShareTimesheet(): TimesheetSharing {
+  const { api } = useSignedIn()
+  const entries = useDayEntries()
+  const [isPreparing, setPreparing] = useState(false)
+
+  const share: TimesheetSharing['share'] = async (query, title) => {
+    if (isPreparing) return
+    const missing = explainUnsent(unsentWithin(entries, query))
     const format = await ask({
-      title: 'Share timesheet',
-      message: hasUnsent
-        ? `${title}. Entries that are still waiting will not be on it.`
-        : title,
+      title: missing ? 'Share an incomplete timesheet?' : 'Share timesheet',
+      message: missing ? `${title}. ${missing}` : title,
       answers: [
         { value: 'pdf', label: 'PDF, to sign' },
         { value: 'csv', label: 'CSV, for a spreadsheet', kind: 'secondary' },
       ],
     })
     if (!format) return
+    setPreparing(true)
     try {
-      const bytes = await api.download('/timesheet', { ...query, format })
+      const bytes = await api
+        .download('/timesheet', { ...query, format })
+        .finally(() => setPreparing(false))
       const name = foldText(`timesheet ${title}`)
         .replace(/[^a-z\d]+/g, '-')
         .slice(0, 80)
@@ -41,4 +49,5 @@ export function useShareTimesheet(): (
       announceProblem(error)
     }
   }
+  return { share, isPreparing }
 }

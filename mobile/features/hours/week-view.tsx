@@ -4,31 +4,39 @@ import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
 import { datesOfWeek, shiftDate, spellDay } from '@film-crew/domain/calendar'
-import { spellShift, totalsByShoot } from '@film-crew/domain/hours/figures'
+import {
+  countDates,
+  spellShift,
+  totalsByShoot,
+} from '@film-crew/domain/hours/figures'
 
 import { ListRow } from '@/components/data/list-row.tsx'
-import { NothingHere } from '@/components/data/nothing-here.tsx'
 import { QueuedRows } from '@/components/data/queued-rows.tsx'
 import { WhenRead } from '@/components/data/when-read.tsx'
+import { PageScroll } from '@/components/layout/page.tsx'
 import { Card, Section } from '@/components/layout/section.tsx'
 import { axisFor } from '@/lib/hours/clock-axis.ts'
 import { shootKey } from '@/lib/hours/logged-days.ts'
-import { PeriodFigures, tallyOfDays } from './day-figures.tsx'
+import { countsAsState } from '@/lib/queue/entry-states.ts'
+import { PeriodFigures } from './day-figures.tsx'
 import { ClockAxis, DayRow, FreeDayRow } from './day-row.tsx'
-import { NO_DAYS, ShootTotals } from './shoot-totals.tsx'
+import { NoDays } from './no-days.tsx'
+import { ShootTotals } from './shoot-totals.tsx'
 import { useDayEntries, useWeekDays } from './use-logged-days.ts'
 
 export function WeekView({
   week,
   today,
+  onRefresh,
 }: {
   week: string
   today: string
+  onRefresh: () => Promise<unknown>
 }): ReactNode {
   const { reading, days } = useWeekDays(week)
   // Waiting saves show as days; what has no day to show it stands on top.
   const apart = useDayEntries().filter(
-    ({ state, type }) => state === 'failed' || type === 'workday.delete',
+    (entry) => !countsAsState(entry) || entry.type === 'workday.delete',
   )
   const axis = axisFor(days)
   const deleted = reading.data?.deleted ?? []
@@ -43,21 +51,23 @@ export function WeekView({
   )
 
   return (
-    <>
-      <WhenRead reading={reading}>
-        {() =>
-          days.length === 0 ? (
-            <NothingHere icon="time-outline" message={NO_DAYS} />
-          ) : (
-            <Card tinted>
-              <PeriodFigures tallies={tallyOfDays(days)} />
-            </Card>
-          )
-        }
-      </WhenRead>
-      <QueuedRows entries={apart} />
-      <View>
-        {days.length > 0 && <ClockAxis axis={axis} />}
+    <PageScroll onRefresh={onRefresh} stickyIndex={1}>
+      <View className="gap-4">
+        <WhenRead reading={reading}>
+          {() =>
+            days.length === 0 ? (
+              <NoDays period="week" />
+            ) : (
+              <Card tinted>
+                <PeriodFigures rows={days} dayCount={countDates(days)} />
+              </Card>
+            )
+          }
+        </WhenRead>
+        <QueuedRows entries={apart} />
+      </View>
+      <View>{days.length > 0 && <ClockAxis axis={axis} />}</View>
+      <View className="-mt-6">
         {datesOfWeek(week).map((date) => {
           const logged = days.filter((day) => day.date === date)
           // Offline, a date with no row may well be logged.
@@ -90,6 +100,6 @@ export function WeekView({
           </View>
         </Section>
       )}
-    </>
+    </PageScroll>
   )
 }

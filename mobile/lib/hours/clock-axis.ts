@@ -1,9 +1,11 @@
 import { daysFrom } from '@film-crew/domain/calendar'
+import { partsOf } from '@film-crew/domain/hours/figures'
 import {
   DAY_MINUTES,
   dateOfStamp,
   minutesIntoDayOf,
 } from '@film-crew/domain/hours/stamp'
+import type { TimeSpan } from '@film-crew/domain/hours/figures'
 
 import type { LoggedDay } from './logged-days.ts'
 
@@ -15,15 +17,33 @@ export interface ClockSpan {
   to: number
 }
 
-export function spanOfDay({ date, startAt, endAt }: LoggedDay): ClockSpan {
+function spanOn(date: string, { startAt, endAt }: TimeSpan): ClockSpan {
   const position = (stamp: string): number =>
     daysFrom(date, dateOfStamp(stamp)) * DAY_MINUTES + minutesIntoDayOf(stamp)
   return { from: position(startAt), to: position(endAt) }
 }
 
+/** A day's parts, with its overtime at the end of the last ones. */
+export function barsOfDay(
+  day: LoggedDay,
+  overtimeMinutes: number,
+): (ClockSpan & { overtime: number })[] {
+  const spans = partsOf(day).map((part) => spanOn(day.date, part))
+  const lengthOf = ({ from, to }: ClockSpan): number => Math.max(0, to - from)
+  return spans.map((span, index) => {
+    const later = spans
+      .slice(index + 1)
+      .reduce((sum, next) => sum + lengthOf(next), 0)
+    return {
+      ...span,
+      overtime: Math.min(lengthOf(span), Math.max(0, overtimeMinutes - later)),
+    }
+  })
+}
+
 /** 06:00 to midnight, widened in whole ticks until it holds every day. */
 export function axisFor(days: readonly LoggedDay[]): ClockSpan {
-  const spans = days.map(spanOfDay)
+  const spans = days.map((day) => spanOn(day.date, day))
   return {
     from:
       Math.floor(

@@ -10,12 +10,11 @@ import {
   spellClock,
   stampAt,
 } from '@film-crew/domain/hours/stamp'
-import type { Shift } from '@film-crew/domain/hours/figures'
+import type { TimeSpan } from '@film-crew/domain/hours/figures'
 
 // Turns the clock times that were typed into instants.
 
-export type Edge = 'startAt' | 'endAt'
-export type KeptTimes = Pick<Shift, Edge>
+type Edge = keyof TimeSpan
 
 export interface PlacedTime {
   stamp?: string
@@ -30,12 +29,12 @@ interface Typed {
   /** The offset that the user chose for a time that came twice. */
   pickedOffset?: number
   /** The times of the day being corrected. */
-  kept?: KeptTimes
+  kept?: TimeSpan
 }
 
 const DAY_MS = DAY_MINUTES * MINUTE_MS
 
-function wasLoggedElsewhere({ startAt, endAt }: KeptTimes): boolean {
+function wasLoggedElsewhere({ startAt, endAt }: TimeSpan): boolean {
   return [startAt, endAt].some(
     (stamp) => offsetOf(stamp) !== deviceOffsetAt(Date.parse(stamp)),
   )
@@ -86,7 +85,11 @@ export function placeEnd(
   end: Omit<Typed, 'date'>,
 ): PlacedTime {
   const { kept, minutes } = end
-  if (kept?.startAt === startAt && minutesIntoDayOf(kept.endAt) === minutes) {
+  if (
+    kept?.startAt === startAt &&
+    kept.endAt !== startAt &&
+    minutesIntoDayOf(kept.endAt) === minutes
+  ) {
     const untouched = { ...end, date: dateOfStamp(kept.endAt) }
     return choose(
       'endAt',

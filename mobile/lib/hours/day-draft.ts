@@ -1,114 +1,129 @@
-import { shiftDate } from '@film-crew/domain/calendar'
+// The editor's fields as typed, and what they come to.
+import { localDateOf, shiftDate } from '@film-crew/domain/calendar'
 import { nameField, textField } from '@film-crew/domain/fields'
+import { joinParts, partsOf } from '@film-crew/domain/hours/figures'
 import { mealField } from '@film-crew/domain/hours/hours-contract'
 import {
   findShiftProblem,
   isNightCall,
-  shiftsOverlap,
-  spellOverlap,
 } from '@film-crew/domain/hours/shift-rules'
 import {
   DAY_MINUTES,
+  MINUTE_MS,
   clockOfStamp,
   dateOfStamp,
+  offsetOf,
   spellClock,
 } from '@film-crew/domain/hours/stamp'
 import { readTypedTime } from '@film-crew/domain/hours/typed-time'
 import { readTypedWhole } from '@film-crew/domain/typed-number'
-import type { Shift } from '@film-crew/domain/hours/figures'
-import type { OpInput } from '@film-crew/domain/ops'
+import type { Shift, ShiftTimes } from '@film-crew/domain/hours/figures'
 
 import { placeEnd, placeStart } from './clock-placing.ts'
-import type { KeptTimes, PlacedTime } from './clock-placing.ts'
+import type { PlacedTime } from './clock-placing.ts'
 import type { LoggedDay, ShootChoice } from './logged-days.ts'
 
-/** The editor's fields, as typed. */
+/** A day is logged at wrap: from an hour before its end until six hours after. */
+export const WRAP_WINDOW = { minutesBefore: 60, minutesAfter: 6 * 60 }
+
+export interface TypedTime {
+  text: string
+  /** Tells apart a time that came twice when the clocks went back. */
+  offset?: number
+}
+
 export interface DayDraft {
-  /** The shooting day. */
-  date: string
+  /** The shooting day. Null until the user picks one: it then follows the times. */
+  date: string | null
   /** A call before 06:00 is in the night after that day. For any other start it means nothing. */
   countsForDayBefore: boolean
-  start: string
-  end: string
-  startOffset?: number
-  endOffset?: number
+  /** The start and the end of each part, in order. */
+  times: TypedTime[]
   meal: string
   shoot: ShootChoice | null
   note: string
 }
 
-export type DraftField = 'date' | 'start' | 'end' | 'meal' | 'shoot' | 'note'
-
 export interface ReadDraft {
+  date: string
   /** The calendar date of the start. */
   startDate: string
   offersDayBefore: boolean
-  start: PlacedTime
-  end: PlacedTime
+  times: PlacedTime[]
   /** There as soon as the times and the meal make a valid shift. */
   shift?: Shift
-  /** The day that is already logged for this date and shoot. */
-  twin?: LoggedDay
-  errors: Partial<Record<DraftField, string>>
+  errors: Partial<Record<'date' | 'meal' | 'shoot' | 'note', string>>
 }
 
-export interface DraftContext {
-  id: string
-  now: Date
-  knownDays: readonly LoggedDay[]
-  kept?: KeptTimes
+export function stampsOf(times: ShiftTimes): string[] {
+  return partsOf(times).flatMap(({ startAt, endAt }) => [startAt, endAt])
 }
 
 export function draftOfDay(day: LoggedDay): DayDraft {
   return {
     date: day.date,
     countsForDayBefore: day.date !== dateOfStamp(day.startAt),
-    start: clockOfStamp(day.startAt),
-    end: clockOfStamp(day.endAt),
+    times: stampsOf(day).map((stamp) => ({
+      text: clockOfStamp(stamp),
+      offset: offsetOf(stamp),
+    })),
     meal: String(day.mealMinutes),
     shoot: day.shoot,
     note: day.note,
   }
 }
 
-function unreadTime(typed: string): PlacedTime {
-  return {
-    error:
-      typed.trim() === '' ? 'Enter a time' : 'Type a time such as 830 or 20:15',
-  }
+export function minutesSince(stamp: string, now: Date): number {
+  return (now.getTime() - Date.parse(stamp)) / MINUTE_MS
 }
 
+/** Each time is the first after the one before it. `kept` is the day being corrected. */
 function placeTimes(
-  draft: DayDraft,
+  times: readonly TypedTime[],
   startDate: string,
-  kept?: KeptTimes,
-): Pick<ReadDraft, 'start' | 'end'> {
-  const [startMinutes, endMinutes] = [
-    readTypedTime(draft.start),
-    readTypedTime(draft.end),
-  ]
-  const start =
-    startMinutes === null
-      ? unreadTime(draft.start)
-      : startDate
-        ? placeStart({
-            date: startDate,
-            minutes: startMinutes,
-            pickedOffset: draft.startOffset,
-            kept,
-          })
-        : {}
-  if (endMinutes === null) return { start, end: unreadTime(draft.end) }
-  return {
-    start,
-    end: start.stamp
-      ? placeEnd(start.stamp, {
-          minutes: endMinutes,
-          pickedOffset: draft.endOffset,
-          kept,
-        })
-      : {},
+  kept?: ShiftTimes,
+): PlacedTime[] {
+  const keptStamps = kept ? stampsOf(kept) : []
+  const placed: PlacedTime[] = []
+  for (const [index, { text, offset }] of times.entries()) {
+    const minutes = readTypedTime(text)
+    const before = placed.at(-1)
+    const after = before?.stamp ?? before?.twice?.[0]
+    if (minutes === null) {
+      placed.push({
+        error: text.trim()
+          ? 'Type a time such as 830 or 20:15'
+          : 'Enter a time',
+      })
+    } else if (index === 0 && startDate) {
+      placed.push(
+        placeStart({ date: startDate, minutes, pickedOffset: offset, kept }),
+      )
+    } else if (after) {
+      const keptSpan = kept && {
+        startAt: keptStamps[index - 1] ?? kept.endAt,
+        endAt: keptStamps[index] ?? kept.endAt,
+      }
+      placed.push(
+        placeEnd(after, { minutes, pickedOffset: offset, kept: keptSpan }),
+      )
+    } else placed.push({})
   }
+  return placed
+}
+
+/** Today, unless the shift, begun yesterday, is at its wrap now. */
+export function dateFromTimes(times: readonly TypedTime[], now: Date): string {
+  const today = localDateOf(now)
+  const yesterday = shiftDate(today, -1)
+  const end = placeTimes(times, yesterday).at(-1)
+  const isAtWrap = (end?.stamp ? [end.stamp] : (end?.twice ?? []))
+    .map((stamp) => minutesSince(stamp, now))
+    .some(
+      (ago) =>
+        ago <= WRAP_WINDOW.minutesAfter && -ago <= WRAP_WINDOW.minutesBefore,
+    )
+  return isAtWrap ? yesterday : today
 }
 
 function shootError(shoot: ShootChoice | null): string | undefined {
@@ -118,79 +133,137 @@ function shootError(shoot: ShootChoice | null): string | undefined {
     : undefined
 }
 
+export function withTimeError(
+  read: ReadDraft,
+  index: number,
+  error: string,
+): ReadDraft {
+  return {
+    ...read,
+    times: read.times.map((time, at) =>
+      at === index ? { ...time, error } : time,
+    ),
+  }
+}
+
+function shiftOf(
+  times: readonly PlacedTime[],
+  mealMinutes: number,
+): Shift | undefined {
+  const parts = []
+  for (let index = 0; index < times.length; index += 2) {
+    const [startAt, endAt] = [times[index]?.stamp, times[index + 1]?.stamp]
+    if (!startAt || !endAt) return undefined
+    parts.push({ startAt, endAt })
+  }
+  return { ...joinParts(parts), mealMinutes }
+}
+
+const PARTS_OUT_OF_ORDER =
+  'Each part must come after the one before it, all within 24 hours'
+
 export function readDraft(
   draft: DayDraft,
-  { id, now, knownDays, kept }: DraftContext,
+  now: Date,
+  kept?: ShiftTimes,
 ): ReadDraft {
-  const { date } = draft
+  const date = draft.date ?? dateFromTimes(draft.times, now)
   const offersDayBefore =
-    date !== '' && isNightCall(readTypedTime(draft.start) ?? DAY_MINUTES)
+    date !== '' &&
+    isNightCall(readTypedTime(draft.times[0]?.text ?? '') ?? DAY_MINUTES)
   const startDate =
     offersDayBefore && draft.countsForDayBefore ? shiftDate(date, 1) : date
-  const { start, end } = placeTimes(draft, startDate, kept)
+  const times = placeTimes(draft.times, startDate, kept)
   const meal = mealField.safeParse(readTypedWhole(draft.meal))
-  const errors: ReadDraft['errors'] = {
+  const errors = {
     date: date ? undefined : 'Choose the date',
-    start: start.error,
-    end: end.error,
     meal: meal.error?.issues[0]?.message,
     shoot: shootError(draft.shoot),
     note: textField.safeParse(draft.note).error?.issues[0]?.message,
   }
-  const others = knownDays.filter((day) => day.id !== id)
-  const twin = others.find(
-    (day) =>
-      day.date === date &&
-      day.shoot.id !== undefined &&
-      day.shoot.id === draft.shoot?.id,
+  const read = { date, startDate, offersDayBefore, times, errors }
+  const shift = meal.success ? shiftOf(times, meal.data) : undefined
+  const problem = shift && findShiftProblem(shift, now)
+  if (!problem) return { ...read, shift }
+  if (problem.field === 'meal')
+    return { ...read, errors: { ...errors, meal: problem.message } }
+  if (problem.field === 'start') return withTimeError(read, 0, problem.message)
+  // The editor speaks of parts, where the server speaks of pauses.
+  return withTimeError(
+    read,
+    times.length - 1,
+    times.length > 2 ? PARTS_OUT_OF_ORDER : problem.message,
   )
-  const read = { startDate, offersDayBefore, start, end, twin, errors }
-  if (!start.stamp || !end.stamp || !meal.success) return read
+}
 
-  const shift = {
-    startAt: start.stamp,
-    endAt: end.stamp,
-    mealMinutes: meal.data,
-  }
-  const problem = findShiftProblem(shift, now)
-  if (problem)
-    return { ...read, errors: { ...errors, [problem.field]: problem.message } }
-  const overlapped = others.find((day) => shiftsOverlap(shift, day))
-  if (!overlapped || twin) return { ...read, shift }
+export function typeTime(
+  draft: DayDraft,
+  index: number,
+  text: string,
+): DayDraft {
+  const times = draft.times.map((time, at) => {
+    if (at !== index) return time
+    return readTypedTime(text) === readTypedTime(time.text)
+      ? { ...time, text }
+      : { text }
+  })
+  return { ...draft, times }
+}
+
+export function pickOffset(
+  draft: DayDraft,
+  index: number,
+  offset: number,
+): DayDraft {
   return {
-    ...read,
-    shift,
-    errors: {
-      ...errors,
-      start: spellOverlap({ ...overlapped, shootName: overlapped.shoot.name }),
-    },
+    ...draft,
+    times: draft.times.map((time, at) =>
+      at === index ? { ...time, offset } : time,
+    ),
   }
 }
 
-/** Null while anything is wrong. */
-export function payloadOfDraft(
-  id: string,
-  { date, shoot, note }: DayDraft,
-  { shift, twin, errors }: ReadDraft,
-): OpInput<'workday.save'> | null {
-  if (!shift || !shoot || twin || Object.values(errors).some(Boolean))
-    return null
-  const shootField =
-    shoot.kind === 'listed'
-      ? { shootId: shoot.id }
-      : shoot.kind === 'typed'
-        ? { shootName: shoot.name }
-        : { sameShootAsLast: true }
-  return { id, ...shift, date, note, ...shootField }
+export function pickDate(draft: DayDraft, date: string): DayDraft {
+  return { ...draft, date, countsForDayBefore: false }
+}
+
+export function addPart(draft: DayDraft): DayDraft {
+  return { ...draft, times: [...draft.times, { text: '' }, { text: '' }] }
+}
+
+export function removePart(draft: DayDraft, part: number): DayDraft {
+  return {
+    ...draft,
+    times: draft.times.filter((_time, index) => Math.floor(index / 2) !== part),
+  }
 }
 
 const STEP_MINUTES = 15
 
-/** The next quarter of an hour in that direction. */
-export function stepClock(minutes: number, direction: -1 | 1): string {
-  const quarter =
-    direction > 0
-      ? Math.floor(minutes / STEP_MINUTES) + 1
-      : Math.ceil(minutes / STEP_MINUTES) - 1
-  return spellClock((quarter * STEP_MINUTES + DAY_MINUTES) % DAY_MINUTES)
+/** To the next quarter of an hour in that direction; from now, when there is no time yet. */
+export function stepTime(
+  draft: DayDraft,
+  index: number,
+  direction: -1 | 1,
+  now: Date,
+): DayDraft {
+  const typed = readTypedTime(draft.times[index]?.text ?? '')
+  const quarters =
+    (typed ?? now.getHours() * 60 + now.getMinutes()) / STEP_MINUTES
+  const minutes =
+    STEP_MINUTES *
+    (direction > 0 ? Math.floor(quarters) + 1 : Math.ceil(quarters) - 1)
+  const stepped = typeTime(
+    draft,
+    index,
+    spellClock((minutes + DAY_MINUTES) % DAY_MINUTES),
+  )
+  const crossesMidnight = minutes < 0 || minutes >= DAY_MINUTES
+  const { startDate } = readDraft(draft, now)
+  if (index > 0 || typed === null || !crossesMidnight || !startDate)
+    return stepped
+  // The start moves by a quarter of an hour, not by a day.
+  return direction > 0
+    ? { ...stepped, date: startDate, countsForDayBefore: true }
+    : pickDate(stepped, shiftDate(startDate, -1))
 }

@@ -1,3 +1,6 @@
+import { daysFrom } from '@film-crew/domain/calendar'
+import { baseOf, isPendingValue } from '@film-crew/domain/corrections'
+import { DAY_RECORD, dayValuesOf } from '@film-crew/domain/hours/day-record'
 import {
   isShortTurnaround,
   overtimeIn,
@@ -5,11 +8,19 @@ import {
   turnaroundBetween,
   workedIn,
 } from '@film-crew/domain/hours/figures'
-import { dateOfStamp, minutesBetween } from '@film-crew/domain/hours/stamp'
-import type { DayTerms, Shift } from '@film-crew/domain/hours/figures'
+import { byStart } from '@film-crew/domain/hours/shift-rules'
+import {
+  MINUTE_MS,
+  dateOfStamp,
+  deviceStamp,
+  minutesBetween,
+} from '@film-crew/domain/hours/stamp'
+import type { Values } from '@film-crew/domain/corrections'
+import type { DayTerms, Shift, TimeSpan } from '@film-crew/domain/hours/figures'
 import type { WorkDay } from '@film-crew/domain/hours/hours-contract'
 import type { Shoot } from '@film-crew/domain/shoots/shoot-contract'
 
+import { applyEntries } from '../queue/apply-entries.ts'
 import type { QueueEntry } from '../queue/queue-entry.ts'
 
 /** With no shoot list at hand, the last two leave it to the server to find the shoot. */
@@ -27,12 +38,13 @@ export const SAME_AS_LAST: ShootChoice = {
 export interface LoggedDay extends Shift {
   id: string
   date: string
+  pauses: TimeSpan[]
   note: string
   shoot: ShootChoice
   /** Null until the server has found the shoot. */
   terms: DayTerms | null
   corrected: boolean
-  waiting: boolean
+  waiting?: boolean
 }
 
 /** Undefined marks a figure that only the server can give. */
@@ -46,7 +58,7 @@ export interface DayFigures {
 export type DayEntry = QueueEntry<'workday.save' | 'workday.delete'>
 
 export function dayFromServer(day: WorkDay): LoggedDay {
-  const { id, date, startAt, endAt, mealMinutes, note } = day
+  const { id, date, startAt, endAt, pauses, mealMinutes, note } = day
   const shoot = {
     kind: 'listed',
     id: day.shootId,
@@ -57,12 +69,12 @@ export function dayFromServer(day: WorkDay): LoggedDay {
     date,
     startAt,
     endAt,
+    pauses,
     mealMinutes,
     note,
     shoot,
     terms: day,
     corrected: day.correctedAt !== null,
-    waiting: false,
   }
 }
 
@@ -78,47 +90,78 @@ export function termsFor(
   return shoot ? termsOfShoot(shoot) : null
 }
 
+/** How an entry names its shoot. */
+export function shootFieldsOf(
+  shoot: ShootChoice,
+): { shootId: string } | { shootName: string } | { sameShootAsLast: true } {
+  if (shoot.kind === 'listed') return { shootId: shoot.id }
+  return shoot.kind === 'typed'
+    ? { shootName: shoot.name }
+    : { sameShootAsLast: true }
+}
+
+/** A day's fields, named as in reads. A correction sends them as its `base`. */
+export function baseOfDay(day: LoggedDay): Values {
+  return baseOf(
+    DAY_RECORD,
+    dayValuesOf({ ...day, ...shootFieldsOf(day.shoot) }),
+  )
+}
+
+function shootOfEntry(
+  { payload: { shootId, shootName }, about }: QueueEntry<'workday.save'>,
+  earlier?: LoggedDay,
+): ShootChoice {
+  // A merge puts the earlier day's shoot in the entry, and `about` may then name another.
+  if (
+    earlier &&
+    shootId &&
+    (shootId === earlier.shoot.id || isPendingValue(shootId))
+  )
+    return earlier.shoot
+  if (shootId) return { kind: 'listed', id: shootId, name: about ?? 'Shoot' }
+  return shootName ? { kind: 'typed', name: shootName } : SAME_AS_LAST
+}
+
 export function dayFromEntry(
-  { payload, about, state }: QueueEntry<'workday.save'>,
+  entry: QueueEntry<'workday.save'>,
   shoots: readonly Shoot[],
   earlier?: LoggedDay,
 ): LoggedDay {
-  const { id, startAt, endAt, mealMinutes, shootId, shootName } = payload
-  const shoot: ShootChoice = shootId
-    ? { kind: 'listed', id: shootId, name: about ?? 'Shoot' }
-    : shootName
-      ? { kind: 'typed', name: shootName }
-      : SAME_AS_LAST
+  const { id, date, startAt, endAt, pauses, mealMinutes, note } = entry.payload
+  const shoot = shootOfEntry(entry, earlier)
   return {
     id,
+    date: date ?? dateOfStamp(startAt),
     startAt,
     endAt,
+    pauses: pauses ?? earlier?.pauses ?? [],
     mealMinutes,
+    note: note ?? earlier?.note ?? '',
     shoot,
-    date: payload.date ?? dateOfStamp(startAt),
-    note: payload.note ?? '',
     terms: termsFor(shoot, shoots, earlier),
     corrected: earlier?.corrected ?? false,
-    waiting: state !== 'sent',
   }
 }
 
-/** The server's days as they will be once the queue is sent, by start. Failed entries change nothing. */
+/** The server's days as they will be once the waiting entries have arrived, by start. */
 export function overlayQueue(
   saved: readonly WorkDay[],
   entries: readonly DayEntry[],
   shoots: readonly Shoot[],
 ): LoggedDay[] {
-  const days = new Map(saved.map((day) => [day.id, dayFromServer(day)]))
-  for (const entry of entries) {
-    const { id } = entry.payload
-    if (entry.state === 'failed') continue
-    if (entry.type === 'workday.delete') days.delete(id)
-    else days.set(id, dayFromEntry(entry, shoots, days.get(id)))
-  }
-  return [...days.values()].sort((one, other) =>
-    minutesBetween(other.startAt, one.startAt),
-  )
+  return applyEntries<LoggedDay>(
+    saved.map(dayFromServer),
+    entries,
+    {
+      'workday.save': {
+        idOf: ({ id }) => id,
+        apply: (day, entry) => dayFromEntry(entry, shoots, day),
+      },
+      'workday.delete': { idOf: ({ id }) => id, apply: () => undefined },
+    },
+    baseOfDay,
+  ).sort(byStart)
 }
 
 /** `allDays` is by start, and undefined when the phone can't know what came before. */
@@ -152,11 +195,27 @@ export function shootKey(choice: ShootChoice): string {
   return choice.id ?? `${choice.kind}:${choice.name}`
 }
 
-/** Latest first. */
-export function shootsOf(days: readonly LoggedDay[]): ShootChoice[] {
+const RECENT_DAYS = 45
+
+/** The shoots worked on around a date, latest first. */
+export function recentShoots(
+  days: readonly LoggedDay[],
+  date: string,
+): ShootChoice[] {
+  const recent = days.filter((day) => daysFrom(day.date, date) <= RECENT_DAYS)
   return [
     ...new Map(
-      [...days].reverse().map(({ shoot }) => [shootKey(shoot), shoot]),
+      recent.reverse().map(({ shoot }) => [shootKey(shoot), shoot]),
     ).values(),
   ]
+}
+
+/** The earliest next call that respects turnaround, on this device's clock. */
+export function restedAt(days: readonly LoggedDay[]): string | null {
+  const last = days.at(-1)
+  return last?.terms
+    ? deviceStamp(
+        Date.parse(last.endAt) + last.terms.minTurnaroundMinutes * MINUTE_MS,
+      )
+    : null
 }

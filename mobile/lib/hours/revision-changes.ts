@@ -1,5 +1,5 @@
 import { spellDay } from '@film-crew/domain/calendar'
-import { spellDuration } from '@film-crew/domain/hours/figures'
+import { spellDuration, spellShift } from '@film-crew/domain/hours/figures'
 import {
   clockOfStamp,
   dateOfStamp,
@@ -53,6 +53,9 @@ export function changesBetween(
   return [
     timeChange('Start', before.startAt, after.startAt),
     timeChange('End', before.endAt, after.endAt),
+    ...(before.pauses.length + after.pauses.length > 0
+      ? [{ label: 'Parts', from: spellShift(before), to: spellShift(after) }]
+      : []),
     ...FACTS.map(([label, spell]) => ({
       label,
       from: spell(before),

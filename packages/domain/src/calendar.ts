@@ -55,6 +55,13 @@ export function shiftWeek(week: string, weeks: number): string {
   return weekOf(shiftDate(weekRange(week).from, weeks * 7))
 }
 
+/** Every week that holds one of its dates. */
+export function weeksOfRange({ from, to }: DateRange): string[] {
+  const first = weekOf(from)
+  const count = Math.floor(daysFrom(weekRange(first).from, to) / 7) + 1
+  return Array.from({ length: count }, (_, index) => shiftWeek(first, index))
+}
+
 export function monthRange(date: string): DateRange {
   return {
     from: `${date.slice(0, 7)}-01`,

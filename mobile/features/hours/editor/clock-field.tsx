@@ -4,7 +4,6 @@ import type { ReactNode } from 'react'
 import {
   clockOfStamp,
   deviceStamp,
-  minutesIntoDayOf,
   spellClock,
 } from '@film-crew/domain/hours/stamp'
 import { readTypedTime } from '@film-crew/domain/hours/typed-time'
@@ -12,13 +11,13 @@ import { readTypedTime } from '@film-crew/domain/hours/typed-time'
 import { Field } from '@/components/ui/field.tsx'
 import { TextBox } from '@/components/ui/text-field.tsx'
 import { Text } from '@/components/ui/text.tsx'
-import { stepClock } from '@/lib/hours/day-draft.ts'
 
 interface Props {
   label: string
   typed: string
   error?: string
   onChange: (typed: string) => void
+  onStep: (direction: -1 | 1) => void
   onTyping: (isTyping: boolean) => void
 }
 
@@ -50,16 +49,10 @@ export function ClockField({
   typed,
   error,
   onChange,
+  onStep,
   onTyping,
 }: Props): ReactNode {
   const minutes = readTypedTime(typed)
-  const step = (direction: -1 | 1): void =>
-    onChange(
-      stepClock(
-        minutes ?? minutesIntoDayOf(deviceStamp(Date.now())),
-        direction,
-      ),
-    )
   return (
     <Field label={label} className="flex-1">
       <TextBox
@@ -84,7 +77,7 @@ export function ClockField({
         <ClockKey
           text="−15"
           label={`${label} 15 minutes earlier`}
-          onPress={() => step(-1)}
+          onPress={() => onStep(-1)}
         />
         <ClockKey
           text="Now"
@@ -94,7 +87,7 @@ export function ClockField({
         <ClockKey
           text="+15"
           label={`${label} 15 minutes later`}
-          onPress={() => step(1)}
+          onPress={() => onStep(1)}
         />
       </View>
     </Field>

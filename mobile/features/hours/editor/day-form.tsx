@@ -1,206 +1,111 @@
 import { router } from 'expo-router'
-import { useEffect, useState } from 'react'
+import { useRef } from 'react'
+import { View } from 'react-native'
 import type { ReactNode } from 'react'
+import type { ScrollView } from 'react-native'
 
-import {
-  localDateOf,
-  shiftDate,
-  spellDay,
-  weekOf,
-} from '@film-crew/domain/calendar'
-import {
-  spellDuration,
-  spellShift,
-  workedIn,
-} from '@film-crew/domain/hours/figures'
-import {
-  MINUTE_MS,
-  clockOfStamp,
-  dateOfStamp,
-} from '@film-crew/domain/hours/stamp'
-import type { Shift } from '@film-crew/domain/hours/figures'
+import { localDateOf, spellDay } from '@film-crew/domain/calendar'
+import { spellShift } from '@film-crew/domain/hours/figures'
 
 import { Notice } from '@/components/data/notice.tsx'
 import { FormPage } from '@/components/layout/form-page.tsx'
 import { IconButton } from '@/components/ui/button.tsx'
 import { CalendarField } from '@/components/ui/calendar-field.tsx'
 import { TextField } from '@/components/ui/text-field.tsx'
-import { draftOfDay, payloadOfDraft, readDraft } from '@/lib/hours/day-draft.ts'
-import { figuresOf, shootsOf, termsFor } from '@/lib/hours/logged-days.ts'
-import { leaveScreen } from '@/lib/navigate.ts'
-import { announce, ask, askToConfirm } from '@/lib/prompts.ts'
-import { useEntryForm } from '@/lib/queue/use-entry-form.ts'
-import { useNow } from '@/lib/use-now.ts'
-import type { KeptTimes } from '@/lib/hours/clock-placing.ts'
-import type { DayDraft } from '@/lib/hours/day-draft.ts'
-import type { DayEntry, LoggedDay } from '@/lib/hours/logged-days.ts'
+import { pickDate } from '@/lib/hours/day-draft.ts'
+import { DAY_FIELDS, addAsPart } from '@/lib/hours/day-form.ts'
+import { figuresOf, recentShoots, termsFor } from '@/lib/hours/logged-days.ts'
+import type { DayField } from '@/lib/hours/day-form.ts'
 import { LiveFigures } from '../day-figures.tsx'
-import { justSavedDay, useKnownDays } from '../use-logged-days.ts'
 import { MealField } from './meal-field.tsx'
 import { ShiftFields } from './shift-fields.tsx'
 import { ShootField } from './shoot-field.tsx'
+import { useDayForm } from './use-day-form.ts'
+import type { DayFormProps } from './use-day-form.ts'
 
-export interface DayOpening {
-  id: string
-  draft: DayDraft
-  kept?: KeptTimes
-  retries?: boolean
-  /** The day that the server said was logged already. */
-  refusedTwinId?: string
-  /** Set when "Log today" opened an earlier day, which must not be overwritten with today's times. */
-  freeToday?: string
-}
-
-const AHEAD_MS = 60 * MINUTE_MS
-
-/** After midnight, "today" is the likeliest slip. */
-async function checkEndAhead({
-  startAt,
-  endAt,
-}: Shift): Promise<'save' | 'day-before' | null> {
-  if (Date.parse(endAt) - Date.now() <= AHEAD_MS) return 'save'
-  const dayBefore = {
-    value: 'day-before',
-    label: `It started on ${spellDay(shiftDate(dateOfStamp(startAt), -1))}`,
-    kind: 'secondary',
-  } as const
-  return ask({
-    title: 'This day has not ended yet',
-    message: `It ends at ${clockOfStamp(endAt)} on ${spellDay(dateOfStamp(endAt))}.`,
-    answers: [
-      { value: 'save', label: 'Save anyway' },
-      ...(Date.parse(startAt) > Date.now() ? [dayBefore] : []),
-    ],
-    cancelLabel: 'Keep editing',
-  })
-}
-
-export function DayForm({
-  opening,
-  entries,
-  onOutdated,
-}: {
-  opening: DayOpening
-  entries: readonly DayEntry[] /** The day changed elsewhere before anything was typed. */
-  onOutdated: (day: LoggedDay) => void
-}): ReactNode {
-  const now = useNow()
-  const [id, setId] = useState(opening.id)
-  const [draft, setDraft] = useState(opening.draft)
-  const [triedSaving, setTriedSaving] = useState(false)
-  const known = useKnownDays(weekOf(draft.date || localDateOf(now)), entries)
-  const dirty =
-    id !== opening.id || JSON.stringify(draft) !== JSON.stringify(opening.draft)
-  const form = useEntryForm({ dirty })
-
-  const stored = known.days.find((day) => day.id === id)
-  const isCorrection =
-    stored !== undefined || (opening.kept !== undefined && !opening.retries)
-  const isOutdated =
-    stored &&
-    !dirty &&
-    !opening.retries &&
-    JSON.stringify(draftOfDay(stored)) !== JSON.stringify(opening.draft)
-  useEffect(() => {
-    if (isOutdated) onOutdated(stored)
-  })
-  const read = readDraft(draft, {
-    id,
+export function DayForm(props: DayFormProps): ReactNode {
+  const {
+    form,
+    day,
+    known,
     now,
-    knownDays: known.days,
-    kept: opening.kept,
-  })
-  const isAsRefused =
-    draft.date === opening.draft.date &&
-    draft.shoot === opening.draft.shoot &&
-    id === opening.id
-  const refusedTwin = isAsRefused
-    ? known.days.find((day) => day.id === opening.refusedTwinId)
-    : undefined
-  // Only a new day can become a correction of its twin: a moved one would count twice.
-  const twin = isCorrection ? undefined : (read.twin ?? refusedTwin)
-  const dateError =
-    isCorrection && read.twin ? 'Already logged' : read.errors.date
-  const terms = termsFor(draft.shoot, known.shoots ?? [], stored)
+    triedSaving,
+    saving,
+    problem,
+    edit,
+    save,
+    remove,
+  } = useDayForm(props)
+  const { id, draft, saved, isCorrection } = form
+  const { twin, errors } = day
+  const scroll = useRef<ScrollView>(null)
+  const list = useRef<View>(null)
+  const places = useRef<Partial<Record<DayField, View | null>>>({})
+
+  async function saveOrShowError(): Promise<void> {
+    const field = await save()
+    if (field && list.current)
+      places.current[field]?.measureLayout(list.current, (_x, y) =>
+        scroll.current?.scrollTo({ y }),
+      )
+  }
+
+  const today = localDateOf(now)
+  const terms = termsFor(draft.shoot, known.shoots ?? [], saved)
+  // A second block has no turnaround of its own.
+  const others = known.days.filter((other) => other !== twin)
   const figures =
-    read.shift &&
-    figuresOf(
-      { ...read.shift, id, terms },
-      known.complete ? known.days : undefined,
-    )
-  const change = (changes: Partial<DayDraft>): void =>
-    setDraft((current) => ({ ...current, ...changes }))
-
-  function correctInstead(first: LoggedDay): void {
-    setId(first.id)
-    change({ shoot: first.shoot, note: draft.note || first.note })
+    day.shift &&
+    figuresOf({ ...day.shift, id, terms }, known.complete ? others : undefined)
+  const fields: Record<DayField, ReactNode> = {
+    date: (
+      <CalendarField
+        label="Date"
+        value={day.date}
+        error={errors.date}
+        onChange={(date) => edit((current) => pickDate(current, date))}
+      />
+    ),
+    times: (
+      <ShiftFields
+        draft={draft}
+        read={day}
+        showAllErrors={triedSaving}
+        onEdit={edit}
+      />
+    ),
+    meal: (
+      <MealField
+        typed={draft.meal}
+        error={triedSaving || draft.meal !== '' ? errors.meal : undefined}
+        onChange={(meal) => edit((current) => ({ ...current, meal }))}
+      />
+    ),
+    shoot: (
+      <ShootField
+        choice={draft.shoot}
+        shoots={known.shoots}
+        recent={recentShoots(known.days, day.date || today)}
+        offersSameShoot={!props.opening.needsNamedShoot}
+        error={triedSaving ? errors.shoot : undefined}
+        onChange={(shoot) => edit((current) => ({ ...current, shoot }))}
+      />
+    ),
+    note: (
+      <TextField
+        label="Note"
+        placeholder="Optional"
+        multiline
+        value={draft.note}
+        error={errors.note}
+        onChangeText={(note) => edit((current) => ({ ...current, note }))}
+      />
+    ),
   }
 
-  async function save(): Promise<void> {
-    setTriedSaving(true)
-    if (isCorrection && !dirty && !opening.retries) return leaveScreen()
-    const payload = payloadOfDraft(id, draft, read)
-    if (twin) {
-      const message = `${twin.shoot.name}, ${spellDay(twin.date)} ${spellShift(twin)}`
-      if (
-        await askToConfirm({
-          title: 'Already logged',
-          message,
-          label: 'Correct that day',
-        })
-      )
-        correctInstead(twin)
-    } else if (payload) {
-      const answer = await checkEndAhead(payload)
-      if (answer === 'day-before') change({ date: shiftDate(draft.date, -1) })
-      if (
-        answer !== 'save' ||
-        !(await form.submit({
-          type: 'workday.save',
-          payload,
-          about: draft.shoot?.name,
-        }))
-      )
-        return
-      justSavedDay.set({ date: draft.date })
-      announce(
-        `Saved ${spellDay(draft.date)}, ${spellDuration(workedIn(payload))} worked`,
-      )
-    }
-  }
-
-  async function remove(): Promise<void> {
-    const day = stored
-      ? `${spellDay(stored.date)}, ${spellShift(stored)}`
-      : spellDay(draft.date)
-    const message = `${day} will no longer count. It stays on the record.`
-    if (
-      !(await askToConfirm({
-        title: 'Delete this day?',
-        message,
-        label: 'Delete',
-        kind: 'danger',
-      }))
-    )
-      return
-    await form.submit({
-      type: 'workday.delete',
-      payload: { id },
-      about: day,
-      formPath: undefined,
-    })
-  }
-
-  // The field in question may be scrolled out of sight.
-  const firstError = triedSaving
-    ? (dateError ?? Object.values(read.errors).find(Boolean))
-    : undefined
   return (
     <FormPage
       title={isCorrection ? 'Correct day' : 'Log a day'}
-      subtitle={[draft.date && spellDay(draft.date), draft.shoot?.name]
-        .filter(Boolean)
-        .join(' · ')}
       actions={
         isCorrection && (
           <IconButton
@@ -211,32 +116,45 @@ export function DayForm({
           />
         )
       }
+      scrollRef={scroll}
       summary={
         <LiveFigures figures={figures} hasShoot={draft.shoot !== null} />
       }
-      problem={firstError ?? form.problem}
-      saving={form.saving}
-      onSubmit={save}
+      problem={problem}
+      submitLabel={
+        day.date && day.date !== today
+          ? `Save for ${spellDay(day.date)}`
+          : 'Save'
+      }
+      saving={saving}
+      onSubmit={saveOrShowError}
     >
-      {twin && (
-        <Notice
-          icon="warning-outline"
-          tone="warn"
-          label="Already logged"
-          detail={`Correct that day (${spellShift(twin)}) instead`}
-          onPress={() => correctInstead(twin)}
-        />
-      )}
-      {stored && opening.freeToday && (
-        <Notice
-          icon="information-circle-outline"
-          tone="warn"
-          label={`${spellDay(stored.date)} is already logged`}
-          detail={`Log ${spellDay(opening.freeToday)} instead`}
-          onPress={() => router.replace(`/hours/day?date=${opening.freeToday}`)}
-        />
-      )}
-      {stored?.corrected && (
+      <View ref={list} className="gap-5">
+        {DAY_FIELDS.map((field) => (
+          <View
+            key={field}
+            className="gap-3"
+            ref={(view) => void (places.current[field] = view)}
+          >
+            {fields[field]}
+            {/* Under the times, which would otherwise jump as they are typed. */}
+            {field === 'times' && twin && (
+              <Notice
+                icon="warning-outline"
+                tone="warn"
+                label={`Already logged: ${spellDay(twin.date)}, ${spellShift(twin)}`}
+                detail={
+                  addAsPart(form, twin, now)
+                    ? 'Add this as a second part, or correct that day'
+                    : 'Correct that day'
+                }
+                onPress={() => void saveOrShowError()}
+              />
+            )}
+          </View>
+        ))}
+      </View>
+      {saved?.corrected && (
         <Notice
           icon="create-outline"
           tone="neutral"
@@ -244,38 +162,6 @@ export function DayForm({
           onPress={() => router.push(`/hours/history?id=${id}`)}
         />
       )}
-      <CalendarField
-        label="Date"
-        value={draft.date}
-        error={dateError}
-        onChange={(date) => change({ date })}
-      />
-      <ShiftFields
-        draft={draft}
-        read={read}
-        showAllErrors={triedSaving}
-        onChange={change}
-      />
-      <MealField
-        typed={draft.meal}
-        error={triedSaving || draft.meal !== '' ? read.errors.meal : undefined}
-        onChange={(meal) => change({ meal })}
-      />
-      <ShootField
-        choice={draft.shoot}
-        shoots={known.shoots}
-        recent={shootsOf(known.days)}
-        error={triedSaving ? read.errors.shoot : undefined}
-        onChange={(shoot) => change({ shoot })}
-      />
-      <TextField
-        label="Note"
-        placeholder="Optional"
-        multiline
-        value={draft.note}
-        error={read.errors.note}
-        onChangeText={(note) => change({ note })}
-      />
     </FormPage>
   )
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 
 import { shiftDate, spellDay } from '@film-crew/domain/calendar'
 import { spellDuration } from '@film-crew/domain/hours/figures'
+import { PAUSE_LIMIT } from '@film-crew/domain/hours/shift-rules'
 import {
   clockOfStamp,
   dateOfStamp,
@@ -12,12 +13,20 @@ import {
   spellOffset,
 } from '@film-crew/domain/hours/stamp'
 
-import { ChipGroup } from '@/components/ui/chip.tsx'
+import { Chip, ChipGroup } from '@/components/ui/chip.tsx'
 import { Field, FieldError } from '@/components/ui/field.tsx'
 import { StatusTag } from '@/components/ui/status-tag.tsx'
+import {
+  addPart,
+  pickOffset,
+  removePart,
+  stepTime,
+  typeTime,
+} from '@/lib/hours/day-draft.ts'
 import type { PlacedTime } from '@/lib/hours/clock-placing.ts'
 import type { DayDraft, ReadDraft } from '@/lib/hours/day-draft.ts'
 import { ClockField } from './clock-field.tsx'
+import type { EditDraft } from './use-day-form.ts'
 
 /** An error that appeared at once on leaving a box would move the next control from under the thumb. */
 const TAP_MS = 400
@@ -26,11 +35,8 @@ interface Props {
   draft: DayDraft
   read: ReadDraft
   showAllErrors: boolean
-  onChange: (changes: Partial<DayDraft>) => void
+  onEdit: EditDraft
 }
-
-const stepsPastMidnight = (from: string, to: string): boolean =>
-  from.startsWith('23') && to === '00:00'
 
 function WhichTime({
   label,
@@ -92,84 +98,130 @@ function ShiftRemarks({
   )
 }
 
-export function ShiftFields({
+function labelOf(index: number): string {
+  const [edge, part] = [
+    index % 2 === 0 ? 'Start' : 'End',
+    Math.floor(index / 2),
+  ]
+  return part === 0 ? edge : `${edge} of part ${part + 1}`
+}
+
+function PartFields({
+  part,
   draft,
   read,
   showAllErrors,
-  onChange,
-}: Props): ReactNode {
-  const [typing, setTyping] = useState<'start' | 'end' | null>(null)
+  onEdit,
+}: Props & { part: number }): ReactNode {
+  const [typing, setTyping] = useState<number | null>(null)
+  const indexes = [2 * part, 2 * part + 1]
+  const textOf = (index: number): string => draft.times[index]?.text ?? ''
   // Half of "2030" is no mistake yet.
-  const errorOf = (edge: 'start' | 'end'): string | undefined =>
-    showAllErrors || (typing === null && draft[edge] !== '')
-      ? read.errors[edge]
+  const errorOf = (index: number): string | undefined =>
+    showAllErrors || (typing === null && textOf(index) !== '')
+      ? read.times[index]?.error
       : undefined
-  const errors = new Set([errorOf('start'), errorOf('end')])
-  const shootingDays = read.offersDayBefore
-    ? [read.startDate, shiftDate(read.startDate, -1)]
-    : []
+
+  function noteTyping(index: number, isTyping: boolean): void {
+    if (isTyping) setTyping(index)
+    else
+      setTimeout(
+        () => setTyping((current) => (current === index ? null : current)),
+        TAP_MS,
+      )
+  }
 
   return (
-    <View className="gap-3">
+    <>
       <View className="flex-row gap-4">
-        {(['start', 'end'] as const).map((edge) => (
+        {indexes.map((index) => (
           <ClockField
-            key={edge}
-            label={edge === 'start' ? 'Start' : 'End'}
-            typed={draft[edge]}
-            error={errorOf(edge)}
-            onChange={(typed) =>
-              onChange({
-                [edge]: typed,
-                ...(edge === 'start' &&
-                  stepsPastMidnight(draft.start, typed) && {
-                    countsForDayBefore: true,
-                  }),
-              })
+            key={index}
+            label={labelOf(index)}
+            typed={textOf(index)}
+            error={errorOf(index)}
+            onChange={(text) =>
+              onEdit((current) => typeTime(current, index, text))
             }
-            onTyping={(isTyping) => {
-              if (isTyping) setTyping(edge)
-              else
-                setTimeout(
-                  () =>
-                    setTyping((current) => (current === edge ? null : current)),
-                  TAP_MS,
-                )
-            }}
+            onStep={(direction) =>
+              onEdit((current) =>
+                stepTime(current, index, direction, new Date()),
+              )
+            }
+            onTyping={(isTyping) => noteTyping(index, isTyping)}
           />
         ))}
       </View>
-      {[...errors].map(
+      {[...new Set(indexes.map(errorOf))].map(
         (message) => message && <FieldError key={message} message={message} />,
       )}
-      <WhichTime
-        label="Which start"
-        time={read.start}
-        onPick={(startOffset) => onChange({ startOffset })}
+      {indexes.map((index) => (
+        <WhichTime
+          key={index}
+          label={`Which ${labelOf(index).toLowerCase()}`}
+          time={read.times[index] ?? {}}
+          onPick={(offset) =>
+            onEdit((current) => pickOffset(current, index, offset))
+          }
+        />
+      ))}
+    </>
+  )
+}
+
+function ShootingDayField({ read, onEdit }: Props): ReactNode {
+  const { startDate } = read
+  return (
+    <Field label={`Shooting day of a call early on ${spellDay(startDate)}`}>
+      <ChipGroup
+        label="Shooting day"
+        choices={[startDate, shiftDate(startDate, -1)].map((date) => ({
+          value: date,
+          label: spellDay(date),
+        }))}
+        value={read.date}
+        onChange={(date) =>
+          onEdit((draft) => ({
+            ...draft,
+            date,
+            countsForDayBefore: date !== startDate,
+          }))
+        }
       />
-      <WhichTime
-        label="Which end"
-        time={read.end}
-        onPick={(endOffset) => onChange({ endOffset })}
-      />
-      {read.shift && <ShiftRemarks {...read.shift} />}
-      {read.offersDayBefore && (
-        <Field
-          label={`Shooting day of a call early on ${spellDay(read.startDate)}`}
-        >
-          <ChipGroup
-            label="Shooting day"
-            choices={shootingDays.map((date) => ({
-              value: date,
-              label: spellDay(date),
-            }))}
-            value={draft.date}
-            onChange={(date) =>
-              onChange({ date, countsForDayBefore: date !== read.startDate })
-            }
+    </Field>
+  )
+}
+
+export function ShiftFields(props: Props): ReactNode {
+  const { draft, read, onEdit } = props
+  const parts = Array.from(
+    { length: draft.times.length / 2 },
+    (_, part) => part,
+  )
+  return (
+    <View className="gap-3">
+      {parts.map((part) => (
+        <PartFields key={part} part={part} {...props} />
+      ))}
+      <View className="flex-row flex-wrap gap-2">
+        {parts.length <= PAUSE_LIMIT && (
+          <Chip
+            icon="add"
+            label={parts.length === 1 ? 'Add a second part' : 'Add a part'}
+            onPress={() => onEdit(addPart)}
           />
-        </Field>
-      )}
+        )}
+        {parts.slice(1).map((part) => (
+          <Chip
+            key={part}
+            icon="close"
+            label={`Remove part ${part + 1}`}
+            onPress={() => onEdit((current) => removePart(current, part))}
+          />
+        ))}
+      </View>
+      {read.shift && <ShiftRemarks {...read.shift} />}
+      {read.offersDayBefore && <ShootingDayField {...props} />}
     </View>
   )
 }

@@ -1,9 +1,10 @@
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
+import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
 import type { Shoot } from '@film-crew/domain/shoots/shoot-contract'
 
-import { ChipGroup } from '@/components/ui/chip.tsx'
+import { Chip, ChipGroup } from '@/components/ui/chip.tsx'
 import { Field } from '@/components/ui/field.tsx'
 import { SelectField } from '@/components/ui/select-field.tsx'
 import { TextBox } from '@/components/ui/text-field.tsx'
@@ -18,6 +19,8 @@ interface Props {
   shoots: readonly Shoot[] | undefined
   /** Latest first. */
   recent: readonly ShootChoice[]
+  /** With no list: whether "Same shoot as my last day" is a choice. */
+  offersSameShoot: boolean
   error?: string
   onChange: (choice: ShootChoice) => void
 }
@@ -29,51 +32,60 @@ function ListedShoots({
   error,
   onChange,
 }: Props): ReactNode {
-  const open = useMemo(
-    () =>
-      shoots
-        .filter(({ active }) => active)
-        .map(({ id, name }) => ({ value: id, label: name })),
-    [shoots],
-  )
+  // A closed shoot stays for those who worked on it lately.
+  const isRecent = (id: string): boolean =>
+    recent.some((shoot) => shoot.id === id)
+  const listed = shoots
+    .filter(({ id, active }) => active || isRecent(id))
+    .map(({ id, name, active }) => ({
+      value: id,
+      label: active ? name : `${name} (closed)`,
+    }))
   const chips = recent
-    .flatMap(({ id }) => open.filter(({ value }) => value === id))
+    .flatMap(({ id }) => listed.filter(({ value }) => value === id))
     .slice(0, RECENT_CHIPS)
-  // A closed shoot, or one that the server has yet to find, still has to show.
-  const choices =
-    choice && !open.some(({ value }) => value === choice.id)
-      ? [{ value: shootKey(choice), label: choice.name }, ...open]
-      : open
+  const chosen = choice && shootKey(choice)
+  // An older shoot, or one that the server has yet to find, still has to show.
+  const withChosen = (choices: typeof listed): typeof listed =>
+    choice && !choices.some(({ value }) => value === chosen)
+      ? [...choices, { value: shootKey(choice), label: choice.name }]
+      : choices
 
   function pick(value: string): void {
     const shoot = shoots.find(({ id }) => id === value)
     if (shoot) onChange({ kind: 'listed', id: shoot.id, name: shoot.name })
   }
 
+  const chipsWithOther = (openList: () => void): ReactNode => (
+    <View className="flex-row flex-wrap gap-2">
+      <View className="max-w-full">
+        <ChipGroup
+          label="Recent shoots"
+          choices={withChosen(chips)}
+          value={chosen}
+          onChange={pick}
+        />
+      </View>
+      <Chip icon="chevron-down" label="Other shoot" onPress={openList} />
+    </View>
+  )
   return (
     <SelectField
       label="Shoot"
       placeholder="Choose the shoot"
-      choices={choices}
-      value={choice && shootKey(choice)}
+      choices={withChosen(listed)}
+      value={chosen}
       error={error}
       onChange={pick}
-    >
-      {chips.length > 0 && (
-        <ChipGroup
-          label="Recent shoots"
-          choices={chips}
-          value={choice?.id}
-          onChange={pick}
-        />
-      )}
-    </SelectField>
+      trigger={chips.length > 0 ? chipsWithOther : undefined}
+    />
   )
 }
 
 function UnlistedShoots({
   choice,
   recent,
+  offersSameShoot,
   error,
   onChange,
   typing,
@@ -83,7 +95,7 @@ function UnlistedShoots({
   onTyping: (typing: boolean) => void
 }): ReactNode {
   const offered = [
-    SAME_AS_LAST,
+    ...(offersSameShoot ? [SAME_AS_LAST] : []),
     ...recent.filter(({ kind }) => kind !== 'last'),
   ]
   const isTyped =

@@ -114,7 +114,7 @@ export function totalsByShoot(days: readonly CountedDay[]): ShootTotal[] {
 }
 
 export function sumOf<TKey extends string>(
-  rows: readonly Record<TKey, number | null>[],
+  rows: readonly Record<TKey, number | null | undefined>[],
   key: TKey,
 ): number {
   return rows.reduce((sum, row) => sum + (row[key] ?? 0), 0)

@@ -1,0 +1,295 @@
+import fc from 'fast-check'
+import { afterEach, beforeEach, expect, test, vi } from 'vitest'
+
+import { spellShift, workedIn } from '@film-crew/domain/hours/figures'
+import { deviceStamp, laterBy } from '@film-crew/domain/hours/stamp'
+
+import { SHOOT, draftOf, logged, timesOf } from '../../testing/day-fixtures.ts'
+import { pickDate } from './day-draft.ts'
+import { checkDay, correctionOfDay, payloadOfDay } from './day-form.ts'
+import { openNewDay, openRetry, openToday } from './day-opening.ts'
+import { nextQuestion } from './save-questions.ts'
+import type { DayDraft } from './day-draft.ts'
+import type { DayFormState } from './day-form.ts'
+import type { LoggedDay } from './logged-days.ts'
+
+beforeEach(() => vi.stubEnv('TZ', 'Europe/Madrid'))
+afterEach(() => vi.unstubAllEnvs())
+
+/** May 2026, whose 4th is a Monday. */
+const at = (day: number, clock: string) => `2026-05-0${day}T${clock}:00+02:00`
+const shoot = (id: string, active = true) => ({
+  id,
+  name: id,
+  standardDayHours: 10,
+  minTurnaroundHours: 12,
+  active,
+})
+
+function phone(
+  now: string,
+  days: LoggedDay[],
+  shoots = [shoot('a'), shoot('b')],
+) {
+  const context = { now: new Date(now), days, shoots, newId: () => 'new' }
+  const question = (form: DayFormState) => nextQuestion(form, context)
+  return {
+    context,
+    question,
+    payload: (form: DayFormState) =>
+      payloadOfDay(form, checkDay(form, context)),
+    answer: (form: DayFormState, label: RegExp) =>
+      question(form)!.answers.find((one) => label.test(one.label))!.form,
+  }
+}
+
+const edited = (form: DayFormState, changes: Partial<DayDraft>) => ({
+  ...form,
+  draft: { ...form.draft, ...changes },
+})
+const retyped = (form: DayFormState, ...texts: string[]) =>
+  edited(form, { times: timesOf(...texts) })
+
+test('the date follows the times, and not the last day', () => {
+  const { context, question, payload } = phone(at(4, '15:10'), [
+    logged(at(1, '16:00'), at(2, '02:00')),
+  ])
+  const form = retyped(openToday(context), '7', '15')
+  expect(question(form)).toBeUndefined()
+  expect(payload(form)).toMatchObject({ date: '2026-05-04', base: undefined })
+})
+
+test.each([
+  ['00:59', '2026-05-04'],
+  ['01:00', '2026-05-03'],
+  ['08:00', '2026-05-03'],
+  ['08:01', '2026-05-04'],
+])('at %s, 16:00–02:00 is on %s', (clock, date) => {
+  const { context, payload } = phone(at(4, clock), [
+    logged(at(1, '16:00'), at(2, '02:00')),
+  ])
+  expect(payload(openToday(context))?.date).toBe(date)
+})
+
+test('before a usual start it is today, with a question that offers yesterday', () => {
+  const { context, question, payload, answer } = phone(at(4, '07:50'), [
+    logged(at(1, '08:00'), at(1, '20:30')),
+  ])
+  const form = openToday(context)
+  expect(payload(form)?.date).toBe('2026-05-04')
+  expect(question(form)?.topic).toBe('future-end')
+  expect(payload(answer(form, /yesterday/))?.date).toBe('2026-05-03')
+})
+
+test('"Log today" never opens yesterday for correction, and offers today', () => {
+  const tuesday = logged(at(5, '16:00'), at(5, '23:30'))
+  const afternoon = phone(at(6, '15:30'), [tuesday])
+  expect(afternoon.payload(openToday(afternoon.context))).toMatchObject({
+    id: 'new',
+    date: '2026-05-06',
+  })
+
+  const { context, payload, answer } = phone(at(6, '03:00'), [tuesday])
+  const form = openToday(context)
+  expect(payload(form)).toBeNull()
+  expect(payload(answer(form, /^Log Wed/))).toMatchObject({
+    id: 'new',
+    date: '2026-05-06',
+  })
+  expect(payload(answer(form, /^Correct/))).toMatchObject({
+    id: tuesday.id,
+    base: { endAt: tuesday.endAt },
+  })
+})
+
+test('a new date for a logged day moves it or keeps both, as asked', () => {
+  const tuesday = logged(at(5, '16:00'), at(5, '23:30'))
+  const { payload, answer } = phone(at(7, '12:00'), [tuesday])
+  const opened = correctionOfDay(tuesday)
+  const form = { ...opened, draft: pickDate(opened.draft, '2026-05-06') }
+  expect(payload(answer(form, /^Keep both/))).toMatchObject({
+    id: 'new',
+    date: '2026-05-06',
+    base: undefined,
+  })
+  expect(payload(answer(form, /^Move/))).toMatchObject({
+    id: tuesday.id,
+    date: '2026-05-06',
+    base: { date: '2026-05-05' },
+  })
+})
+
+test('"counts for the day before", a split and a note are not inherited', () => {
+  const night = logged(at(6, '00:30'), at(6, '04:00'), {
+    date: '2026-05-05',
+    note: 'Rain',
+    pauses: [{ startAt: at(6, '02:00'), endAt: at(6, '03:00') }],
+  })
+  const { context, payload } = phone(at(6, '15:10'), [night])
+  expect(openToday(context).draft.times).toHaveLength(2)
+  for (const form of [openToday(context), openNewDay('2026-05-06', context)])
+    expect(payload(retyped(form, '530', '15'))).toMatchObject({
+      date: '2026-05-06',
+      startAt: at(6, '05:30'),
+      note: '',
+    })
+})
+
+test('a shoot that the person has not worked on is never picked', () => {
+  const proposed = (days: LoggedDay[], shoots: ReturnType<typeof shoot>[]) =>
+    openToday(phone(at(6, '20:00'), days, shoots).context).draft.shoot
+  const days = [logged(at(5, '08:00'), at(5, '20:00'))]
+  expect(proposed(days, [shoot('a', false), shoot('b')])).toBeNull()
+  expect(proposed([], [shoot('b')])).toBeNull()
+  expect(proposed(days, [shoot('a'), shoot('b')])).toEqual(SHOOT)
+})
+
+test('a second block becomes a second part, from the logged day or a new one', () => {
+  const morning = logged(at(6, '07:00'), at(6, '11:00'), { mealMinutes: 30 })
+  const { context, question, payload, answer } = phone(at(6, '23:00'), [
+    morning,
+  ])
+  for (const opened of [openToday(context), openNewDay(null, context)]) {
+    const form = answer(retyped(opened, '17', '23'), /second part/)
+    expect(question(form)).toBeUndefined()
+    expect(payload(form)).toMatchObject({
+      id: morning.id,
+      base: { endAt: morning.endAt },
+    })
+    expect(spellShift(payload(form)!)).toBe('07:00–11:00, 17:00–23:00')
+    expect(workedIn(payload(form)!)).toBe(570)
+  }
+  const withTimes = (...texts: string[]) =>
+    retyped(openNewDay(null, context), ...texts)
+  expect(
+    spellShift(payload(answer(withTimes('11', '15'), /second part/))!),
+  ).toBe('07:00–15:00')
+  expect(question(withTimes('10', '15'))?.answers).toMatchObject([
+    { label: 'Correct that day' },
+  ])
+
+  const elsewhere = edited(retyped(openToday(context), '17', '23'), {
+    shoot: { ...SHOOT, id: 'b' },
+  })
+  expect(payload(answer(elsewhere, /^Keep both/))).toMatchObject({
+    id: 'new',
+    shootId: 'b',
+  })
+})
+
+test('9 and 6 is asked about, and 16 hours is not', () => {
+  const { question, payload, answer } = phone(at(6, '18:10'), [])
+  const form = {
+    id: 'new',
+    isCorrection: false,
+    draft: draftOf(null, ['9', '6']),
+  }
+  expect(question(form)?.topic).toBe('long')
+  expect(payload(answer(form, /18:00/))?.endAt).toBe(at(6, '18:00'))
+  expect(question(retyped(form, '2', '18'))).toBeUndefined()
+})
+
+test('"Correct that day" from another time zone keeps the day’s offset', () => {
+  vi.stubEnv('TZ', 'America/Los_Angeles')
+  const { context, payload, answer } = phone(at(7, '12:00'), [
+    logged(at(4, '08:00'), at(4, '18:00')),
+  ])
+  const form = retyped(openNewDay('2026-05-04', context), '8', '19')
+  expect(payload(answer(form, /^Correct/))).toMatchObject({
+    startAt: at(4, '08:00'),
+    endAt: at(4, '19:00'),
+  })
+})
+
+test('a retried entry keeps its base, and a lost "same shoot" asks even with no list', () => {
+  const { context } = phone(at(7, '12:00'), [])
+  const payload = {
+    id: 'x',
+    startAt: at(4, '08:00'),
+    endAt: at(4, '18:00'),
+    mealMinutes: 0,
+    sameShootAsLast: true,
+    base: { note: 'Old' },
+  }
+  const entry = {
+    type: 'workday.save',
+    payload,
+    failure: { code: 'no_earlier_day' },
+  }
+  expect(
+    openRetry(entry as never, { ...context, shoots: undefined }),
+  ).toMatchObject({
+    id: 'x',
+    base: payload.base,
+    draft: { shoot: null },
+    needsNamedShoot: true,
+  })
+})
+
+test('at any hour, two taps save a day only at its wrap, and otherwise ask', () => {
+  // A usual day, and those on which the clocks change.
+  const midnights = [
+    '2026-05-07T00:00+02:00',
+    '2026-03-29T00:00+01:00',
+    '2026-10-25T00:00+02:00',
+  ]
+  const shapes = fc.record({
+    midnight: fc.constantFrom(...midnights.map(Date.parse)),
+    minute: fc.nat(59),
+    daysAgo: fc.integer({ min: 1, max: 4 }),
+    startQuarter: fc.nat(95),
+    quarters: fc.integer({ min: 3, max: 96 }),
+    isSplit: fc.boolean(),
+    countsForDayBefore: fc.boolean(),
+  })
+  let saved = 0
+  fc.assert(
+    fc.property(shapes, (shape) => {
+      const startMs =
+        shape.midnight +
+        (shape.startQuarter * 15 - shape.daysAgo * 1440) * 60_000
+      const startAt = deviceStamp(startMs)
+      const isNight = shape.countsForDayBefore && shape.startQuarter < 20
+      const last = logged(
+        startAt,
+        deviceStamp(startMs + shape.quarters * 900_000),
+        {
+          date: laterBy(startAt, isNight ? -1440 : 0).slice(0, 10),
+          pauses: shape.isSplit
+            ? [{ startAt: laterBy(startAt, 15), endAt: laterBy(startAt, 30) }]
+            : [],
+        },
+      )
+      for (let hour = 0; hour < 24; hour++) {
+        const nowMs = shape.midnight + (hour * 60 + shape.minute) * 60_000
+        const { context, question, payload } = phone(deviceStamp(nowMs), [last])
+        const form = openToday(context)
+        const day = question(form) ? null : payload(form)
+        if (!day) continue
+        saved += 1
+        const minutesAgo = (nowMs - Date.parse(day.endAt)) / 60_000
+        expect(day.id).toBe('new')
+        expect(minutesAgo).toBeLessThanOrEqual(360)
+        expect(minutesAgo).toBeGreaterThanOrEqual(-60)
+      }
+    }),
+    { seed: 9, numRuns: 300 },
+  )
+  expect(saved).toBeGreaterThan(1000)
+})
+
+test('a usual day takes two taps from an hour before its wrap until six hours after', () => {
+  for (let start = 0; start < 24; start++) {
+    const startAt = laterBy(at(1, '00:00'), start * 60)
+    const last = logged(startAt, laterBy(startAt, 12 * 60))
+    for (const minutes of [-60, 0, 360]) {
+      const { context, question, payload } = phone(
+        laterBy(last.endAt, 3 * 1440 + minutes),
+        [last],
+      )
+      const form = openToday(context)
+      expect(question(form)).toBeUndefined()
+      expect(payload(form)?.startAt).toBe(laterBy(startAt, 3 * 1440))
+    }
+  }
+})
