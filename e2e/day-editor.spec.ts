@@ -38,7 +38,7 @@ test('the date follows the times, and the editor asks about a shoot, a length an
   await chip(page, 'Marea Baja (closed)').click()
   await expect(shown(page, /Marea Baja/)).toHaveCount(1)
   await button(page, 'Save').click()
-  await expect(shown(page, 'Was it 18:00 hours long?')).toBeVisible()
+  await expect(shown(page, 'A shift of 18:00?')).toBeVisible()
   await button(page, 'It ended at 15:00').click()
   await button(page, 'Save').click()
 
@@ -48,17 +48,15 @@ test('the date follows the times, and the editor asks about a shoot, a length an
   await button(page, 'Save for Mon 4 May').click()
   await expectAccessible(page, 'editor-move')
   await button(page, 'Keep both').click()
-  await expect
-    .poll(days)
-    .toMatchObject([
-      { date: '2026-05-04' },
-      { date: '2026-05-05', correctedAt: null },
-      {
-        date: '2026-05-07',
-        endAt: '2026-05-07T15:00:00+02:00',
-        shootName: 'Marea Baja',
-      },
-    ])
+  await expect.poll(days).toMatchObject([
+    { date: '2026-05-04' },
+    { date: '2026-05-05', correctedAt: null },
+    {
+      date: '2026-05-07',
+      endAt: '2026-05-07T15:00:00+02:00',
+      shootName: 'Marea Baja',
+    },
+  ])
 })
 
 test('a second block is a second part, in the editor and from the failed list', async ({
@@ -94,12 +92,12 @@ test('a second block is a second part, in the editor and from the failed list', 
   await saveButton(page).click()
   await reconnect()
   await page.goto('/hours')
-  await expect(shown(page, /Not saved: Already logged/)).toBeVisible()
+  await expect(button(page, /Not saved: Already logged/)).toBeVisible()
   await expect(figure(page, 'Worked 14:30')).toBeVisible()
   await page.getByRole('tab', { name: 'Month' }).click()
   await button(page, 'Share timesheet').click()
   await expect(
-    shown(page, /will be missing:\sTue 5 May, 15:00–22:00/),
+    shown(page, /may be missing:\sTue 5 May, 15:00–22:00/),
   ).toBeVisible()
   await expectAccessible(page, 'share-incomplete')
   await button(page, 'Cancel').click()
@@ -146,7 +144,7 @@ test('a late note undoes no correction, and a late delete is refused', async ({
   await page.unrouteAll()
   await page.reload()
 
-  await expect(shown(page, /Not saved: Times/)).toBeVisible()
+  await expect(button(page, /^Delete a day.*Not saved: .*21:30/)).toBeVisible()
   expect(await days()).toMatchObject([
     { endAt: '2026-05-04T21:30:00+02:00', note: 'Rain' },
     { endAt: '2026-05-05T21:30:00+02:00' },

@@ -13,6 +13,7 @@ import {
   spellRange,
   weekOf,
   weekRange,
+  weeksOfRange,
 } from '@film-crew/domain/calendar'
 
 import { Page } from '@/components/layout/page.tsx'
@@ -23,6 +24,7 @@ import { Text } from '@/components/ui/text.tsx'
 import { usePalette } from '@/lib/palette.ts'
 import { useSignedIn } from '@/lib/session/use-session.ts'
 import { useNow } from '@/lib/use-now.ts'
+import { useRead } from '@/lib/use-read.ts'
 import { PeriodTotals } from './period-totals.tsx'
 import { justSavedDay, useWeekDays } from './use-logged-days.ts'
 import { useShareTimesheet } from './use-share-timesheet.ts'
@@ -71,12 +73,24 @@ export function HoursScreen(): ReactNode {
   )
   const isPresent =
     period === 'shoot' || (today >= range.from && today <= range.to)
-  const { days } = useWeekDays(week)
-  const freeDate =
-    period === 'week' && range.to < today
-      ? datesOfWeek(week).find((one) => !days.some((day) => day.date === one))
-      : undefined
   const month = period === 'month' ? range : undefined
+  const weekDays = useWeekDays(week).days
+  const monthDates = useRead('workdayTotals', monthRange(date), {
+    enabled: month !== undefined,
+  }).data?.dates
+  const logged = month ? (monthDates ?? []) : weekDays
+  // In a past period, + opens its first free date.
+  const freeDate =
+    period !== 'shoot' && range.to < today
+      ? weeksOfRange(range)
+          .flatMap(datesOfWeek)
+          .find(
+            (one) =>
+              one >= range.from &&
+              one <= range.to &&
+              !logged.some((day) => day.date === one),
+          )
+      : undefined
   const refresh = (): Promise<void> => queries.invalidateQueries()
 
   function openWeek(dateInWeek: string): void {

@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { foldText } from '@film-crew/domain/text'
 import type { TimesheetQuery } from '@film-crew/domain/hours/hours-contract'
 
-import { explainUnsent, unsentWithin } from '@/lib/hours/unsent-days.ts'
+import { explainMissing, unsentWithin } from '@/lib/hours/unsent-days.ts'
 import { announceProblem, ask } from '@/lib/prompts.ts'
 import { useSignedIn } from '@/lib/session/use-session.ts'
 import { shareFile } from '@/lib/share-file'
@@ -26,7 +26,7 @@ export function useShareTimesheet(): TimesheetSharing {
 
   const share: TimesheetSharing['share'] = async (query, title) => {
     if (isPreparing) return
-    const missing = explainUnsent(unsentWithin(entries, query))
+    const missing = explainMissing(unsentWithin(entries, query))
     const format = await ask({
       title: missing ? 'Share an incomplete timesheet?' : 'Share timesheet',
       message: missing ? `${title}. ${missing}` : title,

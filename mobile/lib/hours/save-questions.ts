@@ -132,7 +132,7 @@ const askAboutMove: Asker = (form, { date, shift }, context) => {
   return {
     topic: 'move',
     title: overlaps ? 'Move this day?' : 'Move this day, or keep both?',
-    message: `${spellDay(saved.date)}, ${spellShift(saved)} is logged. Moving it leaves that date without it.`,
+    message: `${spellDay(saved.date)}, ${spellShift(saved)} is already logged.`,
     answers: [
       ...(overlaps ? [] : [saving('Keep both', keepingBoth(form, context))]),
       saving(`Move it to ${spellDay(date)}`, form),
@@ -149,7 +149,7 @@ const askAboutLength: Asker = (form, { shift }) => {
     !shift.pauses?.length && minutesIntoDayOf(shift.endAt) < HALF_DAY_MINUTES
   return {
     topic: 'long',
-    title: `Was it ${spellDuration(minutes)} hours long?`,
+    title: `A shift of ${spellDuration(minutes)}?`,
     message: `It runs from ${clockOfStamp(shift.startAt)} to ${clockOfStamp(shift.endAt)} on ${spellDay(dateOfStamp(shift.endAt))}.`,
     answers: [
       saving('Yes, save it', form),

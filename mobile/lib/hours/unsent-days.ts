@@ -3,6 +3,7 @@ import { counted } from '@film-crew/domain/text'
 import type { DateRange } from '@film-crew/domain/calendar'
 
 import { countsAsState } from '../queue/entry-states.ts'
+import { explainUnsent } from '../queue/entry-texts.ts'
 import { describeEntry } from '../queue/queue-entry.ts'
 import type { DayEntry } from './logged-days.ts'
 
@@ -32,15 +33,14 @@ export function unsentWithin(
 }
 
 /** What to say before a period is shared. Null when the timesheet will be whole. */
-export function explainUnsent(entries: readonly DayEntry[]): string | null {
+export function explainMissing(entries: readonly DayEntry[]): string | null {
   const stopped = entries.filter((entry) => !countsAsState(entry))
   const waiting = entries.length - stopped.length
   const lines = [
     ...stopped
       .slice(0, NAMED_ENTRIES)
       .map(
-        (entry) =>
-          `${describeEntry(entry)}: ${entry.failure?.message ?? 'Waiting for a failed entry'}`,
+        (entry) => `${describeEntry(entry)}. ${explainUnsent(entry, entries)}`,
       ),
     stopped.length > NAMED_ENTRIES &&
       counted(
@@ -56,6 +56,6 @@ export function explainUnsent(entries: readonly DayEntry[]): string | null {
       ),
   ].filter(Boolean)
   return lines.length > 0
-    ? ['The timesheet will be missing:', ...lines].join('\n')
+    ? ['The timesheet may be missing:', ...lines].join('\n')
     : null
 }

@@ -57,6 +57,8 @@ export function ClockField({
     <Field label={label} className="flex-1">
       <TextBox
         large
+        // All of the width goes to the digits, which large text needs.
+        style={{ paddingLeft: 0, paddingRight: 0, textAlign: 'center' }}
         label={label}
         value={typed}
         error={error}

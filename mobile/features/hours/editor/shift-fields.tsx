@@ -103,7 +103,7 @@ function labelOf(index: number): string {
     index % 2 === 0 ? 'Start' : 'End',
     Math.floor(index / 2),
   ]
-  return part === 0 ? edge : `${edge} of part ${part + 1}`
+  return part === 0 ? edge : `${edge} ${part + 1}`
 }
 
 function PartFields({
@@ -203,6 +203,8 @@ export function ShiftFields(props: Props): ReactNode {
       {parts.map((part) => (
         <PartFields key={part} part={part} {...props} />
       ))}
+      {read.shift && <ShiftRemarks {...read.shift} />}
+      {read.offersDayBefore && <ShootingDayField {...props} />}
       <View className="flex-row flex-wrap gap-2">
         {parts.length <= PAUSE_LIMIT && (
           <Chip
@@ -220,8 +222,6 @@ export function ShiftFields(props: Props): ReactNode {
           />
         ))}
       </View>
-      {read.shift && <ShiftRemarks {...read.shift} />}
-      {read.offersDayBefore && <ShootingDayField {...props} />}
     </View>
   )
 }
