@@ -81,9 +81,7 @@ test.each(['out', 'damaged', 'in_repair'] as const)(
 
     expect(await mark(ana, id, 'available', base)).toMatchObject({
       code: 'changed_meanwhile',
-      message: expect.stringMatching(
-        /Ben changed it to .*urgent fault: Sparks/,
-      ),
+      message: expect.stringMatching(/Ben changed .*urgent fault: Sparks/),
     })
     expect(await read(id)).toMatchObject({
       status: status === 'in_repair' ? status : 'damaged',

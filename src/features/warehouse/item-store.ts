@@ -13,7 +13,7 @@ export type StoredItem = Omit<Item, 'photoIds' | 'openFault'>
 export type NewItem = typeof item.$inferInsert
 
 /** Small enough that phones' requests get their turns in between. */
-const BATCH = 2000
+const BATCH = 500
 
 const itemColumns = {
   ...getTableColumns(item),
@@ -88,14 +88,43 @@ export interface ShootPart {
   subprojectId?: string
 }
 
-const isOnShoot = ({ shootId, subprojectId }: ShootPart): SQL | undefined =>
-  and(
-    eq(item.shootId, shootId),
-    subprojectId ? eq(item.subprojectId, subprojectId) : undefined,
-  )
+function selectShootPage(
+  db: Db,
+  { shootId, subprojectId }: ShootPart,
+  afterCode: string,
+  limit: number,
+  where?: SQL,
+): Promise<Piece[]> {
+  return db
+    .select(pieceColumns)
+    .from(item)
+    .where(
+      and(
+        eq(item.shootId, shootId),
+        subprojectId ? eq(item.subprojectId, subprojectId) : undefined,
+        gt(item.code, afterCode),
+        where,
+      ),
+    )
+    .orderBy(asc(item.code))
+    .limit(limit)
+}
 
-export function selectPiecesOfShoot(db: Db, part: ShootPart): Promise<Piece[]> {
-  return selectPieces(db, isOnShoot(part))
+export async function selectPiecesOfShoot(
+  db: Db,
+  part: ShootPart,
+): Promise<Piece[]> {
+  const pieces: Piece[] = []
+  for (;;) {
+    const page = await selectShootPage(
+      db,
+      part,
+      pieces.at(-1)?.code ?? '',
+      BATCH,
+    )
+    pieces.push(...page)
+    if (page.length < BATCH) return pieces
+  }
 }
 
 /** Unmeasured items, and the boxes and groups that may hold some. */
@@ -106,18 +135,8 @@ export function selectPiecesToMeasure(
   limit: number,
 ): Promise<Piece[]> {
   const { kind, lengthCm, widthCm, heightCm, weightKg } = item
-  return db
-    .select(pieceColumns)
-    .from(item)
-    .where(
-      and(
-        isOnShoot(part),
-        gt(item.code, afterCode),
-        sql`(${kind} <> 'item' or num_nulls(${lengthCm}, ${widthCm}, ${heightCm}, ${weightKg}) > 0)`,
-      ),
-    )
-    .orderBy(asc(item.code))
-    .limit(limit)
+  const mayNeedWork = sql`(${kind} <> 'item' or num_nulls(${lengthCm}, ${widthCm}, ${heightCm}, ${weightKg}) > 0)`
+  return selectShootPage(db, part, afterCode, limit, mayNeedWork)
 }
 
 /** Follows a link from level to level. */

@@ -4,6 +4,7 @@ import { beforeAll, expect, test } from 'vitest'
 import { stepsOfRun } from '@film-crew/domain/warehouse/measuring-run'
 
 import { listSubprojects } from '#/features/shoots/shoot-service.ts'
+import { item } from '#/db/schema/warehouse.ts'
 import { serverForFile } from '#/testing/test-server.ts'
 import type { TestPerson } from '#/testing/test-server.ts'
 import { addItem, requireItem } from './gear-service.ts'
@@ -78,6 +79,23 @@ test('a run in parts meets what the whole run does, and passes over finished box
   }
   expect(parts).toEqual([['Lens', 'Lamp'], ['Stand']])
   expect(parts.flat()).toEqual(await steps(shootId))
+})
+
+test('with no limit, a run of thousands comes whole and in order', async () => {
+  const { id: shootId } = await server.addShoot()
+  const parentId = await stock('Case', { kind: 'box', shootId })
+  const names = Array.from({ length: 2100 }, (_, index) => `N${1000 + index}`)
+  await server
+    .scope()
+    .db.insert(item)
+    .values(
+      names.map((name, index) => ({
+        name,
+        code: name,
+        ...(index < 600 ? { parentId } : { shootId }),
+      })),
+    )
+  expect(await steps(shootId)).toEqual(['Case', ...names])
 })
 
 test('figures are stored as given, up to their limits', async () => {

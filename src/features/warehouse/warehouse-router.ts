@@ -21,7 +21,8 @@ import {
   searchItems,
 } from './inventory-service.ts'
 import { setItemStatus } from './gear-service.ts'
-import { readMeasuringRun, saveMeasurement } from './measuring-service.ts'
+import { addMeasuringRoute } from './measuring-router.ts'
+import { saveMeasurement } from './measuring-service.ts'
 
 export const warehouseOpHandlers = {
   'item.status': { lock: lockAndReadItem, apply: setItemStatus },
@@ -43,7 +44,7 @@ export function addWarehouseRoutes(api: Api): void {
   serveRead(api, 'items', searchItems)
   serveRead(api, 'itemByCode', readItemByCode)
   serveRead(api, 'item', readItem)
-  serveRead(api, 'measuringRun', readMeasuringRun)
+  addMeasuringRoute(api)
   serveRead(api, 'devices', async (scope) => ({
     devices: await listDevices(scope),
   }))
