@@ -133,6 +133,7 @@ async function drawPerson(
 }
 
 export async function timesheetPdf(sheet: Timesheet): Promise<Buffer> {
+  const pace = createPacer()
   const pdf = createPdf({
     size: 'A4',
     layout: 'landscape',
@@ -146,7 +147,12 @@ export async function timesheetPdf(sheet: Timesheet): Promise<Buffer> {
   })
   const people =
     sheet.people.length > 0 ? sheet.people : [{ name: '', email: '', days: [] }]
-  const pace = createPacer()
+  // A font's first use is slow, so each gets a step of its own.
+  for (const font of ['regular', 'strong']) {
+    await pace()
+    pdf.font(font).widthOfString('Timesheet')
+  }
+  await pace()
   for (const person of people) await drawPerson(pdf, sheet, person, pace)
   pdf.end()
   return buffer(pdf)
