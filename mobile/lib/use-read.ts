@@ -7,6 +7,7 @@ import { useFocusEffect } from 'expo-router'
 import { useCallback, useEffect, useRef, useState } from 'react'
 import type { UseQueryResult } from '@tanstack/react-query'
 
+import { UpdateNeededError } from '@film-crew/api-client'
 import { RefusalError } from '@film-crew/domain/refusal'
 import type { ReadInput, ReadName, ReadReply } from '@film-crew/domain/reads'
 
@@ -20,7 +21,8 @@ export interface Reading<TData> {
   remembered: TData | undefined
   /** When `remembered` was read. */
   readAt: number
-  refusal: RefusalError | null
+  /** Why the server's answer can't be shown. */
+  refusal: (Error & { status?: number }) | null
   reload: () => Promise<unknown>
 }
 
@@ -49,7 +51,9 @@ function useReading<TData>(query: QueryView<TData>): Reading<TData> {
         void latest.current.refetch({ cancelRefetch: false })
     }, []),
   )
-  const refusal = query.error instanceof RefusalError ? query.error : null
+  const { error } = query
+  const refusal =
+ error instanceof RefusalError || error instanceof UpdateNeededError ? error : null
   // By the times too, since a retry clears the error while it is under way.
   const failed =
     query.error !== null || query.errorUpdatedAt > query.dataUpdatedAt

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { PERMISSIONS } from '@film-crew/domain/access'
+import { userSchema } from '@film-crew/domain/accounts/account-contract'
 
 import { readVault, writeVault } from './session-vault'
 
@@ -8,7 +8,7 @@ import { readVault, writeVault } from './session-vault'
 const storedSessionSchema = z.object({
   token: z.string().nullable(),
   userId: z.string(),
-  permissions: z.array(z.enum(PERMISSIONS)),
+  permissions: userSchema.shape.permissions,
   serverUrl: z.string(),
   installationId: z.string(),
   biometric: z.boolean(),

@@ -29,6 +29,14 @@ export class NoConnectionError extends Error {
   }
 }
 
+/** Our server answered in a form that this release of the app can't use. */
+export class UpdateNeededError extends Error {
+  constructor() {
+    super('Update the app. The server is newer than it.')
+    this.name = 'UpdateNeededError'
+  }
+}
+
 export interface ApiTarget {
   baseUrl: string
   token?: string
@@ -70,8 +78,7 @@ function jsonAs<TSchema extends z.ZodType>(
 ): (response: Response) => Promise<z.output<TSchema>> {
   return async (response) => {
     const parsed = schema.safeParse(await response.json())
-    if (!parsed.success)
-      throw new NoConnectionError('The server’s answer could not be read')
+    if (!parsed.success) throw new UpdateNeededError()
     return parsed.data
   }
 }
@@ -79,8 +86,9 @@ function jsonAs<TSchema extends z.ZodType>(
 export function createApiClient(target: ApiTarget): ApiClient {
   async function failureOf(response: Response): Promise<Error> {
     if (!REFUSAL_STATUSES.includes(response.status)) {
+      const told = refusalBodySchema.safeParse(await response.json()).data
       return new NoConnectionError(
-        `The server had a problem (${response.status})`,
+        told?.message ?? `The server had a problem (${response.status})`,
       )
     }
     const { code, message, recordId, clashes } =
@@ -125,9 +133,10 @@ export function createApiClient(target: ApiTarget): ApiClient {
       if (!response.ok) throw await failureOf(response)
       return await readReply(response)
     } catch (error) {
-      if (error instanceof RefusalError || error instanceof NoConnectionError)
-        throw error
-      throw new NoConnectionError()
+      const isKnown = [RefusalError, NoConnectionError, UpdateNeededError].some(
+        (kind) => error instanceof kind,
+      )
+      throw isKnown ? error : new NoConnectionError()
     } finally {
       clearTimeout(timer)
     }

@@ -47,3 +47,16 @@ export const weekField = z
     /^(19|20|21)\d\d-W(0[1-9]|[1-4]\d|5[0-3])$/,
     'Must be a week such as 2027-W02',
   )
+
+/** A list in a reply whose kinds a later server may add to. An app skips those that it doesn't know. */
+export function listOfKnown<TSchema extends z.ZodType>(
+  schema: TSchema,
+): z.ZodType<z.output<TSchema>[]> {
+  return z.preprocess(
+    (list) =>
+      Array.isArray(list)
+        ? list.filter((one) => schema.safeParse(one).success)
+        : list,
+    z.array(schema),
+  )
+}

@@ -2,13 +2,14 @@ import { z } from 'zod'
 
 import { PERMISSIONS } from '../access.ts'
 import { defineOp } from '../contract.ts'
+import { listOfKnown } from '../fields.ts'
 import type { ReadDefinition } from '../contract.ts'
 
 export const userSchema = z.object({
   id: z.string(),
   name: z.string(),
   email: z.string(),
-  permissions: z.array(z.enum(PERMISSIONS)),
+  permissions: listOfKnown(z.enum(PERMISSIONS)),
   biometricOffered: z.boolean(),
 })
 export type User = z.infer<typeof userSchema>

@@ -8,6 +8,7 @@ import {
   dateField,
   idField,
   instantField,
+  listOfKnown,
   textField,
   weekField,
 } from '../fields.ts'
@@ -49,7 +50,7 @@ const historyQuerySchema = z.object({
 export type HistoryQuery = z.infer<typeof historyQuerySchema>
 
 const historyPageSchema = z.object({
-  history: z.array(historyEntrySchema),
+  history: listOfKnown(historyEntrySchema),
   nextCursor: z.string().nullable(),
 })
 export type HistoryPage = z.infer<typeof historyPageSchema>
@@ -70,8 +71,8 @@ export const fleetReads = {
     input: historyQuerySchema,
     reply: historyPageSchema.extend({
       vehicle: vehicleSchema.extend({ photoIds: z.array(z.string()) }),
-      documents: z.array(documentSchema),
-      openFaults: z.array(faultSchema),
+      documents: listOfKnown(documentSchema),
+      openFaults: listOfKnown(faultSchema),
       today: z.string(),
     }),
   },
@@ -87,14 +88,14 @@ export const fleetReads = {
     summary: "All of a vehicle's documents, latest expiry first",
     access,
     input: z.object({ id: idField }),
-    reply: z.object({ documents: z.array(documentSchema) }),
+    reply: z.object({ documents: listOfKnown(documentSchema) }),
   },
   vehicleTrips: {
     path: '/vehicles/{id}/trips',
     summary: 'Who had a vehicle on a date: the trips that touch that day',
     access,
     input: z.object({ id: idField, date: dateField }),
-    reply: z.object({ trips: z.array(historyEntrySchema) }),
+    reply: z.object({ trips: listOfKnown(historyEntrySchema) }),
   },
   vehicleDistance: {
     path: '/vehicles/{id}/distance',

@@ -5,6 +5,7 @@ import {
   NAME_LIMIT,
   dateField,
   idField,
+  listOfKnown,
   nameField,
   textField,
 } from '../fields.ts'
@@ -145,8 +146,8 @@ export const vehicleSchema = z.object({
   nextBooking: bookingSchema.nullable(),
   /** 0 until there is a reading. */
   odometerKm: z.number(),
-  documents: z.array(documentSchema),
-  notRequired: z.array(z.enum(DOCUMENT_KINDS)),
+  documents: listOfKnown(documentSchema),
+  notRequired: listOfKnown(z.enum(DOCUMENT_KINDS)),
   openFaultCount: z.number(),
   hasUrgentFault: z.boolean(),
 })
