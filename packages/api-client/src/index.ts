@@ -1,2 +1,6 @@
-export { NoConnectionError, createApiClient } from './api-client.ts'
+export {
+  NoConnectionError,
+  UpdateNeededError,
+  createApiClient,
+} from './api-client.ts'
 export type { ApiClient, ApiTarget } from './api-client.ts'
