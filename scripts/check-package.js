@@ -31,8 +31,15 @@ const filmCrew = (data, ...args) =>
   execFileSync(command, args, { ...outside(data), encoding: 'utf8' })
 
 function packageSource() {
-  if (process.argv.includes('--git')) return [`git+${pathToFileURL(ROOT).href}`]
-  run('npm', ['pack', '--loglevel=warn', `--pack-destination=${scratch}`])
+  const source = process.argv.includes('--git')
+    ? `git+${pathToFileURL(ROOT).href}`
+    : '.'
+  run('npm', [
+    'pack',
+    source,
+    '--loglevel=warn',
+    `--pack-destination=${scratch}`,
+  ])
   return readdirSync(scratch).map((tarball) => join(scratch, tarball))
 }
 

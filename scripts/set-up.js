@@ -25,22 +25,6 @@ export function run(command, args, options = {}) {
     fail(`Failed: ${[command, ...args].join(' ')}\n${error?.message ?? ''}`)
 }
 
-/** Undoes the settings that an outer npm, such as `npm install --global`, hands down. */
-export function runNpmIn(folder, ...args) {
-  run('npm', [
-    ...args,
-    `--prefix=${folder}`,
-    '--global=false',
-    '--location=project',
-    '--install-links=false',
-    '--dry-run=false',
-    '--ignore-scripts',
-    '--no-audit',
-    '--no-fund',
-    '--loglevel=error',
-  ])
-}
-
 function checkNode() {
   const least = readJson(join(ROOT, 'package.json')).engines.node.slice(2)
   if (process.versions.node.localeCompare(least, 'en', { numeric: true }) < 0)
@@ -66,5 +50,18 @@ export function installDependencies() {
   checkNode()
   if (isInstalled()) return
   console.error('Installing dependencies…')
-  runNpmIn(ROOT, 'ci', '--include=dev')
+  run('npm', [
+    'ci',
+    '--include=dev',
+    // Undoes the settings that an outer npm, such as `npm install --global .`, hands down.
+    `--prefix=${ROOT}`,
+    '--global=false',
+    '--location=project',
+    '--install-links=false',
+    '--dry-run=false',
+    '--ignore-scripts',
+    '--no-audit',
+    '--no-fund',
+    '--loglevel=error',
+  ])
 }
