@@ -12,7 +12,7 @@ export default defineConfig({
   },
   test: {
     // Screens (*.test.tsx) run under jest-expo instead.
-    include: ['{src,packages,mobile}/**/*.test.ts'],
+    include: ['{src,packages,mobile,scripts}/**/*.test.ts'],
     env: { TZ: 'Europe/Madrid' },
     testTimeout: 90_000,
     hookTimeout: 90_000,
