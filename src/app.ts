@@ -12,15 +12,28 @@ import {
   authenticateRequest,
 } from '#/features/accounts/account-router.ts'
 import {
+  addFaultRoutes,
+  faultOpHandlers,
+} from '#/features/faults/fault-router.ts'
+import {
   addFleetRoutes,
   fleetOpHandlers,
 } from '#/features/fleet/fleet-router.ts'
+import { vehicleTarget } from '#/features/fleet/target-service.ts'
 import {
   addHoursRoutes,
   hoursOpHandlers,
 } from '#/features/hours/hours-router.ts'
 import { addOpRoutes } from '#/features/ops/op-router.ts'
+import {
+  addPhotoRoutes,
+  photoOpHandlers,
+} from '#/features/photos/photo-router.ts'
 import { addShootRoutes } from '#/features/shoots/shoot-router.ts'
+import {
+  deviceTarget,
+  itemTarget,
+} from '#/features/warehouse/target-service.ts'
 import {
   addWarehouseRoutes,
   warehouseOpHandlers,
@@ -29,13 +42,23 @@ import { addTimesheetRoutes } from '#/features/timesheets/timesheet-router.ts'
 import { createHealthCheck } from '#/features/upkeep/health-service.ts'
 import { servePublic } from '#/lib/http.ts'
 import { addWebBuild } from '#/lib/web-build.ts'
+import type { FaultTargets } from '#/features/faults/report-service.ts'
 import type { Company } from '#/lib/company.ts'
 import type { Api } from '#/lib/http.ts'
 import type { OpHandlers } from '#/lib/op-handlers.ts'
 import { version } from '../package.json'
 
+/** The records that can have photos and faults. */
+export const TARGETS: FaultTargets = {
+  item: itemTarget,
+  vehicle: vehicleTarget,
+  device: deviceTarget,
+}
+
 export const OP_HANDLERS: OpHandlers = {
   ...accountOpHandlers,
+  ...photoOpHandlers(TARGETS),
+  ...faultOpHandlers(TARGETS),
   ...hoursOpHandlers,
   ...fleetOpHandlers,
   ...warehouseOpHandlers,
@@ -104,6 +127,8 @@ export function createApp(
   addShootRoutes(api)
   addHoursRoutes(api)
   addTimesheetRoutes(api)
+  addPhotoRoutes(api, TARGETS)
+  addFaultRoutes(api)
   addFleetRoutes(api)
   addWarehouseRoutes(api)
   addOpRoutes(api, OP_HANDLERS)

@@ -2,8 +2,8 @@ import { Option } from 'commander'
 import type { Command } from 'commander'
 
 import { counted } from '@film-crew/domain/text'
-import { LABELLED_TYPES } from '@film-crew/domain/warehouse/label-codes'
-import type { LabelledType } from '@film-crew/domain/warehouse/label-codes'
+import { LABELLED_TYPES } from '@film-crew/domain/codes/label-codes'
+import type { LabelledType } from '@film-crew/domain/codes/label-codes'
 
 import { chooseLabels } from '#/features/labels/label-service.ts'
 import { print, saveOutput } from './output.ts'

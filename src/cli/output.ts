@@ -2,7 +2,7 @@ import fs from 'node:fs'
 import { isatty } from 'node:tty'
 import { getSystemErrorMap } from 'node:util'
 
-import { writeWholeFile } from '#/lib/scratch-files.ts'
+import { writeWholeFile } from '#/disk/scratch-files.ts'
 
 const STDOUT = 1
 

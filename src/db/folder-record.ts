@@ -6,7 +6,7 @@ import { z } from 'zod'
 
 import { brokenRule } from '@film-crew/domain/refusal'
 
-import { writeWholeFile } from '#/lib/scratch-files.ts'
+import { writeWholeFile } from '#/disk/scratch-files.ts'
 import { databaseFolderIn, isEmbeddedOpen } from './embedded/folder-socket.ts'
 import type { DatabaseOptions } from './database.ts'
 

@@ -2,7 +2,7 @@ import { readMigrationFiles } from 'drizzle-orm/migrator'
 import type { MigrationMeta } from 'drizzle-orm/migrator'
 import type pg from 'pg'
 
-import { MIGRATIONS_FOLDER } from '#/lib/package-files.ts'
+import { MIGRATIONS_FOLDER } from '#/disk/package-files.ts'
 import { finishLongWrites } from './long-write.ts'
 import { inClientTransaction } from './transaction.ts'
 

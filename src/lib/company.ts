@@ -3,6 +3,7 @@ import { TZDate } from '@date-fns/tz'
 import { ne } from 'drizzle-orm'
 
 import { localDateOf } from '@film-crew/domain/calendar'
+import { RefusalError } from '@film-crew/domain/refusal'
 import type { User } from '@film-crew/domain/accounts/account-contract'
 
 import { connectDatabase, onlyRow } from '#/db/database.ts'
@@ -39,6 +40,9 @@ export interface UserScope extends Scope {
   user: User
 }
 
+/** A phone's scope has a user; the command line's has none. */
+export type ActorScope = Scope & Partial<Pick<UserScope, 'user'>>
+
 export interface CompanyOptions extends DatabaseOptions {
   timeZone?: string
   /** For commands that only read: an empty answer from a mistyped folder would look like a true one. */
@@ -58,6 +62,17 @@ export function inTransaction<TScope extends Scope, TResult>(
   work: (scope: TScope) => Promise<TResult>,
 ): Promise<TResult> {
   return inDbTransaction(scope.db, (db) => work({ ...scope, db }))
+}
+
+/** When Save was tapped. A time that is missing or in the future counts as now. */
+export function happenedAt({ now }: Scope, at?: string | null): Date {
+  if (at && at < '2000')
+    throw new RefusalError(
+      400,
+      'time_too_early',
+      'at: Must be in 2000 or later',
+    )
+  return at && Date.parse(at) < now.getTime() ? new Date(at) : now
 }
 
 /** The date in the company's time zone, now or at another moment. */

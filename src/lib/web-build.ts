@@ -3,7 +3,7 @@ import { serveStatic } from '@hono/node-server/serve-static'
 import type { OpenAPIHono } from '@hono/zod-openapi'
 import type { MiddlewareHandler } from 'hono'
 
-import { WEB_BUILD_FOLDER } from './package-files.ts'
+import { WEB_BUILD_FOLDER } from '#/disk/package-files.ts'
 
 // connect-src is open because the server's address can be changed at sign-in.
 const PAGE_POLICY =

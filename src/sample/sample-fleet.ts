@@ -5,7 +5,7 @@ import { DOCUMENT_KINDS } from '@film-crew/domain/fleet/documents'
 import type { User } from '@film-crew/domain/accounts/account-contract'
 import type { Severity } from '@film-crew/domain/faults/fault-contract'
 
-import { reportFault } from '#/features/faults/report-service.ts'
+import { TARGETS } from '#/app.ts'
 import { bookDay } from '#/features/fleet/booking-service.ts'
 import {
   saveDocument,
@@ -14,7 +14,7 @@ import {
 import { saveVehicle } from '#/features/fleet/identity-service.ts'
 import { logMileage, voidReading } from '#/features/fleet/reading-service.ts'
 import { returnVehicle, takeVehicle } from '#/features/fleet/trip-service.ts'
-import { addPhotos, storePhoto } from '#/features/photos/upload-service.ts'
+import { storePhoto } from '#/features/photos/upload-service.ts'
 import { companyDate } from '#/lib/company.ts'
 import type { Scope, UserScope } from '#/lib/company.ts'
 import { applyOp, sampleStamp } from './sample-cast.ts'
@@ -88,10 +88,15 @@ async function addVan(
   const owner = { ownerType: 'vehicle', ownerId: vehicleId } as const
   const { id } = await storePhoto(
     atFirst,
+    TARGETS,
     { ...owner, forEntry: true },
     await drawVan(...van.picture),
   )
-  await addPhotos(atFirst, { ...owner, photoIds: [id], asPortrait: true })
+  await applyOp(atFirst, 'photo.add', {
+    ...owner,
+    photoIds: [id],
+    asPortrait: true,
+  })
   await addDocuments(scope, people.all, vehicleId, van)
 
   let km = van.details.odometerKm
@@ -134,7 +139,10 @@ export async function addSampleFleet(
   ): Promise<string> {
     const id = randomUUID()
     const fault = { id, targetId, severity, text }
-    await reportFault(driver(daysAgo), { ...fault, targetType: 'vehicle' })
+    await applyOp(driver(daysAgo), 'fault.create', {
+      ...fault,
+      targetType: 'vehicle',
+    })
     return id
   }
   const tyre = await report(camera, 41, 'urgent', 'Screw in the rear left tyre')

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { ReactNode } from 'react'
 
 import { warningsOn } from '@film-crew/domain/fleet/documents'
-import { foldPlate } from '@film-crew/domain/fleet/plate'
+import { foldPlate } from '@film-crew/domain/codes/plate'
 import { foldText } from '@film-crew/domain/text'
 import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
 

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 
-import { foldPlate, plateField } from '@film-crew/domain/fleet/plate'
+import { foldPlate, plateField } from '@film-crew/domain/codes/plate'
 import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
 
 import { useKnownFleet } from './use-fleet.ts'

@@ -1,5 +1,5 @@
 import { stateOn } from '@film-crew/domain/fleet/documents'
-import { foldPlate } from '@film-crew/domain/fleet/plate'
+import { foldPlate } from '@film-crew/domain/codes/plate'
 import type { VehicleDocument } from '@film-crew/domain/fleet/documents'
 import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
 import type { OpPayload, OpType } from '@film-crew/domain/ops'

@@ -1,5 +1,5 @@
 import { deviceDetailsSchema } from '@film-crew/domain/warehouse/device-schemas'
-import { foldCode } from '@film-crew/domain/warehouse/label-codes'
+import { foldCode } from '@film-crew/domain/codes/label-codes'
 import type {
   Device,
   DeviceDetails,

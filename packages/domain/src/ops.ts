@@ -1,16 +1,25 @@
 import { z } from 'zod'
 
 import { accountOps } from './accounts/account-contract.ts'
+import { faultOps } from './faults/fault-contract.ts'
 import { idField } from './fields.ts'
 import { fleetOps } from './fleet/fleet-contract.ts'
 import { hoursOps } from './hours/hours-contract.ts'
+import { photoOps } from './photos/photo-contract.ts'
 import { refusalBodySchema } from './refusal.ts'
 import { warehouseOps } from './warehouse/warehouse-contract.ts'
 import type { OpDefinition, ReadDefinition } from './contract.ts'
 import type { Correction } from './corrections.ts'
 
 /** Every write that a phone can queue. */
-export const OPS = { ...accountOps, ...hoursOps, ...fleetOps, ...warehouseOps }
+export const OPS = {
+  ...accountOps,
+  ...photoOps,
+  ...faultOps,
+  ...hoursOps,
+  ...fleetOps,
+  ...warehouseOps,
+}
 
 export type OpType = keyof typeof OPS
 export type OpInput<TType extends OpType> = z.input<

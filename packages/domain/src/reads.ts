@@ -1,6 +1,7 @@
 import type { z } from 'zod'
 
 import { accountReads } from './accounts/account-contract.ts'
+import { faultReads } from './faults/fault-contract.ts'
 import { fleetReads } from './fleet/fleet-contract.ts'
 import { hoursReads } from './hours/hours-contract.ts'
 import { opReads } from './ops.ts'
@@ -12,6 +13,7 @@ export const READS = {
   ...accountReads,
   ...opReads,
   ...shootReads,
+  ...faultReads,
   ...hoursReads,
   ...fleetReads,
   ...warehouseReads,

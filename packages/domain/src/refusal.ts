@@ -60,6 +60,14 @@ export function brokenRule(
   return new RefusalError(409, code, message, recordId)
 }
 
+/** An id comes twice when an entry that was set aside had arrived after all, and was then edited. */
+export function alreadySaved(what: string): RefusalError {
+  return brokenRule(
+    'already_saved',
+    `This ${what} was already saved, with other details`,
+  )
+}
+
 export function explainIssues(error: z.ZodError): string {
   return error.issues
     .slice(0, 5)

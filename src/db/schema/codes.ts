@@ -8,7 +8,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core'
 
-import type { LabelledType } from '@film-crew/domain/warehouse/label-codes'
+import type { LabelledType } from '@film-crew/domain/codes/label-codes'
 
 /** Every code that a scan can find, so that one index keeps codes unique across items, devices and vehicles. */
 export const labelCode = pgTable(

@@ -117,7 +117,7 @@ export function addAccountRoutes(
     },
   )
 
-  serveRead(api, 'me', async ({ user }) => ({ user }))
+  serveRead(api, 'me', async ({ user, restoredAt }) => ({ user, restoredAt }))
   serveRead(api, 'people', async (scope) => ({
     people: (await listPeople(scope))
       .filter(({ disabled }) => !disabled)

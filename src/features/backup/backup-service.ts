@@ -11,7 +11,7 @@ import { brokenRule, invalidInput } from '@film-crew/domain/refusal'
 import { checkDatabase, checkFolder } from '#/db/folder-record.ts'
 import { selectLastMigration } from '#/db/migrations.ts'
 import { readSnapshot } from '#/db/snapshot.ts'
-import { moveIntoPlace, withScratchFolder } from '#/lib/scratch-files.ts'
+import { moveIntoPlace, withScratchFolder } from '#/disk/scratch-files.ts'
 import type { DatabaseOptions } from '#/db/database.ts'
 import { version } from '../../../package.json'
 import {

@@ -18,7 +18,7 @@ import {
 } from '#/db/migrations.ts'
 import { inClientTransaction } from '#/db/transaction.ts'
 import { UPKEEP_TICK_MS } from '#/features/upkeep/upkeep-service.ts'
-import { flushToDisk, withScratchFolder } from '#/lib/scratch-files.ts'
+import { flushToDisk, withScratchFolder } from '#/disk/scratch-files.ts'
 import type { DatabaseOptions } from '#/db/database.ts'
 import { countMissingPhotos, listPhotoFiles } from './backup-files.ts'
 import {

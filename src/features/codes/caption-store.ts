@@ -1,6 +1,6 @@
 import { and, asc, inArray, isNotNull, isNull, sql } from 'drizzle-orm'
 
-import type { LabelledType } from '@film-crew/domain/warehouse/label-codes'
+import type { LabelledType } from '@film-crew/domain/codes/label-codes'
 import type { CodeMatch } from '@film-crew/domain/warehouse/warehouse-contract'
 
 import { vehicle } from '#/db/schema/fleet.ts'

@@ -1,7 +1,7 @@
 import { brokenRule } from '@film-crew/domain/refusal'
-import { foldCode } from '@film-crew/domain/warehouse/label-codes'
+import { foldCode } from '@film-crew/domain/codes/label-codes'
 import { labelsMeantBy, readingsOf } from '@film-crew/domain/warehouse/scans'
-import type { LabelledType } from '@film-crew/domain/warehouse/label-codes'
+import type { LabelledType } from '@film-crew/domain/codes/label-codes'
 
 import type { Scope } from '#/lib/company.ts'
 import {

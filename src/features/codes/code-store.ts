@@ -1,7 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm'
 
-import { codeKey, foldCode } from '@film-crew/domain/warehouse/label-codes'
-import type { LabelledType } from '@film-crew/domain/warehouse/label-codes'
+import { codeKey, foldCode } from '@film-crew/domain/codes/label-codes'
+import type { LabelledType } from '@film-crew/domain/codes/label-codes'
 
 import { isClaimed } from '#/db/long-write.ts'
 import { labelCode } from '#/db/schema/codes.ts'

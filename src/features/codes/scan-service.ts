@@ -1,8 +1,8 @@
 import { OWNER_PERMISSION } from '@film-crew/domain/photos/photo-contract'
 import { noSuch, notAllowed } from '@film-crew/domain/refusal'
-import { LABELLED_TYPES } from '@film-crew/domain/warehouse/label-codes'
+import { LABELLED_TYPES } from '@film-crew/domain/codes/label-codes'
 import type { ReadQuery, ReadReply } from '@film-crew/domain/reads'
-import type { LabelledType } from '@film-crew/domain/warehouse/label-codes'
+import type { LabelledType } from '@film-crew/domain/codes/label-codes'
 import type { CodeMatch } from '@film-crew/domain/warehouse/warehouse-contract'
 
 import type { Scope, UserScope } from '#/lib/company.ts'

@@ -3,14 +3,20 @@ import type { Api } from '#/lib/http.ts'
 import type { OpHandlers } from '#/lib/op-handlers.ts'
 import { requireFault } from './fault-service.ts'
 import { advanceFault, reportFault } from './report-service.ts'
+import type { FaultTargets } from './report-service.ts'
 
-export const faultOpHandlers = {
-  'fault.create': reportFault,
-  'fault.update': {
-    lock: (scope, { id }) => requireFault(scope, id, { lock: true }),
-    apply: advanceFault,
-  },
-} satisfies Partial<OpHandlers>
+export function faultOpHandlers(
+  targets: FaultTargets,
+): Pick<OpHandlers, 'fault.create' | 'fault.update'> {
+  return {
+    'fault.create': (scope, entry) => reportFault(scope, targets, entry),
+    'fault.update': {
+      lock: (scope, { id }) => requireFault(scope, id, { lock: true }),
+      apply: (scope, entry, stored) =>
+        advanceFault(scope, targets, entry, stored),
+    },
+  }
+}
 
 export function addFaultRoutes(api: Api): void {
   serveRead(api, 'fault', async (scope, { id }) => ({

@@ -1,27 +1,46 @@
 import { FAULT_STATES } from '@film-crew/domain/faults/fault-contract'
-import { brokenRule } from '@film-crew/domain/refusal'
-import type { Fault } from '@film-crew/domain/faults/fault-contract'
+import { alreadySaved, brokenRule } from '@film-crew/domain/refusal'
+import type {
+  Fault,
+  FaultChange,
+  FaultReport,
+} from '@film-crew/domain/faults/fault-contract'
 import type { OpPayload } from '@film-crew/domain/ops'
+import type { OwnerType } from '@film-crew/domain/photos/photo-contract'
 
-import {
-  amendHappening,
-  happenedAt,
-  recordHappening,
-} from '#/features/fleet/history-service.ts'
-import { alreadySaved } from '#/features/fleet/vehicle-service.ts'
 import { requireOwner } from '#/features/photos/owner-service.ts'
 import { claimPhotos } from '#/features/photos/photo-service.ts'
-import { markItemAsReported } from '#/features/warehouse/gear-service.ts'
+import { happenedAt } from '#/lib/company.ts'
+import type { PhotoOwner } from '#/features/photos/owner-service.ts'
 import type { UserScope } from '#/lib/company.ts'
 import { insertFault, selectFault, updateFault } from './fault-store.ts'
 
+/** What a feature provides so that its records can have faults. */
+export interface FaultTarget extends PhotoOwner {
+  onFaultReported?: (
+    scope: UserScope,
+    targetId: string,
+    report: FaultReport & { photoIds: string[] },
+  ) => Promise<void>
+  onFaultChanged?: (
+    scope: UserScope,
+    fault: Fault,
+    change: FaultChange,
+  ) => Promise<void>
+}
+export type FaultTargets = Record<OwnerType, FaultTarget>
+
 export async function reportFault(
   scope: UserScope,
+  targets: FaultTargets,
   entry: OpPayload<'fault.create'>,
 ): Promise<void> {
   const { db, user } = scope
   const { id, targetType, targetId, plate, severity, text } = entry
-  const target = await requireOwner(scope, targetType, targetId, plate)
+  const target = await requireOwner(scope, targets, targetType, {
+    id: targetId,
+    plate,
+  })
   const stored = await selectFault(db, id)
   if (
     stored?.targetId === target.id &&
@@ -38,26 +57,28 @@ export async function reportFault(
     entry.photoIds ?? [],
     'attached',
   )
-  const report = { severity, text, photoIds, state: 'open' } as const
   await insertFault(db, {
-    ...report,
     id,
+    severity,
+    text,
+    photoIds,
+    state: 'open',
     targetType,
     targetId: target.id,
     reporterId: user.id,
     createdAt: at,
     changes: [],
   })
-  if (targetType === 'item') await markItemAsReported(scope, target.id, entry)
-  if (targetType === 'vehicle') {
-    const happening = { kind: 'fault', ...report } as const
-    await recordHappening(scope, target.id, happening, { id, at })
-  }
+  await targets[targetType].onFaultReported?.(scope, target.id, {
+    ...entry,
+    photoIds,
+  })
 }
 
 /** A fault only moves forward. Naming its present state again adds a note. */
 export async function advanceFault(
   scope: UserScope,
+  targets: FaultTargets,
   entry: OpPayload<'fault.update'>,
   stored: Fault,
 ): Promise<void> {
@@ -72,18 +93,8 @@ export async function advanceFault(
   }
   if (state === stored.state && !note) return
 
-  const at = happenedAt(scope, entry.at)
-  const who = { userId: user.id, userName: user.name }
-  await updateFault(db, id, {
-    state,
-    changes: [...stored.changes, { ...who, state, note, at: at.toISOString() }],
-  })
-  if (stored.targetType !== 'vehicle') return
-  await amendHappening(scope, id, { state })
-  await recordHappening(
-    scope,
-    stored.targetId,
-    { kind: 'fault_change', faultId: id, text: stored.text, state, note },
-    { at },
-  )
+  const at = happenedAt(scope, entry.at).toISOString()
+  const change = { userId: user.id, userName: user.name, state, note, at }
+  await updateFault(db, id, { state, changes: [...stored.changes, change] })
+  await targets[stored.targetType].onFaultChanged?.(scope, stored, change)
 }

@@ -1,23 +1,22 @@
 import { isDeepStrictEqual } from 'node:util'
 
 import { stateOn } from '@film-crew/domain/fleet/documents'
-import { brokenRule, noSuch } from '@film-crew/domain/refusal'
+import { alreadySaved, brokenRule, noSuch } from '@film-crew/domain/refusal'
 import type { VehicleDocument } from '@film-crew/domain/fleet/documents'
 import type { OpPayload } from '@film-crew/domain/ops'
 
 import { claimPhotos } from '#/features/photos/photo-service.ts'
 import { companyDate } from '#/lib/company.ts'
-import type { Scope } from '#/lib/company.ts'
+import type { ActorScope, Scope } from '#/lib/company.ts'
 import {
   selectDocument,
   selectDocuments,
   upsertDocument,
 } from './document-store.ts'
 import { recordHappening } from './history-service.ts'
-import { alreadySaved, lockVehicle } from './vehicle-service.ts'
+import { lockVehicle } from './vehicle-service.ts'
 import { updateVehicle } from './vehicle-store.ts'
 import type { DocumentRow } from './document-store.ts'
-import type { ActorScope } from './history-service.ts'
 
 export async function listDocuments(
   scope: Scope,

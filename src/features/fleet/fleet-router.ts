@@ -1,5 +1,3 @@
-import { addFaultRoutes, faultOpHandlers } from '../faults/fault-router.ts'
-import { addPhotoRoutes, photoOpHandlers } from '../photos/photo-router.ts'
 import { companyDate } from '#/lib/company.ts'
 import { serveRead } from '#/lib/http.ts'
 import type { Scope } from '#/lib/company.ts'
@@ -25,8 +23,6 @@ import { returnVehicle, takeVehicle } from './trip-service.ts'
 import { listVehicles, requireVehicle } from './vehicle-service.ts'
 
 export const fleetOpHandlers = {
-  ...faultOpHandlers,
-  ...photoOpHandlers,
   'vehicle.save': { lock: lockIdentity, apply: saveVehicle },
   'vehicle.retire': retireVehicle,
   'vehicle.take': takeVehicle,
@@ -52,8 +48,6 @@ function ofKnownVehicle<TInput extends { id: string }, TReply>(
 }
 
 export function addFleetRoutes(api: Api): void {
-  addFaultRoutes(api)
-  addPhotoRoutes(api)
   serveRead(api, 'vehicles', async (scope) => ({
     vehicles: await listVehicles(scope),
     today: companyDate(scope),

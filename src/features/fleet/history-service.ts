@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto'
 
 import { shiftDate } from '@film-crew/domain/calendar'
 import { HISTORY_PAGE_SIZE } from '@film-crew/domain/fleet/history'
-import { invalidInput } from '@film-crew/domain/refusal'
 import type {
   HistoryPage,
   HistoryQuery,
@@ -14,18 +13,9 @@ import type {
 } from '@film-crew/domain/fleet/history'
 
 import { companyMidnight } from '#/lib/company.ts'
-import type { Scope, UserScope } from '#/lib/company.ts'
+import type { ActorScope, Scope, UserScope } from '#/lib/company.ts'
 import { insertEvent, patchEvent, selectEntries } from './history-store.ts'
 import type { TimelinePlace } from './history-store.ts'
-
-/** A phone's scope has a user; the command line's has none. */
-export type ActorScope = Scope & Partial<Pick<UserScope, 'user'>>
-
-/** When Save was tapped. A time that is missing or in the future counts as now. */
-export function happenedAt({ now }: Scope, at?: string | null): Date {
-  if (at && at < '2000') throw invalidInput('at: Must be in 2000 or later')
-  return at && Date.parse(at) < now.getTime() ? new Date(at) : now
-}
 
 export function retractionBy(
   { user, now }: UserScope,

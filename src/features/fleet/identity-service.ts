@@ -3,7 +3,7 @@ import { brokenRule, parseOrRefuse } from '@film-crew/domain/refusal'
 import type { OpInput, OpPayload } from '@film-crew/domain/ops'
 
 import { assignLabelCodes } from '#/features/codes/code-service.ts'
-import type { Scope, UserScope } from '#/lib/company.ts'
+import type { ActorScope, Scope, UserScope } from '#/lib/company.ts'
 import { cancelBookingsAhead } from './booking-service.ts'
 import { recordHappening } from './history-service.ts'
 import { recordOpeningReading } from './reading-service.ts'
@@ -13,7 +13,6 @@ import {
   updateVehicle,
   upsertVehicle,
 } from './vehicle-store.ts'
-import type { ActorScope } from './history-service.ts'
 import type { VehicleRow } from './vehicle-store.ts'
 
 function withBlanksAsNull<TDetails extends object>(
@@ -68,14 +67,6 @@ export async function saveVehicle(
   }
   if (!stored && typeof odometerKm === 'number')
     await recordOpeningReading(scope, id, odometerKm)
-}
-
-export function setPortrait(
-  { db }: Scope,
-  vehicleId: string,
-  photoId: string,
-): Promise<void> {
-  return updateVehicle(db, vehicleId, { photoId })
 }
 
 export async function retireVehicle(

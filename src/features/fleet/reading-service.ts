@@ -2,14 +2,13 @@ import { randomUUID } from 'node:crypto'
 
 import { shiftMonths, spellDate } from '@film-crew/domain/calendar'
 import { OPENING_READING_AT, spellKm } from '@film-crew/domain/fleet/odometer'
-import { brokenRule, noSuch } from '@film-crew/domain/refusal'
+import { alreadySaved, brokenRule, noSuch } from '@film-crew/domain/refusal'
 import type { OpPayload } from '@film-crew/domain/ops'
 
-import { companyDate, companyMidnight } from '#/lib/company.ts'
-import type { Scope, UserScope } from '#/lib/company.ts'
+import { companyDate, companyMidnight, happenedAt } from '#/lib/company.ts'
+import type { ActorScope, Scope, UserScope } from '#/lib/company.ts'
 import {
   amendHappening,
-  happenedAt,
   recordHappening,
   retractionBy,
 } from './history-service.ts'
@@ -21,8 +20,7 @@ import {
   selectReading,
   updateReading,
 } from './reading-store.ts'
-import { alreadySaved, lockVehicle } from './vehicle-service.ts'
-import type { ActorScope } from './history-service.ts'
+import { lockVehicle } from './vehicle-service.ts'
 import type { ReadingRow } from './reading-store.ts'
 
 const CHARTED_MONTHS = 12

@@ -7,14 +7,10 @@ import type { OpPayload } from '@film-crew/domain/ops'
 import type { RefusalError } from '@film-crew/domain/refusal'
 
 import { requireShoot } from '#/features/shoots/shoot-service.ts'
-import { companyDate } from '#/lib/company.ts'
+import { companyDate, happenedAt } from '#/lib/company.ts'
 import type { Scope, UserScope } from '#/lib/company.ts'
 import { selectBookingOn } from './booking-store.ts'
-import {
-  amendHappening,
-  happenedAt,
-  recordHappening,
-} from './history-service.ts'
+import { amendHappening, recordHappening } from './history-service.ts'
 import { insertEvent, selectEntry } from './history-store.ts'
 import { addReading } from './reading-service.ts'
 import { updateReading } from './reading-store.ts'

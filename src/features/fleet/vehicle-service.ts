@@ -1,5 +1,4 @@
 import { brokenRule, noSuch } from '@film-crew/domain/refusal'
-import type { RefusalError } from '@film-crew/domain/refusal'
 import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
 
 import { companyDate } from '#/lib/company.ts'
@@ -50,12 +49,4 @@ export function lockVehicle(
 export function refuseIfRetired(row: VehicleRow, at?: Date): void {
   if (row.retiredAt && (!at || row.retiredAt <= at))
     throw brokenRule('retired', `${row.plate} is retired`)
-}
-
-/** An id comes twice when an entry that was set aside had arrived after all, and was then edited. */
-export function alreadySaved(what: string): RefusalError {
-  return brokenRule(
-    'already_saved',
-    `This ${what} was already saved, with other details`,
-  )
 }

@@ -1,7 +1,7 @@
 import { asc, eq, getTableColumns, sql } from 'drizzle-orm'
 
 import { DOCUMENT_KINDS, stateOn } from '@film-crew/domain/fleet/documents'
-import { foldPlate } from '@film-crew/domain/fleet/plate'
+import { foldPlate } from '@film-crew/domain/codes/plate'
 import { FAULT_COUNT_LIMIT, statusOn } from '@film-crew/domain/fleet/vehicle'
 import type { VehicleDocument } from '@film-crew/domain/fleet/documents'
 import type {

@@ -1,9 +1,9 @@
 import { and, asc, eq, gt, inArray, sql } from 'drizzle-orm'
 
 import { TOPIC_OF } from '@film-crew/domain/fleet/history'
-import { codeKey } from '@film-crew/domain/warehouse/label-codes'
+import { codeKey } from '@film-crew/domain/codes/label-codes'
 import type { Permission } from '@film-crew/domain/access'
-import type { LabelledType } from '@film-crew/domain/warehouse/label-codes'
+import type { LabelledType } from '@film-crew/domain/codes/label-codes'
 
 import { bulkDelete, bulkInsert, bulkUpdate } from '#/db/bulk-write.ts'
 import { credential, person } from '#/db/schema/accounts.ts'

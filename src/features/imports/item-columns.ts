@@ -5,7 +5,7 @@ import {
   dimensionField,
   weightField,
 } from '@film-crew/domain/warehouse/item-schemas'
-import { labelCodeField } from '@film-crew/domain/warehouse/label-codes'
+import { labelCodeField } from '@film-crew/domain/codes/label-codes'
 
 import {
   choiceColumn,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
-import { foldCode } from '@film-crew/domain/warehouse/label-codes'
+import { foldCode } from '@film-crew/domain/codes/label-codes'
 
 import type { Db } from '#/db/database.ts'
 import { differences, hasFields, inSlices } from './import-plan.ts'

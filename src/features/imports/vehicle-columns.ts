@@ -1,6 +1,6 @@
 import { nameField, textField } from '@film-crew/domain/fields'
 import { kmField } from '@film-crew/domain/fleet/odometer'
-import { plateField } from '@film-crew/domain/fleet/plate'
+import { plateField } from '@film-crew/domain/codes/plate'
 import { vehicleEntrySchema } from '@film-crew/domain/fleet/vehicle'
 import type { z } from 'zod'
 

@@ -2,7 +2,7 @@ import { createHash, randomUUID } from 'node:crypto'
 
 import { DOCUMENT_KINDS } from '@film-crew/domain/fleet/documents'
 import { OPENING_READING_AT } from '@film-crew/domain/fleet/odometer'
-import { foldPlate } from '@film-crew/domain/fleet/plate'
+import { foldPlate } from '@film-crew/domain/codes/plate'
 import type { DocumentKind } from '@film-crew/domain/fleet/documents'
 
 import { differences, hasFields, inSlices } from './import-plan.ts'

@@ -1,6 +1,6 @@
 import { invalidInput, noSuch } from '@film-crew/domain/refusal'
-import { LABELLED_TYPES } from '@film-crew/domain/warehouse/label-codes'
-import type { LabelledType } from '@film-crew/domain/warehouse/label-codes'
+import { LABELLED_TYPES } from '@film-crew/domain/codes/label-codes'
+import type { LabelledType } from '@film-crew/domain/codes/label-codes'
 import type { CodeMatch } from '@film-crew/domain/warehouse/warehouse-contract'
 
 import { findLabels } from '#/features/codes/code-service.ts'

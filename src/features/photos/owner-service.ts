@@ -1,25 +1,47 @@
 import { RefusalError } from '@film-crew/domain/refusal'
 import type { Owner, OwnerType } from '@film-crew/domain/photos/photo-contract'
 
-import { requireVehicle } from '#/features/fleet/vehicle-service.ts'
-import { requireDevice } from '#/features/warehouse/device-service.ts'
-import { requireItem } from '#/features/warehouse/gear-service.ts'
 import type { UserScope } from '#/lib/company.ts'
 import { requireOwnerPermission } from './photo-service.ts'
+
+export interface OwnerReference {
+  id?: string | null
+  /** Names a vehicle in place of its id. */
+  plate?: string | null
+}
+
+export interface AddedPhotos {
+  photoIds: string[]
+  caption?: string | null
+  asPortrait?: boolean | null
+  at?: string | null
+}
+
+/** What a feature provides so that its records can have photos. */
+export interface PhotoOwner {
+  /** Refuses when there is no such record. */
+  find: (scope: UserScope, id: string) => Promise<{ id: string }>
+  findByPlate?: (scope: UserScope, plate: string) => Promise<{ id: string }>
+  onPhotosAdded?: (
+    scope: UserScope,
+    id: string,
+    added: AddedPhotos,
+  ) => Promise<void>
+}
+export type PhotoOwners = Record<OwnerType, PhotoOwner>
 
 /** The record that a photo or fault is about, if it exists and the user may reach it. */
 export async function requireOwner(
   scope: UserScope,
+  owners: PhotoOwners,
   type: OwnerType,
-  id?: string | null,
-  plate?: string | null,
+  { id, plate }: OwnerReference,
 ): Promise<Owner> {
   requireOwnerPermission(scope, type)
-  if (type === 'vehicle' && (id ?? plate)) {
-    const vehicle = await requireVehicle(scope, { vehicleId: id, plate })
-    return { type, id: vehicle.id }
-  }
-  if (!id) throw new RefusalError(400, 'owner_required', 'ownerId: Required')
-  await (type === 'item' ? requireItem : requireDevice)(scope, id)
-  return { type, id }
+  const { find, findByPlate } = owners[type]
+  const found = id
+    ? await find(scope, id)
+    : plate && (await findByPlate?.(scope, plate))
+  if (!found) throw new RefusalError(400, 'owner_required', 'ownerId: Required')
+  return { type, id: found.id }
 }

@@ -17,6 +17,7 @@ import { withUploadPath } from './photo-files.ts'
 import { readPhoto } from './photo-service.ts'
 import { receivePhotoForm } from './upload-form.ts'
 import { addPhotos, storePhoto } from './upload-service.ts'
+import type { PhotoOwners } from './owner-service.ts'
 
 /** Bounds the disk that uploads take until they are resized. */
 const takeUploadTurn = createTurns({ atOnce: 50, mayWait: 0 })
@@ -24,11 +25,13 @@ const takeUploadTurn = createTurns({ atOnce: 50, mayWait: 0 })
 const params = z.object({ id: idField })
 const query = z.object({ size: z.enum(PHOTO_SIZES).default('full') })
 
-export const photoOpHandlers = {
-  'photo.add': addPhotos,
-} satisfies Partial<OpHandlers>
+export function photoOpHandlers(
+  owners: PhotoOwners,
+): Pick<OpHandlers, 'photo.add'> {
+  return { 'photo.add': (scope, entry) => addPhotos(scope, owners, entry) }
+}
 
-export function addPhotoRoutes(api: Api): void {
+export function addPhotoRoutes(api: Api, owners: PhotoOwners): void {
   serveGuarded(
     api,
     {
@@ -54,7 +57,7 @@ export function addPhotoRoutes(api: Api): void {
         withUploadPath(scope.dataFolder, async (path) => {
           const fields = await receivePhotoForm(request, path)
           const upload = parseOrRefuse(photoUploadSchema, fields)
-          return request.json(await storePhoto(scope, upload, path))
+          return request.json(await storePhoto(scope, owners, upload, path))
         }),
       ),
   )

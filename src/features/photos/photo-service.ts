@@ -58,7 +58,7 @@ export async function claimPhotos(
   )
   if (owned.length < ids.length) {
     throw brokenRule(
-      'photo_missing',
+      'unknown_photo',
       `A photo has not been uploaded for this ${owner.type}`,
     )
   }

@@ -146,13 +146,13 @@ test('an image that would take too much memory is refused from its header', asyn
   expect((await upload(progressive)).status).toBe(200)
 })
 
-test('an op that names a photo which the server lacks is refused as photo_missing', async () => {
+test('an op that names a photo which the server lacks is refused as unknown_photo', async () => {
   const { driver, van, id } = await uploader()
   const entry = { ownerType: 'vehicle', ownerId: van.id, photoIds: [id] }
 
   expect(await driver.op('photo.add', entry)).toMatchObject({
     status: 409,
-    body: { code: 'photo_missing' },
+    body: { code: 'unknown_photo' },
   })
 })
 

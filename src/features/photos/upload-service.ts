@@ -7,11 +7,6 @@ import type {
   PhotoUpload,
 } from '@film-crew/domain/photos/photo-contract'
 
-import {
-  happenedAt,
-  recordHappening,
-} from '#/features/fleet/history-service.ts'
-import { setPortrait } from '#/features/fleet/identity-service.ts'
 import { inTransaction } from '#/lib/company.ts'
 import type { UserScope } from '#/lib/company.ts'
 import { requireOwner } from './owner-service.ts'
@@ -19,6 +14,7 @@ import { writePhotoFiles } from './photo-files.ts'
 import { resizePhoto } from './photo-image.ts'
 import { claimPhotos } from './photo-service.ts'
 import { insertPhoto, selectPhotos, updateHeldPhotos } from './photo-store.ts'
+import type { PhotoOwners } from './owner-service.ts'
 import type { ImageSource } from './resize-process.ts'
 import type { PhotoRow } from './photo-store.ts'
 
@@ -40,10 +36,14 @@ async function acceptRepeat(
 /** The same id twice stores one photo. Its files are written first, so that no row lacks them. */
 export async function storePhoto(
   scope: UserScope,
+  owners: PhotoOwners,
   { id = randomUUID(), ownerType, ownerId, plate, forEntry }: PhotoUpload,
   image: ImageSource,
 ): Promise<{ id: string }> {
-  const owner = await requireOwner(scope, ownerType, ownerId, plate)
+  const owner = await requireOwner(scope, owners, ownerType, {
+    id: ownerId,
+    plate,
+  })
   const [stored] = await selectPhotos(scope.db, [id])
   if (stored) {
     await acceptRepeat(scope, stored, owner)
@@ -59,11 +59,9 @@ export async function storePhoto(
       userId: scope.user.id,
       takenAt: scope.now,
     })
-    if (!isNew || forEntry || ownerType !== 'vehicle') return
-    await recordHappening(transaction, owner.id, {
-      kind: 'photo',
+    if (!isNew || forEntry) return
+    await owners[ownerType].onPhotosAdded?.(transaction, owner.id, {
       photoIds: [id],
-      caption: '',
     })
   })
   return { id }
@@ -71,17 +69,13 @@ export async function storePhoto(
 
 export async function addPhotos(
   scope: UserScope,
-  entry: OpPayload<'photo.add'>,
+  owners: PhotoOwners,
+  { ownerType, ownerId, ...added }: OpPayload<'photo.add'>,
 ): Promise<void> {
-  const owner = await requireOwner(scope, entry.ownerType, entry.ownerId)
-  const photoIds = await claimPhotos(scope, owner, entry.photoIds, 'shown')
-  if (owner.type !== 'vehicle') return
-  const [first] = photoIds
-  if (entry.asPortrait && first) await setPortrait(scope, owner.id, first)
-  await recordHappening(
-    scope,
-    owner.id,
-    { kind: 'photo', photoIds, caption: entry.caption ?? '' },
-    { at: happenedAt(scope, entry.at) },
-  )
+  const owner = await requireOwner(scope, owners, ownerType, { id: ownerId })
+  const photoIds = await claimPhotos(scope, owner, added.photoIds, 'shown')
+  await owners[ownerType].onPhotosAdded?.(scope, owner.id, {
+    ...added,
+    photoIds,
+  })
 }

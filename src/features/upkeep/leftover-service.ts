@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs'
 import { readdir, rm } from 'node:fs/promises'
 import { join } from 'node:path'
 
-import { clearAbandonedScratch, isOlderThanADay } from '#/lib/scratch-files.ts'
+import { clearAbandonedScratch, isOlderThanADay } from '#/disk/scratch-files.ts'
 import type { Scope } from '#/lib/company.ts'
 import {
   deleteExpiredSessions,

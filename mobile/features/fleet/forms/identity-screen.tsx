@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import type { TextInputProps } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { foldPlate } from '@film-crew/domain/fleet/plate'
+import { foldPlate } from '@film-crew/domain/codes/plate'
 import { IDENTITY_LABELS } from '@film-crew/domain/fleet/vehicle'
 import type { Values } from '@film-crew/domain/corrections'
 import type { IdentityName, Vehicle } from '@film-crew/domain/fleet/vehicle'

@@ -3,7 +3,7 @@ import { z } from 'zod'
 import { defineCorrection, defineOp } from '../contract.ts'
 import { baseField } from '../corrections.ts'
 import { idField, instantField, textField } from '../fields.ts'
-import { plateField } from '../fleet/plate.ts'
+import { plateField } from '../codes/plate.ts'
 import {
   ANY_OWNER_ACCESS,
   OWNER_TYPES,
@@ -118,3 +118,5 @@ export const faultOps = {
     corrects: { record: FAULT_RECORD, idOf: ({ id }) => id },
   }),
 }
+
+export type FaultReport = z.output<(typeof faultOps)['fault.create']['payload']>

@@ -3,7 +3,7 @@ import { z } from 'zod'
 import { spellDate, spellDay } from '../calendar.ts'
 import { defineCorrection, defineOp } from '../contract.ts'
 import { baseField } from '../corrections.ts'
-import { faultOps, faultReads, faultSchema } from '../faults/fault-contract.ts'
+import { faultSchema } from '../faults/fault-contract.ts'
 import {
   dateField,
   idField,
@@ -12,7 +12,7 @@ import {
   textField,
   weekField,
 } from '../fields.ts'
-import { photoIdsField, photoOps } from '../photos/photo-contract.ts'
+import { photoIdsField } from '../photos/photo-contract.ts'
 import {
   DOCUMENT_KINDS,
   DOCUMENT_NAMES,
@@ -21,7 +21,7 @@ import {
 } from './documents.ts'
 import { HISTORY_TOPICS, historyEntrySchema } from './history.ts'
 import { kmField, spellKm } from './odometer.ts'
-import { foldPlate, plateField } from './plate.ts'
+import { foldPlate, plateField } from '../codes/plate.ts'
 import {
   VEHICLE_RECORD,
   bookingSchema,
@@ -56,7 +56,6 @@ const historyPageSchema = z.object({
 export type HistoryPage = z.infer<typeof historyPageSchema>
 
 export const fleetReads = {
-  ...faultReads,
   vehicles: {
     path: '/vehicles',
     summary: 'All vehicles by plate, retired ones too',
@@ -157,8 +156,6 @@ const isNewVehicle = ({ base, plate, model, type }: VehicleEntry): boolean =>
 const dayEntry = { id: idField, vehicleId: idField, date: dateField }
 
 export const fleetOps = {
-  ...faultOps,
-  ...photoOps,
   'vehicle.save': defineCorrection({
     payload: vehicleChangesSchema,
     access,

@@ -9,10 +9,10 @@ import {
   nameField,
   textField,
 } from '../fields.ts'
-import { labelCodeField } from '../warehouse/label-codes.ts'
+import { labelCodeField } from '../codes/label-codes.ts'
 import { DOCUMENT_KINDS, documentSchema } from './documents.ts'
 import { kmField } from './odometer.ts'
-import { plateField } from './plate.ts'
+import { plateField } from '../codes/plate.ts'
 import type { RecordKind } from '../corrections.ts'
 
 export const shortTextField = textField.max(

@@ -2,7 +2,7 @@ import { z } from 'zod'
 
 import { defineOp } from '../contract.ts'
 import { idField, instantField, textField } from '../fields.ts'
-import { plateField } from '../fleet/plate.ts'
+import { plateField } from '../codes/plate.ts'
 import { counted } from '../text.ts'
 import type { Permission } from '../access.ts'
 

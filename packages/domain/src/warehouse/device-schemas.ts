@@ -2,7 +2,7 @@ import { z } from 'zod'
 
 import { singleField } from '../corrections.ts'
 import { NAME_LIMIT, nameField, textField } from '../fields.ts'
-import { labelCodeField } from './label-codes.ts'
+import { labelCodeField } from '../codes/label-codes.ts'
 import type { RecordKind } from '../corrections.ts'
 
 export const DEVICE_TYPES = ['hotspot', 'laptop', 'phone'] as const

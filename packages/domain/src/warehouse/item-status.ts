@@ -1,6 +1,6 @@
 import { agreeOn, pickFields } from '../corrections.ts'
 import { ITEM_STATUS_FIELDS } from './item-schemas.ts'
-import type { OpPayload } from '../ops.ts'
+import type { FaultReport } from '../faults/fault-contract.ts'
 import type { Item, ItemStatus } from './item-schemas.ts'
 
 export type ItemState = Pick<
@@ -46,7 +46,7 @@ export function withStatus<TItem extends ItemState>(
 /** A report marks the item, unless it is in repair already or has changed since the reporter saw it. */
 export function withFaultReport<TItem extends ItemState>(
   item: TItem,
-  report: Pick<OpPayload<'fault.create'>, 'id' | 'itemStatus' | 'base'>,
+  report: Pick<FaultReport, 'id' | 'itemStatus' | 'base'>,
 ): TItem {
   const seen = pickFields(ITEM_STATUS_FIELDS, report.base ?? {})
   const reported = { ...item, lastFaultId: report.id }

@@ -1,4 +1,4 @@
-import { isSameCode } from './label-codes.ts'
+import { isSameCode } from '../codes/label-codes.ts'
 
 const CODE_39 = '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZ-. $/+%'
 const LONGEST_PADDED_NUMBER = 20

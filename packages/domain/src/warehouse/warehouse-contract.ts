@@ -22,7 +22,7 @@ import {
   measurementSchema,
   pieceSchema,
 } from './item-schemas.ts'
-import { LABELLED_TYPES } from './label-codes.ts'
+import { LABELLED_TYPES } from '../codes/label-codes.ts'
 import type { ReadDefinition } from '../contract.ts'
 
 const warehouse = ['warehouse'] as const

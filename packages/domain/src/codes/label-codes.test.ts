@@ -2,7 +2,7 @@ import fc from 'fast-check'
 import { expect, test } from 'vitest'
 
 import { codeKey } from './label-codes.ts'
-import { codesInUrl, labelsMeantBy, readingsOf } from './scans.ts'
+import { codesInUrl, labelsMeantBy, readingsOf } from '../warehouse/scans.ts'
 
 test.each([
   ['https://old.example/ht/CAM-001', ['CAM-001']],
