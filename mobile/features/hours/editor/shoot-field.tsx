@@ -72,7 +72,7 @@ function ListedShoots({
   return (
     <SelectField
       label="Shoot"
-      placeholder="Choose the shoot"
+      placeholder="None yet"
       choices={withChosen(listed)}
       value={chosen}
       error={error}
