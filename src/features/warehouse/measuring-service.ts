@@ -33,8 +33,8 @@ async function runOf({ db }: Scope, listed: Piece[]): Promise<Piece[]> {
   )
   await letOthersRun()
   const walked = walkPieces([...byId.values(), ...around])
-  await letOthersRun()
-  return walked.filter(({ id }) => byId.has(id))
+  const aroundIds = new Set(around.map(({ id }) => id))
+  return walked.filter(({ id }) => !aroundIds.has(id))
 }
 
 export async function readMeasuringRun(

@@ -30,14 +30,17 @@ export function withMeasurement<TPiece extends Piece>(
  */
 export function walkPieces(pieces: Piece[]): Piece[] {
   const byParent = piecesByParent(pieces)
-  const ids = new Set<string | null>(pieces.map(({ id }) => id))
+  const kitIds = new Set<string | null>(
+    pieces.filter(({ kind }) => kind !== 'item').map(({ id }) => id),
+  )
   const met: Piece[] = []
   function walk(piece: Piece): void {
     if (piece.kind !== 'group') met.push(piece)
-    if (!isWeighedWhole(piece)) byParent.get(piece.id)?.forEach(walk)
+    if (piece.kind !== 'item' && !isWeighedWhole(piece))
+      byParent.get(piece.id)?.forEach(walk)
     if (piece.kind === 'group') met.push(piece)
   }
-  pieces.filter(({ parentId }) => !ids.has(parentId)).forEach(walk)
+  pieces.filter(({ parentId }) => !kitIds.has(parentId)).forEach(walk)
   return met
 }
 
