@@ -7,6 +7,7 @@ import { counted } from '@film-crew/domain/text'
 import { Notice } from '@/components/data/notice.tsx'
 import { Icon } from '@/components/ui/icon.tsx'
 import { Text } from '@/components/ui/text.tsx'
+import { mayHaveArrived } from '@/lib/queue/queue-entry.ts'
 import { isUnsent, useQueueContents } from '@/lib/queue/use-queue.ts'
 
 const openQueue = (): void => router.push('/settings')
@@ -31,16 +32,30 @@ export function QueueBadge(): ReactNode {
 
 export function FailedNotice(): ReactNode {
   const { entries, unreadable } = useQueueContents()
-  const failed = entries.filter(({ state }) => state === 'failed')
+  const setAside = entries.filter(mayHaveArrived).length
+  const failed = entries.filter(
+    (entry) => entry.state === 'failed' && !mayHaveArrived(entry),
+  )
   const count = failed.length + unreadable.length
-  if (count === 0) return null
   return (
-    <Notice
-      icon="warning-outline"
-      tone="warn"
-      label={`${counted(count, 'entry was', 'entries were')} not saved`}
-      detail={failed[0]?.failure?.message}
-      onPress={openQueue}
-    />
+    <>
+      {count > 0 && (
+        <Notice
+          icon="warning-outline"
+          tone="warn"
+          label={`${counted(count, 'entry was', 'entries were')} not saved`}
+          detail={failed[0]?.failure?.message}
+          onPress={openQueue}
+        />
+      )}
+      {setAside > 0 && (
+        <Notice
+          icon="help-circle-outline"
+          tone="warn"
+          label={`${counted(setAside, 'entry was', 'entries were')} set aside, and may have arrived`}
+          onPress={openQueue}
+        />
+      )}
+    </>
   )
 }
