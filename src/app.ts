@@ -82,15 +82,10 @@ export function createApp(
     request.header('X-Content-Type-Options', 'nosniff')
     await next()
     const { method, path } = request.req
-    log.info(
-      {
-        method,
-        path,
-        status: request.res.status,
-        ms: Math.round(performance.now() - startedAt),
-      },
-      'request',
-    )
+    const ms = Math.round(performance.now() - startedAt)
+    const line = { method, path, status: request.res.status, ms }
+    // The reply goes out first.
+    setImmediate(() => log.info(line, 'request'))
   })
   // Sessions are bearer tokens and never cookies, so another origin has nothing to borrow.
   const allowOrigins = cors({

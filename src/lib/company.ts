@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs'
-import { TZDate } from '@date-fns/tz'
+import { TZDate, tzOffset } from '@date-fns/tz'
 import { ne } from 'drizzle-orm'
 
-import { localDateOf } from '@film-crew/domain/calendar'
+import { dateOfStamp, stampAt } from '@film-crew/domain/hours/stamp'
 import { RefusalError } from '@film-crew/domain/refusal'
 import type { User } from '@film-crew/domain/accounts/account-contract'
 
@@ -80,7 +80,7 @@ export function companyDate(
   { timeZone, now }: Pick<Scope, 'timeZone' | 'now'>,
   moment: Date = now,
 ): string {
-  return localDateOf(new TZDate(moment, timeZone))
+  return dateOfStamp(stampAt(moment.getTime(), tzOffset(timeZone, moment)))
 }
 
 /** The instant at which a date begins in the company's time zone. */
