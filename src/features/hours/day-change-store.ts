@@ -1,116 +1,125 @@
-import { and, asc, desc, eq, gt, lte, sql } from 'drizzle-orm'
+import { and, asc, desc, eq, gte, lt, ne, sql } from 'drizzle-orm'
+import { unionAll } from 'drizzle-orm/pg-core'
+import type { SQL } from 'drizzle-orm'
 
 import { revisionSchema } from '@film-crew/domain/hours/hours-contract'
 import { offsetOf } from '@film-crew/domain/hours/stamp'
-import type {
-  DayFacts,
-  Revision,
-  WorkDay,
-} from '@film-crew/domain/hours/hours-contract'
+import type { Revision, WorkDay } from '@film-crew/domain/hours/hours-contract'
 
+import { columnsOf, prepared } from '#/db/prepared.ts'
 import { person } from '#/db/schema/accounts.ts'
 import { isLiveDay, workday, workdayRevision } from '#/db/schema/hours.ts'
 import type { Db } from '#/db/database.ts'
+import type { Given, WholeRow } from '#/db/prepared.ts'
 
 /** One person's days change one transaction at a time, since each day depends on its neighbours. */
-export async function lockDaysOf(db: Db, userId: string): Promise<void> {
-  await db.execute(
-    sql`select pg_advisory_xact_lock(hashtextextended(${userId}, 0))`,
+export const lockDaysOf = prepared(
+  (db, { userId }: Given<{ userId: string }>) =>
+    db
+      .select({})
+      .from(sql`pg_advisory_xact_lock(hashtextextended(${userId}, 0))`),
+)
+
+export type DayPlace = Pick<WorkDay, 'id' | 'userId' | 'date' | 'startAt'>
+export type Neighbour = Pick<
+  WorkDay,
+  'id' | 'shootId' | 'date' | 'startAt' | 'endAt' | 'turnaroundMinutes'
+>
+
+const selectNeighbourRows = prepared((db, day: Given<DayPlace>) => {
+  const { id, shootId, date, startAt, endAt, turnaroundMinutes } = workday
+  const others = (where: SQL) =>
+    db
+      .select({ id, shootId, date, startAt, endAt, turnaroundMinutes })
+      .from(workday)
+      .where(
+        and(eq(workday.userId, day.userId), isLiveDay, ne(id, day.id), where),
+      )
+  return unionAll(
+    others(lt(startAt, day.startAt)).orderBy(desc(startAt)).limit(1),
+    others(gte(startAt, day.startAt)).orderBy(asc(startAt)).limit(1),
+    others(eq(date, day.date)),
   )
+})
+
+/** The person's other days that start last before this one and first after it, and those of its date. One may come twice. */
+export async function selectNeighbours(
+  db: Db,
+  day: DayPlace,
+): Promise<Neighbour[]> {
+  return (await selectNeighbourRows(db, day)).map((row) => ({
+    ...row,
+    startAt: row.startAt.toISOString(),
+    endAt: row.endAt.toISOString(),
+  }))
 }
 
-export interface DayChange {
-  kind: Revision['kind']
-  byUserId: string | null
-  at: Date
-  before: DayFacts | null
-  after: DayFacts | null
-}
+type RevisionRow = WholeRow<typeof workdayRevision>
+type DayRows = Given<{
+  id: string
+  row: WholeRow<typeof workday>
+  revision: RevisionRow
+}>
+
+const insertDay = prepared((db, { row, revision }: DayRows) =>
+  db
+    .with(
+      db.$with('day').as(db.insert(workday).values(columnsOf(workday, row))),
+    )
+    .insert(workdayRevision)
+    .values(columnsOf(workdayRevision, revision)),
+)
+
+const updateDay = prepared((db, { id, row, revision }: DayRows) =>
+  db
+    .with(
+      db
+        .$with('day')
+        .as(
+          db
+            .update(workday)
+            .set(columnsOf(workday, row))
+            .where(eq(workday.id, id)),
+        ),
+    )
+    .insert(workdayRevision)
+    .values(columnsOf(workdayRevision, revision)),
+)
 
 /** Writes a day together with the record of its change. */
 export async function writeDay(
   db: Db,
   day: WorkDay,
-  { byUserId, ...change }: DayChange,
+  revision: RevisionRow,
 ): Promise<void> {
-  const {
-    shootName: _shootName,
-    turnaroundShort: _turnaroundShort,
-    ...kept
-  } = day
   const row = {
-    ...kept,
+    ...day,
     startAt: new Date(day.startAt),
     startOffset: offsetOf(day.startAt),
     endAt: new Date(day.endAt),
     endOffset: offsetOf(day.endAt),
     correctedAt: day.correctedAt ? new Date(day.correctedAt) : null,
     deletedAt: day.deletedAt ? new Date(day.deletedAt) : null,
-    changedAt: change.at,
+    changedAt: revision.at,
   }
-  if (change.before)
-    await db.update(workday).set(row).where(eq(workday.id, day.id))
-  else await db.insert(workday).values(row)
-  await db
-    .insert(workdayRevision)
-    .values({ ...change, workdayId: day.id, userId: byUserId })
+  const write = revision.before ? updateDay : insertDay
+  await write(db, { id: day.id, row, revision })
 }
 
-/** The first day after a start, with the end of the day before it. */
-export async function selectFollower(
-  db: Db,
-  userId: string,
-  startAt: string,
-): Promise<
-  | {
-      id: string
-      startAt: string
-      turnaroundMinutes: number | null
-      previousEndAt?: string
-    }
-  | undefined
-> {
-  const own = and(eq(workday.userId, userId), isLiveDay)
-  const start = new Date(startAt)
-  const previousEnd = db
-    .select({ endAt: workday.endAt })
-    .from(workday)
-    .where(and(own, lte(workday.startAt, start)))
-    .orderBy(desc(workday.startAt))
-    .limit(1)
-  const [next] = await db
-    .select({
-      id: workday.id,
-      startAt: workday.startAt,
-      turnaroundMinutes: workday.turnaroundMinutes,
-      previousEndAt: sql`${previousEnd}`.mapWith(
-        (text: string): string | null => new Date(text).toISOString(),
-      ),
-    })
-    .from(workday)
-    .where(and(own, gt(workday.startAt, start)))
-    .orderBy(asc(workday.startAt))
-    .limit(1)
-  return (
-    next && {
-      ...next,
-      startAt: next.startAt.toISOString(),
-      previousEndAt: next.previousEndAt ?? undefined,
-    }
-  )
-}
-
-export async function updateTurnaround(
-  db: Db,
-  id: string,
-  turnaroundMinutes: number | null,
-  changedAt: Date,
-): Promise<void> {
-  await db
-    .update(workday)
-    .set({ turnaroundMinutes, changedAt })
-    .where(eq(workday.id, id))
-}
+export const updateTurnaround = prepared(
+  (
+    db,
+    {
+      id,
+      minutes,
+      now,
+    }: Given<{ id: string; minutes: number | null; now: Date }>,
+  ) =>
+    db
+      .update(workday)
+      .set({ turnaroundMinutes: sql`${minutes}`, changedAt: sql`${now}` })
+      .where(eq(workday.id, id)),
+)
 
 export async function selectRevisions(
   db: Db,

@@ -9,14 +9,14 @@ import {
 } from './logbook-service.ts'
 import {
   deleteDay,
-  lockOwnDay,
+  lockDayOfEntry,
   requireOwnDay,
   saveDay,
 } from './workday-service.ts'
 
 export const hoursOpHandlers = {
-  'workday.save': { lock: lockOwnDay, apply: saveDay },
-  'workday.delete': { lock: lockOwnDay, apply: deleteDay },
+  'workday.save': { lock: lockDayOfEntry, apply: saveDay },
+  'workday.delete': { lock: lockDayOfEntry, apply: deleteDay },
 } satisfies Partial<OpHandlers>
 
 export function addHoursRoutes(api: Api): void {

@@ -6,17 +6,17 @@ import type { ReadQuery, ReadReply } from '@film-crew/domain/reads'
 import { companyDate } from '#/lib/company.ts'
 import type { Scope, UserScope } from '#/lib/company.ts'
 import { selectRevisions } from './day-change-store.ts'
+import { selectDaysFiltered } from './day-list-store.ts'
 import { requireOwnDay } from './workday-service.ts'
 import {
   selectDateCount,
   selectDateTotals,
   selectDayDatedBefore,
   selectDaysDated,
-  selectDaysFiltered,
   selectLatestDays,
   selectTotals,
 } from './workday-store.ts'
-import type { DayFilter } from './workday-store.ts'
+import type { DayFilter } from './day-list-store.ts'
 
 const RECENT_DAYS = 30
 

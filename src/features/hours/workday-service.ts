@@ -1,22 +1,15 @@
-import { isDeepStrictEqual } from 'node:util'
-
 import { spellDay } from '@film-crew/domain/calendar'
 import {
-  isShortTurnaround,
   overtimeIn,
   termsOfShoot,
-  turnaroundBetween,
   workedIn,
 } from '@film-crew/domain/hours/figures'
-import { dayFactsSchema } from '@film-crew/domain/hours/hours-contract'
 import {
   datesOpenTo,
   findShiftProblem,
   settleShift,
-  shiftsOverlap,
-  spellOverlap,
 } from '@film-crew/domain/hours/shift-rules'
-import { dateOfStamp, minutesBetween } from '@film-crew/domain/hours/stamp'
+import { dateOfStamp } from '@film-crew/domain/hours/stamp'
 import { RefusalError, brokenRule, noSuch } from '@film-crew/domain/refusal'
 import type { DayTerms, Shift } from '@film-crew/domain/hours/figures'
 import type { DayFacts, WorkDay } from '@film-crew/domain/hours/hours-contract'
@@ -30,21 +23,18 @@ import {
 import { inTransaction } from '#/lib/company.ts'
 import type { Scope, UserScope } from '#/lib/company.ts'
 import {
-  lockDaysOf,
-  selectFollower,
-  updateTurnaround,
-  writeDay,
-} from './day-change-store.ts'
-import {
-  selectCrewOfShoot,
-  selectDay,
-  selectDaysFiltered,
-  selectNeighbours,
-} from './workday-store.ts'
+  changeDay,
+  factsOf,
+  findDayBefore,
+  lockDay,
+} from './day-change-service.ts'
+import { lockDaysOf } from './day-change-store.ts'
+import { selectDaysFiltered } from './day-list-store.ts'
+import { selectCrewOfShoot, selectDay } from './workday-store.ts'
+import type { DayChange } from './day-change-service.ts'
+import type { DayPlace } from './day-change-store.ts'
 
 type DayEntry = OpPayload<'workday.save'>
-
-const factsOf = (day: DayFacts): DayFacts => dayFactsSchema.parse(day)
 
 function figuresUnder(
   shift: Shift,
@@ -70,21 +60,24 @@ export async function requireOwnDay(
   return day
 }
 
-/** Locks all of the user's days, since each depends on its neighbours. */
-export async function lockOwnDay(
-  { db, user }: UserScope,
+/** Who acts in an entry, and whose day it is. Everyone changes only their own. */
+function partiesTo({
+  user,
+}: UserScope): Pick<DayChange, 'actorId' | 'ownerId'> {
+  return { actorId: user.id, ownerId: user.id }
+}
+
+export function lockDayOfEntry(
+  scope: UserScope,
   { id }: { id: string },
 ): Promise<WorkDay | undefined> {
-  await lockDaysOf(db, user.id)
-  const day = await selectDay(db, id)
-  if (day && day.userId !== user.id) throw noSuch('Day')
-  return day
+  return lockDay(scope, partiesTo(scope).ownerId, id)
 }
 
 async function resolveShoot(
   scope: Scope,
   entry: DayEntry,
-  previous?: WorkDay,
+  place: DayPlace,
 ): Promise<Shoot> {
   if (entry.shootName) {
     const named = await findShootByName(scope, entry.shootName)
@@ -95,7 +88,7 @@ async function resolveShoot(
       )
     return named
   }
-  const shootId = entry.shootId ?? previous?.shootId
+  const shootId = entry.shootId ?? (await findDayBefore(scope, place))?.shootId
   if (!shootId)
     throw brokenRule(
       'no_earlier_day',
@@ -124,38 +117,18 @@ function resolveDate(
   return entry.date ?? (keepsDate ? stored.date : dateOfStamp(startAt))
 }
 
-function refuseClashes(facts: DayFacts, neighbours: WorkDay[]): void {
-  const twin = neighbours.find(
-    ({ date, shootId }) => date === facts.date && shootId === facts.shootId,
-  )
-  if (twin) throw brokenRule('already_logged', 'Already logged', twin.id)
-  const overlapped = neighbours.find((other) => shiftsOverlap(facts, other))
-  if (overlapped)
-    throw brokenRule('overlap', spellOverlap(overlapped), overlapped.id)
-}
-
-async function refreshTurnaroundAfter(
-  { db, user, now }: UserScope,
-  startAt: string,
-): Promise<void> {
-  const next = await selectFollower(db, user.id, startAt)
-  if (!next) return
-  const turnaround = turnaroundBetween(next.previousEndAt, next.startAt)
-  if (turnaround !== next.turnaroundMinutes)
-    await updateTurnaround(db, next.id, turnaround, now)
-}
-
 export async function saveDay(
   scope: UserScope,
   entry: DayEntry,
   stored: WorkDay | undefined,
 ): Promise<{ day: WorkDay }> {
-  const { db, user, now } = scope
+  const { id } = entry
+  const parties = partiesTo(scope)
   const shift = settleShift({
     ...entry,
     pauses: entry.pauses ?? stored?.pauses,
   })
-  const problem = findShiftProblem(shift, now)
+  const problem = findShiftProblem(shift, scope.now)
   if (problem) throw new RefusalError(400, problem.code, problem.message)
 
   if (stored?.deletedAt)
@@ -165,12 +138,9 @@ export async function saveDay(
     )
 
   const date = resolveDate(entry, shift.startAt, stored)
-  const neighbours = await selectNeighbours(db, user.id, entry.id, shift)
-  const previous = neighbours.findLast(
-    (other) => minutesBetween(other.startAt, shift.startAt) > 0,
-  )
-  const shoot = await resolveShoot(scope, entry, previous)
-  const facts: DayFacts = {
+  const place = { id, userId: parties.ownerId, date, startAt: shift.startAt }
+  const shoot = await resolveShoot(scope, entry, place)
+  const after: DayFacts = {
     ...shift,
     ...figuresUnder(
       shift,
@@ -181,69 +151,40 @@ export async function saveDay(
     shootName: shoot.name,
     note: entry.note ?? stored?.note ?? '',
   }
-  const before = stored ? factsOf(stored) : null
-  if (stored && isDeepStrictEqual(before, facts)) return { day: stored }
-  refuseClashes(facts, neighbours)
-
-  const turnaroundMinutes = turnaroundBetween(previous?.endAt, shift.startAt)
-  const day: WorkDay = {
-    ...facts,
-    id: entry.id,
-    userId: user.id,
-    turnaroundMinutes,
-    turnaroundShort: isShortTurnaround(turnaroundMinutes, facts),
-    correctedAt: stored ? now.toISOString() : null,
-    deletedAt: null,
+  const kind = stored ? 'corrected' : 'logged'
+  return {
+    day: await changeDay(scope, { ...parties, kind, id, stored, after }),
   }
-  await writeDay(db, day, {
-    kind: stored ? 'corrected' : 'logged',
-    byUserId: user.id,
-    at: now,
-    before,
-    after: facts,
-  })
-  await refreshTurnaroundAfter(scope, day.startAt)
-  if (stored && stored.startAt !== day.startAt)
-    await refreshTurnaroundAfter(scope, stored.startAt)
-  return { day }
 }
 
 export async function deleteDay(
   scope: UserScope,
-  _entry: OpPayload<'workday.delete'>,
+  { id }: OpPayload<'workday.delete'>,
   stored: WorkDay | undefined,
 ): Promise<void> {
-  const { db, user, now } = scope
-  if (!stored) throw noSuch('Day')
-  if (stored.deletedAt) return
-  await writeDay(
-    db,
-    { ...stored, deletedAt: now.toISOString() },
-    {
-      kind: 'deleted',
-      byUserId: user.id,
-      at: now,
-      before: factsOf(stored),
-      after: null,
-    },
-  )
-  await refreshTurnaroundAfter(scope, stored.startAt)
+  await changeDay(scope, {
+    ...partiesTo(scope),
+    kind: 'deleted',
+    id,
+    stored,
+    after: null,
+  })
 }
 
 async function recalculateDay(
-  { db, now }: Scope,
+  scope: Scope,
   stored: WorkDay,
   terms: DayTerms,
 ): Promise<boolean> {
-  const before = factsOf(stored)
-  const after = { ...before, ...figuresUnder(stored, terms) }
-  if (isDeepStrictEqual(before, after)) return false
-  await writeDay(
-    db,
-    { ...stored, ...after, correctedAt: now.toISOString() },
-    { kind: 'recalculated', byUserId: null, at: now, before, after },
-  )
-  return true
+  const day = await changeDay(scope, {
+    kind: 'recalculated',
+    actorId: null,
+    ownerId: stored.userId,
+    id: stored.id,
+    stored,
+    after: { ...factsOf(stored), ...figuresUnder(stored, terms) },
+  })
+  return day !== stored
 }
 
 /** Applies a shoot's present terms to its days from a date on, and returns how many changed. */
@@ -256,7 +197,7 @@ export async function recalculateShoot(
   // A person at a time, so that phones are not kept waiting. If it is cut short, running it again finishes it.
   for (const userId of await selectCrewOfShoot(scope.db, shoot.id)) {
     await inTransaction(scope, async (transaction) => {
-      await lockDaysOf(transaction.db, userId)
+      await lockDaysOf(transaction.db, { userId })
       for (const day of await selectDaysFiltered(transaction.db, userId, {
         shootId: shoot.id,
         from,

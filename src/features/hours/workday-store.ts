@@ -1,14 +1,13 @@
 import {
   and,
   asc,
+  between,
   countDistinct,
   desc,
   eq,
   gte,
   lt,
   lte,
-  ne,
-  or,
   sql,
 } from 'drizzle-orm'
 import type { SQL } from 'drizzle-orm'
@@ -16,14 +15,16 @@ import type { SQL } from 'drizzle-orm'
 import { isShortTurnaround } from '@film-crew/domain/hours/figures'
 import { DAY_MINUTES, MINUTE_MS, stampAt } from '@film-crew/domain/hours/stamp'
 import type { DateRange } from '@film-crew/domain/calendar'
-import type { Shift, ShootTotal } from '@film-crew/domain/hours/figures'
+import type { ShootTotal } from '@film-crew/domain/hours/figures'
 import type { DateTotal, WorkDay } from '@film-crew/domain/hours/hours-contract'
 
-import { isLiveDay, workday, workdayRevision } from '#/db/schema/hours.ts'
+import { prepared } from '#/db/prepared.ts'
+import { isLiveDay, workday } from '#/db/schema/hours.ts'
 import { shoot } from '#/db/schema/shoots.ts'
 import type { Db } from '#/db/database.ts'
+import type { Given } from '#/db/prepared.ts'
 
-function withinDates({ from, to }: Partial<DateRange>): SQL | undefined {
+export function withinDates({ from, to }: Partial<DateRange>): SQL | undefined {
   return and(
     from ? gte(workday.date, from) : undefined,
     to ? lte(workday.date, to) : undefined,
@@ -49,39 +50,74 @@ function toWorkDay({
   }
 }
 
-async function selectDaysWhere(
-  db: Db,
-  where: SQL | undefined,
-  order: SQL = asc(workday.startAt),
-  limit?: number,
-): Promise<WorkDay[]> {
-  const query = db
+const daysWhere = (db: Db, where: SQL | undefined) =>
+  db
     .select({ row: workday, shootName: shoot.name })
     .from(workday)
     .innerJoin(shoot, eq(shoot.id, workday.shootId))
     .where(where)
-    .orderBy(order)
-  return (await (limit ? query.limit(limit) : query)).map(toWorkDay)
+
+/** In the order that they start. */
+export async function selectDaysWhere(
+  db: Db,
+  where: SQL | undefined,
+  limit: number,
+): Promise<WorkDay[]> {
+  const rows = await daysWhere(db, where)
+    .orderBy(asc(workday.startAt))
+    .limit(limit)
+  return rows.map(toWorkDay)
 }
+
+const dayById = prepared((db, { id }: Given<{ id: string }>) =>
+  daysWhere(db, eq(workday.id, id)),
+)
 
 export async function selectDay(
   db: Db,
   id: string,
 ): Promise<WorkDay | undefined> {
-  return (await selectDaysWhere(db, eq(workday.id, id)))[0]
+  return (await dayById(db, { id })).map(toWorkDay)[0]
 }
 
+const daysDated = prepared(
+  (db, { userId, from, to }: Given<DateRange & { userId: string }>) =>
+    daysWhere(
+      db,
+      and(eq(workday.userId, userId), between(workday.date, from, to)),
+    ).orderBy(asc(workday.startAt)),
+)
+
 /** Deleted days included. */
-export function selectDaysDated(
+export async function selectDaysDated(
   db: Db,
   userId: string,
   range: DateRange,
 ): Promise<WorkDay[]> {
-  return selectDaysWhere(
-    db,
-    and(eq(workday.userId, userId), withinDates(range)),
-  )
+  return (await daysDated(db, { userId, ...range })).map(toWorkDay)
 }
+
+const dayDatedBefore = prepared(
+  (
+    db,
+    {
+      userId,
+      date,
+      latestStart,
+    }: Given<{ userId: string; date: string; latestStart: Date }>,
+  ) =>
+    daysWhere(
+      db,
+      and(
+        eq(workday.userId, userId),
+        isLiveDay,
+        lt(workday.startAt, latestStart),
+        lt(workday.date, date),
+      ),
+    )
+      .orderBy(desc(workday.startAt))
+      .limit(1),
+)
 
 export async function selectDayDatedBefore(
   db: Db,
@@ -90,26 +126,20 @@ export async function selectDayDatedBefore(
 ): Promise<WorkDay | undefined> {
   // The bound on the start, true of any earlier date in any zone, lets the index skip all later days.
   const latestStart = new Date(Date.parse(date) + DAY_MINUTES * MINUTE_MS)
-  const where = and(
-    eq(workday.userId, userId),
-    isLiveDay,
-    lt(workday.startAt, latestStart),
-    lt(workday.date, date),
-  )
-  return (await selectDaysWhere(db, where, desc(workday.startAt), 1))[0]
+  return (await dayDatedBefore(db, { userId, date, latestStart })).map(
+    toWorkDay,
+  )[0]
 }
 
-export function selectLatestDays(
+export async function selectLatestDays(
   db: Db,
   userId: string,
   count: number,
 ): Promise<WorkDay[]> {
-  return selectDaysWhere(
-    db,
-    and(eq(workday.userId, userId), isLiveDay),
-    desc(workday.startAt),
-    count,
-  )
+  const rows = await daysWhere(db, and(eq(workday.userId, userId), isLiveDay))
+    .orderBy(desc(workday.startAt))
+    .limit(count)
+  return rows.map(toWorkDay)
 }
 
 export async function selectCrewOfShoot(
@@ -121,33 +151,6 @@ export async function selectCrewOfShoot(
     .from(workday)
     .where(eq(workday.shootId, shootId))
   return rows.map(({ userId }) => userId)
-}
-
-/** The person's other days that start before the shift ends, or soon enough after to share its date; and the one before. */
-export function selectNeighbours(
-  db: Db,
-  userId: string,
-  id: string,
-  shift: Shift,
-): Promise<WorkDay[]> {
-  const reachMs = 3 * DAY_MINUTES * MINUTE_MS
-  const from = new Date(Date.parse(shift.startAt) - reachMs)
-  const to = new Date(Date.parse(shift.startAt) + reachMs)
-  const others = and(eq(workday.userId, userId), isLiveDay, ne(workday.id, id))
-  const lastStartBefore = db
-    .select({ startAt: workday.startAt })
-    .from(workday)
-    .where(and(others, lt(workday.startAt, from)))
-    .orderBy(desc(workday.startAt))
-    .limit(1)
-  return selectDaysWhere(
-    db,
-    and(
-      others,
-      sql`${workday.startAt} >= coalesce(${lastStartBefore}, ${from})`,
-      lt(workday.startAt, to),
-    ),
-  )
 }
 
 export function selectTotals(
@@ -197,42 +200,4 @@ export function selectDateTotals(
     .where(and(eq(workday.userId, userId), isLiveDay, withinDates(range)))
     .groupBy(workday.date)
     .orderBy(asc(workday.date))
-}
-
-export interface DayFilter extends Partial<DateRange> {
-  shootId?: string
-  /** Also brings deleted days, and days that have since left the dates or the shoot. */
-  changedSince?: Date
-}
-
-export function selectDaysFiltered(
-  db: Db,
-  userId: string,
-  { changedSince, shootId, from, to }: DayFilter,
-): Promise<WorkDay[]> {
-  const own = eq(workday.userId, userId)
-  const matches = and(
-    withinDates({ from, to }),
-    shootId ? eq(workday.shootId, shootId) : undefined,
-  )
-  if (!changedSince) return selectDaysWhere(db, and(own, isLiveDay, matches))
-  const { before } = workdayRevision
-  const onceMatched = and(
-    eq(workdayRevision.workdayId, workday.id),
-    gte(workdayRevision.at, changedSince),
-    from ? sql`${before}->>'date' >= ${from}` : undefined,
-    to ? sql`${before}->>'date' <= ${to}` : undefined,
-    shootId ? sql`${before}->>'shootId' = ${shootId}` : undefined,
-  )
-  return selectDaysWhere(
-    db,
-    and(
-      own,
-      gte(workday.changedAt, changedSince),
-      or(
-        matches,
-        sql`exists (select 1 from ${workdayRevision} where ${onceMatched})`,
-      ),
-    ),
-  )
 }

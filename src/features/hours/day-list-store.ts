@@ -1,0 +1,70 @@
+import { and, asc, eq, gte, or, sql } from 'drizzle-orm'
+import type { SQL } from 'drizzle-orm'
+
+import type { DateRange } from '@film-crew/domain/calendar'
+import type { WorkDay } from '@film-crew/domain/hours/hours-contract'
+
+import { isLiveDay, workday, workdayRevision } from '#/db/schema/hours.ts'
+import type { Db } from '#/db/database.ts'
+import { selectDaysWhere, withinDates } from './workday-store.ts'
+
+/** With the longest notes, one statement for this many days still keeps no phone waiting. */
+const DAYS_AT_ONCE = 300
+
+export interface DayFilter extends Partial<DateRange> {
+  shootId?: string
+  /** Also brings deleted days, and days that have since left the dates or the shoot. */
+  changedSince?: Date
+}
+
+function whereFiltered(
+  userId: string,
+  { changedSince, shootId, from, to }: DayFilter,
+): SQL | undefined {
+  const own = eq(workday.userId, userId)
+  const matches = and(
+    withinDates({ from, to }),
+    shootId ? eq(workday.shootId, shootId) : undefined,
+  )
+  if (!changedSince) return and(own, isLiveDay, matches)
+  const { before } = workdayRevision
+  const onceMatched = and(
+    eq(workdayRevision.workdayId, workday.id),
+    gte(workdayRevision.at, changedSince),
+    from ? sql`${before}->>'date' >= ${from}` : undefined,
+    to ? sql`${before}->>'date' <= ${to}` : undefined,
+    shootId ? sql`${before}->>'shootId' = ${shootId}` : undefined,
+  )
+  return and(
+    own,
+    gte(workday.changedAt, changedSince),
+    or(
+      matches,
+      sql`exists (select 1 from ${workdayRevision} where ${onceMatched})`,
+    ),
+  )
+}
+
+export async function selectDaysFiltered(
+  db: Db,
+  userId: string,
+  filter: DayFilter,
+): Promise<WorkDay[]> {
+  const where = whereFiltered(userId, filter)
+  const first = await selectDaysWhere(db, where, DAYS_AT_ONCE)
+  if (first.length < DAYS_AT_ONCE) return first
+
+  // Paged by ids and not by time, or a day that is moved meanwhile could be missed or counted twice.
+  const all = await db
+    .select({ id: workday.id })
+    .from(workday)
+    .where(where)
+    .orderBy(asc(workday.startAt))
+  const days: WorkDay[] = []
+  for (let start = 0; start < all.length; start += DAYS_AT_ONCE) {
+    const ids = all.slice(start, start + DAYS_AT_ONCE).map(({ id }) => id)
+    const onPage = sql`${workday.id} = any(${sql.param(ids)})`
+    days.push(...(await selectDaysWhere(db, and(onPage, where), DAYS_AT_ONCE)))
+  }
+  return days
+}
