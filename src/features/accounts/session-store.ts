@@ -2,20 +2,25 @@ import { and, eq, ne } from 'drizzle-orm'
 
 import type { User } from '@film-crew/domain/accounts/account-contract'
 
+import { prepared } from '#/db/prepared.ts'
 import { person, session } from '#/db/schema/accounts.ts'
 import type { Db } from '#/db/database.ts'
+import type { Given } from '#/db/prepared.ts'
 import { userColumns } from './person-store.ts'
+
+const sessionByDigest = prepared((db, { digest }: Given<{ digest: string }>) =>
+  db
+    .select({ user: userColumns, expiresAt: session.expiresAt })
+    .from(session)
+    .innerJoin(person, eq(person.id, session.userId))
+    .where(and(eq(session.token, digest), eq(person.disabled, false))),
+)
 
 export async function selectSession(
   db: Db,
   digest: string,
 ): Promise<{ user: User; expiresAt: Date } | undefined> {
-  const [found] = await db
-    .select({ user: userColumns, expiresAt: session.expiresAt })
-    .from(session)
-    .innerJoin(person, eq(person.id, session.userId))
-    .where(and(eq(session.token, digest), eq(person.disabled, false)))
-  return found
+  return (await sessionByDigest(db, { digest }))[0]
 }
 
 export async function insertSession(

@@ -51,16 +51,11 @@ export async function readHistoryPage(
   scope: Scope,
   { id, kind, date, cursor }: HistoryQuery,
 ): Promise<HistoryPage> {
-  const found = await selectEntries(
-    scope.db,
-    id,
-    {
-      topic: kind,
-      before: date ? companyMidnight(scope, shiftDate(date, 1)) : undefined,
-      after: cursor ? placeOf(cursor) : undefined,
-    },
-    HISTORY_PAGE_SIZE + 1,
-  )
+  const found = await selectEntries(scope.db, id, {
+    topic: kind,
+    before: date ? companyMidnight(scope, shiftDate(date, 1)) : undefined,
+    after: cursor ? placeOf(cursor) : undefined,
+  })
   const page = found.slice(0, HISTORY_PAGE_SIZE)
   const last = found.length > page.length ? page.at(-1) : undefined
   return {

@@ -1,15 +1,17 @@
 import { and, desc, eq, lt, sql } from 'drizzle-orm'
 import type { SQL } from 'drizzle-orm'
 
-import { TOPIC_OF } from '@film-crew/domain/fleet/history'
+import { HISTORY_PAGE_SIZE, TOPIC_OF } from '@film-crew/domain/fleet/history'
 import type {
   Happening,
   HistoryEntry,
   HistoryTopic,
 } from '@film-crew/domain/fleet/history'
 
+import { columnsOf, prepared } from '#/db/prepared.ts'
 import { vehicleEvent } from '#/db/schema/fleet.ts'
 import type { Db } from '#/db/database.ts'
+import type { Given, WholeRow } from '#/db/prepared.ts'
 
 export interface NewEvent {
   id: string
@@ -28,10 +30,15 @@ export interface PlacedEntry extends TimelinePlace {
   entry: HistoryEntry
 }
 
+const insertRow = prepared(
+  (db, { row }: Given<{ row: WholeRow<typeof vehicleEvent> }>) =>
+    db.insert(vehicleEvent).values(columnsOf(vehicleEvent, row)),
+)
+
 export async function insertEvent(db: Db, event: NewEvent): Promise<void> {
-  await db
-    .insert(vehicleEvent)
-    .values({ ...event, topic: TOPIC_OF[event.happening.kind] })
+  await insertRow(db, {
+    row: { ...event, topic: TOPIC_OF[event.happening.kind] },
+  })
 }
 
 export async function patchEvent(
@@ -47,12 +54,8 @@ export async function patchEvent(
     .where(eq(vehicleEvent.id, id))
 }
 
-async function selectNewest(
-  db: Db,
-  where: SQL | undefined,
-  limit: number,
-): Promise<PlacedEntry[]> {
-  const rows = await db
+const newestWhere = (db: Db, where: SQL | undefined) =>
+  db
     .select({
       id: vehicleEvent.id,
       at: vehicleEvent.at,
@@ -66,7 +69,12 @@ async function selectNewest(
     .from(vehicleEvent)
     .where(where)
     .orderBy(desc(vehicleEvent.at), desc(vehicleEvent.position))
-    .limit(limit)
+    // One more than a page shows whether there is another.
+    .limit(HISTORY_PAGE_SIZE + 1)
+
+function placeEntries(
+  rows: Awaited<ReturnType<typeof newestWhere>>,
+): PlacedEntry[] {
   return rows.map(({ id, at, position, userId, userName, happening }) => ({
     at,
     position,
@@ -78,25 +86,29 @@ export async function selectEntry(
   db: Db,
   id: string,
 ): Promise<HistoryEntry | undefined> {
-  return (await selectNewest(db, eq(vehicleEvent.id, id), 1))[0]?.entry
+  return placeEntries(await newestWhere(db, eq(vehicleEvent.id, id)))[0]?.entry
 }
 
-export function selectEntries(
+const firstPage = prepared((db, { vehicleId }: Given<{ vehicleId: string }>) =>
+  newestWhere(db, eq(vehicleEvent.vehicleId, vehicleId)),
+)
+
+/** A page of entries, and the first of the next. */
+export async function selectEntries(
   db: Db,
   vehicleId: string,
   filter: { topic?: HistoryTopic; before?: Date; after?: TimelinePlace },
-  limit: number,
 ): Promise<PlacedEntry[]> {
   const { topic, before, after } = filter
-  return selectNewest(
-    db,
-    and(
-      eq(vehicleEvent.vehicleId, vehicleId),
-      topic && eq(vehicleEvent.topic, topic),
-      before && lt(vehicleEvent.at, before),
-      after &&
-        sql`(${vehicleEvent.at}, ${vehicleEvent.position}) < (${after.at}, ${after.position})`,
-    ),
-    limit,
+  const narrowed = and(
+    topic && eq(vehicleEvent.topic, topic),
+    before && lt(vehicleEvent.at, before),
+    after &&
+      sql`(${vehicleEvent.at}, ${vehicleEvent.position}) < (${after.at}, ${after.position})`,
+  )
+  return placeEntries(
+    await (narrowed
+      ? newestWhere(db, and(eq(vehicleEvent.vehicleId, vehicleId), narrowed))
+      : firstPage(db, { vehicleId })),
   )
 }

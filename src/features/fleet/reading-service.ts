@@ -15,9 +15,9 @@ import {
 import { selectEntry } from './history-store.ts'
 import {
   insertReading,
-  selectNearestReading,
   selectOdometerAt,
   selectReading,
+  selectReadingsAround,
   updateReading,
 } from './reading-store.ts'
 import { lockVehicle } from './vehicle-service.ts'
@@ -25,14 +25,19 @@ import type { ReadingRow } from './reading-store.ts'
 
 const CHARTED_MONTHS = 12
 
-/** Readings wait in queues, so one must fit between its neighbours in time. The vehicle must be locked. */
+/**
+ * Readings wait in queues, so one must fit between its neighbours in time. The vehicle must be locked.
+ * False when this very reading is already stored.
+ */
 export async function addReading(
   scope: UserScope,
   reading: Omit<ReadingRow, 'userId' | 'voidedAt'>,
-): Promise<void> {
+): Promise<boolean> {
   const { db, user } = scope
-  const { vehicleId, km, at } = reading
-  const before = await selectNearestReading(db, vehicleId, 'before', at)
+  const { vehicleId, km } = reading
+  const { stored, before, after } = await selectReadingsAround(db, reading)
+  if (stored?.vehicleId === vehicleId && stored.km === km) return false
+  if (stored) throw alreadySaved('reading')
   if (before && km < before.km) {
     throw brokenRule(
       'mileage_too_low',
@@ -40,7 +45,6 @@ export async function addReading(
       before.id,
     )
   }
-  const after = await selectNearestReading(db, vehicleId, 'after', at)
   if (after && km > after.km) {
     throw brokenRule(
       'mileage_too_high',
@@ -49,6 +53,7 @@ export async function addReading(
     )
   }
   await insertReading(db, { ...reading, userId: user.id })
+  return true
 }
 
 export async function recordOpeningReading(
@@ -79,11 +84,9 @@ export async function logMileage(
 ): Promise<void> {
   const { id, km } = entry
   const { id: vehicleId } = await lockVehicle(scope, entry)
-  const stored = await selectReading(scope.db, id)
-  if (stored?.vehicleId === vehicleId && stored.km === km) return
-  if (stored) throw alreadySaved('reading')
   const at = happenedAt(scope, entry.at)
-  await addReading(scope, { id, entryId: id, vehicleId, km, at })
+  const reading = { id, entryId: id, vehicleId, km, at }
+  if (!(await addReading(scope, reading))) return
   await recordHappening(
     scope,
     vehicleId,

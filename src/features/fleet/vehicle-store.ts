@@ -1,4 +1,5 @@
 import { asc, eq, getTableColumns, sql } from 'drizzle-orm'
+import type { Placeholder } from 'drizzle-orm'
 
 import { DOCUMENT_KINDS, stateOn } from '@film-crew/domain/fleet/documents'
 import { foldPlate } from '@film-crew/domain/codes/plate'
@@ -10,8 +11,10 @@ import type {
   Vehicle,
 } from '@film-crew/domain/fleet/vehicle'
 
+import { prepared } from '#/db/prepared.ts'
 import { vehicle } from '#/db/schema/fleet.ts'
 import type { Db } from '#/db/database.ts'
+import type { Given } from '#/db/prepared.ts'
 
 export type VehicleRow = typeof vehicle.$inferSelect
 export type VehicleKey = { id: string } | { plate: string }
@@ -27,7 +30,7 @@ const openTrip = sql<OpenTrip | null>`(
     'shootName', (select name from shoot where shoot.id = shoot_id))
   from trip where vehicle_id = vehicle.id and ends_at is null)`
 
-const bookingFrom = (today: string) => sql<Booking | null>`(
+const bookingFrom = (today: Placeholder) => sql<Booking | null>`(
   select json_build_object(
     'id', booking.id, 'vehicleId', vehicle_id, 'shootId', shoot_id,
     'date', date, 'kind', kind, 'createdBy', created_by,
@@ -50,12 +53,8 @@ const urgencyOfOpenFaults = sql<boolean[]>`array(
   where target_id = vehicle.id and state <> 'closed'
   order by 1 desc limit ${sql.raw(String(FAULT_COUNT_LIMIT))})`
 
-export async function selectVehicles(
-  db: Db,
-  today: string,
-  id?: string,
-): Promise<Vehicle[]> {
-  const rows = await db
+const vehiclesOn = (db: Db, today: Placeholder) =>
+  db
     .select({
       ...storedColumns,
       trip: openTrip,
@@ -64,8 +63,23 @@ export async function selectVehicles(
       urgencies: urgencyOfOpenFaults,
     })
     .from(vehicle)
-    .where(id ? eq(vehicle.id, id) : undefined)
-    .orderBy(asc(vehicle.foldedPlate))
+
+const allVehicles = prepared((db, { today }: Given<{ today: string }>) =>
+  vehiclesOn(db, today).orderBy(asc(vehicle.foldedPlate)),
+)
+const oneVehicle = prepared(
+  (db, { today, id }: Given<{ today: string; id: string }>) =>
+    vehiclesOn(db, today).where(eq(vehicle.id, id)),
+)
+
+export async function selectVehicles(
+  db: Db,
+  today: string,
+  id?: string,
+): Promise<Vehicle[]> {
+  const rows = await (id
+    ? oneVehicle(db, { today, id })
+    : allVehicles(db, { today }))
   // Spreading each row into a new object took a tenth of the fleet list's time.
   return rows.map(({ retiredAt, urgencies, documents, ...row }) => {
     if (row.trip) row.trip.takenAt = new Date(row.trip.takenAt).toISOString()
@@ -82,12 +96,17 @@ export async function selectVehicles(
   })
 }
 
+const lockedById = prepared((db, { id }: Given<{ id: string }>) =>
+  db.select().from(vehicle).where(eq(vehicle.id, id)).for('no key update'),
+)
+
 /** With `lock`, the vehicle's other changes wait for this transaction, since each rule looks at its neighbours. */
 export async function selectVehicleRow(
   db: Db,
   key: VehicleKey,
   { lock }: { lock: boolean },
 ): Promise<VehicleRow | undefined> {
+  if (lock && 'id' in key) return (await lockedById(db, key))[0]
   const query = db
     .select()
     .from(vehicle)

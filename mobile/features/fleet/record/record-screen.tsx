@@ -7,7 +7,6 @@ import { Page } from '@/components/layout/page.tsx'
 import { IconButton } from '@/components/ui/button.tsx'
 import { Icon } from '@/components/ui/icon.tsx'
 import { Text } from '@/components/ui/text.tsx'
-import { useKnownFleet } from '@/lib/fleet/use-fleet.ts'
 import { entriesAbout } from '@/lib/fleet/vehicle-entries.ts'
 import { useQueueContents } from '@/lib/queue/use-queue.ts'
 import { useRead } from '@/lib/use-read.ts'
@@ -78,7 +77,9 @@ function QuickActions({
 export function RecordScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>()
   const reading = useRead('vehicle', { id })
-  const listed = useKnownFleet().vehicles?.find((one) => one.id === id)
+  // Home has the list in memory, so it is not fetched again for one vehicle.
+  const fleet = useRead('vehicles', {}, { forPicker: true, enabled: false })
+  const listed = fleet.remembered?.vehicles.find((one) => one.id === id)
   const known = reading.remembered?.vehicle ?? listed
   const entries = entriesAbout(useQueueContents().entries, {
     id,
