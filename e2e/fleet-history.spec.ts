@@ -7,7 +7,7 @@ import { button, expect, expectAccessible, shown, test } from './harness.ts'
 const ENTRIES = Number(process.env.HISTORY_ENTRIES ?? 160)
 const STEP_MS = 7 * 3_600_000
 const LONG_SHOOT =
-  'The Extraordinarily Long Journey of the Lighthouse Keeper, second unit'
+  'The Extraordinarily Long Journey of the Lighthouse Driver, second unit'
 
 test('a long history pages, filters and jumps to a date, and long names break nothing', async ({
   page,
@@ -90,7 +90,7 @@ test('a long history pages, filters and jumps to a date, and long names break no
   await page
     .getByLabel('Go to date')
     .fill(shiftDate(new Date(start).toISOString().slice(0, 10), 2))
-  await expect(shown(page, 'Odometer 1,000 km')).toBeVisible()
+  await expect(shown(page, 'Odometer 1000 km')).toBeVisible()
   await expect(shown(page, /^Trip for/)).toHaveCount(0)
   await expect(shown(page, /Test all had it on/).first()).toBeVisible()
 })

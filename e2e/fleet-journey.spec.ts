@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test'
 import {
   shiftDate,
   shiftMonths,
-  spellDate,
+  formatDate,
 } from '../packages/domain/src/calendar.ts'
 import { answer, fleetWithVan, radio, tab } from './fleet-steps.ts'
 import {
@@ -91,7 +91,7 @@ test('a van is added, insured, taken, reported on with no signal and returned, a
   await button(page, 'Save').click()
   await button(page, 'Earlier (1): insurance').click()
   await expect(
-    shown(page, `Valid until ${spellDate(shiftDate(today, 5))}`).first(),
+    shown(page, `Valid until ${formatDate(shiftDate(today, 5))}`).first(),
   ).toBeVisible()
   await expectAccessible(page, 'record-documents-renewed')
   await button(page, 'Open photo 1: Insurance').click()
@@ -103,7 +103,7 @@ test('a van is added, insured, taken, reported on with no signal and returned, a
   await answer(page, 'Close')
 
   await button(page, 'Take vehicle').click()
-  await button(page, 'Still 154,700 km').click()
+  await button(page, 'Still 154 700 km').click()
   await radio(page, 'Marea Baja').click()
   await button(page, 'Take vehicle').click()
   await expect(shown(page, 'Test fleet · Marea Baja').last()).toBeVisible()
@@ -130,18 +130,18 @@ test('a van is added, insured, taken, reported on with no signal and returned, a
   await button(page, 'Return vehicle').click()
   await page.getByLabel('Odometer (km)').fill('1547540')
   await button(page, 'Return vehicle').click()
-  await expect(shown(page, 'Is 1,547,540 km right?')).toBeVisible()
+  await expect(shown(page, 'Is 1 547 540 km right?')).toBeVisible()
   await answer(page, 'Correct it')
   await page.getByLabel('Odometer (km)').fill('154 754')
   await expectAccessible(page, 'fleet-return')
   await button(page, 'Return vehicle').click()
   await tab(page, 'History').click()
   for (const text of [
-    '154,700 to 154,754 km',
+    '154 700 to 154 754 km',
     'Trip for Marea Baja',
     'Insurance renewed',
     'Insurance filed',
-    'Added at 154,700 km',
+    'Added at 154 700 km',
   ])
     await expect(shown(page, text)).toHaveCount(1)
   await expect(

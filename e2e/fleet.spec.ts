@@ -1,7 +1,7 @@
 import {
   datesOfWeek,
   shiftDate,
-  spellDay,
+  formatDay,
   weekOf,
 } from '../packages/domain/src/calendar.ts'
 import { answer, fleetWithVan, radio, tab } from './fleet-steps.ts'
@@ -36,14 +36,14 @@ test('acceptance check 10: a van booked for one shoot on Tuesday is refused to a
   const [, tuesday = '', wednesday = ''] = datesOfWeek(weekOf(today))
   await signIn('fleet')
   await page.goto('/fleet/calendar')
-  await button(page, `1234 BCD, ${spellDay(tuesday)}: free`).click()
+  await button(page, `1234 BCD, ${formatDay(tuesday)}: free`).click()
   await radio(page, 'Spot Otoño').click()
   await expectAccessible(page, 'fleet-book')
   await op('booking.create', { date: tuesday, shootId: shoots[0].id })
   await button(page, 'Book').click()
 
   await expect(shown(page, 'Not saved: Already booked').first()).toBeVisible()
-  await button(page, `1234 BCD, ${spellDay(tuesday)}: Marea Baja`).click()
+  await button(page, `1234 BCD, ${formatDay(tuesday)}: Marea Baja`).click()
   await expect(
     page.getByRole('dialog').getByText('Already booked'),
   ).toBeVisible()
@@ -97,8 +97,8 @@ test('a forgotten trip is closed, a wrong reading voided, a fault closed and the
   await signIn('fleet')
   await page.goto(`/fleet/${vehicleId}/history`)
 
-  await button(page, /Odometer 1,547,540 km/).click()
-  await answer(page, 'Void 1,547,540 km')
+  await button(page, /Odometer 1 547 540 km/).click()
+  await answer(page, 'Void 1 547 540 km')
   await radio(page, 'Typing mistake').click()
   await button(page, 'Void reading').click()
   await expect(
@@ -111,7 +111,7 @@ test('a forgotten trip is closed, a wrong reading voided, a fault closed and the
   await page.getByLabel('Odometer (km)').fill('154000')
   await button(page, 'Close trip').click()
   await expect(
-    shown(page, 'Lower than the last reading, 154,700 km'),
+    shown(page, 'Lower than the last reading, 154 700 km'),
   ).toBeVisible()
   await page.getByLabel('Odometer (km)').fill('154754')
   await button(page, 'Close trip').click()
@@ -123,6 +123,7 @@ test('a forgotten trip is closed, a wrong reading voided, a fault closed and the
   await page.getByLabel('Note').fill('New blades')
   await expectAccessible(page, 'fault')
   await button(page, 'Close fault').click()
+  await button(page, 'Close it').click()
   await expect(shown(page, 'Closed: Wiper squeaks')).toBeVisible()
 
   await tab(page, 'Identity').click()
@@ -145,10 +146,12 @@ test('a long press marks a workshop day, which can be cancelled', async ({
   const status = async () => (await record()).vehicle.status
   await signIn('fleet')
   await page.goto('/fleet/calendar')
-  await button(page, `1234 BCD, ${spellDay(today)}: free`).click({ delay: 900 })
+  await button(page, `1234 BCD, ${formatDay(today)}: free`).click({
+    delay: 900,
+  })
   await answer(page, 'Mark as in the workshop')
   await expect.poll(status).toBe('workshop')
-  await button(page, `1234 BCD, ${spellDay(today)}: Workshop`).click()
+  await button(page, `1234 BCD, ${formatDay(today)}: Workshop`).click()
   await answer(page, 'Cancel workshop day')
   await expect.poll(status).toBe('available')
 })
@@ -176,7 +179,7 @@ test.describe('in the sample company', () => {
     await expectAccessible(page, 'fleet')
     await button(page, 'Booking calendar').click()
     await expect(
-      button(page, `7350 KHT, ${spellDay(today)}: Workshop`),
+      button(page, `7350 KHT, ${formatDay(today)}: Workshop`),
     ).toBeVisible()
     await expectAccessible(page, 'fleet-calendar')
     await button(page, 'Back').click()

@@ -12,6 +12,7 @@ import {
   figure,
   openHours,
   pickShoot,
+  saveButton,
   setPhoneClock,
   timeBox,
   typeDay,
@@ -31,7 +32,7 @@ test('acceptance check 4: offline, two taps on Save make one queued entry and on
   await button(page, 'Log today').click()
   await typeDay(page, '8', '20')
   await pickShoot(page, 'Marea Baja')
-  await button(page, 'Save').evaluate((save: HTMLElement) => [
+  await saveButton(page).evaluate((save: HTMLElement) => [
     save.click(),
     save.click(),
   ])
@@ -62,7 +63,7 @@ test('after a cold start with no signal, days are logged each way and arrive onc
   await expect(chip(page, 'Same shoot as my last day')).toBeChecked()
   await expect(figure(page, 'Overtime When sent')).toBeVisible()
   await expectAccessible(page, 'editor-offline')
-  await button(page, 'Save').click()
+  await saveButton(page).click()
   await openHours(page)
   await expect(
     shown(page, 'No connection — showing nothing until back online'),
@@ -76,11 +77,11 @@ test('after a cold start with no signal, days are logged each way and arrive onc
     await typeDay(page, '9', date === '2026-05-07' ? '10' : '20', date)
     await chip(page, 'Type its name').click()
     await page.getByLabel('Shoot name').fill(name)
-    await button(page, 'Save').click()
+    await saveButton(page).click()
   }
   await button(page, /08:00–19:00.*Waiting/).click()
   await timeBox(page, 'End').fill('1930')
-  await button(page, 'Save').click()
+  await saveButton(page).click()
   await button(page, /09:00–10:00/).click()
   await button(page, 'Delete day').click()
   await button(page, 'Delete').click()
@@ -101,7 +102,7 @@ test('after a cold start with no signal, days are logged each way and arrive onc
   await button(page, 'Edit and retry').click()
   await expect(timeBox(page, 'Start')).toHaveValue('09:00')
   await pickShoot(page, 'Marea Baja')
-  await button(page, 'Save').click()
+  await saveButton(page).click()
 
   await expect(shown(page, 'Nothing is waiting.')).toBeVisible()
   expect(await days()).toMatchObject([
@@ -129,7 +130,7 @@ test('an ended session returns to Sign-in, and the queue waits for its owner', a
   await button(page, 'Log today').click()
   await typeDay(page, '8', '20')
   await pickShoot(page, 'Marea Baja')
-  await button(page, 'Save').click()
+  await saveButton(page).click()
   await company.run('person', 'disable', 'crew@example.com')
   await company.run('person', 'enable', 'crew@example.com')
   await reconnect()
@@ -164,7 +165,7 @@ test('when the phone’s storage is full the form stays open and says so', async
       throw new DOMException('Full', 'QuotaExceededError')
     }
   })
-  await button(page, 'Save').click()
+  await saveButton(page).click()
   await expect(shown(page, /could not be saved on the phone/)).toBeVisible()
   await expect(timeBox(page, 'End')).toHaveValue('20:00')
 })

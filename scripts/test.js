@@ -47,7 +47,7 @@ const SUITES = {
   },
 }
 
-const spell = ({ passed, failed, skipped }) =>
+const format = ({ passed, failed, skipped }) =>
   `${passed} passed, ${failed} failed${skipped ? `, ${skipped} skipped` : ''}`
 
 async function runSuite({ folder = '', args, env, counts }, filters) {
@@ -80,7 +80,7 @@ const lines = []
 for (const name of chosen ? [chosen] : Object.keys(SUITES)) {
   const result = await runSuite(SUITES[name], filters)
   for (const key of Object.keys(total)) total[key] += result[key]
-  lines.push(`  ${name} tests: ${spell(result)}`)
+  lines.push(`  ${name} tests: ${format(result)}`)
 }
-console.log(['', ...lines, spell(total)].join('\n'))
+console.log(['', ...lines, format(total)].join('\n'))
 process.exitCode = total.failed > 0 ? 1 : 0

@@ -89,14 +89,14 @@ const targetIds = { item: '', vehicle: randomUUID(), device: randomUUID() }
 let owner: TestPerson
 let jpeg: Buffer
 
-async function hireCallers() {
-  callers.set('no permission', await server.hire([]))
-  for (const one of PERMISSIONS) callers.set(one, await server.hire([one]))
+async function addCallers() {
+  callers.set('no permission', await server.addUser([]))
+  for (const one of PERMISSIONS) callers.set(one, await server.addUser([one]))
 }
 
 beforeAll(async () => {
-  await hireCallers()
-  owner = await server.hire([...PERMISSIONS])
+  await addCallers()
+  owner = await server.addUser([...PERMISSIONS])
   const create = { width: 8, height: 8, channels: 3, background: 'grey' }
   jpeg = await sharp({ create } as never)
     .jpeg()
@@ -199,6 +199,6 @@ test.each(ROWS)('%s is for %s', async (row, who) => {
     return
   }
   const statuses = await statusesOf(async () => emptyCall(row))
-  if (row === 'POST /auth/sign-out') await hireCallers()
+  if (row === 'POST /auth/sign-out') await addCallers()
   expect(statuses).toEqual(expected(who, expect.toBeOneOf([200, 400, 404])))
 })

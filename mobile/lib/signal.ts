@@ -1,5 +1,3 @@
-import { useSyncExternalStore } from 'react'
-
 /** A value that lives outside React, and that screens can watch. */
 export interface Signal<TValue> {
   get: () => TValue
@@ -21,8 +19,4 @@ export function createSignal<TValue>(initial: TValue): Signal<TValue> {
       return () => void listeners.delete(listener)
     },
   }
-}
-
-export function useSignal<TValue>(signal: Signal<TValue>): TValue {
-  return useSyncExternalStore(signal.subscribe, signal.get)
 }

@@ -9,7 +9,7 @@ import {
   readPermissionList,
   replacePassword,
   requirePersonByEmail,
-  sealPassword,
+  hashNewPassword,
   setPersonDisabled,
 } from '#/features/accounts/person-service.ts'
 import { print } from './output.ts'
@@ -63,12 +63,12 @@ export function addPersonCommand(program: Command): void {
       ) => {
         const permissions = readPermissionList(options.permissions)
         const { password, notice } = await choosePassword(options)
-        const sealed = await sealPassword(password)
+        const passwordHash = await hashNewPassword(password)
         await withCompany(command, 'writes', async (scope) => {
           const added = await addPerson(
             scope,
             { email, name: options.name, permissions },
-            sealed,
+            passwordHash,
           )
           print(
             `Added ${added.name} <${added.email}>: ${formatPermissions(permissions)}${notice}`,

@@ -8,7 +8,7 @@ import {
   addPerson,
   inventPassword,
   listPeople,
-  sealPassword,
+  hashNewPassword,
 } from '#/features/accounts/person-service.ts'
 import { saveShoot } from '#/features/shoots/shoot-service.ts'
 import { inTransaction, scopeOf } from '#/lib/company.ts'
@@ -16,7 +16,7 @@ import type { Company, Scope } from '#/lib/company.ts'
 import { addSampleFleet } from './sample-fleet.ts'
 import { addSampleHours } from './sample-hours.ts'
 import { addSampleWarehouse } from './sample-warehouse.ts'
-import type { SampleCast } from './sample-cast.ts'
+import type { SampleBasics } from './sample-basics.ts'
 
 export interface SampleSignIn {
   email: string
@@ -24,10 +24,10 @@ export interface SampleSignIn {
   permissions: Permission[]
 }
 
-async function addSampleCast(
+async function addSampleBasics(
   scope: Scope,
   signIns: SampleSignIn[],
-): Promise<SampleCast> {
+): Promise<SampleBasics> {
   async function addRole(
     role: string,
     name: string,
@@ -42,7 +42,7 @@ async function addSampleCast(
     return addPerson(
       scope,
       { email: signIn.email, name, permissions },
-      await sealPassword(signIn.password),
+      await hashNewPassword(signIn.password),
     )
   }
   return {
@@ -84,10 +84,10 @@ export async function ensureSampleCompany(
   await inTransaction(scopeOf(company), async (scope) => {
     if ((await listPeople(scope)).length > 0) return
     const signIns: SampleSignIn[] = []
-    const cast = await addSampleCast(scope, signIns)
-    await addSampleHours(scope, cast)
-    await addSampleFleet(scope, cast)
-    await addSampleWarehouse(scope, cast)
+    const basics = await addSampleBasics(scope, signIns)
+    await addSampleHours(scope, basics)
+    await addSampleFleet(scope, basics)
+    await addSampleWarehouse(scope, basics)
     await writeFile(signInsFile, JSON.stringify(signIns), { mode: 0o600 })
   })
   return JSON.parse(await readFile(signInsFile, 'utf8')) as SampleSignIn[]

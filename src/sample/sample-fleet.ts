@@ -17,10 +17,10 @@ import { returnVehicle, takeVehicle } from '#/features/fleet/trip-service.ts'
 import { storePhoto } from '#/features/photos/upload-service.ts'
 import { companyDate } from '#/lib/company.ts'
 import type { Scope, UserScope } from '#/lib/company.ts'
-import { applyOp, sampleStamp } from './sample-cast.ts'
+import { applyOp, sampleStamp } from './sample-basics.ts'
 import { drawVan } from './sample-van-picture.ts'
 import { SAMPLE_VANS } from './sample-vans.ts'
-import type { SampleCast } from './sample-cast.ts'
+import type { SampleBasics } from './sample-basics.ts'
 import type { SampleVan } from './sample-vans.ts'
 
 const DAYS_BACK = 340
@@ -79,7 +79,7 @@ async function addDocuments(
 
 async function addVan(
   scope: Scope,
-  { people, shoots }: SampleCast,
+  { people, shoots }: SampleBasics,
   van: SampleVan,
 ): Promise<AddedVan> {
   const vehicleId = randomUUID()
@@ -119,13 +119,13 @@ async function addVan(
 
 export async function addSampleFleet(
   scope: Scope,
-  cast: SampleCast,
+  basics: SampleBasics,
 ): Promise<void> {
-  const { people, shoots } = cast
-  const camera = await addVan(scope, cast, SAMPLE_VANS.camera)
-  const grip = await addVan(scope, cast, SAMPLE_VANS.grip)
-  const lighting = await addVan(scope, cast, SAMPLE_VANS.lighting)
-  const runner = await addVan(scope, cast, SAMPLE_VANS.runner)
+  const { people, shoots } = basics
+  const camera = await addVan(scope, basics, SAMPLE_VANS.camera)
+  const grip = await addVan(scope, basics, SAMPLE_VANS.grip)
+  const lighting = await addVan(scope, basics, SAMPLE_VANS.lighting)
+  const runner = await addVan(scope, basics, SAMPLE_VANS.runner)
   const driver = (daysAgo: number, clock?: string): UserScope =>
     earlier(scope, people.fleet, daysAgo, clock)
   const office = (daysAgo: number): UserScope =>

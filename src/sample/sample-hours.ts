@@ -4,8 +4,8 @@ import { noonOn } from '@film-crew/domain/calendar'
 import { dateOfStamp } from '@film-crew/domain/hours/stamp'
 
 import type { Scope } from '#/lib/company.ts'
-import { applyOp, sampleStamp } from './sample-cast.ts'
-import type { SampleCast } from './sample-cast.ts'
+import { applyOp, sampleStamp } from './sample-basics.ts'
+import type { SampleBasics } from './sample-basics.ts'
 
 const DAYS_BACK = 35
 const SUNDAY = 0
@@ -24,7 +24,7 @@ const SHIFTS = [
 
 export async function addSampleHours(
   scope: Scope,
-  { people, shoots }: SampleCast,
+  { people, shoots }: SampleBasics,
 ): Promise<void> {
   for (const user of [people.all, people.crew, people.fleet]) {
     for (let daysAgo = DAYS_BACK; daysAgo >= 1; daysAgo -= 1) {

@@ -11,7 +11,7 @@ import {
 import { addItem } from '#/features/warehouse/gear-service.ts'
 import type { NewItem } from '#/features/warehouse/gear-service.ts'
 import type { Scope } from '#/lib/company.ts'
-import type { SampleCast } from './sample-cast.ts'
+import type { SampleBasics } from './sample-basics.ts'
 
 function measured(...figures: number[]): Partial<NewItem> {
   const [lengthCm, widthCm, heightCm, weightKg] = figures
@@ -35,7 +35,7 @@ function itemAdder(
 
 async function addCameraGear(
   scope: Scope,
-  { people }: SampleCast,
+  { people }: SampleBasics,
   unit: Partial<NewItem>,
 ): Promise<void> {
   const body = itemAdder(scope, 'Camera > Bodies')
@@ -110,7 +110,7 @@ async function addLightAndSound(scope: Scope, shootId: string): Promise<void> {
 
 async function addDevices(
   scope: Scope,
-  { people, shoots }: SampleCast,
+  { people, shoots }: SampleBasics,
 ): Promise<void> {
   const devices: [DeviceType, string, string, object?][] = [
     ['laptop', 'DIT laptop', 'C02F41', { userId: people.crew.id }],
@@ -133,12 +133,12 @@ async function addDevices(
 
 export async function addSampleWarehouse(
   scope: Scope,
-  cast: SampleCast,
+  basics: SampleBasics,
 ): Promise<void> {
-  const shootId = cast.shoots.feature.id
+  const shootId = basics.shoots.feature.id
   const [main, second] = await listSubprojects(scope, shootId)
-  await addCameraGear(scope, cast, { shootId, subprojectId: main?.id })
+  await addCameraGear(scope, basics, { shootId, subprojectId: main?.id })
   await addGripGear(scope, { shootId, subprojectId: second?.id })
-  await addLightAndSound(scope, cast.shoots.spot.id)
-  await addDevices(scope, cast)
+  await addLightAndSound(scope, basics.shoots.spot.id)
+  await addDevices(scope, basics)
 }

@@ -9,12 +9,15 @@ import { afterAll, beforeAll } from 'vitest'
 import type { Permission } from '@film-crew/domain/access'
 
 import { createApp } from '#/app.ts'
-import { addPerson, sealPassword } from '#/features/accounts/person-service.ts'
+import {
+  addPerson,
+  hashNewPassword,
+} from '#/features/accounts/person-service.ts'
 import { saveShoot } from '#/features/shoots/shoot-service.ts'
 import { openCompany, scopeOf } from '#/lib/company.ts'
 
 export const TEST_PASSWORD = 'a test password'
-const sealedTestPassword = sealPassword(TEST_PASSWORD)
+const testPasswordHash = hashNewPassword(TEST_PASSWORD)
 
 /** With TEST_DATABASE_URL, a new database on that PostgreSQL; else undefined, for the embedded one. */
 export async function createTestDatabase() {
@@ -66,12 +69,12 @@ export async function startTestServer() {
   }
 
   /** Adds a person and signs them in. */
-  async function hire(permissions: Permission[], name = 'Test Person') {
+  async function addUser(permissions: Permission[], name = 'Test Person') {
     const email = `${randomUUID()}@example.com`
     const { id } = await addPerson(
       scopeOf(company),
       { email, name, permissions },
-      await sealedTestPassword,
+      await testPasswordHash,
     )
     const { token } = (
       await call('/auth/sign-in', { body: { email, password: TEST_PASSWORD } })
@@ -92,14 +95,14 @@ export async function startTestServer() {
     company,
     fetch,
     call,
-    hire,
+    addUser,
     scope: () => scopeOf(company),
     addShoot: (details: Partial<Parameters<typeof saveShoot>[1]> = {}) =>
       saveShoot(scopeOf(company), {
         name: `Shoot ${randomUUID()}`,
         ...details,
       }),
-    /** Sessions last 90 days by this clock, so set it before hiring. */
+    /** Sessions last 90 days by this clock, so set it before adding users. */
     setClock: (instant?: string) => {
       frozenAt = instant ? new Date(instant) : undefined
     },
@@ -111,7 +114,7 @@ export async function startTestServer() {
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>
-export type TestPerson = Awaited<ReturnType<TestServer['hire']>>
+export type TestPerson = Awaited<ReturnType<TestServer['addUser']>>
 
 /** One server for a test file; its members are there once the tests begin. */
 export function serverForFile(): TestServer {

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react'
 import { StatusTag, WAITING_LOOK } from '@/components/ui/status-tag.tsx'
 import { explainUnsent } from '@/lib/queue/entry-texts.ts'
 import { describeEntry } from '@/lib/queue/queue-entry.ts'
-import { useQueueContents } from '@/lib/queue/use-queue.ts'
+import { useQueueContents } from '@/hooks/use-queue.ts'
 import type { QueueEntry } from '@/lib/queue/queue-entry.ts'
 import { ListRow } from './list-row.tsx'
 

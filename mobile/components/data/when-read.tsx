@@ -2,8 +2,8 @@ import { ActivityIndicator } from 'react-native'
 import type { ReactNode } from 'react'
 
 import { Button } from '@/components/ui/button.tsx'
-import { usePalette } from '@/lib/palette.ts'
-import type { Reading } from '@/lib/use-read.ts'
+import { usePalette } from '@/hooks/use-palette.ts'
+import type { Reading } from '@/hooks/use-read.ts'
 import { NothingHere } from './nothing-here.tsx'
 
 export const OFFLINE_MESSAGE =

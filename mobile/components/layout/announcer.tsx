@@ -6,7 +6,8 @@ import type { ReactNode } from 'react'
 import { Icon } from '@/components/ui/icon.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { announcement } from '@/lib/prompts.ts'
-import { createSignal, useSignal } from '@/lib/signal.ts'
+import { useSignal } from '@/hooks/use-signal.ts'
+import { createSignal } from '@/lib/signal.ts'
 
 const SHOWN_MS = 5000
 const MARGIN = 12

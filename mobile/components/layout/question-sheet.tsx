@@ -5,7 +5,7 @@ import type { ReactNode } from 'react'
 import { Button } from '@/components/ui/button.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { openQuestion } from '@/lib/prompts.ts'
-import { useSignal } from '@/lib/signal.ts'
+import { useSignal } from '@/hooks/use-signal.ts'
 
 /** Shows what `ask` asks, at the bottom where a thumb is. */
 export function QuestionSheet(): ReactNode {

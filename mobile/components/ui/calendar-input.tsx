@@ -3,9 +3,9 @@ import { useState } from 'react'
 import { Platform } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { localDateOf, noonOn, spellDate } from '@film-crew/domain/calendar'
+import { localDateOf, noonOn, formatDate } from '@film-crew/domain/calendar'
 
-import { usePalette } from '@/lib/palette.ts'
+import { usePalette } from '@/hooks/use-palette.ts'
 import { PickerTrigger } from './picker-trigger.tsx'
 
 export interface CalendarInputProps {
@@ -28,7 +28,7 @@ export function CalendarInput({
     <>
       <PickerTrigger
         label={label}
-        shown={value ? spellDate(value, 'EEE d MMM yyyy') : undefined}
+        shown={value ? formatDate(value, 'EEE d MMM yyyy') : undefined}
         placeholder="Choose a date"
         icon="calendar-outline"
         error={error}

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react'
 import type { ReactNode } from 'react'
 
-import { spellDate } from '@film-crew/domain/calendar'
+import { formatDate } from '@film-crew/domain/calendar'
 import { dateField } from '@film-crew/domain/fields'
 
 import { controlFrame } from './field.tsx'
@@ -43,7 +43,7 @@ export function CalendarInput({
           aria-hidden
           className="pointer-events-none absolute inset-y-1 right-12 left-3 flex items-center overflow-hidden bg-raised font-regular text-body whitespace-nowrap text-ink"
         >
-          {spellDate(value, 'EEE d MMM yyyy')}
+          {formatDate(value, 'EEE d MMM yyyy')}
         </span>
       )}
     </div>

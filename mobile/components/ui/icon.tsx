@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons'
 import type { ReactNode } from 'react'
 
-import { usePalette } from '@/lib/palette.ts'
+import { usePalette } from '@/hooks/use-palette.ts'
 import type { Ink } from './text.tsx'
 
 export type IconName = keyof typeof Ionicons.glyphMap

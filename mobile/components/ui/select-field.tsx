@@ -6,7 +6,7 @@ import type { IDropdownRef } from 'react-native-element-dropdown'
 
 import { foldText } from '@film-crew/domain/text'
 
-import { usePalette } from '@/lib/palette.ts'
+import { usePalette } from '@/hooks/use-palette.ts'
 import { ask } from '@/lib/prompts.ts'
 import { Field } from './field.tsx'
 import { Icon } from './icon.tsx'

@@ -3,7 +3,7 @@ import { TextInput } from 'react-native'
 import type { ReactNode, Ref } from 'react'
 import type { TextInputProps } from 'react-native'
 
-import { usePalette } from '@/lib/palette.ts'
+import { usePalette } from '@/hooks/use-palette.ts'
 import { Field, controlFrame } from './field.tsx'
 import type { FieldProps } from './field.tsx'
 

@@ -8,8 +8,8 @@ import { FormPage } from '@/components/layout/form-page.tsx'
 import { ChipGroup } from '@/components/ui/chip.tsx'
 import { Field } from '@/components/ui/field.tsx'
 import { SelectField } from '@/components/ui/select-field.tsx'
-import { useEntryForm, useRetriedEntry } from '@/lib/queue/use-entry-form.ts'
-import { useRead } from '@/lib/use-read.ts'
+import { useEntryForm, useRetriedEntry } from '@/hooks/use-entry-form.ts'
+import { useRead } from '@/hooks/use-read.ts'
 
 const HOLDER_KINDS = [
   { value: 'userId', label: 'A person', icon: 'person-outline' },

@@ -1,13 +1,13 @@
 import type { Device } from '@film-crew/domain/warehouse/device-schemas'
 
-import { useQueued } from '@/lib/queue/use-queue.ts'
-import { useRead } from '@/lib/use-read.ts'
+import { useQueued } from '@/hooks/use-queue.ts'
+import { useRead } from '@/hooks/use-read.ts'
 import {
   DEVICE_OPS,
   devicesWithEntries,
 } from '@/lib/warehouse/device-entries.ts'
 import type { Shown } from '@/lib/queue/apply-entries.ts'
-import type { Reading } from '@/lib/use-read.ts'
+import type { Reading } from '@/hooks/use-read.ts'
 import type { DeviceEntry } from '@/lib/warehouse/device-entries.ts'
 
 /** The devices as last read, waiting entries included. */

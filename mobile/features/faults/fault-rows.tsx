@@ -2,14 +2,14 @@ import { router } from 'expo-router'
 import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { spellMoment } from '@film-crew/domain/calendar'
+import { formatMoment } from '@film-crew/domain/calendar'
 import { counted, excerptOf } from '@film-crew/domain/text'
 import type { Fault } from '@film-crew/domain/faults/fault-contract'
 import type { OwnerType } from '@film-crew/domain/photos/photo-contract'
 
 import { ListRow } from '@/components/data/list-row.tsx'
 import { StatusTag, WAITING_LOOK } from '@/components/ui/status-tag.tsx'
-import { useQueued } from '@/lib/queue/use-queue.ts'
+import { useQueued } from '@/hooks/use-queue.ts'
 import { faultsWithEntries } from '@/lib/warehouse/fault-entries.ts'
 import { FAULT_STATE_LOOKS, SEVERITY_LOOKS } from './fault-looks.ts'
 
@@ -42,7 +42,7 @@ export function FaultRows({ faults }: { faults: readonly Fault[] }): ReactNode {
           <ListRow
             key={id}
             title={excerptOf(text)}
-            detail={[reporterName, spellMoment(createdAt), photos]
+            detail={[reporterName, formatMoment(createdAt), photos]
               .filter(Boolean)
               .join(' · ')}
             tags={

@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { spellMoment } from '@film-crew/domain/calendar'
+import { formatMoment } from '@film-crew/domain/calendar'
 import { baseOf } from '@film-crew/domain/corrections'
 import { FAULT_RECORD } from '@film-crew/domain/faults/fault-contract'
 import { excerptOf } from '@film-crew/domain/text'
@@ -21,17 +21,17 @@ import { TextField } from '@/components/ui/text-field.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { PhotoStrip } from '@/features/photos/photo-strip.tsx'
 import { ask } from '@/lib/prompts.ts'
-import { useEntryForm, useRetriedEntry } from '@/lib/queue/use-entry-form.ts'
-import { useQueued } from '@/lib/queue/use-queue.ts'
-import { useSignedIn } from '@/lib/session/use-session.ts'
-import { useRead } from '@/lib/use-read.ts'
+import { useEntryForm, useRetriedEntry } from '@/hooks/use-entry-form.ts'
+import { useQueued } from '@/hooks/use-queue.ts'
+import { useSignedIn } from '@/hooks/use-session.ts'
+import { useRead } from '@/hooks/use-read.ts'
 import {
   closingQuestion,
   faultsWithEntries,
 } from '@/lib/warehouse/fault-entries.ts'
 import { statusEntry } from '@/lib/warehouse/item-entries.ts'
-import { saveOrAnnounce } from '@/lib/warehouse/save-or-announce.ts'
-import { useItem } from '@/lib/warehouse/use-items.ts'
+import { saveOrAnnounce } from '@/lib/queue/save-entry.ts'
+import { useItem } from '@/hooks/use-items.ts'
 import { FAULT_STATE_LOOKS } from './fault-looks.ts'
 import { FaultTags } from './fault-rows.tsx'
 
@@ -64,7 +64,7 @@ function FaultDetails({ fault }: { fault: Fault }): ReactNode {
               title={
                 index === 0 ? 'Reported' : note ? `${label}: ${note}` : label
               }
-              detail={`${userName} · ${spellMoment(at)}`}
+              detail={`${userName} · ${formatMoment(at)}`}
             />
           )
         })}

@@ -5,8 +5,8 @@ import { DOCUMENT_NAMES, warningsOn } from '@film-crew/domain/fleet/documents'
 import { counted } from '@film-crew/domain/text'
 
 import { Notice } from '@/components/data/notice.tsx'
-import { useReminders } from '@/lib/fleet/reminders.ts'
-import { useRead } from '@/lib/use-read.ts'
+import { useReminders } from './use-reminders.ts'
+import { useRead } from '@/hooks/use-read.ts'
 
 const NAMED_DOCUMENTS = 3
 

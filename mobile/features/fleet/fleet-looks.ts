@@ -1,7 +1,10 @@
-import { spellDay } from '@film-crew/domain/calendar'
+import { formatDay } from '@film-crew/domain/calendar'
 import { DOCUMENT_NAMES } from '@film-crew/domain/fleet/documents'
 import { bookingToday } from '@film-crew/domain/fleet/vehicle'
-import type { DocumentKind, Standing } from '@film-crew/domain/fleet/documents'
+import type {
+  DocumentKind,
+  DocumentStatus,
+} from '@film-crew/domain/fleet/documents'
 import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
 
 import type { IconName } from '@/components/ui/icon.tsx'
@@ -25,12 +28,12 @@ export function statusLook({ status, retired }: Vehicle): StatusLook {
 }
 
 /** Who has it, who has booked it, or when it is next wanted. */
-export function spellAvailability(today: string, vehicle: Vehicle): string {
+export function formatAvailability(today: string, vehicle: Vehicle): string {
   const { trip, nextBooking } = vehicle
   if (trip) return [trip.driverName, trip.shootName].filter(Boolean).join(' · ')
   if (!nextBooking) return ''
   if (bookingToday(today, vehicle)) return nextBooking.shootName ?? ''
-  return `Next: ${spellDay(nextBooking.date)}, ${nextBooking.shootName ?? 'workshop'}`
+  return `Next: ${formatDay(nextBooking.date)}, ${nextBooking.shootName ?? 'workshop'}`
 }
 
 export const DOCUMENT_ICONS: Record<DocumentKind, IconName> = {
@@ -39,21 +42,22 @@ export const DOCUMENT_ICONS: Record<DocumentKind, IconName> = {
   transport_card: 'card-outline',
 }
 
-export const STANDING_LOOKS: Record<Standing['state'], StatusLook> = {
-  valid: { icon: 'checkmark-circle-outline', label: 'Valid', tone: 'good' },
-  soon: { icon: 'time-outline', label: 'Expires soon', tone: 'warn' },
-  expired: { icon: 'alert-circle-outline', label: 'Expired', tone: 'urgent' },
-  missing: { icon: 'help-circle-outline', label: 'Missing', tone: 'warn' },
-  not_required: {
-    icon: 'remove-circle-outline',
-    label: 'Not required',
-    tone: 'neutral',
-  },
-}
+export const DOCUMENT_STATE_LOOKS: Record<DocumentStatus['state'], StatusLook> =
+  {
+    valid: { icon: 'checkmark-circle-outline', label: 'Valid', tone: 'good' },
+    soon: { icon: 'time-outline', label: 'Expires soon', tone: 'warn' },
+    expired: { icon: 'alert-circle-outline', label: 'Expired', tone: 'urgent' },
+    missing: { icon: 'help-circle-outline', label: 'Missing', tone: 'warn' },
+    not_required: {
+      icon: 'remove-circle-outline',
+      label: 'Not required',
+      tone: 'neutral',
+    },
+  }
 
 /** Names the document too: "Insurance expires soon". */
-export function warningLook({ kind, state }: Standing): StatusLook {
-  const look = STANDING_LOOKS[state]
+export function warningLook({ kind, state }: DocumentStatus): StatusLook {
+  const look = DOCUMENT_STATE_LOOKS[state]
   return {
     ...look,
     label: `${DOCUMENT_NAMES[kind]} ${look.label.toLowerCase()}`,
@@ -61,13 +65,13 @@ export function warningLook({ kind, state }: Standing): StatusLook {
 }
 
 /** One look for all that is missing, so that a new vehicle is not a wall of amber. */
-export function missingLook(standings: Standing[]): StatusLook | undefined {
-  const [first, ...others] = standings.filter(
-    ({ state }) => state === 'missing',
-  )
+export function missingLook(
+  statuses: DocumentStatus[],
+): StatusLook | undefined {
+  const [first, ...others] = statuses.filter(({ state }) => state === 'missing')
   if (!first || others.length === 0) return first && warningLook(first)
   return {
-    ...STANDING_LOOKS.missing,
+    ...DOCUMENT_STATE_LOOKS.missing,
     label: `${others.length + 1} documents missing`,
   }
 }

@@ -16,10 +16,10 @@ import { Page } from '@/components/layout/page.tsx'
 import { Button, IconButton } from '@/components/ui/button.tsx'
 import { TextBox } from '@/components/ui/text-field.tsx'
 import { entriesAbout, fleetEntries } from '@/lib/fleet/vehicle-entries.ts'
-import { countsAsState } from '@/lib/queue/entry-states.ts'
-import { isWaiting, useQueueContents } from '@/lib/queue/use-queue.ts'
-import { useSignedIn } from '@/lib/session/use-session.ts'
-import { useRead } from '@/lib/use-read.ts'
+import { countsAsState, isWaiting } from '@/lib/queue/entry-states.ts'
+import { useQueueContents } from '@/hooks/use-queue.ts'
+import { useSignedIn } from '@/hooks/use-session.ts'
+import { useRead } from '@/hooks/use-read.ts'
 import { FilterChips } from './filter-chips.tsx'
 import { openFleetForm, openVehicleReport } from './fleet-routes.ts'
 import { usePullToRefresh } from './use-pull-to-refresh.ts'
@@ -147,7 +147,7 @@ export function FleetScreen(): ReactNode {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{
           paddingHorizontal: 16,
-          paddingBottom: bottom + 96,
+          paddingBottom: bottom + 24,
         }}
         ListHeaderComponent={
           <QueuedRows

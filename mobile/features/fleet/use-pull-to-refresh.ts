@@ -1,6 +1,6 @@
 import { useState } from 'react'
 
-import { useSignedIn } from '@/lib/session/use-session.ts'
+import { useSignedIn } from '@/hooks/use-session.ts'
 
 /** Props for a list or a RefreshControl. A screen here rests on several reads, so it reloads them all. */
 export function usePullToRefresh(): {

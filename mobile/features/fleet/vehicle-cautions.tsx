@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { spellDate } from '@film-crew/domain/calendar'
+import { formatDate } from '@film-crew/domain/calendar'
 import { excerptOf } from '@film-crew/domain/text'
 import { DOCUMENT_NAMES, warningsOn } from '@film-crew/domain/fleet/documents'
 import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
@@ -31,15 +31,15 @@ export function VehicleCautions({
   if (expired.length === 0 && !vehicle.hasUrgentFault) return null
   return (
     <View className="gap-2">
-      {expired.map((standing) => {
-        const { kind, expiresOn = today } = standing
+      {expired.map((status) => {
+        const { kind, expiresOn = today } = status
         const hasExpired = expiresOn < today
         return (
           <Notice
             key={kind}
-            {...warningLook(standing)}
+            {...warningLook(status)}
             label={`${DOCUMENT_NAMES[kind]} ${hasExpired ? 'expired' : 'will have expired'}`}
-            detail={`${hasExpired ? 'Was valid' : 'Valid'} until ${spellDate(expiresOn)}`}
+            detail={`${hasExpired ? 'Was valid' : 'Valid'} until ${formatDate(expiresOn)}`}
             onPress={() => router.navigate(`/fleet/${vehicle.id}/documents`)}
           />
         )

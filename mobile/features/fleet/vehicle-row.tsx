@@ -16,7 +16,7 @@ import { Photo } from '@/features/photos/photo.tsx'
 import {
   URGENT_FAULT_LOOK,
   missingLook,
-  spellAvailability,
+  formatAvailability,
   statusLook,
   warningLook,
 } from './fleet-looks.ts'
@@ -51,7 +51,7 @@ export const VehicleRow = memo(function VehicleRow({
   waiting,
 }: Props): ReactNode {
   const { id, plate, model, photoId, retired } = vehicle
-  const availability = spellAvailability(today, vehicle)
+  const availability = formatAvailability(today, vehicle)
   const looks = [
     ...(retired ? [] : alertLooks(today, vehicle)),
     ...(waiting ? [WAITING_LOOK] : []),

@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import { Pressable, View } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { localDateOf, spellDate } from '@film-crew/domain/calendar'
+import { localDateOf, formatDate } from '@film-crew/domain/calendar'
 
 import { NothingHere } from '@/components/data/nothing-here.tsx'
 import { Page } from '@/components/layout/page.tsx'
@@ -10,9 +10,9 @@ import { IconButton } from '@/components/ui/button.tsx'
 import { Icon } from '@/components/ui/icon.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { SECTIONS } from '@/lib/sections.ts'
-import { useSignedIn } from '@/lib/session/use-session.ts'
-import { useNow } from '@/lib/use-now.ts'
-import { useRead } from '@/lib/use-read.ts'
+import { useSignedIn } from '@/hooks/use-session.ts'
+import { useNow } from '@/hooks/use-now.ts'
+import { useRead } from '@/hooks/use-read.ts'
 import { FleetBanner } from '../fleet/fleet-banner.tsx'
 import { HoursCard } from '../hours/hours-card.tsx'
 import { useBiometricOffer } from '../sign-in/use-biometric-offer.ts'
@@ -50,7 +50,7 @@ export function HomeScreen(): ReactNode {
   return (
     <Page
       title={name ?? 'Film Crew'}
-      subtitle={spellDate(localDateOf(useNow()), 'EEEE d MMMM')}
+      subtitle={formatDate(localDateOf(useNow()), 'EEEE d MMMM')}
       back={false}
       onRefresh={() => queries.invalidateQueries()}
       actions={

@@ -8,7 +8,8 @@ import { Notice } from '@/components/data/notice.tsx'
 import { Icon } from '@/components/ui/icon.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { mayHaveArrived } from '@/lib/queue/queue-entry.ts'
-import { isUnsent, useQueueContents } from '@/lib/queue/use-queue.ts'
+import { isUnsent } from '@/lib/queue/entry-states.ts'
+import { useQueueContents } from '@/hooks/use-queue.ts'
 
 const openQueue = (): void => router.push('/settings')
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 
-import { spellDuration, sumOf } from '@film-crew/domain/hours/figures'
+import { formatDuration, sumOf } from '@film-crew/domain/hours/figures'
 
 import { Figure, FigureRow } from '@/components/data/figure.tsx'
 import type { DayFigures } from '@/lib/hours/logged-days.ts'
@@ -16,7 +16,7 @@ function DurationFigure({
 }): ReactNode {
   if (minutes === undefined)
     return <Figure label={label} value="When sent" size="small" ink="muted" />
-  const value = minutes === null ? '–' : spellDuration(minutes)
+  const value = minutes === null ? '–' : formatDuration(minutes)
   return (
     <Figure
       label={label}
@@ -72,12 +72,12 @@ export function PeriodFigures({
       <Figure
         size="figure"
         label="Worked"
-        value={spellDuration(sumOf(rows, 'workedMinutes'))}
+        value={formatDuration(sumOf(rows, 'workedMinutes'))}
       />
       <Figure
         size="figure"
         label="Overtime"
-        value={spellDuration(sumOf(rows, 'overtimeMinutes'))}
+        value={formatDuration(sumOf(rows, 'overtimeMinutes'))}
       />
       <Figure size="figure" label="Days" value={String(dayCount)} />
     </FigureRow>

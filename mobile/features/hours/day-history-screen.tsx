@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router'
 import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { spellDay, spellMoment } from '@film-crew/domain/calendar'
-import { spellDuration, spellShift } from '@film-crew/domain/hours/figures'
+import { formatDay, formatMoment } from '@film-crew/domain/calendar'
+import { formatDuration, formatShift } from '@film-crew/domain/hours/figures'
 import type { Revision } from '@film-crew/domain/hours/hours-contract'
 
 import { FactRow } from '@/components/data/list-row.tsx'
@@ -12,7 +12,7 @@ import { Page } from '@/components/layout/page.tsx'
 import { Section } from '@/components/layout/section.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { changesBetween } from '@/lib/hours/revision-changes.ts'
-import { useRead } from '@/lib/use-read.ts'
+import { useRead } from '@/hooks/use-read.ts'
 
 const KINDS = {
   logged: { title: 'Logged', icon: 'add-circle-outline' },
@@ -30,9 +30,9 @@ function factsOf({ before, after }: Revision): [string, string][] {
   const day = after ?? before
   if (!day) return []
   return [
-    [day.shootName, `${spellDay(day.date)}, ${spellShift(day)}`],
+    [day.shootName, `${formatDay(day.date)}, ${formatShift(day)}`],
     ['Meal', `${day.mealMinutes} min`],
-    ['Worked', spellDuration(day.workedMinutes)],
+    ['Worked', formatDuration(day.workedMinutes)],
   ]
 }
 
@@ -45,7 +45,7 @@ export function DayHistoryScreen(): ReactNode {
   return (
     <Page
       title="History"
-      subtitle={day ? `${spellDay(day.date)} · ${day.shootName}` : undefined}
+      subtitle={day ? `${formatDay(day.date)} · ${day.shootName}` : undefined}
     >
       <WhenRead reading={reading}>
         {({ revisions }) =>
@@ -53,7 +53,7 @@ export function DayHistoryScreen(): ReactNode {
             <Section key={index} {...KINDS[revision.kind]}>
               <View>
                 <Text kind="small" ink="muted">
-                  {spellMoment(revision.at)} ·{' '}
+                  {formatMoment(revision.at)} ·{' '}
                   {revision.userName ?? 'The office'}
                 </Text>
                 {factsOf(revision).map(([label, value]) => (

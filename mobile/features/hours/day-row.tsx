@@ -4,12 +4,12 @@ import { memo } from 'react'
 import { Pressable, View } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { spellDate, spellDay } from '@film-crew/domain/calendar'
-import { spellDuration, spellShift } from '@film-crew/domain/hours/figures'
+import { formatDate, formatDay } from '@film-crew/domain/calendar'
+import { formatDuration, formatShift } from '@film-crew/domain/hours/figures'
 import {
   DAY_MINUTES,
   dateOfStamp,
-  spellClock,
+  formatClock,
 } from '@film-crew/domain/hours/stamp'
 
 import { Icon } from '@/components/ui/icon.tsx'
@@ -31,7 +31,7 @@ function AxisLabels({ axis }: { axis: ClockSpan }): ReactNode {
     >
       {ticksOf(axis).map((tick) => (
         <Text key={tick} kind="caption" ink="muted" maxFontSizeMultiplier={1.3}>
-          {spellClock(tick === DAY_MINUTES ? tick : tick % DAY_MINUTES).slice(
+          {formatClock(tick === DAY_MINUTES ? tick : tick % DAY_MINUTES).slice(
             0,
             2,
           )}
@@ -102,14 +102,14 @@ function DateMark({
         ink={isToday ? 'accent' : 'muted'}
         maxFontSizeMultiplier={1.3}
       >
-        {isToday && !inline ? 'Today' : spellDate(date, 'EEE')}
+        {isToday && !inline ? 'Today' : formatDate(date, 'EEE')}
       </Text>
       <Text
         kind={inline ? 'label' : 'title'}
         ink={isToday ? 'accent' : inline ? 'muted' : 'ink'}
         maxFontSizeMultiplier={1.3}
       >
-        {spellDate(date, 'd')}
+        {formatDate(date, 'd')}
       </Text>
     </View>
   )
@@ -124,7 +124,7 @@ function DayTags({ day }: { day: WeekDay }): ReactNode {
         <StatusTag
           icon="moon-outline"
           tone="accent"
-          label={`Starts ${spellDate(dateOfStamp(day.startAt), 'EEE d')}, counts for the day before`}
+          label={`Starts ${formatDate(dateOfStamp(day.startAt), 'EEE d')}, counts for the day before`}
         />
       )}
       {overtimeMinutes === undefined && (
@@ -138,14 +138,14 @@ function DayTags({ day }: { day: WeekDay }): ReactNode {
         <StatusTag
           icon="trending-up-outline"
           tone="warn"
-          label={`Overtime ${spellDuration(overtimeMinutes)}`}
+          label={`Overtime ${formatDuration(overtimeMinutes)}`}
         />
       ) : null}
       {typeof turnaroundMinutes === 'number' && (
         <StatusTag
           icon={turnaroundShort ? 'alert-circle' : 'bed-outline'}
           tone={turnaroundShort ? 'urgent' : 'neutral'}
-          label={`${turnaroundShort ? 'Short turnaround' : 'Turnaround'} ${spellDuration(turnaroundMinutes)}`}
+          label={`${turnaroundShort ? 'Short turnaround' : 'Turnaround'} ${formatDuration(turnaroundMinutes)}`}
         />
       )}
       {day.corrected && (
@@ -177,10 +177,10 @@ function LoggedDayRow({
             <Text kind="strong" numberOfLines={2} className="flex-1">
               {day.shoot.name}
             </Text>
-            <Text kind="title">{spellDuration(day.workedMinutes)}</Text>
+            <Text kind="title">{formatDuration(day.workedMinutes)}</Text>
           </View>
           <Text kind="small" ink="muted">
-            {spellShift(day)} ·{' '}
+            {formatShift(day)} ·{' '}
             {day.mealMinutes > 0 ? `${day.mealMinutes} min meal` : 'no meal'}
           </Text>
         </View>
@@ -201,7 +201,7 @@ function LogDayRow({
   return (
     <Pressable
       role="button"
-      aria-label={`Log ${spellDay(date)}`}
+      aria-label={`Log ${formatDay(date)}`}
       onPress={() => router.push(`/hours/day?date=${date}`)}
       className="min-h-11 flex-row items-center gap-2 border-b border-hairline active:opacity-60"
     >

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react'
 import {
   daysFrom,
   localDateOf,
-  spellDay,
+  formatDay,
   weekOf,
 } from '@film-crew/domain/calendar'
 import { countDates } from '@film-crew/domain/hours/figures'
@@ -17,15 +17,15 @@ import { Button } from '@/components/ui/button.tsx'
 import { Icon } from '@/components/ui/icon.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { restedAt } from '@/lib/hours/logged-days.ts'
-import { useNow } from '@/lib/use-now.ts'
+import { useNow } from '@/hooks/use-now.ts'
 import { PeriodFigures } from './day-figures.tsx'
 import { useDayEntries, useKnownDays, useWeekDays } from './use-logged-days.ts'
 
-function spellRest(stamp: string, now: Date): string {
+function formatRest(stamp: string, now: Date): string {
   if (Date.parse(stamp) <= now.getTime()) return 'Rested'
   const daysAhead = daysFrom(localDateOf(now), dateOfStamp(stamp))
   const day =
-    ['', ' tomorrow'][daysAhead] ?? ` on ${spellDay(dateOfStamp(stamp))}`
+    ['', ' tomorrow'][daysAhead] ?? ` on ${formatDay(dateOfStamp(stamp))}`
   return `Rested at ${clockOfStamp(stamp)}${day}`
 }
 
@@ -53,7 +53,7 @@ export function HoursCard(): ReactNode {
           <View className="flex-row items-center gap-2">
             <Icon name="bed-outline" ink="accent" size={18} />
             <Text kind="label" ink="accent" className="flex-1">
-              {spellRest(rested, now)}
+              {formatRest(rested, now)}
             </Text>
           </View>
         ) : null}

@@ -9,8 +9,8 @@ import {
   monthRange,
   shiftDate,
   shiftMonths,
-  spellDate,
-  spellRange,
+  formatDate,
+  formatRange,
   weekOf,
   weekRange,
   weeksOfRange,
@@ -21,10 +21,10 @@ import { Button, IconButton } from '@/components/ui/button.tsx'
 import { Segments } from '@/components/ui/segments.tsx'
 import { PeriodStepper } from '@/components/ui/stepper.tsx'
 import { Text } from '@/components/ui/text.tsx'
-import { usePalette } from '@/lib/palette.ts'
-import { useSignedIn } from '@/lib/session/use-session.ts'
-import { useNow } from '@/lib/use-now.ts'
-import { useRead } from '@/lib/use-read.ts'
+import { usePalette } from '@/hooks/use-palette.ts'
+import { useSignedIn } from '@/hooks/use-session.ts'
+import { useNow } from '@/hooks/use-now.ts'
+import { useRead } from '@/hooks/use-read.ts'
 import { PeriodTotals } from './period-totals.tsx'
 import { justSavedDay, useWeekDays } from './use-logged-days.ts'
 import { useShareTimesheet } from './use-share-timesheet.ts'
@@ -62,7 +62,7 @@ export function HoursScreen(): ReactNode {
   const week = weekOf(date)
   const range = period === 'week' ? weekRange(week) : monthRange(date)
   const title =
-    period === 'week' ? spellRange(range) : spellDate(date, 'MMMM yyyy')
+    period === 'week' ? formatRange(range) : formatDate(date, 'MMMM yyyy')
   useEffect(
     () =>
       justSavedDay.subscribe(() => {

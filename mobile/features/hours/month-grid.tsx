@@ -5,11 +5,11 @@ import type { ReactNode } from 'react'
 
 import {
   datesOfWeek,
-  spellDate,
-  spellDay,
+  formatDate,
+  formatDay,
   weeksOfRange,
 } from '@film-crew/domain/calendar'
-import { spellDuration } from '@film-crew/domain/hours/figures'
+import { formatDuration } from '@film-crew/domain/hours/figures'
 import type { DateRange } from '@film-crew/domain/calendar'
 import type { DateTotal } from '@film-crew/domain/hours/hours-contract'
 
@@ -35,12 +35,12 @@ interface CellProps {
 }
 
 function describeCell({ date, total, entry }: CellProps): string {
-  if (!total && !entry) return `Log ${spellDay(date)}`
+  if (!total && !entry) return `Log ${formatDay(date)}`
   return [
-    spellDay(date),
-    total && `${spellDuration(total.workedMinutes)} worked`,
+    formatDay(date),
+    total && `${formatDuration(total.workedMinutes)} worked`,
     total?.overtimeMinutes &&
-      `${spellDuration(total.overtimeMinutes)} overtime`,
+      `${formatDuration(total.overtimeMinutes)} overtime`,
     entry &&
       (countsAsState(entry) ? 'an entry is waiting' : 'an entry has failed'),
   ]
@@ -76,7 +76,7 @@ function DateCell(props: CellProps): ReactNode {
       >
         <View className="flex-row items-center gap-0.5">
           <Text kind="caption" ink={total ? 'ink' : 'muted'} {...CELL_TEXT}>
-            {spellDate(date, 'd')}
+            {formatDate(date, 'd')}
           </Text>
           {hasOvertime && (
             <Icon name="trending-up-outline" ink="warn" size={12} />
@@ -92,7 +92,7 @@ function DateCell(props: CellProps): ReactNode {
           />
         ) : total ? (
           <Text kind="tag" ink={hasOvertime ? 'warn' : 'accent'} {...CELL_TEXT}>
-            {spellDuration(total.workedMinutes)}
+            {formatDuration(total.workedMinutes)}
           </Text>
         ) : (
           !isAhead && <Icon name="add" ink="muted" size={16} />
@@ -126,7 +126,7 @@ export function MonthGrid({
             className="flex-1 text-center"
             {...CELL_TEXT}
           >
-            {spellDate(date, 'EEE')}
+            {formatDate(date, 'EEE')}
           </Text>
         ))}
       </View>

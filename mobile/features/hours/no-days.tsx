@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 
 import { NothingHere } from '@/components/data/nothing-here.tsx'
-import { useRead } from '@/lib/use-read.ts'
+import { useRead } from '@/hooks/use-read.ts'
 
 /** An empty period, which is not the same as an empty account. */
 export function NoDays({

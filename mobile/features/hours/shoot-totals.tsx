@@ -1,7 +1,7 @@
 import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { spellDuration } from '@film-crew/domain/hours/figures'
+import { formatDuration } from '@film-crew/domain/hours/figures'
 import { counted } from '@film-crew/domain/text'
 import type { ShootTotal } from '@film-crew/domain/hours/figures'
 
@@ -25,10 +25,10 @@ export function ShootTotals({
           <ListRow
             key={total.shootId}
             title={total.shootName}
-            detail={`${counted(total.dayCount, 'day')} · ${spellDuration(total.overtimeMinutes)} overtime`}
+            detail={`${counted(total.dayCount, 'day')} · ${formatDuration(total.overtimeMinutes)} overtime`}
             trailing={
               <>
-                <Text kind="title">{spellDuration(total.workedMinutes)}</Text>
+                <Text kind="title">{formatDuration(total.workedMinutes)}</Text>
                 {onShare && (
                   <IconButton
                     icon="share-outline"

@@ -5,15 +5,15 @@ import type { ReadReply } from '@film-crew/domain/reads'
 import type { Shoot } from '@film-crew/domain/shoots/shoot-contract'
 
 import { figuresOf, overlayQueue } from '@/lib/hours/logged-days.ts'
-import { useQueued } from '@/lib/queue/use-queue.ts'
+import { useQueued } from '@/hooks/use-queue.ts'
 import { createSignal } from '@/lib/signal.ts'
-import { useRead } from '@/lib/use-read.ts'
+import { useRead } from '@/hooks/use-read.ts'
 import type {
   DayEntry,
   DayFigures,
   LoggedDay,
 } from '@/lib/hours/logged-days.ts'
-import type { Reading } from '@/lib/use-read.ts'
+import type { Reading } from '@/hooks/use-read.ts'
 
 export type WeekDay = LoggedDay & DayFigures
 

@@ -5,7 +5,7 @@ import type { TimesheetQuery } from '@film-crew/domain/hours/hours-contract'
 
 import { explainMissing, unsentWithin } from '@/lib/hours/unsent-days.ts'
 import { announceProblem, ask } from '@/lib/prompts.ts'
-import { useSignedIn } from '@/lib/session/use-session.ts'
+import { useSignedIn } from '@/hooks/use-session.ts'
 import { shareFile } from '@/lib/share-file'
 import { useDayEntries } from './use-logged-days.ts'
 

@@ -3,10 +3,10 @@ import { Fragment } from 'react'
 import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { datesOfWeek, shiftDate, spellDay } from '@film-crew/domain/calendar'
+import { datesOfWeek, shiftDate, formatDay } from '@film-crew/domain/calendar'
 import {
   countDates,
-  spellShift,
+  formatShift,
   totalsByShoot,
 } from '@film-crew/domain/hours/figures'
 
@@ -92,7 +92,7 @@ export function WeekView({
             {deleted.map((day) => (
               <ListRow
                 key={day.id}
-                title={`${spellDay(day.date)}, ${spellShift(day)}`}
+                title={`${formatDay(day.date)}, ${formatShift(day)}`}
                 detail={day.shootName}
                 onPress={() => router.push(`/hours/history?id=${day.id}`)}
               />

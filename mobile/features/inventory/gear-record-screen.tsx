@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
 import { categoryPath } from '@film-crew/domain/warehouse/category-tree'
-import { spellSize, spellWeight } from '@film-crew/domain/warehouse/weights'
+import { formatSize, formatWeight } from '@film-crew/domain/warehouse/weights'
 import type { ReadReply } from '@film-crew/domain/reads'
 import type { Item } from '@film-crew/domain/warehouse/item-schemas'
 
@@ -16,13 +16,13 @@ import { Card, Section } from '@/components/layout/section.tsx'
 import { Button, IconButton } from '@/components/ui/button.tsx'
 import { StatusTag, WAITING_LOOK } from '@/components/ui/status-tag.tsx'
 import { Text } from '@/components/ui/text.tsx'
-import { useQueued } from '@/lib/queue/use-queue.ts'
-import { useRead } from '@/lib/use-read.ts'
+import { useQueued } from '@/hooks/use-queue.ts'
+import { useRead } from '@/hooks/use-read.ts'
 import { ITEM_OPS, itemIdOf } from '@/lib/warehouse/item-entries.ts'
-import { useItem } from '@/lib/warehouse/use-items.ts'
+import { useItem } from '@/hooks/use-items.ts'
 import type { Shown } from '@/lib/queue/apply-entries.ts'
 import type { QueueEntry } from '@/lib/queue/queue-entry.ts'
-import type { ItemRecord } from '@/lib/warehouse/use-items.ts'
+import type { ItemWithContents } from '@/hooks/use-items.ts'
 import { FaultSection, openReportForm } from '../faults/fault-section.tsx'
 import { PhotoStrip } from '../photos/photo-strip.tsx'
 import { KIND_LOOKS } from './gear-looks.ts'
@@ -36,8 +36,8 @@ function Measurements({ item }: { item: Item }): ReactNode {
       <View className="flex-row items-center">
         <View className="flex-1">
           <FigureRow>
-            {!isGroup && <Figure label="Dimensions" value={spellSize(item)} />}
-            <Figure label="Weight" value={spellWeight(item)} />
+            {!isGroup && <Figure label="Dimensions" value={formatSize(item)} />}
+            <Figure label="Weight" value={formatWeight(item)} />
           </FigureRow>
         </View>
         {!isGroup && (
@@ -97,7 +97,7 @@ function GearRecord({
   record: { item, parent, contents },
   faults: { openFaults, closedFaults },
 }: {
-  record: ItemRecord & { item: Shown<Item> }
+  record: ItemWithContents & { item: Shown<Item> }
   faults: Pick<ReadReply<'item'>, 'openFaults' | 'closedFaults'>
 }): ReactNode {
   const categories = useRead('categories', {}, { forPicker: true }).remembered

@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import { memo } from 'react'
 import type { ReactNode } from 'react'
 
-import { spellWeight } from '@film-crew/domain/warehouse/weights'
+import { formatWeight } from '@film-crew/domain/warehouse/weights'
 import type { Item } from '@film-crew/domain/warehouse/item-schemas'
 
 import { ListRow } from '@/components/data/list-row.tsx'
@@ -24,7 +24,11 @@ export const GearRow = memo(function GearRow({
   return (
     <ListRow
       title={name}
-      detail={[code, serial && `S/N ${serial}`, withWeight && spellWeight(item)]
+      detail={[
+        code,
+        serial && `S/N ${serial}`,
+        withWeight && formatWeight(item),
+      ]
         .filter(Boolean)
         .join(' · ')}
       tags={

@@ -9,9 +9,9 @@ import type { Item, ItemStatus } from '@film-crew/domain/warehouse/item-schemas'
 
 import { ChipGroup } from '@/components/ui/chip.tsx'
 import { askToConfirm } from '@/lib/prompts.ts'
-import { useSignedIn } from '@/lib/session/use-session.ts'
+import { useSignedIn } from '@/hooks/use-session.ts'
 import { nameAndCode, statusEntry } from '@/lib/warehouse/item-entries.ts'
-import { saveOrAnnounce } from '@/lib/warehouse/save-or-announce.ts'
+import { saveOrAnnounce } from '@/lib/queue/save-entry.ts'
 import { nameOfOpenFault } from '../faults/fault-looks.ts'
 import { lookOfStatus } from './gear-looks.ts'
 

@@ -6,7 +6,7 @@ import { baseOf } from '@film-crew/domain/corrections'
 import { ITEM_RECORD } from '@film-crew/domain/warehouse/item-schemas'
 import {
   packedWeightOf,
-  spellWeight,
+  formatWeight,
 } from '@film-crew/domain/warehouse/weights'
 import type {
   Measurement,
@@ -21,10 +21,9 @@ import { Card, Section } from '@/components/layout/section.tsx'
 import { Button } from '@/components/ui/button.tsx'
 import { FieldError } from '@/components/ui/field.tsx'
 import { askToConfirm } from '@/lib/prompts.ts'
-import { saveEntry } from '@/lib/queue/save-entry.ts'
-import { explainSaveError } from '@/lib/queue/use-entry-form.ts'
-import { useLeaveGuard } from '@/lib/use-leave-guard.ts'
-import { useSignedIn } from '@/lib/session/use-session.ts'
+import { explainSaveError, saveEntry } from '@/lib/queue/save-entry.ts'
+import { useLeaveGuard } from '@/hooks/use-leave-guard.ts'
+import { useSignedIn } from '@/hooks/use-session.ts'
 import { nameAndCode } from '@/lib/warehouse/item-entries.ts'
 import { KIND_LOOKS } from '../inventory/gear-looks.ts'
 import { MeasurementFields } from './measurement-fields.tsx'
@@ -143,7 +142,7 @@ export function GroupStep({
   return (
     <StepFrame {...step} onNext={() => step.onAdvance()}>
       <Card tinted>
-        <Figure label="Weight" size="figure" value={spellWeight(step.piece)} />
+        <Figure label="Weight" size="figure" value={formatWeight(step.piece)} />
       </Card>
       <Section title="Pieces">
         <View>
@@ -151,7 +150,7 @@ export function GroupStep({
             <FactRow
               key={one.id}
               label={one.name}
-              value={spellWeight({
+              value={formatWeight({
                 ...one,
                 weightKg: packedWeightOf(one, byParent),
                 weighedWithContents: true,

@@ -2,7 +2,7 @@ import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
 import { lacksMeasurements } from '@film-crew/domain/warehouse/measuring-run'
-import { spellSize, spellWeight } from '@film-crew/domain/warehouse/weights'
+import { formatSize, formatWeight } from '@film-crew/domain/warehouse/weights'
 import type { Piece } from '@film-crew/domain/warehouse/item-schemas'
 
 import { ListRow } from '@/components/data/list-row.tsx'
@@ -13,7 +13,7 @@ import { Button } from '@/components/ui/button.tsx'
 import { Icon } from '@/components/ui/icon.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { leaveScreen } from '@/lib/navigate.ts'
-import { useQueued } from '@/lib/queue/use-queue.ts'
+import { useQueued } from '@/hooks/use-queue.ts'
 import type { StatusLook } from '@/components/ui/status-tag.tsx'
 import type { QueueEntry } from '@/lib/queue/queue-entry.ts'
 
@@ -21,10 +21,10 @@ function outcomeOf(
   piece: Piece,
 ): Omit<StatusLook, 'tone'> & { ink: 'good' | 'muted' } {
   if (piece.kind === 'group')
-    return { icon: 'layers-outline', ink: 'muted', label: spellWeight(piece) }
+    return { icon: 'layers-outline', ink: 'muted', label: formatWeight(piece) }
   if (lacksMeasurements(piece))
     return { icon: 'play-skip-forward-outline', ink: 'muted', label: 'Skipped' }
-  const label = `${spellSize(piece)} · ${spellWeight(piece)}`
+  const label = `${formatSize(piece)} · ${formatWeight(piece)}`
   return { icon: 'checkmark-circle-outline', ink: 'good', label }
 }
 

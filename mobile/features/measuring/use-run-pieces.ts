@@ -3,10 +3,10 @@ import { useMemo } from 'react'
 import type { ReadReply } from '@film-crew/domain/reads'
 import type { Piece } from '@film-crew/domain/warehouse/item-schemas'
 
-import { useQueued } from '@/lib/queue/use-queue.ts'
-import { useRead } from '@/lib/use-read.ts'
+import { useQueued } from '@/hooks/use-queue.ts'
+import { useRead } from '@/hooks/use-read.ts'
 import { piecesWithEntries } from '@/lib/warehouse/item-entries.ts'
-import type { Reading } from '@/lib/use-read.ts'
+import type { Reading } from '@/hooks/use-read.ts'
 
 /** About a day's work. A larger shoot is measured in parts. */
 const RUN_LIMIT = 300

@@ -7,8 +7,8 @@ import type { OwnerType } from '@film-crew/domain/photos/photo-contract'
 
 import { FormPage } from '@/components/layout/form-page.tsx'
 import { TextField } from '@/components/ui/text-field.tsx'
-import { useDraftPhotos } from '@/lib/photos/use-draft-photos.ts'
-import { useEntryForm, useRetriedEntry } from '@/lib/queue/use-entry-form.ts'
+import { useDraftPhotos } from '@/hooks/use-draft-photos.ts'
+import { useEntryForm, useRetriedEntry } from '@/hooks/use-entry-form.ts'
 import { PhotoField } from './photo-field.tsx'
 
 export function AddPhotoScreen(): ReactNode {

@@ -6,8 +6,8 @@ import { convertFormDataAsync } from 'expo/src/winter/fetch/convertFormData'
 import { installFormDataPatch } from 'expo/src/winter/FormData'
 import NativeFormData from 'react-native/Libraries/Network/FormData'
 
-import { sweepAbandonedPhotos } from '@/lib/held-photos.ts'
-import { listDrawer, putInDrawer } from '@/lib/photos/photo-drawer'
+import { sweepAbandonedPhotos } from '@/lib/photos/held-photos.ts'
+import { listPhotoFiles, savePhotoFile } from '@/lib/photos/photo-files'
 import {
   killApp,
   launchApp,
@@ -59,7 +59,7 @@ jest.mock('expo-image-manipulator', () => {
 })
 
 const company = sampleCompanyForFile()
-const heldIds = async () => (await listDrawer()).map(({ id }) => id)
+const heldIds = async () => (await listPhotoFiles()).map(({ id }) => id)
 
 /** Forms are encoded as on a phone, by Expo's own code. Returns the uploads' paths as they are sent. */
 function connectAsPhone({ loseFirstReply = false } = {}) {
@@ -101,7 +101,7 @@ test('a photo is shrunk, held through a restart and a lost reply, stored once, t
     expect(screen.queryAllByLabelText('Description').length).toBe(0),
   )
   await killApp()
-  await putInDrawer('abandoned', mockCachedPhoto().uri)
+  await savePhotoFile('abandoned', mockCachedPhoto().uri)
   await sweepAbandonedPhotos()
   const photoIds = await heldIds()
   expect(photoIds).toEqual([expect.stringMatching(/^[\da-f-]{36}$/)])

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 
 import { Button, IconButton } from '@/components/ui/button.tsx'
 import { Field } from '@/components/ui/field.tsx'
-import type { DraftPhotos } from '@/lib/photos/use-draft-photos.ts'
+import type { DraftPhotos } from '@/hooks/use-draft-photos.ts'
 import { PhotoStrip } from './photo-strip.tsx'
 
 const PROBLEMS = {

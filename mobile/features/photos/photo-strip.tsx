@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { Pressable, View } from 'react-native'
 import type { ReactNode } from 'react'
 
-import type { DraftPhoto } from '@/lib/photos/use-draft-photos.ts'
+import type { DraftPhoto } from '@/hooks/use-draft-photos.ts'
 import { PhotoViewer } from './photo-viewer.tsx'
 import { Photo } from './photo.tsx'
 

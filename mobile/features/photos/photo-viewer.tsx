@@ -5,7 +5,7 @@ import type { ReactNode } from 'react'
 
 import { IconButton } from '@/components/ui/button.tsx'
 import { Text } from '@/components/ui/text.tsx'
-import type { DraftPhoto } from '@/lib/photos/use-draft-photos.ts'
+import type { DraftPhoto } from '@/hooks/use-draft-photos.ts'
 import { Photo } from './photo.tsx'
 
 const ZOOM = 2.5

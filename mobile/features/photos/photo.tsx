@@ -7,8 +7,8 @@ import type { ReactNode } from 'react'
 import type { PhotoSize } from '@film-crew/domain/photos/photo-contract'
 
 import { Icon } from '@/components/ui/icon.tsx'
-import { uriInDrawer } from '@/lib/photos/photo-drawer'
-import { useSignedIn } from '@/lib/session/use-session.ts'
+import { photoFileUri } from '@/lib/photos/photo-files'
+import { useSignedIn } from '@/hooks/use-session.ts'
 
 interface Props {
   id: string
@@ -22,7 +22,7 @@ function usePhotoSource({ id, held, size }: Props): ImageSource | null {
   const { serverUrl, token } = useSignedIn().stored
   const [heldUri, setHeldUri] = useState<string | null>(null)
   useEffect(() => {
-    if (held) uriInDrawer(id).then(setHeldUri, () => setHeldUri(null))
+    if (held) photoFileUri(id).then(setHeldUri, () => setHeldUri(null))
   }, [id, held])
   return useMemo(() => {
     if (held) return heldUri ? { uri: heldUri } : null

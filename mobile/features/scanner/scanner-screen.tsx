@@ -10,7 +10,7 @@ import { Spinner } from '@/components/data/when-read.tsx'
 import { Page } from '@/components/layout/page.tsx'
 import { Button, IconButton } from '@/components/ui/button.tsx'
 import { openCameraSettings } from '@/lib/camera/camera-platform'
-import { useCameraAccess } from '@/lib/camera/use-camera-access.ts'
+import { useCameraAccess } from '@/hooks/use-camera-access.ts'
 import { ManualSearchButton, ScanOutcome } from './scan-outcome.tsx'
 import { useScan } from './use-scan.ts'
 

@@ -6,7 +6,7 @@ import { RefusalError } from '@film-crew/domain/refusal'
 import type { ApiClient } from '@film-crew/api-client'
 import type { CodeMatch } from '@film-crew/domain/warehouse/warehouse-contract'
 
-import { useSignedIn } from '@/lib/session/use-session.ts'
+import { useSignedIn } from '@/hooks/use-session.ts'
 
 /** A code that was in view this recently is still the same scan. One that found nothing is tried this often. */
 const SAME_SCAN_MS = 2000

@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { Pressable, View } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { spellMoment } from '@film-crew/domain/calendar'
+import { formatMoment } from '@film-crew/domain/calendar'
 import type { Clash } from '@film-crew/domain/refusal'
 
 import { NothingHere } from '@/components/data/nothing-here.tsx'
@@ -17,8 +17,8 @@ import { leaveScreen } from '@/lib/navigate.ts'
 import { announceProblem } from '@/lib/prompts.ts'
 import { formatMine, settleEntry } from '@/lib/queue/clash-form.ts'
 import { describeEntry } from '@/lib/queue/queue-entry.ts'
-import { useEntryForm, useRetriedEntry } from '@/lib/queue/use-entry-form.ts'
-import { useSignedIn } from '@/lib/session/use-session.ts'
+import { useEntryForm, useRetriedEntry } from '@/hooks/use-entry-form.ts'
+import { useSignedIn } from '@/hooks/use-session.ts'
 import type { ClashChoices } from '@/lib/queue/clash-form.ts'
 import type { QueueEntry } from '@/lib/queue/queue-entry.ts'
 
@@ -60,7 +60,7 @@ function Option({ value, source, selected, onPress }: OptionProps): ReactNode {
 
 function sourceOf({ changed }: Clash): string {
   return changed
-    ? `Saved · ${changed.by}, ${spellMoment(changed.at)}`
+    ? `Saved · ${changed.by}, ${formatMoment(changed.at)}`
     : 'Saved on the server'
 }
 
@@ -102,7 +102,7 @@ function ClashForm(props: { entry: QueueEntry; clashes: Clash[] }): ReactNode {
             />
             <Option
               value={formatMine(entry, clash)}
-              source={`Yours · ${spellMoment(entry.createdAt)}`}
+              source={`Yours · ${formatMoment(entry.createdAt)}`}
               selected={choices[index] === 'mine'}
               onPress={() => setChoices({ ...choices, [index]: 'mine' })}
             />

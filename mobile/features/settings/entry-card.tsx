@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { spellMoment } from '@film-crew/domain/calendar'
+import { formatMoment } from '@film-crew/domain/calendar'
 import { counted } from '@film-crew/domain/text'
 
 import { EntryTag } from '@/components/data/queued-rows.tsx'
@@ -13,7 +13,7 @@ import { announceProblem, askToConfirm } from '@/lib/prompts.ts'
 import { countsAsState } from '@/lib/queue/entry-states.ts'
 import { explainDiscard } from '@/lib/queue/entry-texts.ts'
 import { describeEntry, mayHaveArrived } from '@/lib/queue/queue-entry.ts'
-import { useSignedIn } from '@/lib/session/use-session.ts'
+import { useSignedIn } from '@/hooks/use-session.ts'
 import type { QueueEntry } from '@/lib/queue/queue-entry.ts'
 
 export function EntryCard({
@@ -30,7 +30,7 @@ export function EntryCard({
       <View className="gap-0.5">
         <Text kind="strong">{describeEntry(entry)}</Text>
         <Text kind="small" ink="muted">
-          {[entry.about, photos, `Entered ${spellMoment(entry.createdAt)}`]
+          {[entry.about, photos, `Entered ${formatMoment(entry.createdAt)}`]
             .filter(Boolean)
             .join(' · ')}
         </Text>

@@ -9,7 +9,7 @@ import { TextField } from '@/components/ui/text-field.tsx'
 import { errorsByField } from '@/lib/field-errors.ts'
 import { leaveScreen } from '@/lib/navigate.ts'
 import { announce } from '@/lib/prompts.ts'
-import { useSignedIn } from '@/lib/session/use-session.ts'
+import { useSignedIn } from '@/hooks/use-session.ts'
 
 const FIELDS = [
   {

@@ -10,7 +10,7 @@ import type { ReactNode } from 'react'
 
 import { Announcer } from '@/components/layout/announcer.tsx'
 import { QuestionSheet } from '@/components/layout/question-sheet.tsx'
-import { usePalette } from '@/lib/palette.ts'
+import { usePalette } from '@/hooks/use-palette.ts'
 import { whenConnectionMayBeBack } from '@/lib/session/connection.ts'
 import {
   endLeftSessions,
@@ -19,7 +19,7 @@ import {
   sessionState,
 } from '@/lib/session/session.ts'
 import { forgetSharedFiles } from '@/lib/share-file'
-import { useSignal } from '@/lib/signal.ts'
+import { useSignal } from '@/hooks/use-signal.ts'
 import { secondTapGuard } from '@/lib/taps/second-tap-guard'
 import { LockScreen } from '../sign-in/lock-screen.tsx'
 

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react'
 
 import type { Access } from '@film-crew/domain/access'
 
-import { usePalette } from '@/lib/palette.ts'
+import { usePalette } from '@/hooks/use-palette.ts'
 import { announceProblem } from '@/lib/prompts.ts'
 import { accessForRoute } from '@/lib/sections.ts'
 import { takeOpenedLink } from '@/lib/session/opened-link.ts'
@@ -14,9 +14,9 @@ import {
   SignedInContext,
   useMayAccess,
   useSignedIn,
-} from '@/lib/session/use-session.ts'
-import { useSignal } from '@/lib/signal.ts'
-import { useRead } from '@/lib/use-read.ts'
+} from '@/hooks/use-session.ts'
+import { useSignal } from '@/hooks/use-signal.ts'
+import { useRead } from '@/hooks/use-read.ts'
 
 function SectionGuard({
   access,

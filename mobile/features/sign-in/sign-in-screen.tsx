@@ -14,7 +14,7 @@ import { errorsByField } from '@/lib/field-errors.ts'
 import { watchOpenedLinks } from '@/lib/session/opened-link.ts'
 import { readServerAddress } from '@/lib/session/server-address.ts'
 import { sessionState, signInAt } from '@/lib/session/session.ts'
-import { useSignal } from '@/lib/signal.ts'
+import { useSignal } from '@/hooks/use-signal.ts'
 
 function defaultServer(): string {
   return (

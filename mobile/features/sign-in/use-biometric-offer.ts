@@ -3,7 +3,7 @@ import { useEffect } from 'react'
 import { checkBiometrics, hasBiometrics } from '@/lib/biometrics'
 import { announceProblem, askToConfirm } from '@/lib/prompts.ts'
 import { amendSession } from '@/lib/session/session.ts'
-import { useSignedIn } from '@/lib/session/use-session.ts'
+import { useSignedIn } from '@/hooks/use-session.ts'
 import type { Outbox } from '@/lib/queue/outbox.ts'
 
 /** Tried once before it is relied on, so that nobody locks themselves out. */

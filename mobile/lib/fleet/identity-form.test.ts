@@ -35,7 +35,7 @@ test('each wrong field has its own message', () => {
     errors: {
       plate: 'Not a plate',
       model: 'Required',
-      heightCm: 'Must be whole centimetres, from 50 to 2,500',
+      heightCm: 'Must be whole centimetres, from 50 to 2500',
       assistancePhone: 'Must be a phone number, such as +34 900 123 456',
     },
   })

@@ -1,6 +1,7 @@
-import { spellDate } from '@film-crew/domain/calendar'
+import { formatDate } from '@film-crew/domain/calendar'
 import { vehicleChangesSchema } from '@film-crew/domain/fleet/vehicle'
 import { readTypedWhole } from '@film-crew/domain/typed-number'
+import { formatWhole } from '@film-crew/domain/text'
 import type {
   IdentityName,
   VehicleEntry,
@@ -107,13 +108,13 @@ export function readIdentityForm(
   return { entry: data, errors: errorsByField(error) }
 }
 
-export function spellIdentity(
+export function formatIdentity(
   { name, input, unit }: IdentityField,
   identity: Identity,
 ): string | null {
   const value = identity[name]
   if (!value) return null
   if (typeof value === 'string')
-    return input === 'date' ? spellDate(value) : value
-  return [value.toLocaleString('en'), unit].filter(Boolean).join(' ')
+    return input === 'date' ? formatDate(value) : value
+  return [formatWhole(value), unit].filter(Boolean).join(' ')
 }

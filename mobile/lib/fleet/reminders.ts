@@ -1,17 +1,12 @@
-import { router } from 'expo-router'
-import { useEffect } from 'react'
-import { AppState } from 'react-native'
-
 import { localDateOf, shiftDate } from '@film-crew/domain/calendar'
 import { planReminders } from '@film-crew/domain/fleet/reminders'
 import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
 
 import { sessionState } from '../session/session.ts'
-import { createSignal, useSignal } from '../signal.ts'
+import { createSignal } from '../signal.ts'
 import {
   askToNotify,
   dismissShownNotifications,
-  onNotificationTap,
   readNotifyPermission,
   replaceNotifications,
 } from './notifier'
@@ -65,7 +60,7 @@ sessionState.subscribe(() => {
   })
 })
 
-function refreshPermission(): Promise<void> {
+export function refreshPermission(): Promise<void> {
   return readNotifyPermission().then(notifyPermission.set, () => undefined)
 }
 
@@ -74,28 +69,6 @@ export async function turnOnReminders(): Promise<void> {
   await refreshPermission()
 }
 
-/** Rebuilds the reminders whenever the fleet is read, and opens the vehicle of a tapped one. */
-export function useReminders(vehicles: readonly Vehicle[] | undefined): void {
-  const isGranted = useSignal(notifyPermission) === 'granted'
-
-  useEffect(() => {
-    void refreshPermission()
-    // It can be changed in the system's settings.
-    const foreground = AppState.addEventListener(
-      'change',
-      (state) => state === 'active' && void refreshPermission(),
-    )
-    const stopListening = onNotificationTap((vehicleId) =>
-      router.push(vehicleId ? `/fleet/${vehicleId}/documents` : '/fleet'),
-    )
-    return () => {
-      foreground.remove()
-      stopListening()
-    }
-  }, [])
-
-  useEffect(() => {
-    if (vehicles && isGranted && mayBeReminded())
-      inTurn(() => schedule(vehicles))
-  }, [vehicles, isGranted])
+export function rebuildReminders(vehicles: readonly Vehicle[]): void {
+  if (mayBeReminded()) inTurn(() => schedule(vehicles))
 }

@@ -36,9 +36,9 @@ test('waiting entries decide who has the van and its last reading; failed ones d
     vehicleUseAfter([], { ...van, currentDriverId: 'bo' }, 'ana'),
     vehicleUseAfter([queued('mileage.void', {})], van, 'ana'),
   ]).toMatchObject([
-    { keeper: 'me', lastKm: 110 },
-    { keeper: 'someone', lastKm: 100 },
-    { keeper: 'nobody', lastKm: undefined },
+    { driver: 'me', lastKm: 110 },
+    { driver: 'someone', lastKm: 100 },
+    { driver: 'nobody', lastKm: undefined },
   ])
 })
 
@@ -49,7 +49,7 @@ test('a return held behind a refused take frees nothing', () => {
     queued('vehicle.return', { km: 150 }, { state: 'held' }),
   ]
   expect(vehicleUseAfter(entries, van, 'me')).toMatchObject({
-    keeper: 'someone',
+    driver: 'someone',
     lastKm: 100,
   })
 })

@@ -61,10 +61,10 @@ export function entriesAbout(
   })
 }
 
-export type Keeper = 'me' | 'someone' | 'nobody' | 'unknown'
+export type Driver = 'me' | 'someone' | 'nobody' | 'unknown'
 
 export interface VehicleUse {
-  keeper: Keeper
+  driver: Driver
   /** The reading that a new one follows. Unknown with no reading yet, or while a wrong one is being voided. */
   lastKm: number | undefined
 }
@@ -84,13 +84,13 @@ function changeUse<TType extends OpType>(
 }
 
 const USE_EFFECTS: EntryEffects<UseRecord> = {
-  'vehicle.take': changeUse(({ km }) => ({ keeper: 'me', lastKm: km })),
-  'vehicle.return': changeUse(({ km }) => ({ keeper: 'nobody', lastKm: km })),
+  'vehicle.take': changeUse(({ km }) => ({ driver: 'me', lastKm: km })),
+  'vehicle.return': changeUse(({ km }) => ({ driver: 'nobody', lastKm: km })),
   'mileage.log': changeUse(({ km }) => ({ lastKm: km })),
   'mileage.void': changeUse(() => ({ lastKm: undefined })),
 }
 
-function keeperOf(driverId: string | null | undefined, userId: string): Keeper {
+function driverOf(driverId: string | null | undefined, userId: string): Driver {
   if (driverId === undefined) return 'unknown'
   if (driverId === null) return 'nobody'
   return driverId === userId ? 'me' : 'someone'
@@ -104,7 +104,7 @@ export function vehicleUseAfter(
 ): VehicleUse {
   const stored = {
     id: ONE_VEHICLE,
-    keeper: keeperOf(vehicle?.currentDriverId, userId),
+    driver: driverOf(vehicle?.currentDriverId, userId),
     lastKm: vehicle?.odometerKm || undefined,
   }
   return applyEntries([stored], entries, USE_EFFECTS)[0] ?? stored

@@ -1,4 +1,4 @@
-import { shiftDate, spellDay } from '@film-crew/domain/calendar'
+import { shiftDate, formatDay } from '@film-crew/domain/calendar'
 import {
   DAY_MINUTES,
   MINUTE_MS,
@@ -7,7 +7,7 @@ import {
   minutesBetween,
   minutesIntoDayOf,
   offsetOf,
-  spellClock,
+  formatClock,
   stampAt,
 } from '@film-crew/domain/hours/stamp'
 import type { TimeSpan } from '@film-crew/domain/hours/figures'
@@ -61,9 +61,9 @@ function choose(
   instants: string[],
   { date, minutes, pickedOffset, kept }: Typed,
 ): PlacedTime {
-  const clock = spellClock(minutes)
+  const clock = formatClock(minutes)
   if (instants.length === 0)
-    return { error: `The clocks skipped ${clock} on ${spellDay(date)}` }
+    return { error: `The clocks skipped ${clock} on ${formatDay(date)}` }
   if (instants.length === 1) return { stamp: instants[0] }
   const stamp =
     instants.find((one) => offsetOf(one) === pickedOffset) ??

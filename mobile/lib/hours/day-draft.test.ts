@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, test, vi } from 'vitest'
 
-import { spellDuration, workedIn } from '@film-crew/domain/hours/figures'
+import { formatDuration, workedIn } from '@film-crew/domain/hours/figures'
 
 import { SHOOT, draftOf, logged, timesOf } from '../../testing/day-fixtures.ts'
 import { pickOffset, readDraft, stepTime, typeTime } from './day-draft.ts'
@@ -33,7 +33,7 @@ function typed(
       start: day.times[0]?.error,
       end: day.times.at(-1)?.error,
     },
-    worked: day.shift && spellDuration(workedIn(day.shift)),
+    worked: day.shift && formatDuration(workedIn(day.shift)),
     payload: payloadOfDay(form, day),
   }
 }
@@ -139,7 +139,7 @@ describe.each([
           startAt: '2026-10-25T02:05:00+02:00',
           endAt: '2026-10-25T05:00:00+01:00',
         })
-        expect(spellDuration(workedIn(shift!))).toBe('3:55')
+        expect(formatDuration(workedIn(shift!))).toBe('3:55')
       },
     )
 

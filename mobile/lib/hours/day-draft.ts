@@ -13,7 +13,7 @@ import {
   clockOfStamp,
   dateOfStamp,
   offsetOf,
-  spellClock,
+  formatClock,
 } from '@film-crew/domain/hours/stamp'
 import { readTypedTime } from '@film-crew/domain/hours/typed-time'
 import { readTypedWhole } from '@film-crew/domain/typed-number'
@@ -256,7 +256,7 @@ export function stepTime(
   const stepped = typeTime(
     draft,
     index,
-    spellClock((minutes + DAY_MINUTES) % DAY_MINUTES),
+    formatClock((minutes + DAY_MINUTES) % DAY_MINUTES),
   )
   const crossesMidnight = minutes < 0 || minutes >= DAY_MINUTES
   const { startDate } = readDraft(draft, now)

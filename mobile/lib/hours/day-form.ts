@@ -7,7 +7,7 @@ import {
   datesOpenTo,
   findShiftProblem,
   shiftsOverlap,
-  spellOverlap,
+  formatOverlap,
 } from '@film-crew/domain/hours/shift-rules'
 import { minutesBetween } from '@film-crew/domain/hours/stamp'
 import type { Values } from '@film-crew/domain/corrections'
@@ -99,7 +99,7 @@ export function checkDay(
     ? withTimeError(
         read,
         0,
-        spellOverlap({ ...overlapped, shootName: overlapped.shoot.name }),
+        formatOverlap({ ...overlapped, shootName: overlapped.shoot.name }),
       )
     : read
 }

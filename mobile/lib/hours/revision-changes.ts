@@ -1,10 +1,10 @@
-import { spellDay } from '@film-crew/domain/calendar'
-import { spellDuration, spellShift } from '@film-crew/domain/hours/figures'
+import { formatDay } from '@film-crew/domain/calendar'
+import { formatDuration, formatShift } from '@film-crew/domain/hours/figures'
 import {
   clockOfStamp,
   dateOfStamp,
   offsetOf,
-  spellOffset,
+  formatOffset,
 } from '@film-crew/domain/hours/stamp'
 import type { DayFacts } from '@film-crew/domain/hours/hours-contract'
 
@@ -15,35 +15,35 @@ export interface FactChange {
 }
 
 const FACTS: [string, (day: DayFacts) => string][] = [
-  ['Date', ({ date }) => spellDay(date)],
+  ['Date', ({ date }) => formatDay(date)],
   ['Shoot', ({ shootName }) => shootName],
   ['Meal', ({ mealMinutes }) => `${mealMinutes} min`],
   [
     'Standard day',
-    ({ standardDayMinutes }) => spellDuration(standardDayMinutes),
+    ({ standardDayMinutes }) => formatDuration(standardDayMinutes),
   ],
   [
     'Minimum turnaround',
-    ({ minTurnaroundMinutes }) => spellDuration(minTurnaroundMinutes),
+    ({ minTurnaroundMinutes }) => formatDuration(minTurnaroundMinutes),
   ],
-  ['Worked', ({ workedMinutes }) => spellDuration(workedMinutes)],
-  ['Overtime', ({ overtimeMinutes }) => spellDuration(overtimeMinutes)],
+  ['Worked', ({ workedMinutes }) => formatDuration(workedMinutes)],
+  ['Overtime', ({ overtimeMinutes }) => formatDuration(overtimeMinutes)],
   ['Note', ({ note }) => note || 'none'],
 ]
 
 /** Says as much of a time as it takes to tell the two apart. */
 function timeChange(label: string, before: string, after: string): FactChange {
-  const spell = (stamp: string): string =>
+  const format = (stamp: string): string =>
     [
       dateOfStamp(before) !== dateOfStamp(after) &&
-        spellDay(dateOfStamp(stamp)),
+        formatDay(dateOfStamp(stamp)),
       clockOfStamp(stamp),
       offsetOf(before) !== offsetOf(after) &&
-        `UTC${spellOffset(offsetOf(stamp))}`,
+        `UTC${formatOffset(offsetOf(stamp))}`,
     ]
       .filter(Boolean)
       .join(' ')
-  return { label, from: spell(before), to: spell(after) }
+  return { label, from: format(before), to: format(after) }
 }
 
 export function changesBetween(
@@ -54,12 +54,12 @@ export function changesBetween(
     timeChange('Start', before.startAt, after.startAt),
     timeChange('End', before.endAt, after.endAt),
     ...(before.pauses.length + after.pauses.length > 0
-      ? [{ label: 'Parts', from: spellShift(before), to: spellShift(after) }]
+      ? [{ label: 'Parts', from: formatShift(before), to: formatShift(after) }]
       : []),
-    ...FACTS.map(([label, spell]) => ({
+    ...FACTS.map(([label, format]) => ({
       label,
-      from: spell(before),
-      to: spell(after),
+      from: format(before),
+      to: format(after),
     })),
   ].filter(({ from, to }) => from !== to)
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import { afterEach, beforeEach, expect, test, vi } from 'vitest'
 
-import { spellShift, workedIn } from '@film-crew/domain/hours/figures'
+import { formatShift, workedIn } from '@film-crew/domain/hours/figures'
 import { deviceStamp, laterBy } from '@film-crew/domain/hours/stamp'
 
 import { SHOOT, draftOf, logged, timesOf } from '../../testing/day-fixtures.ts'
@@ -156,13 +156,13 @@ test('a second block becomes a second part, from the logged day or a new one', (
       id: morning.id,
       base: { endAt: morning.endAt },
     })
-    expect(spellShift(payload(form)!)).toBe('07:00–11:00, 17:00–23:00')
+    expect(formatShift(payload(form)!)).toBe('07:00–11:00, 17:00–23:00')
     expect(workedIn(payload(form)!)).toBe(570)
   }
   const withTimes = (...texts: string[]) =>
     retyped(openNewDay(null, context), ...texts)
   expect(
-    spellShift(payload(answer(withTimes('11', '15'), /second part/))!),
+    formatShift(payload(answer(withTimes('11', '15'), /second part/))!),
   ).toBe('07:00–15:00')
   expect(question(withTimes('10', '15'))?.answers).toMatchObject([
     { label: 'Correct that day' },

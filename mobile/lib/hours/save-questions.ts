@@ -1,6 +1,6 @@
 // What the editor asks between Save and the queue.
-import { localDateOf, shiftDate, spellDay } from '@film-crew/domain/calendar'
-import { spellDuration, spellShift } from '@film-crew/domain/hours/figures'
+import { localDateOf, shiftDate, formatDay } from '@film-crew/domain/calendar'
+import { formatDuration, formatShift } from '@film-crew/domain/hours/figures'
 import { shiftsOverlap } from '@film-crew/domain/hours/shift-rules'
 import {
   clockOfStamp,
@@ -80,12 +80,12 @@ const askAboutTwin: Asker = (form, { twin, date }, { now, days }) => {
   return {
     topic: 'twin',
     title: 'Already logged',
-    message: `${twin.shoot.name}, ${spellDay(twin.date)} ${spellShift(twin)}`,
+    message: `${twin.shoot.name}, ${formatDay(twin.date)} ${formatShift(twin)}`,
     answers: [
       ...showing(ADD_PART, addAsPart(form, twin, now)),
       ...showing('Correct that day', replaceTimes(form, twin)),
       ...showing(
-        `Log ${spellDay(today)} instead`,
+        `Log ${formatDay(today)} instead`,
         mayMeanToday ? withDraft(form, pickDate(form.draft, today)) : null,
       ),
     ],
@@ -108,13 +108,13 @@ const askAboutSecondPart: Asker = (form, { date, shift }, context) => {
   if (isOtherShoot ? shiftsOverlap(saved, shift) : !combined) return null
   return {
     topic: 'second-part',
-    title: `Keep ${spellShift(saved)} too?`,
-    message: `It is logged for ${saved.shoot.name} on ${spellDay(date)}.`,
+    title: `Keep ${formatShift(saved)} too?`,
+    message: `It is logged for ${saved.shoot.name} on ${formatDay(date)}.`,
     answers: [
       ...(isOtherShoot
         ? [saving('Keep both', keepingBoth(form, context))]
         : showing(ADD_PART, combined)),
-      saving(`Replace it with ${spellShift(shift)}`, form),
+      saving(`Replace it with ${formatShift(shift)}`, form),
     ],
   }
 }
@@ -132,10 +132,10 @@ const askAboutMove: Asker = (form, { date, shift }, context) => {
   return {
     topic: 'move',
     title: overlaps ? 'Move this day?' : 'Move this day, or keep both?',
-    message: `${spellDay(saved.date)}, ${spellShift(saved)} is already logged.`,
+    message: `${formatDay(saved.date)}, ${formatShift(saved)} is already logged.`,
     answers: [
       ...(overlaps ? [] : [saving('Keep both', keepingBoth(form, context))]),
-      saving(`Move it to ${spellDay(date)}`, form),
+      saving(`Move it to ${formatDay(date)}`, form),
     ],
   }
 }
@@ -149,8 +149,8 @@ const askAboutLength: Asker = (form, { shift }) => {
     !shift.pauses?.length && minutesIntoDayOf(shift.endAt) < HALF_DAY_MINUTES
   return {
     topic: 'long',
-    title: `A shift of ${spellDuration(minutes)}?`,
-    message: `It runs from ${clockOfStamp(shift.startAt)} to ${clockOfStamp(shift.endAt)} on ${spellDay(dateOfStamp(shift.endAt))}.`,
+    title: `A shift of ${formatDuration(minutes)}?`,
+    message: `It runs from ${clockOfStamp(shift.startAt)} to ${clockOfStamp(shift.endAt)} on ${formatDay(dateOfStamp(shift.endAt))}.`,
     answers: [
       saving('Yes, save it', form),
       ...showing(
@@ -173,11 +173,11 @@ const askAboutFutureEnd: Asker = (
   return {
     topic: 'future-end',
     title: 'This day has not ended yet',
-    message: `It ends at ${clockOfStamp(endAt)} on ${spellDay(dateOfStamp(endAt))}.`,
+    message: `It ends at ${clockOfStamp(endAt)} on ${formatDay(dateOfStamp(endAt))}.`,
     answers: [
       saving('Save anyway', form),
       ...showing(
-        `It was yesterday, ${spellDay(yesterday)}`,
+        `It was yesterday, ${formatDay(yesterday)}`,
         date > yesterday
           ? withDraft(form, { ...form.draft, date: yesterday })
           : null,
@@ -196,8 +196,8 @@ const askAboutLongGone: Asker = (form, { date, shift }, { now }) => {
   if (!isAsProposed || ago <= WRAP_WINDOW.minutesAfter) return null
   return {
     topic: 'long-gone',
-    title: `Did you work ${spellShift(shift)} today?`,
-    message: `These times were filled in for ${spellDay(date)}, and ended over ${Math.floor(ago / 60)} hours ago.`,
+    title: `Did you work ${formatShift(shift)} today?`,
+    message: `These times were filled in for ${formatDay(date)}, and ended over ${Math.floor(ago / 60)} hours ago.`,
     answers: [saving('Yes, save it', form)],
   }
 }

@@ -8,7 +8,7 @@ import {
 import { PHOTO_SIDE_PIXELS } from '@film-crew/domain/photos/photo-contract'
 
 import { newId } from '../new-id.ts'
-import { putInDrawer, releasePicked } from './photo-drawer'
+import { savePhotoFile, releasePicked } from './photo-files'
 
 export type PhotoSource = 'camera' | 'library'
 
@@ -51,7 +51,7 @@ export async function holdPhoto(pickedUri: string): Promise<string> {
   for (const held of new Set([context, loaded, shrunk])) held.release()
 
   const id = newId()
-  await putInDrawer(id, uri)
+  await savePhotoFile(id, uri)
   releasePicked(pickedUri)
   return id
 }

@@ -1,4 +1,4 @@
-import { spellDay } from '@film-crew/domain/calendar'
+import { formatDay } from '@film-crew/domain/calendar'
 import { savedDaySchema } from '@film-crew/domain/hours/hours-contract'
 
 import { announce, announcement } from '../prompts.ts'
@@ -15,7 +15,7 @@ function newsOf(entry: QueueEntry, result: unknown): string | undefined {
     return `“${describeEntry(entry)}” had arrived, and is saved`
   if (entry.type !== 'workday.save' || entry.payload.shootId) return undefined
   const day = savedDaySchema.safeParse(result).data?.day
-  return day && `${spellDay(day.date)} was logged to ${day.shootName}`
+  return day && `${formatDay(day.date)} was logged to ${day.shootName}`
 }
 
 export function announceArrival(entry: QueueEntry, result: unknown): void {

@@ -89,3 +89,11 @@ export function blockerOf(
 export function countsAsState({ state }: Pick<QueueEntry, 'state'>): boolean {
   return state === 'waiting' || state === 'sent'
 }
+
+export function isUnsent({ state }: Pick<QueueEntry, 'state'>): boolean {
+  return state === 'waiting' || state === 'held'
+}
+
+export function isWaiting({ state }: Pick<QueueEntry, 'state'>): boolean {
+  return state === 'waiting'
+}

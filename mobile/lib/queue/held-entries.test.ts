@@ -17,7 +17,7 @@ const SAME = { sameShootAsLast: true } as const
 const TYPO = { shootName: 'Mistyped' }
 
 async function setUp(more = {}) {
-  const user = await server.hire(['hours', 'fleet', 'tech'])
+  const user = await server.addUser(['hours', 'fleet', 'tech'])
   return {
     user,
     phone: await phoneWithSignal(user, server.fetch, more),
@@ -38,7 +38,7 @@ const correction = ({ payload }: ReturnType<typeof dayEntry>, more: object) =>
 
 test('a refused take holds its own return, and no later trip', async () => {
   const { user, phone } = await setUp()
-  const colleague = await server.hire(['fleet'])
+  const colleague = await server.addUser(['fleet'])
   const van = await addVan(user)
   const step = (type: string, km: number, ago: number) =>
     op(`vehicle.${type}`, { vehicleId: van.id, km, at: hoursAgo(ago) })

@@ -25,7 +25,7 @@ test('through lost requests and replies, 500s, 401s and restarts, every op is ap
       fc.array(fault, { maxLength: 25, size: 'max' }),
       async (steps, plannedFaults) => {
         const [crew, disk, faults] = [
-          await server.hire(['hours']),
+          await server.addUser(['hours']),
           memoryDisk(),
           [...plannedFaults],
         ]

@@ -23,7 +23,7 @@ const daysOf = async (crew: TestPerson) =>
 
 async function setUp() {
   return {
-    crew: await server.hire(['hours']),
+    crew: await server.addUser(['hours']),
     shoot: { shootId: (await server.addShoot()).id },
     disk: memoryDisk(),
   }
@@ -100,7 +100,7 @@ test('another user, or another company, neither sends nor sees an entry', async 
   const fetch = vi.fn(server.fetch)
   const otherCompany = { owner: { installationId: 'other', userId: crew.id } }
   for (const phone of [
-    await openPhone(disk, await server.hire(['hours']), fetch),
+    await openPhone(disk, await server.addUser(['hours']), fetch),
     await openPhone(disk, crew, fetch, otherCompany),
   ]) {
     await phone.sendNow()

@@ -40,7 +40,7 @@ test('a queue stored in format 1 opens whole and in order', async () => {
 
 test('the days in it reach today’s server', async () => {
   await server.addShoot({ name: 'Faro Norte' })
-  const crew = await server.hire(['hours'])
+  const crew = await server.addUser(['hours'])
   await (
     await openPhone(
       releasedDisk(),

@@ -1,4 +1,6 @@
-import { askToConfirm } from '../prompts.ts'
+import { RefusalError } from '@film-crew/domain/refusal'
+
+import { announceProblem, askToConfirm } from '../prompts.ts'
 import { describeEntry } from './queue-entry.ts'
 import type { Outbox } from './outbox.ts'
 import type { NewEntry } from './queue-entry.ts'
@@ -20,4 +22,20 @@ export async function saveEntry(
     }))
   if (isWanted) await outbox.add(entry, slot)
   return isWanted
+}
+
+export function explainSaveError(error: unknown): string {
+  return error instanceof RefusalError
+    ? error.message
+    : 'This could not be saved on the phone. Free some space and try again.'
+}
+
+/** For an entry that a button makes, with no form to show a failed save. */
+export async function saveOrAnnounce(
+  outbox: Outbox,
+  entry: NewEntry,
+): Promise<void> {
+  await saveEntry(outbox, entry).catch((error: unknown) =>
+    announceProblem(explainSaveError(error)),
+  )
 }

@@ -44,8 +44,8 @@ type Step = typeof step extends fc.Arbitrary<infer TStep> ? TStep : never
 
 async function play(steps: Step[], counts: Record<string, number>) {
   const [crew, colleague] = [
-    await server.hire(['hours', 'fleet']),
-    await server.hire(['fleet']),
+    await server.addUser(['hours', 'fleet']),
+    await server.addUser(['fleet']),
   ]
   const shoot = { shootId: (await server.addShoot()).id }
   const [van, otherVan] = [await addVan(crew), await addVan(crew)]

@@ -4,7 +4,7 @@ import type { QueryClient } from '@tanstack/react-query'
 import { createApiClient } from '@film-crew/api-client'
 import type { ApiClient } from '@film-crew/api-client'
 
-import { deleteHeldPhoto, uploadHeldPhoto } from '../held-photos'
+import { deleteHeldPhoto, uploadHeldPhoto } from '../photos/held-photos'
 import { newId } from '../new-id.ts'
 import { announceProblem } from '../prompts.ts'
 import { announceArrival } from '../queue/announce-arrival.ts'

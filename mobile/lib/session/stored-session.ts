@@ -2,7 +2,7 @@ import { z } from 'zod'
 
 import { userSchema } from '@film-crew/domain/accounts/account-contract'
 
-import { readVault, writeVault } from './session-vault'
+import { readSessionText, writeSessionText } from './session-storage'
 
 // All that the phone keeps beside the queue. The flags are here so that Home can open with no signal.
 const storedSessionSchema = z.object({
@@ -24,12 +24,14 @@ export type StoredSession = z.infer<typeof storedSessionSchema>
 /** One that can't be read only costs a sign-in. */
 export async function loadStoredSession(): Promise<StoredSession | null> {
   try {
-    return storedSessionSchema.parse(JSON.parse((await readVault()) ?? ''))
+    return storedSessionSchema.parse(
+      JSON.parse((await readSessionText()) ?? ''),
+    )
   } catch {
     return null
   }
 }
 
 export function saveStoredSession(session: StoredSession): Promise<void> {
-  return writeVault(JSON.stringify(session))
+  return writeSessionText(JSON.stringify(session))
 }

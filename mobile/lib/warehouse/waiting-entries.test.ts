@@ -15,8 +15,8 @@ const server = serverForFile()
 let ana: TestPerson
 let ben: TestPerson
 beforeAll(async () => {
-  ana = await server.hire(['warehouse', 'tech'], 'Ana')
-  ben = await server.hire(['warehouse', 'tech'], 'Ben')
+  ana = await server.addUser(['warehouse', 'tech'], 'Ana')
+  ben = await server.addUser(['warehouse', 'tech'], 'Ben')
 })
 
 async function offlinePhone() {

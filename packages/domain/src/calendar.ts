@@ -70,22 +70,22 @@ export function monthRange(date: string): DateRange {
 }
 
 /** Takes a date-fns pattern; the default reads "31 Mar 2027". */
-export function spellDate(date: string, pattern = 'd MMM yyyy'): string {
+export function formatDate(date: string, pattern = 'd MMM yyyy'): string {
   return format(noonOn(date), pattern)
 }
 
-export function spellDay(date: string): string {
-  return spellDate(date, 'EEE d MMM')
+export function formatDay(date: string): string {
+  return formatDate(date, 'EEE d MMM')
 }
 
-export function spellRange({ from, to }: DateRange): string {
+export function formatRange({ from, to }: DateRange): string {
   const sameYear = from.slice(0, 4) === to.slice(0, 4)
   const sameMonth = from.slice(0, 7) === to.slice(0, 7)
   const first = sameMonth ? 'd' : sameYear ? 'd MMM' : 'd MMM yyyy'
-  return `${spellDate(from, first)} – ${spellDate(to)}`
+  return `${formatDate(from, first)} – ${formatDate(to)}`
 }
 
 /** An instant on this device's own clock. */
-export function spellMoment(instant: string): string {
+export function formatMoment(instant: string): string {
   return format(new Date(instant), 'd MMM yyyy, HH:mm')
 }

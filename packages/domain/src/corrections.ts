@@ -14,7 +14,7 @@ export interface HasBase {
 }
 
 /** Fields that only make sense together, and so are judged together. */
-export interface FieldGroup {
+export interface LinkedFields {
   label: string
   fields: readonly string[]
   /** Gets a stored record, or an entry's values with its `about`. */
@@ -23,7 +23,7 @@ export interface FieldGroup {
 
 export interface RecordKind {
   name: string
-  groups: readonly FieldGroup[]
+  groups: readonly LinkedFields[]
   /** An entry for a removed record is left to its op's own rules. */
   isRemoved?: (record: never) => boolean
 }
@@ -39,7 +39,7 @@ export interface Correction<TPayload = unknown> {
   removes?: true
 }
 
-export function singleField(name: string, label: string): FieldGroup {
+export function singleField(name: string, label: string): LinkedFields {
   return {
     label,
     fields: [name],
@@ -87,7 +87,7 @@ export function pickFields(fields: readonly string[], from: object): Values {
   )
 }
 
-const givenIn = ({ fields }: FieldGroup, values: Values): string[] =>
+const givenIn = ({ fields }: LinkedFields, values: Values): string[] =>
   fields.filter((field) => values[field] !== undefined)
 
 /** What a form sends as `base`: the record as it opened. */
@@ -103,7 +103,7 @@ export function valuesOf(correction: Correction, payload: HasBase): Values {
   return correction.values?.(payload) ?? { ...payload }
 }
 
-export function formatGroup(group: FieldGroup, values: object): string {
+export function formatGroup(group: LinkedFields, values: object): string {
   return group.format(values as never) || 'Nothing'
 }
 
@@ -122,7 +122,7 @@ export interface Merge<TPayload> {
   /** With the stored values of what the author left alone. Null when nothing is left to do. */
   payload: TPayload | null
   /** What both the author and someone else changed. */
-  clashes: FieldGroup[]
+  clashes: LinkedFields[]
 }
 
 export function mergeWithStored<TPayload extends HasBase>(

@@ -13,7 +13,10 @@ import {
 } from 'drizzle-orm/pg-core'
 
 import type { DocumentKind } from '@film-crew/domain/fleet/documents'
-import type { Happening, HistoryTopic } from '@film-crew/domain/fleet/history'
+import type {
+  HistoryDetails,
+  HistoryTopic,
+} from '@film-crew/domain/fleet/history'
 import type { Booking } from '@film-crew/domain/fleet/vehicle'
 
 import { person } from './accounts.ts'
@@ -148,7 +151,7 @@ export const vehicleEvent = pgTable(
     at: instant().notNull(),
     userId: uuid().references(() => person.id),
     topic: text().$type<HistoryTopic>(),
-    happening: jsonb().$type<Happening>().notNull(),
+    happening: jsonb().$type<HistoryDetails>().notNull(),
   },
   (table) => [
     index('vehicle_event_by_time').on(

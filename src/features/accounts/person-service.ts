@@ -46,7 +46,7 @@ export function inventPassword(): string {
 }
 
 /** Slow on purpose: call it before opening a transaction. */
-export function sealPassword(password: string): Promise<string> {
+export function hashNewPassword(password: string): Promise<string> {
   return hashPassword(
     parseOrRefuse(z.object({ password: newPasswordField }), { password })
       .password,
@@ -98,7 +98,7 @@ export async function requirePersonByEmail(
 export async function addPerson(
   { db }: Scope,
   details: PersonDetails,
-  sealedPassword: string,
+  passwordHash: string,
 ): Promise<Person> {
   const { email, name } = parseOrRefuse(
     z.object({ email: emailField, name: nameField }),
@@ -109,7 +109,7 @@ export async function addPerson(
   return insertPerson(
     db,
     { email, name, permissions: details.permissions },
-    sealedPassword,
+    passwordHash,
   )
 }
 
@@ -133,7 +133,7 @@ export function setPersonDisabled(
   })
 }
 
-/** Stores a hash from `sealPassword`, and ends every session of the person but the kept one. */
+/** Stores a hash from `hashNewPassword`, and ends every session of the person but the kept one. */
 export function setPassword(
   scope: Scope,
   userId: string,
@@ -153,7 +153,7 @@ export async function replacePassword(
   owner: Pick<Person, 'id'>,
   password: string,
 ): Promise<void> {
-  await setPassword(scope, owner.id, await sealPassword(password))
+  await setPassword(scope, owner.id, await hashNewPassword(password))
 }
 
 export function noteBiometricOffer({ db, user }: UserScope): Promise<void> {

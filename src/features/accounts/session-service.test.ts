@@ -11,7 +11,7 @@ const signIn = (email: string, password = TEST_PASSWORD) =>
   server.call('/auth/sign-in', { body: { email, password } })
 
 test('signing in gives a token that the database does not hold, in a reply that is not cached', async () => {
-  const crew = await server.hire(['hours'])
+  const crew = await server.addUser(['hours'])
   const { body, headers } = await signIn(` ${crew.email.toUpperCase()} `)
   const { rows } = await server.company.db.execute(
     sql`select 1 from session where token = ${body.token}`,
@@ -30,7 +30,7 @@ test('signing in gives a token that the database does not hold, in a reply that 
 })
 
 test('a changed permission and a disabled account hold from the next request', async () => {
-  const crew = await server.hire(['hours'])
+  const crew = await server.addUser(['hours'])
   await changePerson(server.scope(), crew.id, { permissions: ['fleet'] })
   expect(await crew.get('/workdays')).toMatchObject({
     status: 403,
@@ -48,7 +48,7 @@ test('a changed permission and a disabled account hold from the next request', a
 })
 
 test('a password change ends the other sessions, and signing out ends this one', async () => {
-  const crew = await server.hire([])
+  const crew = await server.addUser([])
   const { token } = (await signIn(crew.email)).body
   expect(
     (
@@ -85,7 +85,7 @@ test('a password change ends the other sessions, and signing out ends this one',
 
 test('a session lasts 90 days from its last use', async () => {
   server.setClock('2026-01-01T12:00:00Z')
-  const crew = await server.hire([])
+  const crew = await server.addUser([])
   const statusOn = async (date: string) => {
     server.setClock(`${date}T12:00:00Z`)
     return (await crew.get('/me')).status
@@ -99,7 +99,10 @@ test('a session lasts 90 days from its last use', async () => {
 
 test('wrong passwords slow one account, even when sent together, and not the crew beside it', async () => {
   server.setClock('2026-01-01T12:00:00Z')
-  const [target, colleague] = [await server.hire([]), await server.hire([])]
+  const [target, colleague] = [
+    await server.addUser([]),
+    await server.addUser([]),
+  ]
   const guesses = await Promise.all(
     Array.from({ length: 9 }, () => signIn(target.email, 'wrong')),
   )
@@ -129,7 +132,7 @@ test('the OpenAPI document lists the routes and the ops', async () => {
 })
 
 test('right passwords sent together are all let in', async () => {
-  const { email } = await server.hire([])
+  const { email } = await server.addUser([])
   const answers = await Promise.all(
     Array.from({ length: 8 }, () => signIn(email)),
   )

@@ -6,7 +6,7 @@ import { TEST_PASSWORD, serverForFile } from '#/testing/test-server.ts'
 import type { TestPerson } from '#/testing/test-server.ts'
 import {
   replacePassword,
-  sealPassword,
+  hashNewPassword,
   setPassword,
   setPersonDisabled,
 } from './person-service.ts'
@@ -42,7 +42,7 @@ test.each([
 ])(
   'a sign-in that is overtaken while its password is checked ends as %s',
   async (code, interrupt) => {
-    const crew = await server.hire([])
+    const crew = await server.addUser([])
     duringNextCheck(() => interrupt(crew))
     expect(await signIn(crew.email)).toMatchObject({
       status: 401,
@@ -52,7 +52,7 @@ test.each([
 )
 
 test('a sign-in that is storing its session does not outlive a reset or a disabling', async () => {
-  const hash = await sealPassword('from the office')
+  const hash = await hashNewPassword('from the office')
   const { insertSession: store } = await vi.importActual<{
     insertSession: typeof insertSession
   }>('./session-store.ts')
@@ -60,7 +60,7 @@ test('a sign-in that is storing its session does not outlive a reset or a disabl
     (crew: TestPerson) => setPassword(server.scope(), crew.id, hash),
     (crew: TestPerson) => disable(crew).then(() => disable(crew, false)),
   ]) {
-    const crew = await server.hire([])
+    const crew = await server.addUser([])
     let interrupted: Promise<void> | undefined
     vi.mocked(insertSession).mockImplementationOnce(async (db, ...rest) => {
       interrupted = interrupt(crew)
@@ -77,7 +77,7 @@ test('a sign-in that is storing its session does not outlive a reset or a disabl
 })
 
 test('no sign-in with the old password outlives a change of it', async () => {
-  const crew = await server.hire([])
+  const crew = await server.addUser([])
   const [changed, ...signIns] = await Promise.all([
     changePassword(crew),
     ...Array.from({ length: 6 }, () => signIn(crew.email)),
@@ -90,7 +90,7 @@ test('no sign-in with the old password outlives a change of it', async () => {
 })
 
 test('a change under way cannot undo a reset, or outlive its session', async () => {
-  const [robbed, leaver] = [await server.hire([]), await server.hire([])]
+  const [robbed, leaver] = [await server.addUser([]), await server.addUser([])]
   duringNextCheck(() => reset(robbed))
   expect((await changePassword(robbed)).status).toBe(400)
   expect((await signIn(robbed.email, 'from the office')).status).toBe(200)
@@ -102,7 +102,7 @@ test('a change under way cannot undo a reset, or outlive its session', async () 
 
 test('no statement carries a token, so neither a table nor the write-ahead log can hold one', async () => {
   const query = vi.spyOn(pg.Client.prototype, 'query')
-  const crew = await server.hire([])
+  const crew = await server.addUser([])
   await changePassword(crew)
   await crew.post('/auth/sign-out', {})
   const sent = JSON.stringify(query.mock.calls)

@@ -11,7 +11,7 @@ import { inTransaction } from '#/lib/company.ts'
 import { createTurns } from '#/lib/turns.ts'
 import type { Scope, UserScope } from '#/lib/company.ts'
 import { slowGuessing } from './attempt-service.ts'
-import { sealPassword, setPassword } from './person-service.ts'
+import { hashNewPassword, setPassword } from './person-service.ts'
 import { lockPerson, selectCredential } from './person-store.ts'
 import { startSession, userOfToken } from './session-service.ts'
 import type { Attempter } from './attempt-store.ts'
@@ -80,7 +80,7 @@ export async function changeOwnPassword(
     currentPassword,
     wrongCurrentPassword,
   )
-  const hash = await takeHashingTurn(() => sealPassword(newPassword))
+  const hash = await takeHashingTurn(() => hashNewPassword(newPassword))
   await inTransaction(scope, async (transaction) => {
     await lockIfUnchanged(transaction, checked, wrongCurrentPassword)
     // The office may have ended this session meanwhile.

@@ -10,7 +10,7 @@ const at = (clock: string) => `2027-01-11T${clock}:00+01:00`
 
 async function loggedDay() {
   server.setClock('2027-01-12T09:05:00+01:00')
-  const crew = await server.hire(['hours'])
+  const crew = await server.addUser(['hours'])
   const entry = {
     id: randomUUID(),
     shootId: (await server.addShoot()).id,
@@ -90,7 +90,7 @@ describe('a day corrected on two phones', () => {
 
 test('a document keeps one person’s expiry and another’s number, and a clash names the first', async () => {
   const { van } = await driverWithVan(server)
-  const other = await server.hire(['fleet'], 'Bo')
+  const other = await server.addUser(['fleet'], 'Bo')
   await van.op('document.save', { kind: 'insurance', expiresOn: '2027-05-01' })
   const [base] = (await van.record()).documents
   const correct = (changes: object, by?: typeof other) =>
@@ -125,7 +125,7 @@ test('of people changing one field at once, exactly one succeeds', async () => {
 
 test('of a retirement and a take at once, exactly one succeeds', async () => {
   server.setClock()
-  const driver = await server.hire(['fleet'])
+  const driver = await server.addUser(['fleet'])
   for (let round = 0; round < 30; round += 1) {
     const van = await addVan(driver)
     const at = new Date().toISOString()
@@ -143,7 +143,7 @@ test('an op can be looked up by its author alone', async () => {
   const take = { vehicleId: van.id, km: 1 }
   await driver.op('vehicle.take', take, done)
   await driver.op('vehicle.take', take, refused)
-  const stranger = await server.hire(['fleet'])
+  const stranger = await server.addUser(['fleet'])
   expect([
     await driver.get(`/ops/${done}`),
     await driver.get(`/ops/${refused}`),

@@ -12,7 +12,7 @@ import { RefusalError } from '@film-crew/domain/refusal'
 import { excerptOf } from '@film-crew/domain/text'
 import type {
   Correction,
-  FieldGroup,
+  LinkedFields,
   HasBase,
   RecordKind,
   Values,
@@ -23,7 +23,7 @@ import type { Scope, UserScope } from '#/lib/company.ts'
 import type { CorrectionHandler } from '#/lib/op-handlers.ts'
 import { selectChanges, upsertChanges } from './change-store.ts'
 
-const firstField = ({ fields }: FieldGroup): string => fields[0] ?? ''
+const firstField = ({ fields }: LinkedFields): string => fields[0] ?? ''
 
 /** Correcting ops get this by themselves. Call it where another op changes such a record on the side. */
 export async function recordChanges(
@@ -63,7 +63,7 @@ async function refuseClashes(
   { record, idOf }: Correction,
   payload: HasBase,
   stored: Values,
-  groups: FieldGroup[],
+  groups: LinkedFields[],
 ): Promise<void> {
   if (groups.length === 0) return
   const id = idOf(payload)

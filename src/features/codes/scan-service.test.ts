@@ -39,7 +39,7 @@ async function storeTwinDevice(code: string) {
 }
 
 beforeAll(async () => {
-  staff = await server.hire(['warehouse', 'tech', 'fleet'])
+  staff = await server.addUser(['warehouse', 'tech', 'fleet'])
   await stock('CAM-001', '012345678905')
   await stock('EAN-001', '0098765432109')
   for (const code of [
@@ -164,7 +164,7 @@ test('of several who claim one code at once, one gets it', async () => {
 })
 
 test('a code needs the permission of what it is on', async () => {
-  const storekeeper = await server.hire(['warehouse'])
+  const storekeeper = await server.addUser(['warehouse'])
   await stock('hot-1')
   await storeTwinDevice('HOT-1')
 

@@ -64,7 +64,7 @@ test('a fault and its photo can name the van by plate, and follow a corrected pl
 
 test('an item’s fault sets its status, and needs the warehouse permission', async () => {
   const { driver } = await driverWithVan(server)
-  const keeper = await server.hire(['warehouse'])
+  const keeper = await server.addUser(['warehouse'])
   const targetId = await addItem(server.scope(), { code: 'A1', name: 'Lamp' })
   const fault = faultOn('item', { targetId })
   const status = async () =>

@@ -14,9 +14,9 @@ import {
   selectBookingsWithin,
 } from './booking-store.ts'
 import {
-  amendHappening,
-  recordHappening,
-  retractionBy,
+  amendHistoryEntry,
+  addToHistory,
+  cancellationBy,
 } from './history-service.ts'
 import { lockVehicle, refuseIfRetired } from './vehicle-service.ts'
 
@@ -36,15 +36,14 @@ export async function bookDay(
   const { id, vehicleId, date, shootId = null } = entry
   const vehicle = await lockVehicle(scope, { vehicleId })
   const shoot = shootId ? await requireShoot(scope, shootId) : null
-  const standing = await selectBookingOn(db, vehicleId, date)
-  if (standing?.id === id && standing.shootId === shootId) return
-  if (standing)
-    throw brokenRule('already_booked', 'Already booked', standing.id)
+  const booked = await selectBookingOn(db, vehicleId, date)
+  if (booked?.id === id && booked.shootId === shootId) return
+  if (booked) throw brokenRule('already_booked', 'Already booked', booked.id)
   refuseIfRetired(vehicle)
 
   const kind = shoot ? 'shoot' : 'workshop'
   await insertBooking(db, { ...entry, kind, createdBy: user.id })
-  await recordHappening(
+  await addToHistory(
     scope,
     vehicleId,
     {
@@ -63,7 +62,9 @@ async function cancelOnTheRecord(
   reason?: string,
 ): Promise<void> {
   for (const id of await cancelBookings(scope.db, which, scope.now))
-    await amendHappening(scope, id, { cancelled: retractionBy(scope, reason) })
+    await amendHistoryEntry(scope, id, {
+      cancelled: cancellationBy(scope, reason),
+    })
 }
 
 export async function cancelBooking(

@@ -13,7 +13,7 @@ import {
   selectDocuments,
   upsertDocument,
 } from './document-store.ts'
-import { recordHappening } from './history-service.ts'
+import { addToHistory } from './history-service.ts'
 import { lockVehicle } from './vehicle-service.ts'
 import { updateVehicle } from './vehicle-store.ts'
 import type { DocumentRow } from './document-store.ts'
@@ -76,7 +76,7 @@ export async function saveDocument(
   await upsertDocument(db, row)
   if (!stored)
     await setDocumentRequired(scope, { vehicleId, kind, required: true })
-  await recordHappening(scope, vehicleId, {
+  await addToHistory(scope, vehicleId, {
     kind: 'document',
     documentKind: kind,
     action: stored ? 'corrected' : previous ? 'renewed' : 'filed',
@@ -94,7 +94,7 @@ export async function removeDocument(
   if (!stored) throw noSuch('Document')
   if (stored.removedAt) return
   await upsertDocument(db, { ...stored, removedAt: now })
-  await recordHappening(scope, stored.vehicleId, {
+  await addToHistory(scope, stored.vehicleId, {
     kind: 'document',
     documentKind: stored.kind,
     action: 'removed',
@@ -114,7 +114,7 @@ export async function setDocumentRequired(
       ? notRequired.filter((other) => other !== kind)
       : [...notRequired, kind],
   })
-  await recordHappening(scope, vehicleId, {
+  await addToHistory(scope, vehicleId, {
     kind: 'document',
     documentKind: kind,
     action: required ? 'required' : 'waived',

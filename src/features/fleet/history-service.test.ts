@@ -10,7 +10,7 @@ const server = serverForFile()
 
 test('the sample fleet reads as its contract says, with an expired and a soon document', async () => {
   await ensureSampleCompany(server.company)
-  const driver = await server.hire(['fleet'])
+  const driver = await server.addUser(['fleet'])
   const { vehicles } = READS.vehicles.reply.parse(
     (await driver.get('/vehicles')).body,
   )
@@ -47,7 +47,7 @@ test('pages hold each entry once, also when many share an instant and more arriv
 
 test('a date says who had the van, also in the middle of a long trip', async () => {
   const { driver, van } = await driverWithVan(server)
-  const other = await server.hire(['fleet'], 'Bo')
+  const other = await server.addUser(['fleet'], 'Bo')
   await van.op('vehicle.take', { km: 1, at: on(4, '23:30') })
   await van.op('vehicle.return', { km: 2, at: on(7, '00:30') })
   await van.op('vehicle.take', { km: 2, at: on(7, '08:00') }, other)

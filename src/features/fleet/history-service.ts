@@ -7,9 +7,9 @@ import type {
   HistoryQuery,
 } from '@film-crew/domain/fleet/fleet-contract'
 import type {
-  Happening,
+  HistoryDetails,
   HistoryEntry,
-  Retraction,
+  Cancellation,
 } from '@film-crew/domain/fleet/history'
 
 import { companyMidnight } from '#/lib/company.ts'
@@ -17,27 +17,27 @@ import type { ActorScope, Scope, UserScope } from '#/lib/company.ts'
 import { insertEvent, patchEvent, selectEntries } from './history-store.ts'
 import type { TimelinePlace } from './history-store.ts'
 
-export function retractionBy(
+export function cancellationBy(
   { user, now }: UserScope,
   reason = '',
-): Retraction {
+): Cancellation {
   return { userName: user.name, at: now.toISOString(), reason }
 }
 
-export function recordHappening(
+export function addToHistory(
   { db, now, user }: ActorScope,
   vehicleId: string,
-  happening: Happening,
+  happening: HistoryDetails,
   { id = randomUUID(), at = now }: { id?: string; at?: Date } = {},
 ): Promise<void> {
   const userId = user?.id ?? null
   return insertEvent(db, { id, vehicleId, at, userId, happening })
 }
 
-export function amendHappening(
+export function amendHistoryEntry(
   { db }: Scope,
   id: string,
-  changes: Partial<Happening>,
+  changes: Partial<HistoryDetails>,
 ): Promise<void> {
   return patchEvent(db, id, changes)
 }

@@ -3,7 +3,7 @@ import type { SQL } from 'drizzle-orm'
 
 import { HISTORY_PAGE_SIZE, TOPIC_OF } from '@film-crew/domain/fleet/history'
 import type {
-  Happening,
+  HistoryDetails,
   HistoryEntry,
   HistoryTopic,
 } from '@film-crew/domain/fleet/history'
@@ -18,7 +18,7 @@ export interface NewEvent {
   vehicleId: string
   at: Date
   userId: string | null
-  happening: Happening
+  happening: HistoryDetails
 }
 
 export interface TimelinePlace {
@@ -44,7 +44,7 @@ export async function insertEvent(db: Db, event: NewEvent): Promise<void> {
 export async function patchEvent(
   db: Db,
   id: string,
-  changes: Partial<Happening>,
+  changes: Partial<HistoryDetails>,
 ): Promise<void> {
   await db
     .update(vehicleEvent)

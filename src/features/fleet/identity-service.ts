@@ -5,7 +5,7 @@ import type { OpInput, OpPayload } from '@film-crew/domain/ops'
 import { assignLabelCodes } from '#/features/codes/code-service.ts'
 import type { ActorScope, Scope, UserScope } from '#/lib/company.ts'
 import { cancelBookingsAhead } from './booking-service.ts'
-import { recordHappening } from './history-service.ts'
+import { addToHistory } from './history-service.ts'
 import { recordOpeningReading } from './reading-service.ts'
 import { lockVehicle, readVehicle } from './vehicle-service.ts'
 import {
@@ -84,7 +84,7 @@ export async function retireVehicle(
   await updateVehicle(scope.db, vehicleId, {
     retiredAt: retired ? scope.now : null,
   })
-  await recordHappening(scope, vehicleId, {
+  await addToHistory(scope, vehicleId, {
     kind: retired ? 'retired' : 'restored',
   })
 }

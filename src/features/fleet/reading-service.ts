@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto'
 
-import { shiftMonths, spellDate } from '@film-crew/domain/calendar'
-import { OPENING_READING_AT, spellKm } from '@film-crew/domain/fleet/odometer'
+import { shiftMonths, formatDate } from '@film-crew/domain/calendar'
+import { OPENING_READING_AT, formatKm } from '@film-crew/domain/fleet/odometer'
 import { alreadySaved, brokenRule, noSuch } from '@film-crew/domain/refusal'
 import type { OpPayload } from '@film-crew/domain/ops'
 
 import { companyDate, companyMidnight, happenedAt } from '#/lib/company.ts'
 import type { ActorScope, Scope, UserScope } from '#/lib/company.ts'
 import {
-  amendHappening,
-  recordHappening,
-  retractionBy,
+  amendHistoryEntry,
+  addToHistory,
+  cancellationBy,
 } from './history-service.ts'
 import { selectEntry } from './history-store.ts'
 import {
@@ -41,14 +41,14 @@ export async function addReading(
   if (before && km < before.km) {
     throw brokenRule(
       'mileage_too_low',
-      `${spellKm(km)} is lower than the last reading, ${spellKm(before.km)}`,
+      `${formatKm(km)} is lower than the last reading, ${formatKm(before.km)}`,
       before.id,
     )
   }
   if (after && km > after.km) {
     throw brokenRule(
       'mileage_too_high',
-      `${spellKm(km)} is higher than a later reading, ${spellKm(after.km)} on ${spellDate(companyDate(scope, after.at))}`,
+      `${formatKm(km)} is higher than a later reading, ${formatKm(after.km)} on ${formatDate(companyDate(scope, after.at))}`,
       after.id,
     )
   }
@@ -70,7 +70,7 @@ export async function recordOpeningReading(
     at: OPENING_READING_AT,
     userId: scope.user?.id ?? null,
   })
-  await recordHappening(
+  await addToHistory(
     scope,
     vehicleId,
     { kind: 'reading', km, voided: null, opening: true },
@@ -87,7 +87,7 @@ export async function logMileage(
   const at = happenedAt(scope, entry.at)
   const reading = { id, entryId: id, vehicleId, km, at }
   if (!(await addReading(scope, reading))) return
-  await recordHappening(
+  await addToHistory(
     scope,
     vehicleId,
     { kind: 'reading', km, voided: null, opening: false },
@@ -107,10 +107,10 @@ export async function voidReading(
   if (!stored || stored.voidedAt) return
   await updateReading(db, stored, { voidedAt: now })
 
-  const voided = retractionBy(scope, reason)
+  const voided = cancellationBy(scope, reason)
   const shownIn = await selectEntry(db, stored.entryId)
   const ofTrip = { id, km: stored.km, voided }
-  await amendHappening(
+  await amendHistoryEntry(
     scope,
     stored.entryId,
     shownIn?.kind !== 'trip'

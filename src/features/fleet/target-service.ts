@@ -1,6 +1,6 @@
 import { happenedAt } from '#/lib/company.ts'
 import type { FaultTarget } from '#/features/faults/report-service.ts'
-import { amendHappening, recordHappening } from './history-service.ts'
+import { amendHistoryEntry, addToHistory } from './history-service.ts'
 import { requireVehicle } from './vehicle-service.ts'
 import { updateVehicle } from './vehicle-store.ts'
 
@@ -13,7 +13,7 @@ export const vehicleTarget: FaultTarget = {
     const [photoId] = photoIds
     if (asPortrait && photoId)
       await updateVehicle(scope.db, vehicleId, { photoId })
-    await recordHappening(
+    await addToHistory(
       scope,
       vehicleId,
       { kind: 'photo', photoIds, caption: caption ?? '' },
@@ -22,7 +22,7 @@ export const vehicleTarget: FaultTarget = {
   },
 
   onFaultReported: (scope, vehicleId, { id, severity, text, photoIds, at }) =>
-    recordHappening(
+    addToHistory(
       scope,
       vehicleId,
       { kind: 'fault', severity, text, photoIds, state: 'open' },
@@ -30,8 +30,8 @@ export const vehicleTarget: FaultTarget = {
     ),
 
   async onFaultChanged(scope, { id, targetId, text }, { state, note, at }) {
-    await amendHappening(scope, id, { state })
-    await recordHappening(
+    await amendHistoryEntry(scope, id, { state })
+    await addToHistory(
       scope,
       targetId,
       { kind: 'fault_change', faultId: id, text, state, note },

@@ -31,7 +31,7 @@ test('a trip puts the van in use, and its return frees it', async () => {
 
 test('of people taking one van at once, exactly one succeeds', async () => {
   const { driver } = await driverWithVan(server)
-  const rivals = [driver, await server.hire(['fleet'])]
+  const rivals = [driver, await server.addUser(['fleet'])]
   server.setClock()
   for (let round = 0; round < 8; round += 1) {
     const van = await addVan(driver)
@@ -47,7 +47,10 @@ test('of people taking one van at once, exactly one succeeds', async () => {
 
 test('of people booking one van at once, exactly one succeeds', async () => {
   const { van } = await driverWithVan(server)
-  const [rival, shoot] = [await server.hire(['fleet']), await server.addShoot()]
+  const [rival, shoot] = [
+    await server.addUser(['fleet']),
+    await server.addShoot(),
+  ]
   const day = { date: '2027-01-19', shootId: shoot.id }
   const answers = await Promise.all([
     van.op('booking.create', day),
@@ -84,7 +87,7 @@ test('a booked van needs its shoot, a workshop day refuses, and cancelling frees
 
 test('a trip sent a day late is recorded, and leaves today’s driver with the van', async () => {
   const { van } = await driverWithVan(server)
-  const today = await server.hire(['fleet'], 'Bo')
+  const today = await server.addUser(['fleet'], 'Bo')
   await van.op('vehicle.take', { km: 300, at: on(13, '08:00') }, today)
   await van.op('booking.workshop', { date: '2027-01-13' })
 
@@ -111,7 +114,7 @@ test('a trip sent a day late is recorded, and leaves today’s driver with the v
 
 test('closing someone’s trip must name it, and their own late return still counts', async () => {
   const { van } = await driverWithVan(server)
-  const colleague = await server.hire(['fleet'], 'Bo')
+  const colleague = await server.addUser(['fleet'], 'Bo')
   await van.op('vehicle.take', { km: 100, at: on(12, '08:00') })
   const tripId = (await van.record()).vehicle.trip.id
 

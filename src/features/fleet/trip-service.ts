@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
-import { spellDay } from '@film-crew/domain/calendar'
+import { formatDay } from '@film-crew/domain/calendar'
 import { brokenRule, noSuch } from '@film-crew/domain/refusal'
 import type { Booking } from '@film-crew/domain/fleet/vehicle'
 import type { OpPayload } from '@film-crew/domain/ops'
@@ -10,7 +10,7 @@ import { requireShoot } from '#/features/shoots/shoot-service.ts'
 import { companyDate, happenedAt } from '#/lib/company.ts'
 import type { Scope, UserScope } from '#/lib/company.ts'
 import { selectBookingOn } from './booking-store.ts'
-import { amendHappening, recordHappening } from './history-service.ts'
+import { amendHistoryEntry, addToHistory } from './history-service.ts'
 import { insertEvent, selectEntry } from './history-store.ts'
 import { addReading } from './reading-service.ts'
 import { updateReading } from './reading-store.ts'
@@ -30,7 +30,7 @@ const SAME_MOMENT_MS = 5 * 60_000
 function inUse(scope: Scope, trip: DrivenTrip): RefusalError {
   return brokenRule(
     'in_use',
-    `Already taken by ${trip.driverName} on ${spellDay(companyDate(scope, trip.takenAt))}`,
+    `Already taken by ${trip.driverName} on ${formatDay(companyDate(scope, trip.takenAt))}`,
     trip.id,
   )
 }
@@ -46,11 +46,11 @@ async function refuseIfBooked(
   const entered = await selectEntry(scope.db, booking.id)
   if (entered && Date.parse(entered.at) - at.getTime() > SAME_MOMENT_MS) return
   if (booking.kind === 'workshop')
-    throw brokenRule('in_workshop', `In the workshop on ${spellDay(date)}`)
+    throw brokenRule('in_workshop', `In the workshop on ${formatDay(date)}`)
   if (booking.shootId !== shootId) {
     throw brokenRule(
       'booked_for_another_shoot',
-      `Booked for ${booking.shootName} on ${spellDay(date)}`,
+      `Booked for ${booking.shootName} on ${formatDay(date)}`,
     )
   }
 }
@@ -92,7 +92,7 @@ export async function takeVehicle(
     takenAt: at,
     endsAt: after?.takenAt,
   })
-  await recordHappening(
+  await addToHistory(
     scope,
     vehicleId,
     {
@@ -173,7 +173,7 @@ export async function returnVehicle(
   const end = { id: randomUUID(), km }
   await addReading(scope, { ...end, entryId: trip.id, vehicleId, at })
   await endTrip(db, trip.id, { endsAt: at, returnedBy: user.id })
-  await amendHappening(scope, trip.id, {
+  await amendHistoryEntry(scope, trip.id, {
     end: { ...end, voided: null },
     returnedAt: at.toISOString(),
     overtakenAt: null,

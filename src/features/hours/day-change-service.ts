@@ -7,7 +7,7 @@ import {
 import { dayFactsSchema } from '@film-crew/domain/hours/hours-contract'
 import {
   shiftsOverlap,
-  spellOverlap,
+  formatOverlap,
 } from '@film-crew/domain/hours/shift-rules'
 import { minutesBetween } from '@film-crew/domain/hours/stamp'
 import { brokenRule, noSuch } from '@film-crew/domain/refusal'
@@ -84,7 +84,7 @@ async function refuseClashes(
   const clash = others.find((other) => shiftsOverlap(facts, other))
   const overlapped = clash && (await selectDay(db, clash.id))
   if (overlapped)
-    throw brokenRule('overlap', spellOverlap(overlapped), overlapped.id)
+    throw brokenRule('overlap', formatOverlap(overlapped), overlapped.id)
 }
 
 /** The day after each start has a new day before it. `days` are the live ones around those starts. */

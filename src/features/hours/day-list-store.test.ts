@@ -11,7 +11,10 @@ const server = serverForFile()
 
 test('a long list comes whole, in order, and without deleted days', async () => {
   const { db } = server.company
-  const [crew, shoot] = [await server.hire(['hours']), await server.addShoot()]
+  const [crew, shoot] = [
+    await server.addUser(['hours']),
+    await server.addShoot(),
+  ]
   const dates = Array.from({ length: 650 }, (_, day) =>
     shiftDate('2020-01-01', day),
   )

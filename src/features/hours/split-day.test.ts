@@ -3,7 +3,7 @@ import { expect, test } from 'vitest'
 
 import { baseOf } from '@film-crew/domain/corrections'
 import { DAY_RECORD } from '@film-crew/domain/hours/day-record'
-import { spellShift } from '@film-crew/domain/hours/figures'
+import { formatShift } from '@film-crew/domain/hours/figures'
 import { savedDaySchema } from '@film-crew/domain/hours/hours-contract'
 
 import { serverForFile } from '#/testing/test-server.ts'
@@ -17,7 +17,7 @@ const span = (text: string) => ({
 })
 
 async function crewWithDay() {
-  const crew = await server.hire(['hours'])
+  const crew = await server.addUser(['hours'])
   const entry = {
     id: randomUUID(),
     shootId: (await server.addShoot()).id,
@@ -42,7 +42,9 @@ test('pauses are off the clock, stay when left out, and go when emptied', async 
   await save({ mealMinutes: 30 })
   expect(await read()).toMatchObject({ pauses, workedMinutes: 570 })
   await save({ pauses: [span('19:00-20:00'), ...pauses] })
-  expect(spellShift(await read())).toBe('07:00–11:00, 17:00–19:00, 20:00–23:00')
+  expect(formatShift(await read())).toBe(
+    '07:00–11:00, 17:00–19:00, 20:00–23:00',
+  )
   const { day } = (await save({ pauses: [] })).body.result
   expect(day).toMatchObject({ pauses: [], workedMinutes: 960 })
 

@@ -43,7 +43,7 @@ test('any run of saves, corrections and deletes agrees with plain arithmetic', a
 
   await fc.assert(
     fc.asyncProperty(steps, async (run) => {
-      const crew = await server.hire(['hours'])
+      const crew = await server.addUser(['hours'])
       const ids = Array.from({ length: 7 }, () => randomUUID())
       const live = new Map<number, Save>()
       const deleted = new Set<number>()

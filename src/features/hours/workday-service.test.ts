@@ -9,7 +9,7 @@ const server = serverForFile()
 
 async function crewOnShoot(terms = {}) {
   const [crew, shoot] = [
-    await server.hire(['hours']),
+    await server.addUser(['hours']),
     await server.addShoot(terms),
   ]
   const save = (date: string, start: string, end: string, more = {}) =>

@@ -1,4 +1,4 @@
-import { spellDay } from '@film-crew/domain/calendar'
+import { formatDay } from '@film-crew/domain/calendar'
 import {
   overtimeIn,
   termsOfShoot,
@@ -134,7 +134,7 @@ export async function saveDay(
   if (stored?.deletedAt)
     throw brokenRule(
       'day_deleted',
-      `The day of ${spellDay(stored.date)} was deleted`,
+      `The day of ${formatDay(stored.date)} was deleted`,
     )
 
   const date = resolveDate(entry, shift.startAt, stored)

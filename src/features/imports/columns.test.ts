@@ -2,7 +2,7 @@ import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { z } from 'zod'
 
-import { spellDate } from '@film-crew/domain/calendar'
+import { formatDate } from '@film-crew/domain/calendar'
 import { dateField, nameField } from '@film-crew/domain/fields'
 
 import {
@@ -75,7 +75,7 @@ test('a date in any spelling is itself, or is refused only when day and month co
   )
   fc.assert(
     fc.property(anyDate, spellings, (date, [pattern, dateOrder]) => {
-      const typed = spellDate(date, pattern)
+      const typed = formatDate(date, pattern)
       const [, month, day] = date.split('-')
       const swappable = dateOrder && day! <= '12' && day !== month
       expect(dateColumn.read(typed, { dateOrder })).toBe(date)

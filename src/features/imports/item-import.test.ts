@@ -16,7 +16,7 @@ const search = async (query: string) =>
     .sort()
 
 beforeAll(async () => {
-  keeper = await server.hire(['warehouse', 'tech'])
+  keeper = await server.addUser(['warehouse', 'tech'])
   await server.addShoot({ name: 'Faro', subprojects: ['Main unit'] })
   await server.addShoot({ name: 'Spot' })
 })

@@ -12,7 +12,7 @@ import {
   inventPassword,
   listPeople,
   readPermissionList,
-  sealPassword,
+  hashNewPassword,
 } from '#/features/accounts/person-service.ts'
 import { columnReadBy, lineColumn } from './columns.ts'
 import { differences, hasFields, inSlices } from './import-plan.ts'
@@ -44,7 +44,7 @@ async function sealAll(
   await Promise.all(
     Array.from({ length: lanes }, async () => {
       for (const one of waiting) {
-        const password = await sealPassword(one.password)
+        const password = await hashNewPassword(one.password)
         sealed.push({ ...one, password })
         progress('Sealing passwords', sealed.length, people.length)
       }

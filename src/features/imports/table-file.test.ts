@@ -26,7 +26,7 @@ const ROWS = [
 beforeAll(() => importItems(CLEAN))
 
 test('a clean file is stored as written, zeros and all', async () => {
-  const { get } = await server.hire(['warehouse'])
+  const { get } = await server.addUser(['warehouse'])
   expect((await get('/items/by-code/00123')).body.item).toMatchObject({
     code: '00123',
     name: 'Grúa “Pro” €',
@@ -83,7 +83,7 @@ test.each(['windows-1252', 'utf-16'])(
 
 test('an inch mark and an empty cell between tabs stay where they are', async () => {
   await importItems('code\tserial\tname\nMON-27\t\t27" monitor\n')
-  const { get } = await server.hire(['warehouse'])
+  const { get } = await server.addUser(['warehouse'])
   expect((await get('/items/by-code/MON-27')).body.item).toMatchObject({
     name: '27" monitor',
     serial: null,
@@ -120,7 +120,7 @@ test('every problem is given at once, with its row, column and cause, and nothin
     'Row 12, column name: Required for a new item',
     expect.stringMatching(/^Row 13, column code: .*totals/),
   ])
-  const { get } = await server.hire(['warehouse'])
+  const { get } = await server.addUser(['warehouse'])
   expect((await get('/items/by-code/OK-1')).status).toBe(404)
 })
 
@@ -133,7 +133,7 @@ test.each([
     `code;name;weight_kg\nW-1;One;1.250\nW-2;Two;${other}\n`,
     options,
   )
-  const { get } = await server.hire(['warehouse'])
+  const { get } = await server.addUser(['warehouse'])
   expect((await get('/items/by-code/W-1')).body.item.weightKg).toBe(weightKg)
 })
 

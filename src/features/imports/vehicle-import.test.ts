@@ -13,7 +13,7 @@ const importVehicles = importerFor(server, 'vehicles')
 let driver: TestPerson
 beforeAll(async () => {
   server.setClock('2027-01-15T10:00:00Z')
-  driver = await server.hire(['fleet'])
+  driver = await server.addUser(['fleet'])
 })
 
 async function recordOf(plate: string) {

@@ -70,7 +70,7 @@ test('a stray cell in a far corner is read, or named', async () => {
   const item = textRow('FAR-1', 'Stand')
 
   await importItems(`<row>${header}${textCell('x', 'XFD1')}</row>${item}`)
-  const { get } = await server.hire(['warehouse'])
+  const { get } = await server.addUser(['warehouse'])
   expect((await get('/items/by-code/FAR-1')).body.item.name).toBe('Stand')
   await expect(
     importItems(

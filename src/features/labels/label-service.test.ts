@@ -13,7 +13,7 @@ test('labels are for every item, device and vehicle in use that has a code, or f
     (await chooseLabels(server.scope(), asked, type)).map(({ code }) => code)
   await expect(codes([])).rejects.toThrow('has a code yet')
 
-  const staff = await server.hire(['fleet', 'tech'])
+  const staff = await server.addUser(['fleet', 'tech'])
   await addItem(server.scope(), { code: 'CAM-1', name: 'Cámara' })
   const phone = { type: 'phone', name: 'Phone', code: 'TEC-1' }
   await staff.op('device.register', { ...phone, id: randomUUID() })

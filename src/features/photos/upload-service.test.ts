@@ -114,7 +114,7 @@ test('past a limit, the refusal names it', async () => {
 
 test('a photo needs the permission of its owner', async () => {
   const { van, id, upload } = await uploader()
-  const keeper = await server.hire(['warehouse', 'tech'])
+  const keeper = await server.addUser(['warehouse', 'tech'])
   const form = await photoForm({ ownerType: 'vehicle', ownerId: van.id })
   await upload()
 

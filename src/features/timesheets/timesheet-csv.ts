@@ -2,8 +2,8 @@ import { stringify } from 'csv-stringify/sync'
 
 import {
   minutesIn,
-  spellDuration,
-  spellShift,
+  formatDuration,
+  formatShift,
 } from '@film-crew/domain/hours/figures'
 import { clockOfStamp } from '@film-crew/domain/hours/stamp'
 import type { WorkDay } from '@film-crew/domain/hours/hours-contract'
@@ -22,7 +22,7 @@ function duration(
   return {
     [name]: (day) => {
       const minutes = minutesOf(day)
-      return minutes === null ? null : spellDuration(minutes)
+      return minutes === null ? null : formatDuration(minutes)
     },
     [`${name}_minutes`]: minutesOf,
   }
@@ -47,7 +47,7 @@ const COLUMNS: Record<string, Cell> = {
   start_at: (day) => day.startAt,
   end_at: (day) => day.endAt,
   day_id: (day) => day.id,
-  parts: spellShift,
+  parts: formatShift,
   ...duration('pause', (day) => minutesIn(day.pauses)),
 }
 

@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers'
 
-import { spellDate, spellRange } from '@film-crew/domain/calendar'
+import { formatDate, formatRange } from '@film-crew/domain/calendar'
 
 import { createPacer } from '#/lib/pacer.ts'
 import { createPdf, printable } from '#/lib/pdf-document.ts'
@@ -40,16 +40,16 @@ const TOTAL_COLUMNS: Column[] = [
 function periodOf({ from, to, shootName, changedSince }: Timesheet): string {
   const dates =
     from && to
-      ? spellRange({ from, to })
+      ? formatRange({ from, to })
       : from
-        ? `From ${spellDate(from)}`
+        ? `From ${formatDate(from)}`
         : to
-          ? `Until ${spellDate(to)}`
+          ? `Until ${formatDate(to)}`
           : 'All dates'
   return [
     dates,
     shootName && printable(shootName),
-    changedSince && `changes since ${spellDate(changedSince)}`,
+    changedSince && `changes since ${formatDate(changedSince)}`,
   ]
     .filter(Boolean)
     .join(' · ')
@@ -115,7 +115,7 @@ async function drawPerson(
       pdf,
       ['Timesheet', name].filter(Boolean).join(': '),
       [periodOf(sheet), email].filter(Boolean).join(' · '),
-      `${caveat}Durations are h:mm. +1 is the next day. Made on ${spellDate(sheet.madeOn)}. Page ${pageNumber}`,
+      `${caveat}Durations are h:mm. +1 is the next day. Made on ${formatDate(sheet.madeOn)}. Page ${pageNumber}`,
     )
   })
 

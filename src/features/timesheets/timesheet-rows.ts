@@ -1,8 +1,8 @@
-import { daysFrom, spellDay } from '@film-crew/domain/calendar'
+import { daysFrom, formatDay } from '@film-crew/domain/calendar'
 import {
   countDates,
   partsOf,
-  spellDuration,
+  formatDuration,
   sumOf,
   totalsByShoot,
 } from '@film-crew/domain/hours/figures'
@@ -32,7 +32,7 @@ export function dayRow(day: WorkDay): Row {
       .map((part) => clockOn(day.date, part[edge]))
       .join('\n')
   const cells = [
-    `${spellDay(day.date)} ${day.date.slice(0, 4)}`,
+    `${formatDay(day.date)} ${day.date.slice(0, 4)}`,
     printable(day.shootName),
     clocks('startAt'),
     clocks('endAt'),
@@ -41,7 +41,7 @@ export function dayRow(day: WorkDay): Row {
       day.workedMinutes,
       day.overtimeMinutes,
       day.turnaroundMinutes,
-    ].map((minutes) => (minutes === null ? '' : spellDuration(minutes))),
+    ].map((minutes) => (minutes === null ? '' : formatDuration(minutes))),
     '',
     flags.filter(Boolean).join(' '),
   ]
@@ -62,8 +62,8 @@ export function totalRows(allDays: WorkDay[]): Row[] {
     cells: [
       printable(total.shootName),
       String(total.dayCount),
-      spellDuration(total.workedMinutes),
-      spellDuration(total.overtimeMinutes),
+      formatDuration(total.workedMinutes),
+      formatDuration(total.overtimeMinutes),
     ],
   }))
 }

@@ -30,8 +30,8 @@ const pagesOf = async (pdf: Buffer) =>
 
 test('three days of 10:20 are 31:00 with 1:00 overtime, on one’s own sheet only', async () => {
   const [crew, other, shoot] = [
-    await server.hire(['hours'], 'Łukasz Peña'),
-    await server.hire(['hours']),
+    await server.addUser(['hours'], 'Łukasz Peña'),
+    await server.addUser(['hours']),
     await server.addShoot(),
   ]
   for (const date of ['2026-05-04', '2026-05-05', '2026-05-06', '2026-05-11'])
@@ -61,7 +61,7 @@ test('three days of 10:20 are 31:00 with 1:00 overtime, on one’s own sheet onl
 })
 
 test('names and notes stay one text cell in a spreadsheet', async () => {
-  const crew = await server.hire(['hours'])
+  const crew = await server.addUser(['hours'])
   await log(
     crew,
     (await server.addShoot({ name: 'Muñoz; Día 1' })).id,
@@ -82,7 +82,7 @@ test('names and notes stay one text cell in a spreadsheet', async () => {
 
 test('a long sheet has every day once, and a heading on every page', async () => {
   const [crew, shoot] = [
-    await server.hire(['hours']),
+    await server.addUser(['hours']),
     await server.addShoot({ name: 'Largo' }),
   ]
   for (let day = 0; day < 60; day += 1)
@@ -101,7 +101,10 @@ test('a long sheet has every day once, and a heading on every page', async () =>
 
 test('changes after payday include deletions, moved days and changed turnarounds', async () => {
   server.setClock('2026-06-01T10:00:00Z')
-  const [crew, shoot] = [await server.hire(['hours']), await server.addShoot()]
+  const [crew, shoot] = [
+    await server.addUser(['hours']),
+    await server.addShoot(),
+  ]
   await log(crew, shoot.id, '2026-05-04')
   const deleted = await log(crew, shoot.id, '2026-05-05')
   await log(crew, shoot.id, '2026-05-06')
@@ -131,7 +134,7 @@ test('changes after payday include deletions, moved days and changed turnarounds
 })
 
 test('text that the font lacks is marked, not dropped', async () => {
-  const crew = await server.hire(['hours'], '李明 Ли')
+  const crew = await server.addUser(['hours'], '李明 Ли')
   await log(crew, (await server.addShoot({ name: '東京' })).id, '2026-05-04')
   const [page] = await pagesOf((await crew.get('/timesheet?format=pdf')).body)
   expect(page).toMatch(
@@ -141,7 +144,7 @@ test('text that the font lacks is marked, not dropped', async () => {
 
 test('a split day shows its parts, and two shoots on one date are one day', async () => {
   const [crew, night, other] = [
-    await server.hire(['hours']),
+    await server.addUser(['hours']),
     await server.addShoot({ name: 'Noche' }),
     await server.addShoot({ name: 'Otro' }),
   ]

@@ -44,7 +44,7 @@ test('what killed commands and uploads left is cleared, and nothing in use', asy
 
 test('expired sessions and unclaimed photos are cleared, and a late repeat still gets its first answer', async () => {
   const { db } = server.company
-  const crew = await server.hire(['hours'])
+  const crew = await server.addUser(['hours'])
   const [opId, shoot] = [randomUUID(), await server.addShoot()]
   const day = {
     id: randomUUID(),

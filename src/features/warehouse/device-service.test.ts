@@ -7,7 +7,7 @@ import type { TestPerson } from '#/testing/test-server.ts'
 const server = serverForFile()
 let tech: TestPerson
 beforeAll(async () => {
-  tech = await server.hire(['tech'], 'Test Technician')
+  tech = await server.addUser(['tech'], 'Test Technician')
 })
 
 async function register() {
@@ -65,7 +65,10 @@ test('a handover needs exactly one holder, who exists', async () => {
 })
 
 test('a late recovery or loss leaves a device with its new holder, and a late correction is kept', async () => {
-  const [deviceId, ben] = [await register(), await server.hire(['tech'], 'Ben')]
+  const [deviceId, ben] = [
+    await register(),
+    await server.addUser(['tech'], 'Ben'),
+  ]
   await tech.op('device.assign', { deviceId, userId: tech.id })
   const base = await read(deviceId)
   await ben.op('device.recover', { deviceId, base })

@@ -13,8 +13,8 @@ const server = serverForFile()
 let ana: TestPerson
 let ben: TestPerson
 beforeAll(async () => {
-  ana = await server.hire(['warehouse'], 'Ana')
-  ben = await server.hire(['warehouse'], 'Ben')
+  ana = await server.addUser(['warehouse'], 'Ana')
+  ben = await server.addUser(['warehouse'], 'Ben')
 })
 
 const stock = (details: Partial<NewItem> = {}) =>
@@ -92,14 +92,14 @@ test.each(['out', 'damaged', 'in_repair'] as const)(
 
 test('a late Out, Available or report leaves an item with whoever has taken it since', async () => {
   const id = await stock()
-  const onShelf = await seen(id)
-  await mark(ana, id, 'out', onShelf)
-  expect((await mark(ana, id, 'out', onShelf)).code).toBeUndefined()
+  const whileAvailable = await seen(id)
+  await mark(ana, id, 'out', whileAvailable)
+  expect((await mark(ana, id, 'out', whileAvailable)).code).toBeUndefined()
   const withAna = await seen(id)
   await mark(ben, id, 'available')
   await mark(ben, id, 'out')
 
-  expect((await mark(ana, id, 'out', onShelf)).code).toBe('already_out')
+  expect((await mark(ana, id, 'out', whileAvailable)).code).toBe('already_out')
   expect((await mark(ana, id, 'available', withAna)).code).toBe(
     'changed_meanwhile',
   )

@@ -19,7 +19,7 @@ import {
   lockItem,
   selectItems,
   selectKitsAround,
-  updateItem,
+  updateItemRow,
 } from './item-store.ts'
 import type { NewItem, StoredItem } from './item-store.ts'
 
@@ -59,7 +59,7 @@ export function addItem(scope: Scope, details: NewItem): Promise<string> {
 
 function storeStatus({ db }: Scope, item: StoredItem): Promise<void> {
   const { id, status, holderUserId, holderShootId } = item
-  return updateItem(db, id, { status, holderUserId, holderShootId })
+  return updateItemRow(db, id, { status, holderUserId, holderShootId })
 }
 
 /** What would otherwise be accepted and change nothing, while its author believes that it did. */
@@ -101,7 +101,7 @@ export async function markItemAsReported(
     await followKits(scope, [await requireItem(scope, itemId)]),
   )
   const after = withFaultReport(before, report)
-  await updateItem(scope.db, itemId, { lastFaultId: report.id })
+  await updateItemRow(scope.db, itemId, { lastFaultId: report.id })
   if (after.status !== before.status) await storeStatus(scope, after)
   await recordChanges(scope, ITEM_RECORD, itemId, before, after)
 }

@@ -10,7 +10,7 @@ import type { NewItem } from './gear-service.ts'
 const server = serverForFile()
 let staff: TestPerson
 beforeAll(async () => {
-  staff = await server.hire(['warehouse'], 'Test Storekeeper')
+  staff = await server.addUser(['warehouse'], 'Test Storekeeper')
 })
 
 const stock = (details: Partial<NewItem> = {}) =>
@@ -150,7 +150,7 @@ describe('status', () => {
   }
 
   test('out makes the user the holder unless it is out with someone, and available clears it', async () => {
-    const [id, other] = [await stock(), await server.hire(['warehouse'])]
+    const [id, other] = [await stock(), await server.addUser(['warehouse'])]
     expect(await holderAfter(id, 'out')).toBe('Test Storekeeper')
     expect(await holderAfter(id, 'out', other)).toBe('Test Storekeeper')
     expect(await holderAfter(id, 'damaged', other)).toBe('Test Storekeeper')

@@ -191,7 +191,7 @@ export async function lockItem(db: Db, id: string): Promise<void> {
     .for('no key update')
 }
 
-export async function updateItem(
+export async function updateItemRow(
   db: Db,
   id: string,
   changes: Partial<NewItem>,

@@ -13,7 +13,7 @@ import type { NewItem } from './gear-service.ts'
 const server = serverForFile()
 let staff: TestPerson
 beforeAll(async () => {
-  staff = await server.hire(['warehouse'])
+  staff = await server.addUser(['warehouse'])
 })
 
 const FIGURES = { lengthCm: 40, widthCm: 30.5, heightCm: 20, weightKg: 4.5 }

@@ -16,7 +16,7 @@ import {
   selectPiecesOfShoot,
   selectPiecesToMeasure,
   selectPiecesWithin,
-  updateItem,
+  updateItemRow,
 } from './item-store.ts'
 
 /** These pieces and their contents, in the order of the run. */
@@ -74,7 +74,7 @@ export async function saveMeasurement(
     )
   if (weighedWithContents && kind !== 'box')
     throw brokenRule('not_a_box', 'Only a box is weighed with its contents')
-  await updateItem(scope.db, itemId, {
+  await updateItemRow(scope.db, itemId, {
     ...figures,
     weighedWithContents: weighedWithContents ?? false,
   })

@@ -8,12 +8,12 @@ import { dateField } from '@film-crew/domain/fields'
 import { FormPage } from '@/components/layout/form-page.tsx'
 import { CalendarField } from '@/components/ui/calendar-field.tsx'
 import type { Choice } from '@/components/ui/chip.tsx'
-import { useBookings } from '@/lib/fleet/use-bookings.ts'
-import { useVehicleChoice } from '@/lib/fleet/use-vehicle-choice.ts'
+import { useBookings } from './use-bookings.ts'
+import { useVehicleChoice } from '@/hooks/use-vehicle-choice.ts'
 import { newId } from '@/lib/new-id.ts'
-import { useEntryForm, useRetriedEntry } from '@/lib/queue/use-entry-form.ts'
+import { useEntryForm, useRetriedEntry } from '@/hooks/use-entry-form.ts'
 import { ShootChoice } from '../forms/shoot-choice.tsx'
-import { VehicleField } from '../forms/vehicle-field.tsx'
+import { VehicleField } from '@/components/ui/vehicle-field.tsx'
 import { VehicleCautions } from '../vehicle-cautions.tsx'
 
 // Here too, since a long press is out of reach for a screen reader or a keyboard.
@@ -44,11 +44,11 @@ export function BookingScreen(): ReactNode {
   )
   const [tried, setTried] = useState(false)
   const form = useEntryForm({ dirty: false })
-  const standing = useBookings(weekOf(date || fleet.today)).bookingOn(
+  const booked = useBookings(weekOf(date || fleet.today)).bookingOn(
     vehicleId ?? '',
     date,
   )
-  const isTaken = standing !== undefined && standing.id !== id
+  const isTaken = booked !== undefined && booked.id !== id
 
   async function save(): Promise<void> {
     setTried(true)

@@ -7,8 +7,8 @@ import type { ReactNode } from 'react'
 import {
   datesOfWeek,
   shiftWeek,
-  spellDate,
-  spellRange,
+  formatDate,
+  formatRange,
   weekOf,
   weekRange,
 } from '@film-crew/domain/calendar'
@@ -20,9 +20,9 @@ import { Page } from '@/components/layout/page.tsx'
 import { Button } from '@/components/ui/button.tsx'
 import { PeriodStepper } from '@/components/ui/stepper.tsx'
 import { Text } from '@/components/ui/text.tsx'
-import { useBookings } from '@/lib/fleet/use-bookings.ts'
-import { useKnownFleet } from '@/lib/fleet/use-fleet.ts'
-import { useQueued } from '@/lib/queue/use-queue.ts'
+import { useBookings } from './use-bookings.ts'
+import { useKnownFleet } from '@/hooks/use-fleet.ts'
+import { useQueued } from '@/hooks/use-queue.ts'
 import { openFleetForm } from '../fleet-routes.ts'
 import { usePullToRefresh } from '../use-pull-to-refresh.ts'
 import { DayCell } from './day-cell.tsx'
@@ -56,14 +56,14 @@ function DayHeadings({
             ink={date === today ? 'on-primary' : 'muted'}
             maxFontSizeMultiplier={1.3}
           >
-            {spellDate(date, 'EEE')}
+            {formatDate(date, 'EEE')}
           </Text>
           <Text
             kind="label"
             ink={date === today ? 'on-primary' : 'ink'}
             maxFontSizeMultiplier={1.3}
           >
-            {spellDate(date, 'd')}
+            {formatDate(date, 'd')}
           </Text>
         </View>
       ))}
@@ -103,7 +103,7 @@ export function CalendarScreen(): ReactNode {
       }
       pinned={
         <PeriodStepper
-          title={spellRange(weekRange(week))}
+          title={formatRange(weekRange(week))}
           unit="week"
           onStep={(steps) => setWeeksAhead(weeksAhead + steps)}
         />

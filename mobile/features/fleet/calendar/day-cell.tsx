@@ -2,15 +2,15 @@ import { clsx } from 'clsx'
 import { Pressable } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { spellDay } from '@film-crew/domain/calendar'
+import { formatDay } from '@film-crew/domain/calendar'
 import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
 
 import { Icon } from '@/components/ui/icon.tsx'
 import { Text } from '@/components/ui/text.tsx'
-import type { ShownBooking } from '@/lib/fleet/use-bookings.ts'
+import type { ShownBooking } from './use-bookings.ts'
 import { newId } from '@/lib/new-id.ts'
 import { askToConfirm } from '@/lib/prompts.ts'
-import { useSaveEntry } from '@/lib/queue/use-queue.ts'
+import { useSaveEntry } from '@/hooks/use-queue.ts'
 import { openFleetForm } from '../fleet-routes.ts'
 
 interface Props {
@@ -29,7 +29,7 @@ function FreeCell({ vehicle, date }: Props): ReactNode {
   async function markWorkshop(): Promise<void> {
     const confirmed = await askToConfirm({
       title: 'In the workshop?',
-      message: `${plate} can’t be booked or taken on ${spellDay(date)}.`,
+      message: `${plate} can’t be booked or taken on ${formatDay(date)}.`,
       label: 'Mark as in the workshop',
     })
     if (!confirmed) return
@@ -44,7 +44,7 @@ function FreeCell({ vehicle, date }: Props): ReactNode {
   return (
     <Pressable
       role="button"
-      aria-label={`${plate}, ${spellDay(date)}: free`}
+      aria-label={`${plate}, ${formatDay(date)}: free`}
       onPress={() => openFleetForm('book', { vehicleId, date })}
       onLongPress={() => void markWorkshop()}
       className={clsx(CELL, 'border border-dashed border-outline')}
@@ -65,7 +65,7 @@ function TakenCell({
   const { id, kind, shootName, waiting } = booking
   const isWorkshop = kind === 'workshop'
   const what = isWorkshop ? 'Workshop' : (shootName ?? 'Booked')
-  const place = `${vehicle.plate}, ${spellDay(date)}: ${what}`
+  const place = `${vehicle.plate}, ${formatDay(date)}: ${what}`
   const ink = isWorkshop ? 'ink' : 'accent'
 
   async function offerToCancel(): Promise<void> {

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router'
 import { useState } from 'react'
 import type { ReactNode } from 'react'
 
-import { spellDate } from '@film-crew/domain/calendar'
+import { formatDate } from '@film-crew/domain/calendar'
 import { baseOf } from '@film-crew/domain/corrections'
 import { NAME_LIMIT } from '@film-crew/domain/fields'
 import {
@@ -10,7 +10,7 @@ import {
   DOCUMENT_NAMES,
   DOCUMENT_RECORD,
   proposeRenewal,
-  spellDaysLeft,
+  formatDaysLeft,
 } from '@film-crew/domain/fleet/documents'
 import type {
   DocumentKind,
@@ -24,13 +24,13 @@ import { Page } from '@/components/layout/page.tsx'
 import { CalendarField } from '@/components/ui/calendar-field.tsx'
 import { TextField } from '@/components/ui/text-field.tsx'
 import { PhotoField } from '@/features/photos/photo-field.tsx'
-import { useKnownFleet } from '@/lib/fleet/use-fleet.ts'
+import { useKnownFleet } from '@/hooks/use-fleet.ts'
 import { documentsAfter } from '@/lib/fleet/vehicle-entries.ts'
 import { newId } from '@/lib/new-id.ts'
-import { useDraftPhotos } from '@/lib/photos/use-draft-photos.ts'
-import { useEntryForm, useRetriedEntry } from '@/lib/queue/use-entry-form.ts'
-import { useQueueContents } from '@/lib/queue/use-queue.ts'
-import { useRead } from '@/lib/use-read.ts'
+import { useDraftPhotos } from '@/hooks/use-draft-photos.ts'
+import { useEntryForm, useRetriedEntry } from '@/hooks/use-entry-form.ts'
+import { useQueueContents } from '@/hooks/use-queue.ts'
+import { useRead } from '@/hooks/use-read.ts'
 
 interface Props {
   vehicleId: string
@@ -84,11 +84,11 @@ function DocumentForm({ vehicleId, kind, filed, corrected }: Props): ReactNode {
   }
 
   const hint = [
-    expiresOn && spellDaysLeft(today, expiresOn),
+    expiresOn && formatDaysLeft(today, expiresOn),
     last &&
       (expiresOn && expiresOn < last.expiresOn
-        ? `The one until ${spellDate(last.expiresOn)} will still count`
-        : `Follows the one until ${spellDate(last.expiresOn)}`),
+        ? `The one until ${formatDate(last.expiresOn)} will still count`
+        : `Follows the one until ${formatDate(last.expiresOn)}`),
   ]
   return (
     <FormPage

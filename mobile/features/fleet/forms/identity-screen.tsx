@@ -21,12 +21,12 @@ import {
   textsOf,
 } from '@/lib/fleet/identity-form.ts'
 import type { IdentityField, IdentityTexts } from '@/lib/fleet/identity-form.ts'
-import { useKnownFleet } from '@/lib/fleet/use-fleet.ts'
+import { useKnownFleet } from '@/hooks/use-fleet.ts'
 import { identityAfter } from '@/lib/fleet/vehicle-entries.ts'
 import { newId } from '@/lib/new-id.ts'
-import { useEntryForm, useRetriedEntry } from '@/lib/queue/use-entry-form.ts'
-import { useQueueContents } from '@/lib/queue/use-queue.ts'
-import { useRead } from '@/lib/use-read.ts'
+import { useEntryForm, useRetriedEntry } from '@/hooks/use-entry-form.ts'
+import { useQueueContents } from '@/hooks/use-queue.ts'
+import { useRead } from '@/hooks/use-read.ts'
 import { SuggestedField } from './suggested-field.tsx'
 
 const KEYBOARDS: Partial<Record<string, TextInputProps>> = {

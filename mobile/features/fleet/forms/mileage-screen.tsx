@@ -2,7 +2,7 @@ import { useState } from 'react'
 import type { ReactNode } from 'react'
 
 import { newId } from '@/lib/new-id.ts'
-import { useRetriedEntry } from '@/lib/queue/use-entry-form.ts'
+import { useRetriedEntry } from '@/hooks/use-entry-form.ts'
 import { ReadingForm, useReadingVehicle } from './reading-form.tsx'
 
 export function MileageScreen(): ReactNode {

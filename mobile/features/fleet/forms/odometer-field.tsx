@@ -2,11 +2,11 @@ import { router } from 'expo-router'
 import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { spellKm } from '@film-crew/domain/fleet/odometer'
+import { formatKm } from '@film-crew/domain/fleet/odometer'
 
 import { Chip } from '@/components/ui/chip.tsx'
 import { TextField } from '@/components/ui/text-field.tsx'
-import type { Odometer } from '@/lib/fleet/use-odometer.ts'
+import type { Odometer } from './use-odometer.ts'
 
 interface Props {
   odometer: Odometer
@@ -27,8 +27,8 @@ export function OdometerField({
     lastKm === undefined
       ? undefined
       : km > lastKm
-        ? `${spellKm(km - lastKm)} since the last reading, ${spellKm(lastKm)}`
-        : `Last reading ${spellKm(lastKm)}`
+        ? `${formatKm(km - lastKm)} since the last reading, ${formatKm(lastKm)}`
+        : `Last reading ${formatKm(lastKm)}`
   const offersLast = offerLast && lastKm !== undefined && !typed
   return (
     <View className="items-start gap-2">
@@ -47,7 +47,7 @@ export function OdometerField({
       {offersLast && (
         <Chip
           icon="speedometer-outline"
-          label={`Still ${spellKm(lastKm)}`}
+          label={`Still ${formatKm(lastKm)}`}
           onPress={() => setTyped(String(lastKm))}
         />
       )}

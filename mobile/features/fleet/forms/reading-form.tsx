@@ -2,19 +2,19 @@ import { useLocalSearchParams } from 'expo-router'
 import { useState } from 'react'
 import type { ReactNode } from 'react'
 
-import { spellMoment } from '@film-crew/domain/calendar'
+import { formatMoment } from '@film-crew/domain/calendar'
 import type { OpInput } from '@film-crew/domain/ops'
 
 import { FormPage } from '@/components/layout/form-page.tsx'
 import { ChipGroup } from '@/components/ui/chip.tsx'
 import { Field } from '@/components/ui/field.tsx'
-import { useOdometer } from '@/lib/fleet/use-odometer.ts'
-import { useVehicleChoice } from '@/lib/fleet/use-vehicle-choice.ts'
-import type { VehicleChoice } from '@/lib/fleet/use-vehicle-choice.ts'
+import { useOdometer } from './use-odometer.ts'
+import { useVehicleChoice } from '@/hooks/use-vehicle-choice.ts'
+import type { VehicleChoice } from '@/hooks/use-vehicle-choice.ts'
 import type { NewEntry } from '@/lib/queue/queue-entry.ts'
-import { useEntryForm, useRetriedEntry } from '@/lib/queue/use-entry-form.ts'
+import { useEntryForm, useRetriedEntry } from '@/hooks/use-entry-form.ts'
 import { OdometerField } from './odometer-field.tsx'
-import { VehicleField } from './vehicle-field.tsx'
+import { VehicleField } from '@/components/ui/vehicle-field.tsx'
 
 const useRetriedReading = () =>
   useRetriedEntry('mileage.log', 'vehicle.take', 'vehicle.return')?.payload
@@ -81,7 +81,7 @@ export function ReadingForm(props: Props): ReactNode {
           <ChipGroup
             label="When"
             choices={[
-              { value: earlier.at, label: spellMoment(earlier.at) },
+              { value: earlier.at, label: formatMoment(earlier.at) },
               { value: 'now', label: 'Now' },
             ]}
             value={at}

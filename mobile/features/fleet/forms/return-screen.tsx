@@ -1,12 +1,13 @@
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 
-import { spellMoment } from '@film-crew/domain/calendar'
+import { formatMoment } from '@film-crew/domain/calendar'
 
 import { Notice } from '@/components/data/notice.tsx'
-import { useRetriedEntry } from '@/lib/queue/use-entry-form.ts'
-import { isWaiting, useQueued } from '@/lib/queue/use-queue.ts'
-import { useSignedIn } from '@/lib/session/use-session.ts'
+import { useRetriedEntry } from '@/hooks/use-entry-form.ts'
+import { isWaiting } from '@/lib/queue/entry-states.ts'
+import { useQueued } from '@/hooks/use-queue.ts'
+import { useSignedIn } from '@/hooks/use-session.ts'
 import { ReadingForm, useReadingVehicle } from './reading-form.tsx'
 
 export function ReturnScreen(): ReactNode {
@@ -43,7 +44,7 @@ export function ReturnScreen(): ReactNode {
             label={[trip.driverName, trip.shootName]
               .filter(Boolean)
               .join(' · ')}
-            detail={`Taken ${spellMoment(trip.takenAt)}`}
+            detail={`Taken ${formatMoment(trip.takenAt)}`}
           />
         )
       }

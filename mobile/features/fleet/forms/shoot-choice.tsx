@@ -4,7 +4,7 @@ import { ChipGroup } from '@/components/ui/chip.tsx'
 import { Field } from '@/components/ui/field.tsx'
 import { SelectField } from '@/components/ui/select-field.tsx'
 import type { Choice } from '@/components/ui/chip.tsx'
-import { useRead } from '@/lib/use-read.ts'
+import { useRead } from '@/hooks/use-read.ts'
 
 const MOST_CHIPS = 6
 

@@ -3,10 +3,10 @@ import { useState } from 'react'
 import type { ReactNode } from 'react'
 
 import { voidReasonField } from '@film-crew/domain/fleet/fleet-contract'
-import { spellKm } from '@film-crew/domain/fleet/odometer'
+import { formatKm } from '@film-crew/domain/fleet/odometer'
 
 import { FormPage } from '@/components/layout/form-page.tsx'
-import { useEntryForm, useRetriedEntry } from '@/lib/queue/use-entry-form.ts'
+import { useEntryForm, useRetriedEntry } from '@/hooks/use-entry-form.ts'
 import { SuggestedField } from './suggested-field.tsx'
 
 export function VoidScreen(): ReactNode {
@@ -30,7 +30,7 @@ export function VoidScreen(): ReactNode {
 
   return (
     <FormPage
-      title={`Void ${spellKm(Number(km))}`}
+      title={`Void ${formatKm(Number(km))}`}
       subtitle={plate}
       submitLabel="Void reading"
       onSubmit={save}

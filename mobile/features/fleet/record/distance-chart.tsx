@@ -2,13 +2,13 @@ import { clsx } from 'clsx'
 import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { spellDate } from '@film-crew/domain/calendar'
-import { spellKm } from '@film-crew/domain/fleet/odometer'
+import { formatDate } from '@film-crew/domain/calendar'
+import { formatKm } from '@film-crew/domain/fleet/odometer'
 
 import { Figure, FigureRow } from '@/components/data/figure.tsx'
 import { Card } from '@/components/layout/section.tsx'
 import { Text } from '@/components/ui/text.tsx'
-import { useRead } from '@/lib/use-read.ts'
+import { useRead } from '@/hooks/use-read.ts'
 
 const TALLEST_BAR = 56
 
@@ -18,15 +18,15 @@ export function DistanceChart({ id }: { id: string }): ReactNode {
   const most = Math.max(0, ...distances)
   if (most === 0) return null
   const spoken = months.map(
-    ({ month, km }) => `${spellDate(`${month}-01`, 'MMMM')} ${spellKm(km)}`,
+    ({ month, km }) => `${formatDate(`${month}-01`, 'MMMM')} ${formatKm(km)}`,
   )
   return (
     <Card>
       <FigureRow>
-        <Figure label="This month" value={spellKm(distances.at(-1) ?? 0)} />
+        <Figure label="This month" value={formatKm(distances.at(-1) ?? 0)} />
         <Figure
           label="Last 12 months"
-          value={spellKm(distances.reduce((sum, km) => sum + km))}
+          value={formatKm(distances.reduce((sum, km) => sum + km))}
         />
       </FigureRow>
       <View
@@ -35,7 +35,7 @@ export function DistanceChart({ id }: { id: string }): ReactNode {
         aria-label={`Distance per month: ${spoken.join(', ')}`}
       >
         <Text kind="caption" ink="muted" className="text-right">
-          {spellKm(most)}
+          {formatKm(most)}
         </Text>
         <View className="flex-row items-end gap-1.5 border-t border-hairline">
           {months.map(({ month, km }) => (
@@ -53,7 +53,7 @@ export function DistanceChart({ id }: { id: string }): ReactNode {
                 maxFontSizeMultiplier={1.3}
                 className="text-center"
               >
-                {spellDate(`${month}-01`, 'MMMMM')}
+                {formatDate(`${month}-01`, 'MMMMM')}
               </Text>
             </View>
           ))}

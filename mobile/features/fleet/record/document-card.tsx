@@ -2,14 +2,14 @@ import { useState } from 'react'
 import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { spellDate } from '@film-crew/domain/calendar'
+import { formatDate } from '@film-crew/domain/calendar'
 import {
   DOCUMENT_NAMES,
-  spellDaysLeft,
+  formatDaysLeft,
 } from '@film-crew/domain/fleet/documents'
 import type {
   DocumentKind,
-  Standing,
+  DocumentStatus,
   VehicleDocument,
 } from '@film-crew/domain/fleet/documents'
 import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
@@ -21,14 +21,14 @@ import { StatusTag } from '@/components/ui/status-tag.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { TONES } from '@/components/ui/tones.ts'
 import { PhotoStrip } from '@/features/photos/photo-strip.tsx'
-import { DOCUMENT_ICONS, STANDING_LOOKS } from '../fleet-looks.ts'
+import { DOCUMENT_ICONS, DOCUMENT_STATE_LOOKS } from '../fleet-looks.ts'
 import { useDocumentActions } from './use-document-actions.ts'
 
 interface Props {
   vehicle: Vehicle
   today: string
   kind: DocumentKind
-  state: Standing['state']
+  state: DocumentStatus['state']
   current: VehicleDocument | undefined
   earlier: VehicleDocument[]
 }
@@ -60,13 +60,13 @@ function CurrentDocument({
 }): ReactNode {
   const { kind, state, expiresOn, number, issuer, photoIds } = document
   const { ink } =
-    TONES[state === 'valid' ? 'neutral' : STANDING_LOOKS[state].tone]
+    TONES[state === 'valid' ? 'neutral' : DOCUMENT_STATE_LOOKS[state].tone]
   return (
     <>
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-        <Text kind="title">{spellDate(expiresOn)}</Text>
+        <Text kind="title">{formatDate(expiresOn)}</Text>
         <Text kind="label" ink={ink}>
-          {spellDaysLeft(today, expiresOn)}
+          {formatDaysLeft(today, expiresOn)}
         </Text>
       </View>
       {number || issuer ? (
@@ -88,7 +88,7 @@ function EarlierDocument({
   onChange: () => Promise<void>
 }): ReactNode {
   const { kind, expiresOn, number, issuer, photoIds } = document
-  const until = `until ${spellDate(expiresOn)}`
+  const until = `until ${formatDate(expiresOn)}`
   return (
     <View className="gap-2 border-t border-hairline pt-2">
       <View className="flex-row items-center">
@@ -134,7 +134,7 @@ export function DocumentCard(props: Props): ReactNode {
         <Text role="heading" aria-level={2} kind="strong" className="grow">
           {DOCUMENT_NAMES[kind]}
         </Text>
-        <StatusTag {...STANDING_LOOKS[state]} />
+        <StatusTag {...DOCUMENT_STATE_LOOKS[state]} />
       </View>
       {current && <CurrentDocument today={today} document={current} />}
       <View className="flex-row flex-wrap items-center gap-2">

@@ -1,13 +1,13 @@
 import { openSettings } from 'expo-linking'
 import type { ReactNode } from 'react'
 
-import { standingsOn } from '@film-crew/domain/fleet/documents'
+import { documentStatusesOn } from '@film-crew/domain/fleet/documents'
 
 import { Notice } from '@/components/data/notice.tsx'
 import { notifyPermission, turnOnReminders } from '@/lib/fleet/reminders.ts'
 import { announceProblem } from '@/lib/prompts.ts'
-import { useSignal } from '@/lib/signal.ts'
-import { useRead } from '@/lib/use-read.ts'
+import { useSignal } from '@/hooks/use-signal.ts'
+import { useRead } from '@/hooks/use-read.ts'
 import { DocumentCard } from './document-card.tsx'
 import { useOpenRecord } from './record-context.ts'
 import { TabBody } from './tab-body.tsx'
@@ -39,7 +39,7 @@ export function DocumentsTab(): ReactNode {
       {({ vehicle, documents, today }) => (
         <>
           {documents.length > 0 && <ReminderOffer />}
-          {standingsOn(today, vehicle).map(({ kind, state }) => {
+          {documentStatusesOn(today, vehicle).map(({ kind, state }) => {
             const current =
               state === 'not_required'
                 ? undefined

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
 
-import { spellDay, spellMoment } from '@film-crew/domain/calendar'
+import { formatDay, formatMoment } from '@film-crew/domain/calendar'
 
 import { Notice } from '@/components/data/notice.tsx'
-import { useRead } from '@/lib/use-read.ts'
+import { useRead } from '@/hooks/use-read.ts'
 
 /** Answers "who had it on the 14th?", also in the middle of a long trip. */
 export function DriversOnDate({
@@ -19,7 +19,7 @@ export function DriversOnDate({
       <Notice
         tone="neutral"
         icon="person-outline"
-        label={`Nobody had it on ${spellDay(date)}`}
+        label={`Nobody had it on ${formatDay(date)}`}
       />
     )
   }
@@ -30,12 +30,12 @@ export function DriversOnDate({
           key={trip.id}
           tone="accent"
           icon="person-outline"
-          label={`${trip.userName} had it on ${spellDay(date)}`}
+          label={`${trip.userName} had it on ${formatDay(date)}`}
           detail={[
             trip.shootName,
-            `Taken ${spellMoment(trip.at)}`,
+            `Taken ${formatMoment(trip.at)}`,
             trip.returnedAt
-              ? `Returned ${spellMoment(trip.returnedAt)}`
+              ? `Returned ${formatMoment(trip.returnedAt)}`
               : 'Not returned',
           ]
             .filter(Boolean)

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { FlatList, View } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { spellDate } from '@film-crew/domain/calendar'
+import { formatDate } from '@film-crew/domain/calendar'
 import type {
   HistoryEntry,
   HistoryTopic,
@@ -16,12 +16,12 @@ import { Chip } from '@/components/ui/chip.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import type { Choice } from '@/components/ui/chip.tsx'
 import { FaultRows } from '@/features/faults/fault-rows.tsx'
-import { usePagedRead } from '@/lib/use-read.ts'
+import { usePagedRead } from '@/hooks/use-read.ts'
 import { FilterChips } from '../filter-chips.tsx'
 import { usePullToRefresh } from '../use-pull-to-refresh.ts'
 import { DistanceChart } from './distance-chart.tsx'
 import { DriversOnDate } from './drivers-on-date.tsx'
-import { dayOf } from './entry-story.ts'
+import { dayOf } from './entry-display.ts'
 import { useOpenRecord } from './record-context.ts'
 import { TimelineRow } from './timeline-row.tsx'
 
@@ -134,7 +134,7 @@ export function HistoryTab(): ReactNode {
             {() => (
               <NothingHere
                 icon="time-outline"
-                message={`No ${noun} ${date ? `by ${spellDate(date)}` : 'yet'}.`}
+                message={`No ${noun} ${date ? `by ${formatDate(date)}` : 'yet'}.`}
               />
             )}
           </WhenRead>

@@ -3,9 +3,13 @@ import { router } from 'expo-router'
 import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { spellDate } from '@film-crew/domain/calendar'
-import { standingsOn, warningsOn } from '@film-crew/domain/fleet/documents'
+import { formatDate } from '@film-crew/domain/calendar'
+import {
+  documentStatusesOn,
+  warningsOn,
+} from '@film-crew/domain/fleet/documents'
 import { IDENTITY_LABELS } from '@film-crew/domain/fleet/vehicle'
+import { formatWhole } from '@film-crew/domain/text'
 import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
 
 import { Figure, FigureRow } from '@/components/data/figure.tsx'
@@ -15,9 +19,9 @@ import { Card, Section } from '@/components/layout/section.tsx'
 import { Button } from '@/components/ui/button.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { PhotoStrip } from '@/features/photos/photo-strip.tsx'
-import { IDENTITY_GROUPS, spellIdentity } from '@/lib/fleet/identity-form.ts'
+import { IDENTITY_GROUPS, formatIdentity } from '@/lib/fleet/identity-form.ts'
 import { announceProblem, askToConfirm } from '@/lib/prompts.ts'
-import { useSaveEntry } from '@/lib/queue/use-queue.ts'
+import { useSaveEntry } from '@/hooks/use-queue.ts'
 import { missingLook, warningLook } from '../fleet-looks.ts'
 import { openVehicleReport } from '../fleet-routes.ts'
 import { VehicleCautions } from '../vehicle-cautions.tsx'
@@ -29,21 +33,21 @@ const SHOWN_APART = ['plate', 'heightCm', 'payloadKg', 'notes']
 
 /** With the cautions above them, these answer "is it legal today?". */
 function PapersNotices({ vehicle, today }: VehicleRecord): ReactNode {
-  const standings = standingsOn(today, vehicle)
-  const missing = missingLook(standings)
-  const [firstExpiry] = standings
+  const statuses = documentStatusesOn(today, vehicle)
+  const missing = missingLook(statuses)
+  const [firstExpiry] = statuses
     .flatMap(({ expiresOn }) => expiresOn ?? [])
     .sort()
   const open = (): void => router.navigate(`/fleet/${vehicle.id}/documents`)
   return (
     <>
-      {standings.map(
-        (standing) =>
-          standing.state === 'soon' && (
+      {statuses.map(
+        (status) =>
+          status.state === 'soon' && (
             <Notice
-              key={standing.kind}
-              {...warningLook(standing)}
-              detail={`Valid until ${spellDate(standing.expiresOn)}`}
+              key={status.kind}
+              {...warningLook(status)}
+              detail={`Valid until ${formatDate(status.expiresOn)}`}
               onPress={open}
             />
           ),
@@ -53,7 +57,7 @@ function PapersNotices({ vehicle, today }: VehicleRecord): ReactNode {
         <Notice
           tone="good"
           icon="shield-checkmark-outline"
-          label={`Documents valid until ${spellDate(firstExpiry)}`}
+          label={`Documents valid until ${formatDate(firstExpiry)}`}
           onPress={open}
         />
       ) : null}
@@ -75,7 +79,7 @@ function LoadFigures({ heightCm, payloadKg }: Vehicle): ReactNode {
           label="Payload"
           icon="barbell-outline"
           size={payloadKg ? 'figure' : 'small'}
-          value={payloadKg ? `${payloadKg.toLocaleString('en')} kg` : 'Not set'}
+          value={payloadKg ? `${formatWhole(payloadKg)} kg` : 'Not set'}
         />
       </FigureRow>
     </Card>
@@ -120,7 +124,7 @@ function IdentityFacts({ vehicle }: { vehicle: Vehicle }): ReactNode {
     const facts = fields
       .filter(({ name }) => !SHOWN_APART.includes(name))
       .flatMap((field) => {
-        const value = spellIdentity(field, vehicle)
+        const value = formatIdentity(field, vehicle)
         return value ? [{ label: IDENTITY_LABELS[field.name], value }] : []
       })
     return (

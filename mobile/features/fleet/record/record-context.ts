@@ -3,7 +3,7 @@ import { createContext, useContext } from 'react'
 import type { ReadReply } from '@film-crew/domain/reads'
 
 import type { QueueEntry } from '@/lib/queue/queue-entry.ts'
-import type { Reading } from '@/lib/use-read.ts'
+import type { Reading } from '@/hooks/use-read.ts'
 
 export type VehicleRecord = ReadReply<'vehicle'>
 

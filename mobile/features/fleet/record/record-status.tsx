@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { spellMoment } from '@film-crew/domain/calendar'
+import { formatMoment } from '@film-crew/domain/calendar'
 import type { OpenTrip, Vehicle } from '@film-crew/domain/fleet/vehicle'
 
 import { Button } from '@/components/ui/button.tsx'
@@ -10,9 +10,9 @@ import { StatusTag, WAITING_LOOK } from '@/components/ui/status-tag.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { vehicleUseAfter } from '@/lib/fleet/vehicle-entries.ts'
 import { askToConfirm } from '@/lib/prompts.ts'
-import { isWaiting } from '@/lib/queue/use-queue.ts'
-import { useSignedIn } from '@/lib/session/use-session.ts'
-import { spellAvailability, statusLook } from '../fleet-looks.ts'
+import { isWaiting } from '@/lib/queue/entry-states.ts'
+import { useSignedIn } from '@/hooks/use-session.ts'
+import { formatAvailability, statusLook } from '../fleet-looks.ts'
 import { openFleetForm } from '../fleet-routes.ts'
 import { useOpenRecord } from './record-context.ts'
 
@@ -22,7 +22,7 @@ async function closeForgottenTrip(
 ): Promise<void> {
   const confirmed = await askToConfirm({
     title: `Close ${driverName}’s trip?`,
-    message: `Taken ${spellMoment(takenAt)}${shootName ? ` for ${shootName}` : ''}. Close it only if the vehicle is back.`,
+    message: `Taken ${formatMoment(takenAt)}${shootName ? ` for ${shootName}` : ''}. Close it only if the vehicle is back.`,
     label: 'Close their trip',
   })
   if (confirmed) openFleetForm('return', { vehicleId, tripId: id })
@@ -37,16 +37,16 @@ interface Props {
 /** Where the vehicle is now, and the one action that fits. */
 export function RecordStatus({ shown, known }: Props): ReactNode {
   const { id: vehicleId, entries, reading } = useOpenRecord()
-  const { keeper } = vehicleUseAfter(
+  const { driver } = vehicleUseAfter(
     entries,
     known,
     useSignedIn().stored.userId,
   )
   const today = reading.data?.today
-  const detail = shown && today ? spellAvailability(today, shown) : ''
+  const detail = shown && today ? formatAvailability(today, shown) : ''
   const trip = known?.trip
   const inWorkshop = shown?.status === 'workshop'
-  const offersBoth = keeper === 'unknown' && reading.state === 'offline'
+  const offersBoth = driver === 'unknown' && reading.state === 'offline'
 
   return (
     <View className="min-h-12 flex-row flex-wrap content-center items-center gap-x-3 gap-y-2">
@@ -68,21 +68,21 @@ export function RecordStatus({ shown, known }: Props): ReactNode {
           ) : null}
         </View>
       )}
-      {(keeper === 'me' || offersBoth) && (
+      {(driver === 'me' || offersBoth) && (
         <Button
           label="Return vehicle"
           className={offersBoth ? 'grow' : undefined}
           onPress={() => openFleetForm('return', { vehicleId })}
         />
       )}
-      {keeper === 'someone' && trip && (
+      {driver === 'someone' && trip && (
         <Button
           label="Close trip"
           kind="secondary"
           onPress={() => closeForgottenTrip(vehicleId, trip)}
         />
       )}
-      {((keeper === 'nobody' && !known?.retired && !inWorkshop) ||
+      {((driver === 'nobody' && !known?.retired && !inWorkshop) ||
         offersBoth) && (
         <Button
           label="Take vehicle"
@@ -90,7 +90,7 @@ export function RecordStatus({ shown, known }: Props): ReactNode {
           onPress={() => openFleetForm('take', { vehicleId })}
         />
       )}
-      {keeper === 'nobody' && inWorkshop && (
+      {driver === 'nobody' && inWorkshop && (
         <Button
           label="See bookings"
           kind="secondary"

@@ -3,9 +3,9 @@ import { memo } from 'react'
 import { Pressable, View } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { spellDate } from '@film-crew/domain/calendar'
+import { formatDate } from '@film-crew/domain/calendar'
 import { excerptOf } from '@film-crew/domain/text'
-import { spellKm } from '@film-crew/domain/fleet/odometer'
+import { formatKm } from '@film-crew/domain/fleet/odometer'
 import type { HistoryEntry, Reading } from '@film-crew/domain/fleet/history'
 
 import { Icon } from '@/components/ui/icon.tsx'
@@ -15,7 +15,7 @@ import { FaultTags, openFault } from '@/features/faults/fault-rows.tsx'
 import { PhotoStrip } from '@/features/photos/photo-strip.tsx'
 import { ask } from '@/lib/prompts.ts'
 import { openFleetForm } from '../fleet-routes.ts'
-import { clockOf, dayOf, tellEntry } from './entry-story.ts'
+import { clockOf, dayOf, displayEntry } from './entry-display.ts'
 
 interface Props {
   entry: HistoryEntry
@@ -29,7 +29,7 @@ async function offerToVoid(readings: Reading[], plate: string): Promise<void> {
     title: 'Is a reading wrong?',
     answers: readings.map(({ id, km }) => ({
       value: id,
-      label: `Void ${spellKm(km)}`,
+      label: `Void ${formatKm(km)}`,
       kind: 'secondary',
     })),
   })
@@ -44,9 +44,9 @@ export const TimelineRow = memo(function TimelineRow({
   startsDay,
   endsDay,
 }: Props): ReactNode {
-  const story = tellEntry(entry)
-  const { faultId, readings = [], lines = [] } = story
-  const { ground, ink } = TONES[story.tone ?? 'neutral']
+  const display = displayEntry(entry)
+  const { faultId, readings = [], lines = [] } = display
+  const { ground, ink } = TONES[display.tone ?? 'neutral']
   const open = faultId
     ? () => openFault(faultId, 'vehicle')
     : readings.length > 0
@@ -58,20 +58,20 @@ export const TimelineRow = memo(function TimelineRow({
       <View className="flex-row justify-between gap-3">
         <Text
           kind="strong"
-          ink={story.struck ? 'muted' : 'ink'}
+          ink={display.struck ? 'muted' : 'ink'}
           numberOfLines={3}
-          className={clsx('shrink', story.struck && 'line-through')}
+          className={clsx('shrink', display.struck && 'line-through')}
         >
-          {story.title}
+          {display.title}
         </Text>
-        {story.figure ? (
+        {display.figure ? (
           <Text kind="strong" className="shrink-0">
-            {story.figure}
+            {display.figure}
           </Text>
         ) : null}
       </View>
       <Text kind="small">
-        {entry.userName ?? 'The office'} · {story.when ?? clockOf(entry.at)}
+        {entry.userName ?? 'The office'} · {display.when ?? clockOf(entry.at)}
       </Text>
       {lines.filter(Boolean).map((line, index) => (
         <Text key={index} kind="small" ink="muted">
@@ -96,7 +96,7 @@ export const TimelineRow = memo(function TimelineRow({
           ink="muted"
           className="pt-2 pb-3"
         >
-          {spellDate(dayOf(entry.at), 'EEE d MMM yyyy')}
+          {formatDate(dayOf(entry.at), 'EEE d MMM yyyy')}
         </Text>
       )}
       <View className="flex-row gap-3">
@@ -107,7 +107,7 @@ export const TimelineRow = memo(function TimelineRow({
               ground,
             )}
           >
-            <Icon name={story.icon} ink={ink} size={18} />
+            <Icon name={display.icon} ink={ink} size={18} />
           </View>
           {!endsDay && <View className="w-0.5 flex-1 bg-hairline" />}
         </View>
@@ -128,7 +128,7 @@ export const TimelineRow = memo(function TimelineRow({
           {'photoIds' in entry && (
             <PhotoStrip
               photos={entry.photoIds}
-              title={excerptOf(story.title)}
+              title={excerptOf(display.title)}
             />
           )}
         </View>

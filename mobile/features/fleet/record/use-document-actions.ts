@@ -1,4 +1,4 @@
-import { spellDate } from '@film-crew/domain/calendar'
+import { formatDate } from '@film-crew/domain/calendar'
 import { baseOf } from '@film-crew/domain/corrections'
 import {
   DOCUMENT_NAMES,
@@ -13,7 +13,7 @@ import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
 import { documentsAfter } from '@/lib/fleet/vehicle-entries.ts'
 import { ask, askToConfirm } from '@/lib/prompts.ts'
 import type { Answer } from '@/lib/prompts.ts'
-import { useQueueContents, useSaveEntry } from '@/lib/queue/use-queue.ts'
+import { useQueueContents, useSaveEntry } from '@/hooks/use-queue.ts'
 import { openFleetForm } from '../fleet-routes.ts'
 
 interface DocumentActions {
@@ -46,7 +46,7 @@ export function useDocumentActions(
     isCurrent: boolean,
   ): Promise<void> {
     const { id, expiresOn } = document
-    const title = `${DOCUMENT_NAMES[kind]} until ${spellDate(expiresOn)}`
+    const title = `${DOCUMENT_NAMES[kind]} until ${formatDate(expiresOn)}`
     const answers = CHANGES.filter(
       ({ value }) => isCurrent || value !== 'waive',
     )

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 import {
   clockOfStamp,
   deviceStamp,
-  spellClock,
+  formatClock,
 } from '@film-crew/domain/hours/stamp'
 import { readTypedTime } from '@film-crew/domain/hours/typed-time'
 
@@ -72,7 +72,7 @@ export function ClockField({
         onFocus={() => onTyping(true)}
         onBlur={() => {
           onTyping(false)
-          if (minutes !== null) onChange(spellClock(minutes))
+          if (minutes !== null) onChange(formatClock(minutes))
         }}
       />
       <View className="flex-row flex-wrap gap-0.5">

@@ -4,8 +4,8 @@ import { View } from 'react-native'
 import type { ReactNode } from 'react'
 import type { ScrollView } from 'react-native'
 
-import { localDateOf, spellDay } from '@film-crew/domain/calendar'
-import { spellShift } from '@film-crew/domain/hours/figures'
+import { localDateOf, formatDay } from '@film-crew/domain/calendar'
+import { formatShift } from '@film-crew/domain/hours/figures'
 
 import { Notice } from '@/components/data/notice.tsx'
 import { FormPage } from '@/components/layout/form-page.tsx'
@@ -123,7 +123,7 @@ export function DayForm(props: DayFormProps): ReactNode {
       problem={problem}
       submitLabel={
         day.date && day.date !== today
-          ? `Save for ${spellDay(day.date)}`
+          ? `Save for ${formatDay(day.date)}`
           : 'Save'
       }
       saving={saving}
@@ -142,7 +142,7 @@ export function DayForm(props: DayFormProps): ReactNode {
               <Notice
                 icon="warning-outline"
                 tone="warn"
-                label={`Already logged: ${spellDay(twin.date)}, ${spellShift(twin)}`}
+                label={`Already logged: ${formatDay(twin.date)}, ${formatShift(twin)}`}
                 detail={
                   addAsPart(form, twin, now)
                     ? 'Add this as a second part, or correct that day'

@@ -2,15 +2,15 @@ import { useState } from 'react'
 import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { shiftDate, spellDay } from '@film-crew/domain/calendar'
-import { spellDuration } from '@film-crew/domain/hours/figures'
+import { shiftDate, formatDay } from '@film-crew/domain/calendar'
+import { formatDuration } from '@film-crew/domain/hours/figures'
 import { PAUSE_LIMIT } from '@film-crew/domain/hours/shift-rules'
 import {
   clockOfStamp,
   dateOfStamp,
   deviceOffsetAt,
   offsetOf,
-  spellOffset,
+  formatOffset,
 } from '@film-crew/domain/hours/stamp'
 
 import { Chip, ChipGroup } from '@/components/ui/chip.tsx'
@@ -77,21 +77,21 @@ function ShiftRemarks({
         <StatusTag
           icon="moon-outline"
           tone="accent"
-          label={`Ends the next day, ${spellDay(dateOfStamp(endAt))}`}
+          label={`Ends the next day, ${formatDay(dateOfStamp(endAt))}`}
         />
       )}
       {clockChange !== 0 && (
         <StatusTag
           icon="time-outline"
           tone="warn"
-          label={`The clocks went ${clockChange > 0 ? 'forward' : 'back'} ${spellDuration(Math.abs(clockChange))} during this shift`}
+          label={`The clocks went ${clockChange > 0 ? 'forward' : 'back'} ${formatDuration(Math.abs(clockChange))} during this shift`}
         />
       )}
       {offsetOf(startAt) !== deviceOffsetAt(Date.parse(startAt)) && (
         <StatusTag
           icon="globe-outline"
           tone="neutral"
-          label={`Local times where it was logged, UTC${spellOffset(offsetOf(startAt))}`}
+          label={`Local times where it was logged, UTC${formatOffset(offsetOf(startAt))}`}
         />
       )}
     </>
@@ -172,12 +172,12 @@ function PartFields({
 function ShootingDayField({ read, onEdit }: Props): ReactNode {
   const { startDate } = read
   return (
-    <Field label={`Shooting day of a call early on ${spellDay(startDate)}`}>
+    <Field label={`Shooting day of a call early on ${formatDay(startDate)}`}>
       <ChipGroup
         label="Shooting day"
         choices={[startDate, shiftDate(startDate, -1)].map((date) => ({
           value: date,
-          label: spellDay(date),
+          label: formatDay(date),
         }))}
         value={read.date}
         onChange={(date) =>

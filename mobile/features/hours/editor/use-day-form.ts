@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from 'react'
 
-import { spellDay, weekOf } from '@film-crew/domain/calendar'
+import { formatDay, weekOf } from '@film-crew/domain/calendar'
 import {
-  spellDuration,
-  spellShift,
+  formatDuration,
+  formatShift,
   workedIn,
 } from '@film-crew/domain/hours/figures'
 
@@ -17,8 +17,8 @@ import { nextQuestion } from '@/lib/hours/save-questions.ts'
 import { leaveScreen } from '@/lib/navigate.ts'
 import { newId } from '@/lib/new-id.ts'
 import { announce, ask, askToConfirm } from '@/lib/prompts.ts'
-import { useEntryForm, useRetriedEntry } from '@/lib/queue/use-entry-form.ts'
-import { useNow } from '@/lib/use-now.ts'
+import { useEntryForm, useRetriedEntry } from '@/hooks/use-entry-form.ts'
+import { useNow } from '@/hooks/use-now.ts'
 import type { DayDraft } from '@/lib/hours/day-draft.ts'
 import type {
   CheckedDay,
@@ -142,7 +142,7 @@ export function useDayForm({
     ) {
       justSavedDay.set({ date: checked.date })
       announce(
-        `Saved ${spellDay(checked.date)}, ${spellDuration(workedIn(payload))} worked`,
+        `Saved ${formatDay(checked.date)}, ${formatDuration(workedIn(payload))} worked`,
       )
     }
     return undefined
@@ -151,8 +151,8 @@ export function useDayForm({
   async function remove(): Promise<void> {
     const logged = stored ?? form.saved
     const about = logged
-      ? `${spellDay(logged.date)}, ${spellShift(logged)}`
-      : spellDay(day.date)
+      ? `${formatDay(logged.date)}, ${formatShift(logged)}`
+      : formatDay(day.date)
     const isWanted = await askToConfirm({
       title: 'Delete this day?',
       message: `${about} will no longer count. It stays on the record.`,

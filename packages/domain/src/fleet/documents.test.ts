@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 
-import { proposeRenewal, spellDaysLeft, warningsOn } from './documents.ts'
+import { proposeRenewal, formatDaysLeft, warningsOn } from './documents.ts'
 
 test('warnings come worst first, and a kind that is not required gives none', () => {
   const documents = [
@@ -34,7 +34,7 @@ test.each([
 test('days left are calendar days, across a change of the clocks too', () => {
   expect(
     ['2027-03-31', '2027-03-27', '2027-03-26', '2027-03-20'].map((expiry) =>
-      spellDaysLeft('2027-03-27', expiry),
+      formatDaysLeft('2027-03-27', expiry),
     ),
   ).toEqual([
     '4 days left',

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { daysFrom, shiftMonths, spellDate } from '../calendar.ts'
+import { daysFrom, shiftMonths, formatDate } from '../calendar.ts'
 import { singleField } from '../corrections.ts'
 import { counted } from '../text.ts'
 import type { RecordKind, Values } from '../corrections.ts'
@@ -44,7 +44,7 @@ export const DOCUMENT_RECORD: RecordKind = {
     {
       label: 'Expiry',
       fields: ['expiresOn'],
-      format: ({ expiresOn }: VehicleDocument) => spellDate(expiresOn),
+      format: ({ expiresOn }: VehicleDocument) => formatDate(expiresOn),
     },
     singleField('number', 'Number'),
     singleField('issuer', 'Issuer'),
@@ -72,12 +72,15 @@ export interface DocumentHolder {
   notRequired: DocumentKind[]
 }
 
-export type Standing =
+export type DocumentStatus =
   | { kind: DocumentKind; state: VehicleDocument['state']; expiresOn: string }
   | { kind: DocumentKind; state: 'missing' | 'not_required'; expiresOn?: never }
 
 /** Where a vehicle stands on a date with each kind of document. */
-export function standingsOn(date: string, holder: DocumentHolder): Standing[] {
+export function documentStatusesOn(
+  date: string,
+  holder: DocumentHolder,
+): DocumentStatus[] {
   return DOCUMENT_KINDS.map((kind) => {
     if (holder.notRequired.includes(kind))
       return { kind, state: 'not_required' }
@@ -90,14 +93,17 @@ export function standingsOn(date: string, holder: DocumentHolder): Standing[] {
 
 const WORST_FIRST = ['expired', 'soon', 'missing']
 
-export function warningsOn(date: string, holder: DocumentHolder): Standing[] {
-  const standings = standingsOn(date, holder)
+export function warningsOn(
+  date: string,
+  holder: DocumentHolder,
+): DocumentStatus[] {
+  const statuses = documentStatusesOn(date, holder)
   return WORST_FIRST.flatMap((worst) =>
-    standings.filter(({ state }) => state === worst),
+    statuses.filter(({ state }) => state === worst),
   )
 }
 
-export function spellDaysLeft(today: string, expiresOn: string): string {
+export function formatDaysLeft(today: string, expiresOn: string): string {
   const days = daysFrom(today, expiresOn)
   if (days === 0) return 'Last day today'
   if (days === -1) return 'Expired yesterday'

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { spellDate, spellDay } from '../calendar.ts'
+import { formatDate, formatDay } from '../calendar.ts'
 import { defineCorrection, defineOp } from '../contract.ts'
 import { baseField } from '../corrections.ts'
 import { faultSchema } from '../faults/fault-contract.ts'
@@ -20,7 +20,7 @@ import {
   documentSchema,
 } from './documents.ts'
 import { HISTORY_TOPICS, historyEntrySchema } from './history.ts'
-import { kmField, spellKm } from './odometer.ts'
+import { kmField, formatKm } from './odometer.ts'
 import { foldPlate, plateField } from '../codes/plate.ts'
 import {
   VEHICLE_RECORD,
@@ -186,7 +186,7 @@ export const fleetOps = {
     }),
     access,
     describe: ({ kind, expiresOn }) =>
-      `${DOCUMENT_NAMES[kind]} until ${spellDate(expiresOn)}`,
+      `${DOCUMENT_NAMES[kind]} until ${formatDate(expiresOn)}`,
     makes: ({ id, base }) => (base ? null : `document:${id}`),
     needs: (document) =>
       document.base ? [`document:${document.id}`] : needsVehicle(document),
@@ -225,7 +225,7 @@ export const fleetOps = {
     }),
     access,
     describe: ({ km, plate }) =>
-      `Take ${plate ?? 'a vehicle'} at ${spellKm(km)}`,
+      `Take ${plate ?? 'a vehicle'} at ${formatKm(km)}`,
     makes: tripKey,
     needs: needsVehicle,
     happensAt: ({ at }) => at,
@@ -234,7 +234,7 @@ export const fleetOps = {
     payload: readingEntry.safeExtend({ tripId: idField.nullish() }),
     access,
     describe: ({ km, plate }) =>
-      `Return ${plate ?? 'a vehicle'} at ${spellKm(km)}`,
+      `Return ${plate ?? 'a vehicle'} at ${formatKm(km)}`,
     needs: (entry) => [
       entry.tripId ? null : tripKey(entry),
       ...needsVehicle(entry),
@@ -245,7 +245,7 @@ export const fleetOps = {
     payload: readingEntry.safeExtend({ id: idField }),
     access,
     describe: ({ km, plate }) =>
-      `Mileage${plate ? ` of ${plate}` : ''}: ${spellKm(km)}`,
+      `Mileage${plate ? ` of ${plate}` : ''}: ${formatKm(km)}`,
     ...addsToVehicle('reading'),
   }),
   'mileage.void': defineOp({
@@ -257,13 +257,13 @@ export const fleetOps = {
   'booking.create': defineOp({
     payload: z.object({ ...dayEntry, shootId: idField }),
     access,
-    describe: ({ date }) => `Book a vehicle for ${spellDay(date)}`,
+    describe: ({ date }) => `Book a vehicle for ${formatDay(date)}`,
     ...addsToVehicle('booking'),
   }),
   'booking.workshop': defineOp({
     payload: z.object(dayEntry),
     access,
-    describe: ({ date }) => `Workshop on ${spellDay(date)}`,
+    describe: ({ date }) => `Workshop on ${formatDay(date)}`,
     ...addsToVehicle('booking'),
   }),
   'booking.cancel': defineOp({

@@ -6,26 +6,26 @@ import { DOCUMENT_KINDS } from './documents.ts'
 export const HISTORY_PAGE_SIZE = 50
 
 /** Who took something back, and when. It stays in the history. */
-const retractionSchema = z.object({
+const cancellationSchema = z.object({
   userName: z.string(),
   at: z.string(),
   reason: z.string(),
 })
-export type Retraction = z.infer<typeof retractionSchema>
+export type Cancellation = z.infer<typeof cancellationSchema>
 
 const readingSchema = z.object({
   id: z.string(),
   km: z.number(),
-  voided: retractionSchema.nullable(),
+  voided: cancellationSchema.nullable(),
 })
 export type Reading = z.infer<typeof readingSchema>
 
 /** What each kind of entry says, besides who and when. */
-const happeningSchema = z.discriminatedUnion('kind', [
+const historyDetailsSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('reading'),
     km: z.number(),
-    voided: retractionSchema.nullable(),
+    voided: cancellationSchema.nullable(),
     /** The figure that the vehicle was added with. */
     opening: z.boolean(),
   }),
@@ -59,7 +59,7 @@ const happeningSchema = z.discriminatedUnion('kind', [
     kind: z.enum(['booking', 'workshop']),
     date: z.string(),
     shootName: z.string().nullable(),
-    cancelled: retractionSchema.nullable(),
+    cancelled: cancellationSchema.nullable(),
   }),
   z.object({
     kind: z.literal('photo'),
@@ -83,7 +83,7 @@ const happeningSchema = z.discriminatedUnion('kind', [
   }),
   z.object({ kind: z.enum(['retired', 'restored']) }),
 ])
-export type Happening = z.infer<typeof happeningSchema>
+export type HistoryDetails = z.infer<typeof historyDetailsSchema>
 
 export const historyEntrySchema = z.intersection(
   z.object({
@@ -94,7 +94,7 @@ export const historyEntrySchema = z.intersection(
     userId: z.string().nullable(),
     userName: z.string().nullable(),
   }),
-  happeningSchema,
+  historyDetailsSchema,
 )
 export type HistoryEntry = z.infer<typeof historyEntrySchema>
 export type TripEntry = Extract<HistoryEntry, { kind: 'trip' }>
@@ -110,7 +110,7 @@ export const HISTORY_TOPICS = [
 export type HistoryTopic = (typeof HISTORY_TOPICS)[number]
 
 /** The filter that each kind of entry falls under. */
-export const TOPIC_OF: Record<Happening['kind'], HistoryTopic | null> = {
+export const TOPIC_OF: Record<HistoryDetails['kind'], HistoryTopic | null> = {
   trip: 'trip',
   fault: 'fault',
   fault_change: 'fault',

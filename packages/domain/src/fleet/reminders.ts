@@ -1,5 +1,5 @@
-import { shiftDate, spellDate } from '../calendar.ts'
-import { DOCUMENT_NAMES, SOON_DAYS, standingsOn } from './documents.ts'
+import { shiftDate, formatDate } from '../calendar.ts'
+import { DOCUMENT_NAMES, SOON_DAYS, documentStatusesOn } from './documents.ts'
 import type { DocumentHolder } from './documents.ts'
 import type { Vehicle } from './vehicle.ts'
 
@@ -26,13 +26,13 @@ export function planReminders(
   const notes = vehicles
     .filter(({ retired }) => !retired)
     .flatMap((vehicle) =>
-      standingsOn(firstDate, vehicle).flatMap(({ kind, expiresOn }) =>
+      documentStatusesOn(firstDate, vehicle).flatMap(({ kind, expiresOn }) =>
         (expiresOn ? DAYS_BEFORE : []).map((days) => ({
           date: shiftDate(expiresOn ?? firstDate, -days),
           days,
           vehicleId: vehicle.id,
           line: `${vehicle.plate}: ${DOCUMENT_NAMES[kind].toLowerCase()} expires ${
-            days === 1 ? 'tomorrow' : `on ${spellDate(expiresOn ?? firstDate)}`
+            days === 1 ? 'tomorrow' : `on ${formatDate(expiresOn ?? firstDate)}`
           }`,
         })),
       ),

@@ -10,6 +10,7 @@ import {
   textField,
 } from '../fields.ts'
 import { labelCodeField } from '../codes/label-codes.ts'
+import { formatWhole } from '../text.ts'
 import { DOCUMENT_KINDS, documentSchema } from './documents.ts'
 import { kmField } from './odometer.ts'
 import { plateField } from '../codes/plate.ts'
@@ -21,13 +22,13 @@ export const shortTextField = textField.max(
 )
 
 function wholeUpTo(most: number, unit: string): z.ZodInt {
-  const range = `Must be a whole number from 1 to ${most.toLocaleString('en')}${unit}`
+  const range = `Must be a whole number from 1 to ${formatWhole(most)}${unit}`
   return z.int(range).min(1, range).max(most, range)
 }
 
 /** A height typed in metres would send a van under a barrier that it cannot clear. */
 function lengthField(least: number): z.ZodInt {
-  const range = `Must be whole centimetres, from ${least} to 2,500`
+  const range = `Must be whole centimetres, from ${least} to 2500`
   return z.int(range).min(least, range).max(2500, range)
 }
 

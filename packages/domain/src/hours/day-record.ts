@@ -1,6 +1,6 @@
-import { spellDay } from '../calendar.ts'
+import { formatDay } from '../calendar.ts'
 import { agreeOn, pendingValue, singleField } from '../corrections.ts'
-import { spellShift } from './figures.ts'
+import { formatShift } from './figures.ts'
 import { settleShift } from './shift-rules.ts'
 import { dateOfStamp } from './stamp.ts'
 import type { HasBase, RecordKind, Values } from '../corrections.ts'
@@ -22,7 +22,7 @@ export const DAY_RECORD: RecordKind = {
       label: 'Times',
       fields: ['date', 'startAt', 'endAt', 'pauses'],
       format: (day: EnteredDay) =>
-        `${spellDay(day.date ?? dateOfStamp(day.startAt))}, ${spellShift(day)}`,
+        `${formatDay(day.date ?? dateOfStamp(day.startAt))}, ${formatShift(day)}`,
     },
     {
       label: 'Meal',

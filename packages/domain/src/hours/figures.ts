@@ -121,12 +121,12 @@ export function sumOf<TKey extends string>(
 }
 
 /** h:mm, never wrapping at 24 hours. */
-export function spellDuration(minutes: number): string {
+export function formatDuration(minutes: number): string {
   return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`
 }
 
 /** "08:00–20:30", or "07:00–11:00, 17:00–23:00" for a split day. */
-export function spellShift(times: ShiftTimes): string {
+export function formatShift(times: ShiftTimes): string {
   return partsOf(times)
     .map(
       ({ startAt, endAt }) => `${clockOfStamp(startAt)}–${clockOfStamp(endAt)}`,

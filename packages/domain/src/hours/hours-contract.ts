@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { spellDay } from '../calendar.ts'
+import { formatDay } from '../calendar.ts'
 import { defineCorrection } from '../contract.ts'
 import { baseField } from '../corrections.ts'
 import {
@@ -12,7 +12,7 @@ import {
   weekField,
 } from '../fields.ts'
 import { DAY_RECORD, dayValuesOf, leavesShootAlone } from './day-record.ts'
-import { spellShift } from './figures.ts'
+import { formatShift } from './figures.ts'
 import {
   MEAL_LIMIT_MINUTES,
   MEAL_RANGE_MESSAGE,
@@ -192,7 +192,7 @@ export const hoursOps = {
       ),
     access,
     describe: (day) =>
-      `${spellDay(day.date ?? dateOfStamp(day.startAt))}, ${spellShift(day)}`,
+      `${formatDay(day.date ?? dateOfStamp(day.startAt))}, ${formatShift(day)}`,
     makes: (day) => (leavesShootAlone(day) ? null : LAST_SHOOT),
     needs: (day) => [meansLastShoot(day) ? LAST_SHOOT : null],
     happensAt: ({ startAt }) => startAt,

@@ -1,5 +1,5 @@
-import { shiftDate, spellDay } from '../calendar.ts'
-import { minutesIn, partsOf, spellShift } from './figures.ts'
+import { shiftDate, formatDay } from '../calendar.ts'
+import { minutesIn, partsOf, formatShift } from './figures.ts'
 import {
   DAY_MINUTES,
   MINUTE_MS,
@@ -132,8 +132,8 @@ export function shiftsOverlap(one: TimeSpan, other: TimeSpan): boolean {
   )
 }
 
-export function spellOverlap(
+export function formatOverlap(
   other: Shift & { date: string; shootName: string },
 ): string {
-  return `Overlaps ${other.shootName}, ${spellDay(other.date)} ${spellShift(other)}`
+  return `Overlaps ${other.shootName}, ${formatDay(other.date)} ${formatShift(other)}`
 }

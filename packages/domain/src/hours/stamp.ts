@@ -6,19 +6,19 @@ export const DAY_MINUTES = 24 * 60
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0')
 
-export function spellClock(minutesIntoDay: number): string {
+export function formatClock(minutesIntoDay: number): string {
   return `${twoDigits(Math.floor(minutesIntoDay / 60))}:${twoDigits(minutesIntoDay % 60)}`
 }
 
-export function spellOffset(offsetMinutes: number): string {
-  return `${offsetMinutes < 0 ? '-' : '+'}${spellClock(Math.abs(offsetMinutes))}`
+export function formatOffset(offsetMinutes: number): string {
+  return `${offsetMinutes < 0 ? '-' : '+'}${formatClock(Math.abs(offsetMinutes))}`
 }
 
 export function stampAt(epochMs: number, offsetMinutes: number): string {
   const wallClock = new Date(epochMs + offsetMinutes * MINUTE_MS)
     .toISOString()
     .slice(0, 16)
-  return `${wallClock}:00${spellOffset(offsetMinutes)}`
+  return `${wallClock}:00${formatOffset(offsetMinutes)}`
 }
 
 export function deviceOffsetAt(epochMs: number): number {

@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 
-import { spellClock } from './stamp.ts'
+import { formatClock } from './stamp.ts'
 import { readTypedTime } from './typed-time.ts'
 
 test.each([
@@ -25,7 +25,7 @@ test.each([
   ['12:15pm', '12:15'],
   ['24:00', '00:00'],
 ])('%s is %s', (typed, clock) => {
-  expect(spellClock(readTypedTime(typed)!)).toBe(clock)
+  expect(formatClock(readTypedTime(typed)!)).toBe(clock)
 })
 
 test.each([
@@ -47,7 +47,7 @@ test.each([
 
 test('every clock time reads back, with or without its colon', () => {
   for (let minutes = 0; minutes < 1440; minutes += 1) {
-    const clock = spellClock(minutes)
+    const clock = formatClock(minutes)
     expect(
       [clock, clock.replace(':', ''), clock.replace(/^0|:/g, '')].map(
         readTypedTime,

@@ -52,7 +52,7 @@ export function weightOf(
     : piece.weightKg
 }
 
-export function spellWeight({
+export function formatWeight({
   kind,
   weightKg,
   weighedWithContents,
@@ -62,7 +62,7 @@ export function spellWeight({
   return `${weightKg} kg ${weighedWithContents ? 'with contents' : 'empty'}`
 }
 
-export function spellSize({
+export function formatSize({
   lengthCm,
   widthCm,
   heightCm,

@@ -28,7 +28,7 @@ export async function addVan(driver: TestPerson, details: object = {}) {
 
 export async function driverWithVan(server: TestServer, details?: object) {
   server.setClock(NOON)
-  const driver = await server.hire(['fleet'], 'Ana')
+  const driver = await server.addUser(['fleet'], 'Ana')
   return { driver, van: await addVan(driver, details) }
 }
 

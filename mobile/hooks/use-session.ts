@@ -3,7 +3,7 @@ import { createContext, useContext } from 'react'
 import { mayAccess } from '@film-crew/domain/access'
 import type { Access } from '@film-crew/domain/access'
 
-import type { SignedInSession } from './session.ts'
+import type { SignedInSession } from '@/lib/session/session.ts'
 
 export const SignedInContext = createContext<SignedInSession | null>(null)
 

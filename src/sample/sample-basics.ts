@@ -12,7 +12,7 @@ import { companyDate } from '#/lib/company.ts'
 import type { Scope, UserScope } from '#/lib/company.ts'
 
 /** The people and shoots that each part of the sample builds on. */
-export interface SampleCast {
+export interface SampleBasics {
   people: Record<'all' | 'crew' | 'warehouse' | 'fleet' | 'tech', User>
   shoots: Record<'feature' | 'spot' | 'closed', Shoot>
 }

@@ -3,12 +3,12 @@ import { useMemo, useRef } from 'react'
 import type { ReadReply } from '@film-crew/domain/reads'
 import type { Item } from '@film-crew/domain/warehouse/item-schemas'
 
-import { useQueued } from '../queue/use-queue.ts'
-import { useSignedIn } from '../session/use-session.ts'
-import { useRead } from '../use-read.ts'
-import { ITEM_OPS, itemsWithEntries } from './item-entries.ts'
-import type { Shown } from '../queue/apply-entries.ts'
-import type { Reading } from '../use-read.ts'
+import { useQueued } from './use-queue.ts'
+import { useSignedIn } from './use-session.ts'
+import { useRead } from './use-read.ts'
+import { ITEM_OPS, itemsWithEntries } from '@/lib/warehouse/item-entries.ts'
+import type { Shown } from '@/lib/queue/apply-entries.ts'
+import type { Reading } from './use-read.ts'
 
 /** The items as they will be once the user's waiting entries have arrived. */
 export function useShownItems(items: readonly Item[]): Shown<Item>[] {
@@ -21,7 +21,7 @@ export function useShownItems(items: readonly Item[]): Shown<Item>[] {
   )
 }
 
-export interface ItemRecord {
+export interface ItemWithContents {
   reading: Reading<ReadReply<'item'>>
   item: Shown<Item> | undefined
   parent: Shown<Item> | undefined
@@ -29,7 +29,7 @@ export interface ItemRecord {
 }
 
 /** An item as last read, waiting entries included. */
-export function useItem(id: string | undefined): ItemRecord {
+export function useItem(id: string | undefined): ItemWithContents {
   const reading = useRead('item', { id: id ?? '' }, { enabled: Boolean(id) })
   const record = reading.remembered
   const shown = useShownItems(

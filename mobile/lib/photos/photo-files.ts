@@ -1,31 +1,33 @@
 import { Directory, File, Paths } from 'expo-file-system'
 
 // In the documents folder, since the system may empty the cache while an entry waits.
-const drawer = (): Directory => new Directory(Paths.document, 'held-photos')
-const fileOf = (id: string): File => new File(drawer(), `${id}.jpg`)
+const folder = (): Directory => new Directory(Paths.document, 'held-photos')
+const fileOf = (id: string): File => new File(folder(), `${id}.jpg`)
 
-export async function putInDrawer(id: string, uri: string): Promise<void> {
-  drawer().create({ idempotent: true })
+export async function savePhotoFile(id: string, uri: string): Promise<void> {
+  folder().create({ idempotent: true })
   await new File(uri).move(fileOf(id))
 }
 
 /** Expo's fetch uploads such a file as it is; it refuses React Native's `{ uri }` parts. */
-export async function readFromDrawer(id: string): Promise<Blob | null> {
+export async function readPhotoFile(id: string): Promise<Blob | null> {
   const file = fileOf(id)
   return file.exists ? file : null
 }
 
-export async function uriInDrawer(id: string): Promise<string | null> {
+export async function photoFileUri(id: string): Promise<string | null> {
   return fileOf(id).uri
 }
 
-export async function removeFromDrawer(id: string): Promise<void> {
+export async function deletePhotoFile(id: string): Promise<void> {
   const file = fileOf(id)
   if (file.exists) file.delete()
 }
 
-export async function listDrawer(): Promise<{ id: string; savedAt: number }[]> {
-  const contents = drawer().exists ? drawer().list() : []
+export async function listPhotoFiles(): Promise<
+  { id: string; savedAt: number }[]
+> {
+  const contents = folder().exists ? folder().list() : []
   return contents
     .filter((entry) => entry instanceof File)
     .map(({ name, lastModified }) => ({

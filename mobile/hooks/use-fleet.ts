@@ -1,7 +1,7 @@
 import { localDateOf } from '@film-crew/domain/calendar'
 import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
 
-import { useRead } from '../use-read.ts'
+import { useRead } from './use-read.ts'
 
 export interface KnownFleet {
   /** Undefined when the list has not been read since the app started. */

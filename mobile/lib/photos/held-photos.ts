@@ -4,23 +4,19 @@ import { idField } from '@film-crew/domain/fields'
 import { invalidInput } from '@film-crew/domain/refusal'
 import type { ApiClient } from '@film-crew/api-client'
 
-import {
-  listDrawer,
-  readFromDrawer,
-  removeFromDrawer,
-} from './photos/photo-drawer'
-import type { QueuedPhoto } from './queue/queue-entry.ts'
+import { listPhotoFiles, readPhotoFile, deletePhotoFile } from './photo-files'
+import type { QueuedPhoto } from '../queue/queue-entry.ts'
 
 const ABANDONED_AFTER_MS = 24 * 3_600_000
 
-export const deleteHeldPhoto = removeFromDrawer
+export const deleteHeldPhoto = deletePhotoFile
 
 /** For a vehicle that was typed in with no list at hand, the photo's ownerId holds the plate. */
 export async function uploadHeldPhoto(
   api: ApiClient,
   { id, ownerType, ownerId }: QueuedPhoto,
 ): Promise<void> {
-  const file = await readFromDrawer(id)
+  const file = await readPhotoFile(id)
   if (!file)
     throw invalidInput(
       'A photo is no longer on this phone. Remove it and retry.',
@@ -36,13 +32,13 @@ export async function uploadHeldPhoto(
 
 /** Clears what a form left when the app was killed. Any user's entry keeps its photos, an unreadable one too. */
 export async function sweepAbandonedPhotos(): Promise<void> {
-  const old = (await listDrawer()).filter(
+  const old = (await listPhotoFiles()).filter(
     ({ savedAt }) => Date.now() - savedAt > ABANDONED_AFTER_MS,
   )
   if (old.length === 0) return
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())
   for (const { id } of old) {
     if (!stored.some(([, text]) => text?.includes(id)))
-      await removeFromDrawer(id)
+      await deletePhotoFile(id)
   }
 }

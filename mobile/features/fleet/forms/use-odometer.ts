@@ -3,15 +3,15 @@ import { useState } from 'react'
 import {
   ODOMETER_JUMP_KM,
   kmField,
-  spellKm,
+  formatKm,
 } from '@film-crew/domain/fleet/odometer'
 import { readTypedWhole } from '@film-crew/domain/typed-number'
 
-import { askToConfirm } from '../prompts.ts'
-import { useQueueContents } from '../queue/use-queue.ts'
-import { useSignedIn } from '../session/use-session.ts'
-import { entriesAbout, vehicleUseAfter } from './vehicle-entries.ts'
-import type { VehicleChoice } from './use-vehicle-choice.ts'
+import { askToConfirm } from '@/lib/prompts.ts'
+import { useQueueContents } from '@/hooks/use-queue.ts'
+import { useSignedIn } from '@/hooks/use-session.ts'
+import { entriesAbout, vehicleUseAfter } from '@/lib/fleet/vehicle-entries.ts'
+import type { VehicleChoice } from '@/hooks/use-vehicle-choice.ts'
 
 export interface Odometer {
   typed: string
@@ -43,7 +43,7 @@ export function useOdometer(
   const gain = km === undefined || lastKm === undefined ? 0 : km - lastKm
   // With no signal the last reading may since have been voided, so it only raises a question.
   const isTooLow = gain < 0 && fleet.live
-  const last = `the last reading, ${spellKm(lastKm ?? 0)}`
+  const last = `the last reading, ${formatKm(lastKm ?? 0)}`
   const error = !typed.trim()
     ? 'Enter the odometer reading'
     : isTooLow
@@ -54,8 +54,8 @@ export function useOdometer(
     if (error || km === undefined) return null
     if (gain >= 0 && gain <= ODOMETER_JUMP_KM) return km
     const isRight = await askToConfirm({
-      title: `Is ${spellKm(km)} right?`,
-      message: `That is ${spellKm(Math.abs(gain))} ${gain < 0 ? 'less' : 'more'} than ${last}.`,
+      title: `Is ${formatKm(km)} right?`,
+      message: `That is ${formatKm(Math.abs(gain))} ${gain < 0 ? 'less' : 'more'} than ${last}.`,
       label: 'Yes, it is right',
       cancelLabel: 'Correct it',
     })

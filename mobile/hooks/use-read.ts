@@ -11,7 +11,7 @@ import { UpdateNeededError } from '@film-crew/api-client'
 import { RefusalError } from '@film-crew/domain/refusal'
 import type { ReadInput, ReadName, ReadReply } from '@film-crew/domain/reads'
 
-import { useSignedIn } from './session/use-session.ts'
+import { useSignedIn } from './use-session.ts'
 
 export interface Reading<TData> {
   state: 'loading' | 'ready' | 'offline' | 'refused'
@@ -53,7 +53,9 @@ function useReading<TData>(query: QueryView<TData>): Reading<TData> {
   )
   const { error } = query
   const refusal =
- error instanceof RefusalError || error instanceof UpdateNeededError ? error : null
+    error instanceof RefusalError || error instanceof UpdateNeededError
+      ? error
+      : null
   // By the times too, since a retry clears the error while it is under way.
   const failed =
     query.error !== null || query.errorUpdatedAt > query.dataUpdatedAt

@@ -1,10 +1,10 @@
 import type { Booking } from '@film-crew/domain/fleet/vehicle'
 
-import { applyEntries } from '../queue/apply-entries.ts'
-import { useQueueContents } from '../queue/use-queue.ts'
-import { useRead } from '../use-read.ts'
-import type { Shown } from '../queue/apply-entries.ts'
-import type { Reading } from '../use-read.ts'
+import { applyEntries } from '@/lib/queue/apply-entries.ts'
+import { useQueueContents } from '@/hooks/use-queue.ts'
+import { useRead } from '@/hooks/use-read.ts'
+import type { Shown } from '@/lib/queue/apply-entries.ts'
+import type { Reading } from '@/hooks/use-read.ts'
 
 export type ShownBooking = Shown<Omit<Booking, 'createdBy'>>
 

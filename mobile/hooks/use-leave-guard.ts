@@ -3,10 +3,10 @@ import { usePreventRemove } from 'expo-router/react-navigation'
 import { useCallback, useEffect } from 'react'
 import type { RefObject } from 'react'
 
-import { holdBrowserAt } from './browser-history'
-import { leaveScreen } from './navigate.ts'
-import { askToConfirm } from './prompts.ts'
-import { unsavedForms } from './session/session.ts'
+import { holdBrowserAt } from '@/lib/browser-history'
+import { leaveScreen } from '@/lib/navigate.ts'
+import { askToConfirm } from '@/lib/prompts.ts'
+import { unsavedForms } from '@/lib/session/session.ts'
 
 /** Asks before typed text is lost. */
 export function useLeaveGuard(

@@ -2,7 +2,7 @@ import { Camera } from 'expo-camera'
 import { useEffect, useState } from 'react'
 import { AppState } from 'react-native'
 
-import { prepareDecoder } from './camera-platform'
+import { prepareDecoder } from '@/lib/camera/camera-platform'
 
 export type CameraAccess = 'asking' | 'granted' | 'denied' | 'broken'
 

@@ -2,18 +2,18 @@ import { format } from 'date-fns/format'
 
 import {
   localDateOf,
-  spellDate,
-  spellDay,
-  spellMoment,
+  formatDate,
+  formatDay,
+  formatMoment,
 } from '@film-crew/domain/calendar'
 import { DOCUMENT_NAMES } from '@film-crew/domain/fleet/documents'
 import { distanceOf } from '@film-crew/domain/fleet/history'
-import { spellKm } from '@film-crew/domain/fleet/odometer'
-import { counted } from '@film-crew/domain/text'
+import { formatKm } from '@film-crew/domain/fleet/odometer'
+import { counted, formatWhole } from '@film-crew/domain/text'
 import type {
   HistoryEntry,
   Reading,
-  Retraction,
+  Cancellation,
   TripEntry,
 } from '@film-crew/domain/fleet/history'
 
@@ -26,7 +26,7 @@ import {
 import { DOCUMENT_ICONS } from '../fleet-looks.ts'
 
 /** How the timeline words an entry. */
-export interface Story {
+export interface EntryDisplay {
   icon: IconName
   tone?: Tone
   title: string
@@ -46,24 +46,24 @@ export const clockOf = (instant: string): string =>
 
 export const dayOf = (instant: string): string => localDateOf(new Date(instant))
 
-function spellRetraction(
+function formatCancellation(
   verb: string,
-  retraction: Retraction | null,
+  retraction: Cancellation | null,
 ): string | null {
   if (!retraction) return null
   const { userName, at, reason } = retraction
-  return `${verb} by ${userName}, ${spellMoment(at)}${reason && `: ${reason}`}`
+  return `${verb} by ${userName}, ${formatMoment(at)}${reason && `: ${reason}`}`
 }
 
-function spellTripTimes({ at, returnedAt, overtakenAt }: TripEntry): string {
+function formatTripTimes({ at, returnedAt, overtakenAt }: TripEntry): string {
   if (!returnedAt)
     return `${clockOf(at)}, ${overtakenAt ? 'no return logged' : 'still out'}`
   const laterDay =
-    dayOf(returnedAt) !== dayOf(at) && spellDay(dayOf(returnedAt))
+    dayOf(returnedAt) !== dayOf(at) && formatDay(dayOf(returnedAt))
   return `${clockOf(at)} – ${laterDay ? `${laterDay} ` : ''}${clockOf(returnedAt)}`
 }
 
-function tellTrip(trip: TripEntry): Story {
+function displayTrip(trip: TripEntry): EntryDisplay {
   const { shootName, start, end, closedByName } = trip
   const distance = distanceOf(trip)
   const readings = end ? [start, end] : [start]
@@ -71,15 +71,15 @@ function tellTrip(trip: TripEntry): Story {
     icon: 'navigate-outline',
     tone: 'accent',
     title: shootName ? `Trip for ${shootName}` : 'Trip',
-    figure: distance === null ? undefined : spellKm(distance),
-    when: spellTripTimes(trip),
+    figure: distance === null ? undefined : formatKm(distance),
+    when: formatTripTimes(trip),
     lines: [
       end
-        ? `${start.km.toLocaleString('en')} to ${spellKm(end.km)}`
-        : `From ${spellKm(start.km)}`,
+        ? `${formatWhole(start.km)} to ${formatKm(end.km)}`
+        : `From ${formatKm(start.km)}`,
       closedByName && `Closed by ${closedByName}`,
       ...readings.map(({ km, voided }) =>
-        spellRetraction(`${spellKm(km)} voided`, voided),
+        formatCancellation(`${formatKm(km)} voided`, voided),
       ),
     ],
     readings: readings.filter(({ voided }) => !voided),
@@ -95,16 +95,16 @@ const DOCUMENT_DEEDS = {
   required: 'marked as required',
 }
 
-export function tellEntry(entry: HistoryEntry): Story {
+export function displayEntry(entry: HistoryEntry): EntryDisplay {
   switch (entry.kind) {
     case 'trip':
-      return tellTrip(entry)
+      return displayTrip(entry)
     case 'reading':
       return {
         icon: 'speedometer-outline',
-        title: `${entry.opening ? 'Added at' : 'Odometer'} ${spellKm(entry.km)}`,
+        title: `${entry.opening ? 'Added at' : 'Odometer'} ${formatKm(entry.km)}`,
         struck: entry.voided !== null,
-        lines: [spellRetraction('Voided', entry.voided)],
+        lines: [formatCancellation('Voided', entry.voided)],
         readings: entry.voided ? [] : [entry],
       }
     case 'fault':
@@ -133,8 +133,8 @@ export function tellEntry(entry: HistoryEntry): Story {
           : 'Workshop day',
         struck: entry.cancelled !== null,
         lines: [
-          `For ${spellDate(entry.date, 'EEE d MMM yyyy')}`,
-          spellRetraction('Cancelled', entry.cancelled),
+          `For ${formatDate(entry.date, 'EEE d MMM yyyy')}`,
+          formatCancellation('Cancelled', entry.cancelled),
         ],
       }
     case 'photo':
@@ -147,12 +147,12 @@ export function tellEntry(entry: HistoryEntry): Story {
       const { documentKind, action, expiresOn, previousExpiry } = entry
       const was =
         previousExpiry && previousExpiry !== expiresOn
-          ? `, was ${spellDate(previousExpiry)}`
+          ? `, was ${formatDate(previousExpiry)}`
           : ''
       return {
         icon: DOCUMENT_ICONS[documentKind],
         title: `${DOCUMENT_NAMES[documentKind]} ${DOCUMENT_DEEDS[action]}`,
-        lines: [expiresOn && `Until ${spellDate(expiresOn)}${was}`],
+        lines: [expiresOn && `Until ${formatDate(expiresOn)}${was}`],
       }
     }
     case 'retired':

@@ -1,15 +1,14 @@
 import { useLocalSearchParams, useNavigation, usePathname } from 'expo-router'
 import { useRef, useState } from 'react'
 
-import { RefusalError } from '@film-crew/domain/refusal'
 import type { OpType } from '@film-crew/domain/ops'
 
-import { leaveScreen } from '../navigate.ts'
-import { useSignedIn } from '../session/use-session.ts'
-import { useLeaveGuard } from '../use-leave-guard.ts'
-import { countsAsState } from './entry-states.ts'
-import { saveEntry } from './save-entry.ts'
-import type { NewEntry, QueueEntry } from './queue-entry.ts'
+import { leaveScreen } from '@/lib/navigate.ts'
+import { useSignedIn } from './use-session.ts'
+import { useLeaveGuard } from './use-leave-guard.ts'
+import { countsAsState } from '@/lib/queue/entry-states.ts'
+import { explainSaveError, saveEntry } from '@/lib/queue/save-entry.ts'
+import type { NewEntry, QueueEntry } from '@/lib/queue/queue-entry.ts'
 
 const SLOW_SAVE_MS = 100
 
@@ -30,12 +29,6 @@ export function useRetriedEntry<TType extends OpType>(
       ),
   )
   return entry as QueueEntry<TType> | undefined
-}
-
-export function explainSaveError(error: unknown): string {
-  return error instanceof RefusalError
-    ? error.message
-    : 'This could not be saved on the phone. Free some space and try again.'
 }
 
 export interface EntryForm {

@@ -3,11 +3,18 @@ import { useEffect, useRef, useState } from 'react'
 import { PHOTOS_PER_ENTRY } from '@film-crew/domain/photos/photo-contract'
 import type { OwnerType } from '@film-crew/domain/photos/photo-contract'
 
-import { deleteHeldPhoto, sweepAbandonedPhotos } from '../held-photos.ts'
-import { useSignedIn } from '../session/use-session.ts'
-import { CameraDeniedError, holdPhoto, pickPhotos } from './pick-photos.ts'
-import type { QueuedPhoto } from '../queue/queue-entry.ts'
-import type { PhotoSource } from './pick-photos.ts'
+import {
+  deleteHeldPhoto,
+  sweepAbandonedPhotos,
+} from '@/lib/photos/held-photos.ts'
+import { useSignedIn } from './use-session.ts'
+import {
+  CameraDeniedError,
+  holdPhoto,
+  pickPhotos,
+} from '@/lib/photos/pick-photos.ts'
+import type { QueuedPhoto } from '@/lib/queue/queue-entry.ts'
+import type { PhotoSource } from '@/lib/photos/pick-photos.ts'
 
 export interface DraftPhoto {
   id: string

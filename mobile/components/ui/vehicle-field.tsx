@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 
-import { SelectField } from '@/components/ui/select-field.tsx'
-import { TextField } from '@/components/ui/text-field.tsx'
-import type { VehicleChoice } from '@/lib/fleet/use-vehicle-choice.ts'
+import { SelectField } from './select-field.tsx'
+import { TextField } from './text-field.tsx'
+import type { VehicleChoice } from '@/hooks/use-vehicle-choice.ts'
 
 interface Props {
   choice: VehicleChoice
