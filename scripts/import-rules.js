@@ -4,12 +4,13 @@ import { posix, relative, sep } from 'node:path'
 /** Each may import only those before it. The domain package's folders follow the server's. */
 const SERVER_FEATURES = [
   ...['changes', 'ops', 'accounts', 'shoots', 'codes', 'photos', 'faults'],
-  ...['hours', 'fleet', 'warehouse', 'timesheets', 'labels', 'imports'],
-  ...['upkeep', 'backup'],
+  ...['periods', 'hours', 'calls', 'closing', 'fleet', 'warehouse'],
+  ...['timesheets', 'labels', 'imports', 'upkeep', 'backup', 'office'],
 ]
 const APP_FEATURES = [
   ...['sign-in', 'photos', 'faults', 'hours', 'fleet', 'inventory'],
-  ...['measuring', 'devices', 'scanner', 'settings', 'home', 'shell'],
+  ...['measuring', 'devices', 'scanner', 'people', 'shoots', 'calls'],
+  ...['closing', 'exports', 'imports', 'office', 'settings', 'home', 'shell'],
 ]
 
 const within = (folder, names) => names.map((name) => `${folder}/${name}/`)

@@ -11,6 +11,13 @@ import {
   addAccountRoutes,
   authenticateRequest,
 } from '#/features/accounts/account-router.ts'
+import { addCallRoutes, callOpHandlers } from '#/features/calls/call-router.ts'
+import {
+  addClosingRoutes,
+  closingOpHandlers,
+} from '#/features/closing/closing-router.ts'
+import { addOfficeRoutes } from '#/features/office/office-router.ts'
+import { addImportRoutes } from '#/features/imports/import-router.ts'
 import {
   addFaultRoutes,
   faultOpHandlers,
@@ -29,7 +36,10 @@ import {
   addPhotoRoutes,
   photoOpHandlers,
 } from '#/features/photos/photo-router.ts'
-import { addShootRoutes } from '#/features/shoots/shoot-router.ts'
+import {
+  addShootRoutes,
+  shootOpHandlers,
+} from '#/features/shoots/shoot-router.ts'
 import {
   deviceTarget,
   itemTarget,
@@ -57,9 +67,12 @@ export const TARGETS: FaultTargets = {
 
 export const OP_HANDLERS: OpHandlers = {
   ...accountOpHandlers,
+  ...shootOpHandlers,
   ...photoOpHandlers(TARGETS),
   ...faultOpHandlers(TARGETS),
   ...hoursOpHandlers,
+  ...callOpHandlers,
+  ...closingOpHandlers,
   ...fleetOpHandlers,
   ...warehouseOpHandlers,
 }
@@ -124,6 +137,10 @@ export function createApp(
   addTimesheetRoutes(api)
   addPhotoRoutes(api, TARGETS)
   addFaultRoutes(api)
+  addCallRoutes(api)
+  addClosingRoutes(api)
+  addOfficeRoutes(api)
+  addImportRoutes(api)
   addFleetRoutes(api)
   addWarehouseRoutes(api)
   addOpRoutes(api, OP_HANDLERS)

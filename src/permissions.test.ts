@@ -81,6 +81,12 @@ const OP_TYPES: Record<string, Who> = {
 
 const TARGET_NEEDS = { item: 'warehouse', vehicle: 'fleet', device: 'tech' }
 type TargetType = keyof typeof TARGET_NEEDS
+for (const rows of Object.values(
+  import.meta.glob('./features/*/testing/permissions.ts', { eager: true }),
+) as any[]) {
+  Object.assign(ROUTES, rows.ROUTES)
+  Object.assign(OP_TYPES, rows.OP_TYPES)
+}
 const ROWS = Object.entries({ ...ROUTES, ...OP_TYPES })
 
 const server = serverForFile()

@@ -27,6 +27,13 @@ export const SECTIONS = [
     icon: 'laptop-outline',
     permission: 'tech',
   },
+  {
+    // The API has /office.
+    path: 'admin',
+    label: 'Office',
+    icon: 'briefcase-outline',
+    permission: 'office',
+  },
 ] as const
 
 const REPORT_PERMISSIONS: Partial<Record<string, Permission>> = {

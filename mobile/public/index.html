@@ -21,8 +21,6 @@
       }
       #root {
         display: flex;
-        max-width: 640px;
-        margin: 0 auto;
       }
     </style>
   </head>

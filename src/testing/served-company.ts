@@ -15,6 +15,7 @@ const ROLES = {
   warehouse: 'hours,warehouse',
   fleet: 'hours,fleet',
   tech: 'tech',
+  office: 'office',
 }
 export type Role = keyof typeof ROLES
 

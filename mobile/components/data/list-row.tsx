@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 import { Icon } from '@/components/ui/icon.tsx'
 import { Text } from '@/components/ui/text.tsx'
 
-interface ListRowProps {
+export interface ListRowProps {
   title: string
   detail?: string
   leading?: ReactNode

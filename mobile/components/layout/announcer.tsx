@@ -31,11 +31,11 @@ export function Announcer(): ReactNode {
   return (
     <View
       role="status"
-      className="absolute right-4 left-4"
+      className="absolute right-4 left-4 items-center"
       style={{ bottom: bottom + footer + MARGIN, pointerEvents: 'none' }}
     >
       {shown && (
-        <View className="flex-row items-center gap-2 rounded-control bg-ink px-4 py-3">
+        <View className="w-full max-w-152 flex-row items-center gap-2 rounded-control bg-ink px-4 py-3">
           <Icon
             name={
               shown.isProblem

@@ -23,6 +23,8 @@ export interface PageProps {
   blue?: boolean
   /** False on the screens that the app starts on. */
   back?: boolean
+  /** Fills a wide window, where other pages keep to a column. */
+  wide?: boolean
   /** Icon buttons at the header's end. */
   actions?: ReactNode
   /** Stays put under the header: tabs, a search box. */
@@ -166,7 +168,7 @@ function PageFooter({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function Page(props: PageProps): ReactNode {
-  const { pinned, footer, add, scroll = true, children } = props
+  const { pinned, footer, add, wide, scroll = true, children } = props
   const { bottom } = useSafeAreaInsets()
   return (
     // Padding on Android too, where an edge-to-edge window no longer shrinks for the keyboard.
@@ -175,7 +177,12 @@ export function Page(props: PageProps): ReactNode {
       keyboardVerticalOffset={-bottom}
       style={{ flex: 1 }}
     >
-      <View className="flex-1 bg-canvas">
+      <View
+        className={clsx(
+          'w-full flex-1 self-center bg-canvas',
+          !wide && 'max-w-160',
+        )}
+      >
         <PageHeader {...props} />
         {pinned ? <View className="gap-3 px-4 pb-2">{pinned}</View> : null}
         <View className="flex-1">

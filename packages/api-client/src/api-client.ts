@@ -59,6 +59,12 @@ export interface ApiClient {
   /** Null when the op never arrived. */
   findAnswer: (opId: string) => Promise<ReadReply<'op'> | null>
   uploadPhoto: (form: FormData) => Promise<void>
+  /** For a call that needs its answer now, and so is no op. A form is sent as a file. */
+  post: <TSchema extends z.ZodType>(
+    path: string,
+    body: object,
+    reply: TSchema,
+  ) => Promise<z.output<TSchema>>
   download: (path: string, query?: Query) => Promise<ArrayBuffer>
 }
 
@@ -144,14 +150,14 @@ export function createApiClient(target: ApiTarget): ApiClient {
 
   function post<TSchema extends z.ZodType>(
     path: string,
-    body: unknown,
+    body: object,
     reply: TSchema,
   ): Promise<z.output<TSchema>> {
-    return request(
-      path,
-      { method: 'POST', body: JSON.stringify(body) },
-      jsonAs(reply),
-    )
+    const content =
+      body instanceof FormData
+        ? { body, timeoutMs: FILE_TIMEOUT_MS }
+        : { body: JSON.stringify(body) }
+    return request(path, { method: 'POST', ...content }, jsonAs(reply))
   }
 
   function read<TName extends ReadName>(
@@ -184,11 +190,8 @@ export function createApiClient(target: ApiTarget): ApiClient {
         opReceiptSchema.refine((receipt) => receipt.opId === opId),
       ),
     uploadPhoto: async (form) =>
-      void (await request(
-        '/photos',
-        { method: 'POST', body: form, timeoutMs: FILE_TIMEOUT_MS },
-        jsonAs(z.object({ id: z.string() })),
-      )),
+      void (await post('/photos', form, z.object({ id: z.string() }))),
+    post,
     download: (path, query = {}) =>
       request(
         fillPath(path, query),

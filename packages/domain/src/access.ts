@@ -1,4 +1,10 @@
-export const PERMISSIONS = ['hours', 'warehouse', 'fleet', 'tech'] as const
+export const PERMISSIONS = [
+  'hours',
+  'warehouse',
+  'fleet',
+  'tech',
+  'office',
+] as const
 export type Permission = (typeof PERMISSIONS)[number]
 
 /** Anyone who is signed in, or anyone who holds one of the listed permissions. */

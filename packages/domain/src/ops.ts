@@ -1,12 +1,15 @@
 import { z } from 'zod'
 
 import { accountOps } from './accounts/account-contract.ts'
+import { callOps } from './calls/call-contract.ts'
+import { closingOps } from './closing/closing-contract.ts'
 import { faultOps } from './faults/fault-contract.ts'
 import { idField } from './fields.ts'
 import { fleetOps } from './fleet/fleet-contract.ts'
 import { hoursOps } from './hours/hours-contract.ts'
 import { photoOps } from './photos/photo-contract.ts'
 import { refusalBodySchema } from './refusal.ts'
+import { shootOps } from './shoots/shoot-contract.ts'
 import { warehouseOps } from './warehouse/warehouse-contract.ts'
 import type { OpDefinition, ReadDefinition } from './contract.ts'
 import type { Correction } from './corrections.ts'
@@ -14,9 +17,12 @@ import type { Correction } from './corrections.ts'
 /** Every write that a phone can queue. */
 export const OPS = {
   ...accountOps,
+  ...shootOps,
   ...photoOps,
   ...faultOps,
   ...hoursOps,
+  ...callOps,
+  ...closingOps,
   ...fleetOps,
   ...warehouseOps,
 }

@@ -1,6 +1,10 @@
 import type { z } from 'zod'
 
 import { accountReads } from './accounts/account-contract.ts'
+import { callReads } from './calls/call-contract.ts'
+import { closingReads } from './closing/closing-contract.ts'
+import { officeReads } from './office/office-contract.ts'
+import { importReads } from './imports/import-contract.ts'
 import { faultReads } from './faults/fault-contract.ts'
 import { fleetReads } from './fleet/fleet-contract.ts'
 import { hoursReads } from './hours/hours-contract.ts'
@@ -15,6 +19,10 @@ export const READS = {
   ...shootReads,
   ...faultReads,
   ...hoursReads,
+  ...callReads,
+  ...closingReads,
+  ...officeReads,
+  ...importReads,
   ...fleetReads,
   ...warehouseReads,
 }

@@ -44,3 +44,5 @@ export const shootReads = {
     reply: z.object({ subprojects: z.array(subprojectSchema) }),
   },
 } satisfies Record<string, ReadDefinition>
+
+export const shootOps = {}

@@ -1,0 +1,5 @@
+import type { ReadDefinition } from '../contract.ts'
+
+export const callReads = {} satisfies Record<string, ReadDefinition>
+
+export const callOps = {}

@@ -1,0 +1,3 @@
+import type { ReadDefinition } from '../contract.ts'
+
+export const importReads = {} satisfies Record<string, ReadDefinition>

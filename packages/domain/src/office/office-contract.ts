@@ -1,0 +1,3 @@
+import type { ReadDefinition } from '../contract.ts'
+
+export const officeReads = {} satisfies Record<string, ReadDefinition>

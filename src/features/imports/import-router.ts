@@ -1,0 +1,3 @@
+import type { Api } from '#/lib/http.ts'
+
+export function addImportRoutes(_api: Api): void {}

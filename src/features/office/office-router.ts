@@ -1,0 +1,3 @@
+import type { Api } from '#/lib/http.ts'
+
+export function addOfficeRoutes(_api: Api): void {}
