@@ -4,22 +4,23 @@ import type { Command } from 'commander'
 import { invalidInput } from '@film-crew/domain/refusal'
 import { counted } from '@film-crew/domain/text'
 
-import { rowCountOf } from '#/features/backup/backup-format.ts'
-import type { Manifest } from '#/features/backup/backup-format.ts'
+import type { writeBackup as WriteBackup } from '#/features/backup/backup-service.ts'
 import { print } from './output.ts'
 import { isDemo, settingsFor, withCompany } from './with-company.ts'
 
-function formatContents(manifest: Manifest): string {
+type Manifest = Awaited<ReturnType<typeof WriteBackup>>['manifest']
+
+function formatContents({ tables }: Manifest): string {
+  const rowsIn = (table: string): number =>
+    tables.find(({ name }) => name === table)?.rowCount ?? 0
   return [
-    counted(rowCountOf(manifest, 'person'), 'person', 'people'),
+    counted(rowsIn('person'), 'person', 'people'),
     ...[
       ['workday', 'day'],
       ['vehicle', 'vehicle'],
       ['item', 'item'],
       ['photo', 'photo'],
-    ].map(([table = '', noun = '']) =>
-      counted(rowCountOf(manifest, table), noun),
-    ),
+    ].map(([table = '', noun = '']) => counted(rowsIn(table), noun)),
   ].join(', ')
 }
 

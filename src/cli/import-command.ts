@@ -1,17 +1,21 @@
+import { createReadStream } from 'node:fs'
 import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
+import { buffer } from 'node:stream/consumers'
 import { Option } from 'commander'
 import type { Command } from 'commander'
 
+import { IMPORT_BYTE_LIMIT } from '@film-crew/domain/imports/import-schemas'
 import { RefusalError } from '@film-crew/domain/refusal'
+import type { ImportKind } from '@film-crew/domain/imports/import-schemas'
+import type { DateOrder } from '@film-crew/domain/imports/typed-date'
 
 import { NO_COMPANY } from '#/db/folder-record.ts'
 import { tidyDatabase } from '#/db/upkeep.ts'
 import { openCompany } from '#/lib/company.ts'
 import type { Company } from '#/lib/company.ts'
-import type { ImportKind } from '#/features/imports/import-service.ts'
-import type { DateOrder } from '#/features/imports/typed-date.ts'
+import { formatImport } from './import-command-report.ts'
 import { createProgressLine } from './progress-line.ts'
 import { print } from './output.ts'
 import { withCompany } from './with-company.ts'
@@ -47,17 +51,37 @@ async function withEmptyCompany(
   }
 }
 
+/** Stops one byte past the limit, which is enough to refuse the file. */
+function readBytes(path: string): Promise<Buffer> {
+  return buffer(
+    createReadStream(path, { end: IMPORT_BYTE_LIMIT, highWaterMark: 1 << 20 }),
+  ).catch((error: NodeJS.ErrnoException) => {
+    throw new RefusalError(
+      400,
+      'unreadable_file',
+      error.code === 'ENOENT'
+        ? `There is no file ${path}`
+        : `Cannot read ${path}: ${error.message}`,
+    )
+  })
+}
+
 async function importFile(
-  file: string,
-  { decimalMark, ...flags }: ImportFlags,
+  path: string,
+  { decimalMark, dryRun, ...flags }: ImportFlags,
   command: Command,
 ): Promise<void> {
-  const { IMPORT_READERS } =
+  const { readImport, runImport } =
     await import('#/features/imports/import-service.ts')
+  const kind = command.name() as ImportKind
+  const file = await readImport(
+    kind,
+    { name: path, bytes: await readBytes(path) },
+    { ...flags, decimalMark: decimalMark && DECIMAL_MARKS[decimalMark] },
+  )
   const progress = createProgressLine()
-  const store = await IMPORT_READERS[command.name() as ImportKind](file, {
-    ...flags,
-    decimalMark: decimalMark && DECIMAL_MARKS[decimalMark],
+  const options = {
+    dryRun,
     progress: progress.show,
     onAccepted: () => {
       progress.clear()
@@ -65,16 +89,16 @@ async function importFile(
         'The file is accepted. It will be stored in full, even if this command is stopped.',
       )
     },
-  })
+  }
   async function storeIn(company: Company): Promise<void> {
-    const lines = await store(company).finally(progress.clear)
-    print(lines.join('\n'))
+    const result = await runImport(company, file, options).finally(
+      progress.clear,
+    )
+    print(formatImport(kind, result))
     await tidyDatabase(company)
   }
-  await withCompany(
-    command,
-    flags.dryRun ? 'reads' : 'writes',
-    (_scope, company) => storeIn(company),
+  await withCompany(command, dryRun ? 'reads' : 'writes', (_scope, company) =>
+    storeIn(company),
   ).catch((error: unknown) => {
     if (!(error instanceof RefusalError && error.code === NO_COMPANY))
       throw error

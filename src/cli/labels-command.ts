@@ -5,7 +5,7 @@ import { counted } from '@film-crew/domain/text'
 import { LABELLED_TYPES } from '@film-crew/domain/codes/label-codes'
 import type { LabelledType } from '@film-crew/domain/codes/label-codes'
 
-import { chooseLabels } from '#/features/labels/label-service.ts'
+import { chooseLabels, drawLabels } from '#/features/labels/label-service.ts'
 import { print, saveOutput } from './output.ts'
 import { createProgressLine } from './progress-line.ts'
 import { withCompany } from './with-company.ts'
@@ -23,14 +23,11 @@ async function writeLabels(
   const labels = await withCompany(command, 'reads', (scope) =>
     chooseLabels(scope, codes, type),
   )
-  const { LABELS_PER_SHEET, drawLabelSheets } =
-    await import('#/features/labels/label-sheet.ts')
   const progress = createProgressLine()
-  const pdf = await drawLabelSheets(labels, (done) =>
+  const { pdf, sheets } = await drawLabels(labels, (done) =>
     progress.show('Drawing labels', done, labels.length),
   ).finally(progress.clear)
   await saveOutput(out, pdf)
-  const sheets = Math.ceil(labels.length / LABELS_PER_SHEET)
   print(
     `Wrote ${counted(labels.length, 'label')} on ${counted(sheets, 'sheet')} to ${out}. Print at actual size.`,
   )

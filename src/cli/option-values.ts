@@ -1,8 +1,8 @@
 import { InvalidArgumentError } from 'commander'
 import { z } from 'zod'
 
-import { BadCell, hoursColumn } from '#/features/imports/columns.ts'
-import { dateReadings } from '#/features/imports/typed-date.ts'
+import { BadCell, hoursColumn } from '@film-crew/domain/imports/columns'
+import { dateReadings } from '@film-crew/domain/imports/typed-date'
 
 export function dateOption(typed: string): string {
   const { dmy, mdy } = dateReadings(typed)

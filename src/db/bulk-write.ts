@@ -1,13 +1,28 @@
-import { getTableColumns, getTableName } from 'drizzle-orm'
+import { getTableColumns, getTableName, sql } from 'drizzle-orm'
 import { toSnakeCase } from 'drizzle-orm/casing'
 import pg from 'pg'
 import type { PgTable } from 'drizzle-orm/pg-core'
+
+import type { Db } from './dialect.ts'
 
 /** SQL whose one parameter is many rows as JSON, which is far quicker than a parameter for each value. */
 export interface BulkStatement {
   text: string
   rows: string
 }
+
+/** Runs them as part of a phone's entry, so that one record and a whole file are stored by the same SQL. */
+export async function runStatements(
+  db: Db,
+  statements: BulkStatement[],
+): Promise<void> {
+  for (const { text, rows } of statements) {
+    const [before = '', after = ''] = text.split('$1')
+    await db.execute(sql`${sql.raw(before)}${rows}${sql.raw(after)}`)
+  }
+}
+
+export type Changes<TRow> = Partial<TRow> & { id: string }
 
 type Row = Record<string, unknown>
 
@@ -65,7 +80,7 @@ export function bulkInsert<TTable extends PgTable>(
 /** Sets only the fields that each row gives, so that what a phone changed meanwhile in others stays. */
 export function bulkUpdate<TTable extends PgTable>(
   table: TTable,
-  rows: (Partial<TTable['$inferInsert']> & { id: string })[],
+  rows: Changes<TTable['$inferInsert']>[],
 ): BulkStatement[] {
   return statementsFor(
     table,

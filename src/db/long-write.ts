@@ -22,6 +22,7 @@ export interface BulkWrite {
 }
 
 export interface WriteWatcher {
+  /** Called when the write can no longer be stopped. */
   onAccepted?: () => void
   afterSlice?: () => void
 }
@@ -46,8 +47,9 @@ const CREATE_JOURNAL = `
 const STAGE_SLICE =
   'insert into journal.slice (write_id, statements, claims) values ($1, $2, $3)'
 
+/** A broken constraint or a deadlock: someone else has written the same records. */
 function isConflict(error: unknown): boolean {
-  return error instanceof pg.DatabaseError && !!error.code?.startsWith('23')
+  return error instanceof pg.DatabaseError && /^(23|40)/.test(error.code ?? '')
 }
 
 async function runSlice(client: pg.PoolClient, slice: Slice): Promise<void> {
@@ -70,35 +72,32 @@ export async function nextSlicePosition(pool: pg.Pool): Promise<string | null> {
   return rows[0]?.next ?? null
 }
 
-/** False when the journal has none left. */
+/** False when the journal has none left. A slice leaves the journal in the commit that stores it. */
 function applyNextSlice(pool: pg.Pool): Promise<boolean> {
   return inClientTransaction(pool, async (client) => {
-    const { rows } = await client.query<{ id: string; statements: string }>(`
+    const { rows } = await client.query<{ statements: string }>(`
       delete from journal.slice
       where position = (select min(position) from journal.slice where accepted)
-      returning write_id as id, statements`)
+      returning statements`)
     const [next] = rows
-    if (!next) return false
-    try {
-      await client.query('savepoint slice')
-      await runSlice(client, JSON.parse(next.statements) as Slice)
-      await client.query('set constraints all immediate')
-    } catch (error) {
-      if (!isConflict(error)) throw error
-      // Only a write from outside film-crew gets here. The slice is set aside, or no server could start.
-      await client.query('rollback to slice')
-      await client.query(STAGE_SLICE, [next.id, next.statements, []])
-    }
-    return true
+    if (next) await runSlice(client, JSON.parse(next.statements) as Slice)
+    return next !== undefined
   })
 }
 
-export async function finishLongWrites(
+async function applyJournal(
   pool: pg.Pool,
   afterSlice?: () => void,
 ): Promise<void> {
   if ((await nextSlicePosition(pool)) === null) return
   while (await applyNextSlice(pool)) afterSlice?.()
+}
+
+/** Only another program can make a slice clash. It then waits in the journal, and keeps no server from starting. */
+export function finishLongWrites(pool: pg.Pool): Promise<void> {
+  return applyJournal(pool).catch((error: unknown) => {
+    if (!isConflict(error)) throw error
+  })
 }
 
 /** Removes what commands that were killed before acceptance had copied to the journal. */
@@ -131,7 +130,7 @@ export async function nextTurn({
   const { rows } = await pool.query<{ number: number }>(
     'select number from journal.turn',
   )
-  await finishLongWrites(pool)
+  await applyJournal(pool)
   return rows[0]?.number ?? 0
 }
 
@@ -143,12 +142,12 @@ async function takeTurn(client: pg.PoolClient, turn: number): Promise<boolean> {
   return taken.rowCount === 1
 }
 
-/** Once this returns an id, the write will be finished, by this process or another. */
+/** Once this returns true, the write will be finished, by this process or another. */
 export async function acceptLongWrite(
   pool: pg.Pool,
   turn: number,
   { slices, claims }: Required<BulkWrite>,
-): Promise<string | null> {
+): Promise<boolean> {
   const writeId = randomUUID()
   for (const slice of slices)
     await pool.query(STAGE_SLICE, [writeId, JSON.stringify(slice), []])
@@ -169,7 +168,7 @@ export async function acceptLongWrite(
         : 'delete from journal.slice where write_id = $1',
       [writeId],
     )
-    return fits ? writeId : null
+    return fits
   })
 }
 
@@ -181,22 +180,14 @@ export async function writeSlices(
   { onAccepted, afterSlice }: WriteWatcher = {},
 ): Promise<boolean> {
   if (isEmbedded && claims && slices.length > BRIEF_SLICES) {
-    const writeId = await acceptLongWrite(pool, turn, { slices, claims })
-    if (!writeId) return false
+    if (!(await acceptLongWrite(pool, turn, { slices, claims }))) return false
     onAccepted?.()
-    await finishLongWrites(pool, afterSlice).catch((error: Error) => {
+    await applyJournal(pool, afterSlice).catch((error: Error) => {
       throw new Error(
         `${error.message}. The file was accepted: the server or the next command will store the rest.`,
       )
     })
-    const setAside = await pool.query(
-      'delete from journal.slice where write_id = $1',
-      [writeId],
-    )
-    if (setAside.rowCount === 0) return true
-    throw new Error(
-      'Some rows are not stored: another program changed the database meanwhile. Run this again.',
-    )
+    return true
   }
   try {
     return await inClientTransaction(pool, async (client) => {

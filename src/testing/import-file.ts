@@ -1,41 +1,41 @@
-import { randomUUID } from 'node:crypto'
-import { writeFile } from 'node:fs/promises'
-import { join } from 'node:path'
 import writeWorkbook from 'write-excel-file/node'
 
-import { IMPORT_READERS } from '#/features/imports/import-service.ts'
+import type { ImportKind } from '@film-crew/domain/imports/import-schemas'
+
+import { formatImport } from '#/cli/import-command-report.ts'
+import { readImport, runImport } from '#/features/imports/import-service.ts'
 import type {
-  ImportKind,
   ImportOptions,
+  SheetOptions,
 } from '#/features/imports/import-service.ts'
 import type { TestServer } from './test-server.ts'
 
 export type Workbook = Record<string, unknown[][]>
 
-async function saveFile(folder: string, content: string | Buffer | Workbook) {
-  const path = join(folder, randomUUID())
-  if (typeof content === 'string' || Buffer.isBuffer(content)) {
-    await writeFile(`${path}.csv`, content)
-    return `${path}.csv`
-  }
+async function fileOf(content: string | Buffer | Workbook) {
+  if (typeof content === 'string' || Buffer.isBuffer(content))
+    return { name: 'file.csv', bytes: Buffer.from(content) }
   const sheets = Object.entries(content).map(([sheet, data]) => ({
     sheet,
     data: data as never,
     dateFormat: 'dd/mm/yyyy',
   }))
-  await writeWorkbook(sheets).toFile(`${path}.xlsx`)
-  return `${path}.xlsx`
+  return { name: 'file.xlsx', bytes: await writeWorkbook(sheets).toBuffer() }
 }
 
 /** Imports CSV text, CSV bytes or a workbook, and returns what the command would print. */
 export function importerFor(server: TestServer, kind: ImportKind) {
   return async (
     content: string | Buffer | Workbook,
-    options: ImportOptions = {},
+    options: ImportOptions & SheetOptions & { name?: string } = {},
   ) => {
-    const path = await saveFile(server.company.dataFolder, content)
-    const store = await IMPORT_READERS[kind](path, options)
-    return (await store(server.company)).join('\n')
+    const { name, bytes } = await fileOf(content)
+    const file = await readImport(
+      kind,
+      { name: options.name ?? name, bytes },
+      options,
+    )
+    return formatImport(kind, await runImport(server.company, file, options))
   }
 }
 

@@ -1,4 +1,4 @@
-import { randomInt } from 'node:crypto'
+import { randomInt, randomUUID } from 'node:crypto'
 import { hashPassword } from 'better-auth/crypto'
 import { z } from 'zod'
 
@@ -16,12 +16,13 @@ import {
 } from '@film-crew/domain/refusal'
 import type { Permission } from '@film-crew/domain/access'
 
+import { runStatements } from '#/db/bulk-write.ts'
 import { inTransaction } from '#/lib/company.ts'
 import type { Scope, UserScope } from '#/lib/company.ts'
 import { clearAttempts } from './attempt-store.ts'
 import {
-  insertPerson,
   lockPerson,
+  newPeopleStatements,
   selectPeople,
   selectPerson,
   updatePasswordHash,
@@ -30,7 +31,8 @@ import {
 import { endSessionsOf } from './session-service.ts'
 import type { Person } from './person-store.ts'
 
-export type { Person }
+export { changedPeopleStatements, newPeopleStatements } from './person-store.ts'
+export type { NewPerson, Person } from './person-store.ts'
 export type PersonDetails = Pick<Person, 'email' | 'name' | 'permissions'>
 
 // No 0/o or 1/l/i: these are read off paper and typed with one thumb.
@@ -96,7 +98,7 @@ export async function requirePersonByEmail(
 }
 
 export async function addPerson(
-  { db }: Scope,
+  scope: Scope,
   details: PersonDetails,
   passwordHash: string,
 ): Promise<Person> {
@@ -104,13 +106,14 @@ export async function addPerson(
     z.object({ email: emailField, name: nameField }),
     details,
   )
-  if (await selectPerson(db, { email }))
+  if (await selectPerson(scope.db, { email }))
     throw brokenRule('email_taken', `${email} already has an account`)
-  return insertPerson(
-    db,
-    { email, name, permissions: details.permissions },
-    passwordHash,
+  const { permissions } = details
+  const added = { id: randomUUID(), email, name, permissions, passwordHash }
+  await inTransaction(scope, ({ db }) =>
+    runStatements(db, newPeopleStatements([added])),
   )
+  return requirePerson(scope, added.id)
 }
 
 export function changePerson(

@@ -2,8 +2,10 @@ import { asc, eq } from 'drizzle-orm'
 
 import type { Permission } from '@film-crew/domain/access'
 
+import { bulkInsert, bulkUpdate } from '#/db/bulk-write.ts'
 import { onlyRow } from '#/db/database.ts'
 import { credential, person } from '#/db/schema/accounts.ts'
+import type { BulkStatement, Changes } from '#/db/bulk-write.ts'
 import type { Db } from '#/db/database.ts'
 
 export interface Person {
@@ -13,6 +15,14 @@ export interface Person {
   permissions: Permission[]
   biometricOffered: boolean
   disabled: boolean
+}
+
+export interface NewPerson extends Pick<
+  Person,
+  'id' | 'email' | 'name' | 'permissions'
+> {
+  /** Null for someone who will choose a password when invited. */
+  passwordHash: string | null
 }
 
 export interface Credential {
@@ -55,23 +65,28 @@ export async function lockPerson(db: Db, id: string): Promise<Person> {
   )
 }
 
-export function insertPerson(
-  db: Db,
-  details: Pick<Person, 'email' | 'name' | 'permissions'>,
-  passwordHash: string,
-): Promise<Person> {
-  return db.transaction(async (transaction) => {
-    const added = onlyRow(
-      await transaction.insert(person).values(details).returning(personColumns),
-    )
-    await transaction.insert(credential).values({
-      userId: added.id,
-      accountId: added.id,
-      providerId: 'credential',
-      password: passwordHash,
-    })
-    return added
-  })
+export function newPeopleStatements(people: NewPerson[]): BulkStatement[] {
+  return [
+    ...bulkInsert(
+      person,
+      people.map(({ passwordHash: _hash, ...details }) => details),
+    ),
+    ...bulkInsert(
+      credential,
+      people.map(({ id, passwordHash }) => ({
+        userId: id,
+        accountId: id,
+        providerId: 'credential',
+        password: passwordHash,
+      })),
+    ),
+  ]
+}
+
+export function changedPeopleStatements(
+  changes: Changes<Person>[],
+): BulkStatement[] {
+  return bulkUpdate(person, changes)
 }
 
 export async function updatePerson(

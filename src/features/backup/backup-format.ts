@@ -58,7 +58,3 @@ export function parseManifest(content: unknown): Manifest {
   if (!manifest.success) throw damagedBackup('it has no manifest')
   return manifest.data
 }
-
-export function rowCountOf({ tables }: Manifest, table: string): number {
-  return tables.find(({ name }) => name === table)?.rowCount ?? 0
-}

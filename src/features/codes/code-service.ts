@@ -8,10 +8,12 @@ import {
   deleteLabel,
   insertLabel,
   selectLabelsLike,
+  selectOwnLabels,
   selectSerialLabels,
 } from './code-store.ts'
 import type { Label, LabelTarget } from './code-store.ts'
 
+export { labelStatements } from './code-store.ts'
 export type { Label, LabelTarget }
 
 const ANOTHER: Record<LabelledType, string> = {
@@ -20,19 +22,57 @@ const ANOTHER: Record<LabelledType, string> = {
   vehicle: 'a vehicle',
 }
 
-/** A record keeps the code that it has, even one stored beside a twin. */
+/** Own codes by `foldCode`. Only twins that were stored before the rule share an entry. */
+export type CodeOwners = Map<string, Label[]>
+
+/** The owners of these codes, or of every code on these types of record. */
+export async function loadCodeOwners(
+  { db }: Pick<Scope, 'db'>,
+  among: { codes: string[] } | { types: LabelledType[] },
+): Promise<CodeOwners> {
+  const labels = await ('codes' in among
+    ? selectLabelsLike(db, among.codes)
+    : selectOwnLabels(db, among.types))
+  const owners: CodeOwners = new Map()
+  for (const label of labels.filter(({ legacy }) => !legacy)) {
+    const folded = foldCode(label.code)
+    owners.set(folded, [...(owners.get(folded) ?? []), label])
+  }
+  return owners
+}
+
+function isOn(label: Label, { targetType, targetId }: LabelTarget): boolean {
+  return label.targetType === targetType && label.targetId === targetId
+}
+
+function hasCode(
+  owners: CodeOwners,
+  target: LabelTarget,
+  code: string,
+): boolean {
+  const alike = owners.get(foldCode(code)) ?? []
+  return alike.some((label) => isOn(label, target) && label.code === code)
+}
+
+/** The label that keeps a record from having this code. A record keeps the code that it has, even beside a twin. */
+export function findRival(
+  owners: CodeOwners,
+  target: LabelTarget,
+  code: string,
+): Label | undefined {
+  if (hasCode(owners, target, code)) return undefined
+  return owners.get(foldCode(code))?.find((label) => !isOn(label, target))
+}
+
 async function assignOwnCode(
-  { db }: Scope,
+  scope: Scope,
   target: LabelTarget,
   code: string,
 ): Promise<void> {
-  const alike = (await selectLabelsLike(db, [code])).filter(
-    (label) => !label.legacy && foldCode(label.code) === foldCode(code),
-  )
-  const isOwn = ({ targetType, targetId }: Label): boolean =>
-    targetType === target.targetType && targetId === target.targetId
-  if (alike.some((label) => isOwn(label) && label.code === code)) return
-  const owner = alike.find((label) => !isOwn(label))
+  const { db } = scope
+  const owners = await loadCodeOwners(scope, { codes: [code] })
+  if (hasCode(owners, target, code)) return
+  const owner = findRival(owners, target, code)
   await deleteLabel(db, target, { legacy: false })
   if (owner || !(await insertLabel(db, { ...target, code, legacy: false })))
     throw brokenRule(

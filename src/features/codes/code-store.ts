@@ -1,11 +1,13 @@
-import { and, eq, sql } from 'drizzle-orm'
+import { and, eq, inArray, sql } from 'drizzle-orm'
 
 import { codeKey, foldCode } from '@film-crew/domain/codes/label-codes'
 import type { LabelledType } from '@film-crew/domain/codes/label-codes'
 
+import { bulkDelete, bulkInsert } from '#/db/bulk-write.ts'
 import { isClaimed } from '#/db/long-write.ts'
 import { labelCode } from '#/db/schema/codes.ts'
 import { device, item } from '#/db/schema/warehouse.ts'
+import type { BulkStatement } from '#/db/bulk-write.ts'
 import type { Db } from '#/db/database.ts'
 
 /** Sheets fill the column with such as “N/A” for thousands of items. */
@@ -26,6 +28,18 @@ export function selectLabelsLike(db: Db, codes: string[]): Promise<Label[]> {
     .select()
     .from(labelCode)
     .where(sql`${labelCode.key} = any(${sql.param(codes.map(codeKey))})`)
+}
+
+export function selectOwnLabels(
+  db: Db,
+  types: LabelledType[],
+): Promise<Label[]> {
+  return db
+    .select()
+    .from(labelCode)
+    .where(
+      and(eq(labelCode.legacy, false), inArray(labelCode.targetType, types)),
+    )
 }
 
 /** A serial number counts as an old label, which records may share. */
@@ -73,4 +87,37 @@ export async function insertLabel(db: Db, label: Label): Promise<boolean> {
     .values({ ...label, key: codeKey(label.code) })
     .onConflictDoNothing()
   return rowCount === 1
+}
+
+interface RecordCodes {
+  id: string
+  code?: string | null
+  legacyCode?: string | null
+}
+
+/** The labels of the codes that each record gives; null takes one away. */
+export function labelStatements(
+  targetType: LabelledType,
+  added: RecordCodes[],
+  changed: RecordCodes[],
+): BulkStatement[] {
+  const labelsOf = (records: RecordCodes[]) =>
+    records.flatMap(({ id: targetId, code, legacyCode }) => [
+      { targetId, targetType, legacy: false, code },
+      { targetId, targetType, legacy: true, code: legacyCode },
+    ])
+  return [
+    ...bulkDelete(
+      labelCode,
+      labelsOf(changed).flatMap(({ code, ...target }) =>
+        code === undefined ? [] : target,
+      ),
+    ),
+    ...bulkInsert(
+      labelCode,
+      labelsOf([...added, ...changed]).flatMap(({ code, ...target }) =>
+        code ? { ...target, code, key: codeKey(code) } : [],
+      ),
+    ),
+  ]
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { isDeepStrictEqual } from 'node:util'
 
 import { stateOn } from '@film-crew/domain/fleet/documents'
@@ -5,9 +6,11 @@ import { alreadySaved, brokenRule, noSuch } from '@film-crew/domain/refusal'
 import type { VehicleDocument } from '@film-crew/domain/fleet/documents'
 import type { OpPayload } from '@film-crew/domain/ops'
 
+import { runStatements } from '#/db/bulk-write.ts'
 import { claimPhotos } from '#/features/photos/photo-service.ts'
 import { companyDate } from '#/lib/company.ts'
 import type { ActorScope, Scope } from '#/lib/company.ts'
+import { fleetRowStatements } from './bulk-store.ts'
 import {
   selectDocument,
   selectDocuments,
@@ -16,7 +19,12 @@ import {
 import { addToHistory } from './history-service.ts'
 import { lockVehicle } from './vehicle-service.ts'
 import { updateVehicle } from './vehicle-store.ts'
+import type { FleetChange } from './bulk-store.ts'
 import type { DocumentRow } from './document-store.ts'
+import type { NewEvent } from './history-store.ts'
+import type { VehicleRow } from './vehicle-store.ts'
+
+type DocumentEntry = OpPayload<'document.save'>
 
 export async function listDocuments(
   scope: Scope,
@@ -42,19 +50,13 @@ export async function lockDocument(
   return selectDocument(scope.db, id)
 }
 
-/** A new id files or renews; a known one corrects, and keeps what is left out. Call it in a transaction. */
-export async function saveDocument(
-  scope: ActorScope,
-  entry: OpPayload<'document.save'>,
-): Promise<void> {
-  const { db, now } = scope
+function rowOf(
+  entry: DocumentEntry,
+  now: Date,
+  stored?: DocumentRow,
+): DocumentRow {
   const { id, vehicleId, kind, expiresOn } = entry
-  const stored = await lockDocument(scope, entry)
-  if (stored && stored.vehicleId !== vehicleId) throw alreadySaved('document')
-  if (stored?.removedAt)
-    throw brokenRule('document_removed', 'This document was removed')
-
-  const row: DocumentRow = {
+  return {
     id,
     vehicleId,
     kind,
@@ -65,23 +67,87 @@ export async function saveDocument(
     filedAt: stored?.filedAt ?? now,
     removedAt: null,
   }
+}
+
+/** Files new documents, each of another kind. One that outlasts a filed one renews it, and its kind is required again. */
+export function fileDocuments(
+  { now, user }: ActorScope,
+  { id: vehicleId, notRequired }: Pick<VehicleRow, 'id' | 'notRequired'>,
+  filed: DocumentRow[],
+  entries: DocumentEntry[],
+): FleetChange {
+  const events: NewEvent[] = []
+  const record = (happening: NewEvent['happening']): number =>
+    events.push({
+      id: randomUUID(),
+      vehicleId,
+      at: now,
+      userId: user?.id ?? null,
+      happening,
+    })
+  for (const { kind, expiresOn } of entries) {
+    const about = { kind: 'document', documentKind: kind } as const
+    if (notRequired.includes(kind))
+      record({
+        ...about,
+        action: 'required',
+        expiresOn: null,
+        previousExpiry: null,
+      })
+    const previousExpiry =
+      filed
+        .filter(
+          (one) =>
+            one.kind === kind && !one.removedAt && one.expiresOn < expiresOn,
+        )
+        .map((one) => one.expiresOn)
+        .sort()
+        .at(-1) ?? null
+    const action = previousExpiry ? 'renewed' : 'filed'
+    record({ ...about, action, expiresOn, previousExpiry })
+  }
+  const stillWaived = notRequired.filter(
+    (waived) => !entries.some(({ kind }) => kind === waived),
+  )
+  return {
+    changed:
+      stillWaived.length < notRequired.length
+        ? { id: vehicleId, notRequired: stillWaived }
+        : undefined,
+    documents: entries.map((entry) => rowOf(entry, now)),
+    events,
+  }
+}
+
+/** A new id files or renews; a known one corrects, and keeps what is left out. Call it in a transaction. */
+export async function saveDocument(
+  scope: ActorScope,
+  entry: DocumentEntry,
+): Promise<void> {
+  const { db, now } = scope
+  const { vehicleId, kind, expiresOn } = entry
+  const stored = await lockDocument(scope, entry)
+  if (stored && stored.vehicleId !== vehicleId) throw alreadySaved('document')
+  if (stored?.removedAt)
+    throw brokenRule('document_removed', 'This document was removed')
+
+  const row = rowOf(entry, now, stored)
   if (isDeepStrictEqual(row, stored)) return
   const owner = { type: 'vehicle', id: vehicleId } as const
   await claimPhotos(scope, owner, row.photoIds, 'attached')
-  const previous =
-    stored ??
-    (await selectDocuments(db, vehicleId)).find(
-      (other) => other.kind === kind && other.expiresOn < expiresOn,
-    )
+  if (!stored) {
+    const vehicle = await lockVehicle(scope, { vehicleId })
+    const filed = await selectDocuments(db, vehicleId)
+    const change = fileDocuments(scope, vehicle, filed, [entry])
+    return runStatements(db, fleetRowStatements([change]))
+  }
   await upsertDocument(db, row)
-  if (!stored)
-    await setDocumentRequired(scope, { vehicleId, kind, required: true })
   await addToHistory(scope, vehicleId, {
     kind: 'document',
     documentKind: kind,
-    action: stored ? 'corrected' : previous ? 'renewed' : 'filed',
+    action: 'corrected',
     expiresOn,
-    previousExpiry: previous?.expiresOn ?? null,
+    previousExpiry: stored.expiresOn,
   })
 }
 

@@ -1,18 +1,24 @@
+import { randomUUID } from 'node:crypto'
+import type { z } from 'zod'
+
+import { OPENING_READING_AT } from '@film-crew/domain/fleet/odometer'
 import { vehicleEntrySchema } from '@film-crew/domain/fleet/vehicle'
 import { brokenRule, parseOrRefuse } from '@film-crew/domain/refusal'
 import type { OpInput, OpPayload } from '@film-crew/domain/ops'
 
+import { runStatements } from '#/db/bulk-write.ts'
 import { assignLabelCodes } from '#/features/codes/code-service.ts'
 import type { ActorScope, Scope, UserScope } from '#/lib/company.ts'
 import { cancelBookingsAhead } from './booking-service.ts'
+import { fleetRowStatements } from './bulk-store.ts'
 import { addToHistory } from './history-service.ts'
-import { recordOpeningReading } from './reading-service.ts'
 import { lockVehicle, readVehicle } from './vehicle-service.ts'
 import {
   selectVehicleRow,
   updateVehicle,
   upsertVehicle,
 } from './vehicle-store.ts'
+import type { FleetChange } from './bulk-store.ts'
 import type { VehicleRow } from './vehicle-store.ts'
 
 function withBlanksAsNull<TDetails extends object>(
@@ -33,14 +39,12 @@ export function lockIdentity(
   return selectVehicleRow(db, { id }, { lock: true })
 }
 
-/** Adds a vehicle or updates the one of that id. Call it in a transaction. */
-export async function saveVehicle(
-  scope: ActorScope,
+/** The entry once its rules are checked. Entries and imports both pass through here. */
+export function checkVehicleEntry(
   input: OpInput<'vehicle.save'>,
-): Promise<void> {
-  const { db } = scope
-  const stored = await lockIdentity(scope, input)
-  const { odometerKm, ...details } = withBlanksAsNull(
+  stored: VehicleRow | undefined,
+): z.output<typeof vehicleEntrySchema> {
+  return withBlanksAsNull(
     parseOrRefuse(vehicleEntrySchema, {
       ...input,
       plate: input.plate ?? stored?.plate,
@@ -48,6 +52,36 @@ export async function saveVehicle(
       type: input.type ?? stored?.type,
     }),
   )
+}
+
+/** A new vehicle's first reading. It has no date, so any entry that waits on a phone comes after it. */
+export function openingReading(
+  { now, user }: ActorScope,
+  vehicleId: string,
+  km: number,
+): FleetChange {
+  const entry = { id: randomUUID(), vehicleId, userId: user?.id ?? null }
+  return {
+    changed: { id: vehicleId, odometerKm: km },
+    readings: [{ ...entry, entryId: entry.id, km, at: OPENING_READING_AT }],
+    events: [
+      {
+        ...entry,
+        at: now,
+        happening: { kind: 'reading', km, voided: null, opening: true },
+      },
+    ],
+  }
+}
+
+/** Adds a vehicle or updates the one of that id. Call it in a transaction. */
+export async function saveVehicle(
+  scope: ActorScope,
+  input: OpInput<'vehicle.save'>,
+): Promise<void> {
+  const { db } = scope
+  const stored = await lockIdentity(scope, input)
+  const { odometerKm, ...details } = checkVehicleEntry(input, stored)
   const { id, plate, code } = details
   const twin = await selectVehicleRow(db, { plate }, { lock: false })
   if (twin && twin.id !== id) {
@@ -66,7 +100,10 @@ export async function saveVehicle(
     )
   }
   if (!stored && typeof odometerKm === 'number')
-    await recordOpeningReading(scope, id, odometerKm)
+    await runStatements(
+      db,
+      fleetRowStatements([openingReading(scope, id, odometerKm)]),
+    )
 }
 
 export async function retireVehicle(

@@ -1,10 +1,15 @@
 import type { BulkWrite, Slice } from '#/db/long-write.ts'
-import type { Scope } from '#/lib/company.ts'
+import type { ActorScope } from '#/lib/company.ts'
 import type { Columns, Sheet, SheetLayout } from './sheet.ts'
 
 const SLICE_RECORDS = 400
 
 export type Progress = (stage: string, done: number, total: number) => void
+
+export interface GeneratedPassword {
+  email: string
+  password: string
+}
 
 /** What a file would change, worked out with nothing stored yet. */
 export interface ImportPlan {
@@ -15,15 +20,14 @@ export interface ImportPlan {
   claims?: BulkWrite['claims']
   /** What the file says and the import leaves as it is. */
   notes?: string[]
-  /** Lines to print once it is stored. */
-  receipt?: string[]
+  /** Those that were generated, to be shown once the file is stored. */
+  passwords?: GeneratedPassword[]
 }
 
 export interface Importer<TColumns extends Columns> {
-  noun: [one: string, many: string]
   layout: SheetLayout<TColumns>
   /** Adds what it finds wrong to the sheet's problems. */
-  plan: (scope: Scope, sheet: Sheet<TColumns>) => Promise<ImportPlan>
+  plan: (scope: ActorScope, sheet: Sheet<TColumns>) => Promise<ImportPlan>
 }
 
 export function inSlices<TRecord>(

@@ -1,92 +1,116 @@
 import { brokenRule } from '@film-crew/domain/refusal'
-import { counted } from '@film-crew/domain/text'
+import type {
+  ImportCheck,
+  ImportKind,
+} from '@film-crew/domain/imports/import-schemas'
 
 import { nextTurn, writeSlices } from '#/db/long-write.ts'
 import { scopeOf } from '#/lib/company.ts'
-import type { Company } from '#/lib/company.ts'
+import type { ActorScope, Company } from '#/lib/company.ts'
 import { itemImporter } from './item-import.ts'
 import { peopleImporter } from './people-import.ts'
 import { readSheetFile } from './sheet.ts'
 import { shootImporter } from './shoot-import.ts'
 import { vehicleImporter } from './vehicle-import.ts'
-import type { ImportPlan, Importer, Progress } from './import-plan.ts'
-import type { Columns, Sheet, SheetOptions } from './sheet.ts'
+import type {
+  GeneratedPassword,
+  ImportPlan,
+  Importer,
+  Progress,
+} from './import-plan.ts'
+import type { Columns, SheetOptions } from './sheet.ts'
+import type { ImportFile } from './table-file.ts'
 
-export interface ImportOptions extends SheetOptions {
+export type { ImportFile, SheetOptions }
+
+/** A file that has been read, and can be compared with what is stored. */
+export type ReadImport = (
+  scope: ActorScope,
+) => Promise<{ plan: ImportPlan; check: ImportCheck }>
+
+export interface ImportOptions {
+  /** Only check the file. */
   dryRun?: boolean
   progress?: Progress
   /** Called when a long import can no longer be stopped. */
   onAccepted?: () => void
 }
 
-/** Stores a file that has been read, and returns the lines that say what it did. */
-export type ReadImport = (company: Company) => Promise<string[]>
+export interface ImportResult {
+  check: ImportCheck
+  /** False in a dry run, and for a file with problems. */
+  stored: boolean
+  passwords: GeneratedPassword[]
+}
 
 const RACE_TRIES = 3
 
-function describePlan<TColumns extends Columns>(
-  { noun, layout }: Importer<TColumns>,
-  { rows, otherHeaders }: Sheet<TColumns>,
-  { added, changed, notes = [] }: ImportPlan,
-): string[] {
-  const [addedCount, changedCount, sameCount] = [
-    added,
-    changed,
-    rows.length - added - changed,
-  ].map((count) => count.toLocaleString('en'))
-  const others = layout.keepsOthers
-    ? 'Read as technical specs'
-    : 'Columns not read'
-  return [
-    `${counted(rows.length, ...noun)}: ${addedCount} added, ${changedCount} changed, ${sameCount} unchanged`,
-    ...notes,
-    ...(otherHeaders.length > 0
-      ? [`${others}: ${otherHeaders.join(', ')}`]
-      : []),
-  ]
-}
-
-function readerFor<TColumns extends Columns>(importer: Importer<TColumns>) {
-  return async (path: string, options: ImportOptions): Promise<ReadImport> => {
-    const { dryRun, onAccepted, progress = () => undefined } = options
-    const sheet = await readSheetFile(path, importer.layout, options)
-    return async (company) => {
-      // When someone else writes first, the file is checked again against what they stored.
-      for (let tries = 0; tries < RACE_TRIES; tries++) {
-        progress('Checking', 0, sheet.rows.length)
-        const turn = await nextTurn(company)
-        const plan = await importer.plan(scopeOf(company), sheet)
-        sheet.problems.refuseIfAny()
-        const lines = describePlan(importer, sheet, plan)
-        if (dryRun) return [...lines, 'This was a dry run: nothing was stored']
-
-        const slices = await plan.prepare(progress)
-        let done = 0
-        const afterSlice = (): void =>
-          progress('Storing', Math.min(++done, slices.length), slices.length)
-        if (
-          await writeSlices(
-            company,
-            turn,
-            { slices, claims: plan.claims },
-            { onAccepted, afterSlice },
-          )
-        )
-          return [...lines, ...(plan.receipt ?? [])]
+function readerFor<TColumns extends Columns>({
+  layout,
+  plan: makePlan,
+}: Importer<TColumns>) {
+  return async (
+    file: ImportFile,
+    options: SheetOptions,
+  ): Promise<ReadImport> => {
+    const sheet = await readSheetFile(file, layout, options)
+    return async (scope) => {
+      const plan = await makePlan(scope, sheet)
+      const { added, changed, notes = [] } = plan
+      const check = {
+        added,
+        changed,
+        unchanged: sheet.rows.length - added - changed,
+        ...sheet.problems.list(),
+        notes,
+        specHeaders: layout.keepsOthers ? sheet.otherHeaders : [],
+        unreadHeaders: layout.keepsOthers ? [] : sheet.otherHeaders,
       }
-      throw brokenRule(
-        'import_raced',
-        'Nothing was stored: others kept changing the same records. Run the import again.',
-      )
+      return { plan, check }
     }
   }
 }
 
-/** Reading needs no database, so a file that can't be read is refused before one is opened. */
-export const IMPORT_READERS = {
+const READERS = {
   people: readerFor(peopleImporter),
   shoots: readerFor(shootImporter),
   vehicles: readerFor(vehicleImporter),
   items: readerFor(itemImporter),
 }
-export type ImportKind = keyof typeof IMPORT_READERS
+
+/** Reading needs no database, so a file that can't be read is refused before one is opened. */
+export function readImport(
+  kind: ImportKind,
+  file: ImportFile,
+  options: SheetOptions,
+): Promise<ReadImport> {
+  return READERS[kind](file, options)
+}
+
+/** Checks a file, and stores all of it if it has no problem. */
+export async function runImport(
+  company: Company,
+  compare: ReadImport,
+  { dryRun, onAccepted, progress = () => undefined }: ImportOptions,
+): Promise<ImportResult> {
+  // When someone else writes first, the file is checked again against what they stored.
+  for (let tries = 0; tries < RACE_TRIES; tries++) {
+    progress('Checking', 0, 1)
+    const turn = await nextTurn(company)
+    const { plan, check } = await compare(scopeOf(company))
+    if (dryRun || check.problemCount > 0)
+      return { check, stored: false, passwords: [] }
+
+    const slices = await plan.prepare(progress)
+    let done = 0
+    const afterSlice = (): void =>
+      progress('Storing', Math.min(++done, slices.length), slices.length)
+    const write = { slices, claims: plan.claims }
+    if (await writeSlices(company, turn, write, { onAccepted, afterSlice }))
+      return { check, stored: true, passwords: plan.passwords ?? [] }
+  }
+  throw brokenRule(
+    'import_raced',
+    'Nothing was stored: others kept changing the same records. Run the import again.',
+  )
+}

@@ -13,7 +13,7 @@ import {
   decimalColumn,
   lineColumn,
   listColumn,
-} from './columns.ts'
+} from '@film-crew/domain/imports/columns'
 import type { SheetRow } from './sheet.ts'
 
 const code = codeColumn(labelCodeField)

@@ -2,20 +2,24 @@ import { randomUUID } from 'node:crypto'
 
 import { foldCode } from '@film-crew/domain/codes/label-codes'
 
-import type { Db } from '#/db/database.ts'
-import { differences, hasFields, inSlices } from './import-plan.ts'
+import { findRival, loadCodeOwners } from '#/features/codes/code-service.ts'
 import {
-  addCategories,
-  renewCatalogue,
-  saveItems,
-  selectAllItems,
-  selectOwnCodes,
-} from './import-store.ts'
+  categoryStatements,
+  itemStatements,
+  listAllItems,
+  newEditionStatements,
+} from '#/features/warehouse/bulk-service.ts'
+import type { CodeOwners } from '#/features/codes/code-service.ts'
+import type {
+  ItemChange,
+  ItemRecord,
+} from '#/features/warehouse/bulk-service.ts'
+import type { Scope } from '#/lib/company.ts'
+import { differences, hasFields, inSlices } from './import-plan.ts'
 import { itemColumns } from './item-columns.ts'
 import { loadItemReferences } from './item-references.ts'
 import { quoted } from './problems.ts'
 import type { Importer } from './import-plan.ts'
-import type { ItemChange, StoredItem } from './import-store.ts'
 import type { ItemRow } from './item-columns.ts'
 import type { ItemReferences } from './item-references.ts'
 import type { Problems } from './problems.ts'
@@ -24,8 +28,8 @@ import type { Problems } from './problems.ts'
 interface Placed {
   id: string
   code: string
-  kind: StoredItem['kind']
-  stored?: StoredItem
+  kind: ItemRecord['kind']
+  stored?: ItemRecord
   row?: ItemRow
   parent?: Placed
   depth?: number
@@ -51,19 +55,12 @@ class ItemIndex {
   }
 }
 
-/** By folded code. */
-async function codesOfOtherRecords(db: Db): Promise<Map<string, string>> {
-  const labels = await selectOwnCodes(db, { types: ['device', 'vehicle'] })
-  return new Map(
-    [...labels.values()].map(({ code, targetType }) => [
-      foldCode(code),
-      targetType,
-    ]),
-  )
+function codesOfOtherRecords(scope: Pick<Scope, 'db'>): Promise<CodeOwners> {
+  return loadCodeOwners(scope, { types: ['device', 'vehicle'] })
 }
 
 function placeItems(
-  storedItems: StoredItem[],
+  storedItems: ItemRecord[],
   rows: ItemRow[],
   problems: Problems,
 ): Placed[] {
@@ -178,13 +175,10 @@ function changeOf(
     return { added: { id, code, ...given, name: given.name ?? '', ...live } }
   }
   const changes = differences(stored, given)
-  if (!hasFields(changes)) return null
-  const emptied = 'weightKg' in changes && { weighedWithContents: false }
-  return { changed: { id, ...changes, ...emptied } }
+  return hasFields(changes) ? { changed: { id, ...changes } } : null
 }
 
 export const itemImporter: Importer<typeof itemColumns> = {
-  noun: ['item', 'items'],
   layout: {
     columns: itemColumns,
     key: 'code',
@@ -193,24 +187,25 @@ export const itemImporter: Importer<typeof itemColumns> = {
   },
   plan: async (scope, { rows, problems }) => {
     const references = await loadItemReferences(scope, problems)
-    const taken = await codesOfOtherRecords(scope.db)
-    const items = placeItems(await selectAllItems(scope.db), rows, problems)
+    const taken = await codesOfOtherRecords(scope)
+    const items = placeItems(await listAllItems(scope), rows, problems)
     measureDepths(items, problems)
     // A box goes in before its contents.
     items.sort((one, other) => (one.depth ?? 0) - (other.depth ?? 0))
 
     const changes: ItemChange[] = []
     for (const placed of items) {
-      const { row, stored, code } = placed
+      const { id, row, stored, code } = placed
       if (!row) continue
       if (!stored && !row.values.name)
         problems.add(row.number, 'name', 'Required for a new item')
-      const owner = !stored && taken.get(foldCode(code))
+      const owner =
+        !stored && findRival(taken, { targetType: 'item', targetId: id }, code)
       if (owner)
         problems.add(
           row.number,
           'code',
-          `${quoted(code)} is already on a ${owner}`,
+          `${quoted(code)} is already on a ${owner.targetType}`,
         )
       const change = changeOf(placed, row, references)
       if (change) changes.push(change)
@@ -224,14 +219,14 @@ export const itemImporter: Importer<typeof itemColumns> = {
       claims: {
         keys: [...newCodes],
         areFree: async (db) =>
-          [...(await codesOfOtherRecords(db)).keys()].every(
+          [...(await codesOfOtherRecords({ db })).keys()].every(
             (code) => !newCodes.has(code),
           ),
       },
       prepare: () => [
-        ...inSlices(references.newCategories, addCategories),
-        ...inSlices(changes, saveItems),
-        ...(changes.length > 0 ? [renewCatalogue()] : []),
+        ...inSlices(references.newCategories, categoryStatements),
+        ...inSlices(changes, itemStatements),
+        ...(changes.length > 0 ? [newEditionStatements()] : []),
       ],
     }
   },

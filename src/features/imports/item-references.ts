@@ -1,30 +1,31 @@
 import { randomUUID } from 'node:crypto'
 
 import { foldText } from '@film-crew/domain/text'
+import type { Category } from '@film-crew/domain/warehouse/item-schemas'
 
 import { listPeople } from '#/features/accounts/person-service.ts'
 import { listShoots, listSubprojects } from '#/features/shoots/shoot-service.ts'
 import { listCategories } from '#/features/warehouse/catalogue-service.ts'
+import type { ItemRecord } from '#/features/warehouse/bulk-service.ts'
 import type { Scope } from '#/lib/company.ts'
 import { quoted } from './problems.ts'
-import type { NewCategory, StoredItem } from './import-store.ts'
 import type { ItemRow } from './item-columns.ts'
 import type { Problems } from './problems.ts'
 
 const CATEGORY_DEPTH_LIMIT = 10
 
-type Fields<TKey extends keyof StoredItem> = Partial<Pick<StoredItem, TKey>>
+type Fields<TKey extends keyof ItemRecord> = Partial<Pick<ItemRecord, TKey>>
 
 /** Turns the names in an item's row into the ids of what they name. */
 export interface ItemReferences {
   holderOf: (row: ItemRow) => Fields<'holderUserId' | 'holderShootId'>
   shootOf: (
     row: ItemRow,
-    stored?: StoredItem,
+    stored?: ItemRecord,
   ) => Fields<'shootId' | 'subprojectId'>
   categoryOf: (row: ItemRow) => string | null | undefined
   /** Those that `categoryOf` had to make up, parents first. */
-  newCategories: NewCategory[]
+  newCategories: Category[]
 }
 
 export async function loadItemReferences(
@@ -49,7 +50,7 @@ export async function loadItemReferences(
       id,
     ]),
   )
-  const newCategories: NewCategory[] = []
+  const newCategories: Category[] = []
 
   function categoryUnder(parentId: string | null, name: string): string {
     const foldedName = foldText(name)
@@ -57,7 +58,7 @@ export async function loadItemReferences(
     if (!id) {
       id = randomUUID()
       categories.set(parentId + foldedName, id)
-      newCategories.push({ id, parentId, name, foldedName })
+      newCategories.push({ id, parentId, name })
     }
     return id
   }

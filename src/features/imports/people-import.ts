@@ -10,15 +10,19 @@ import { parseOrRefuse } from '@film-crew/domain/refusal'
 
 import {
   inventPassword,
+  changedPeopleStatements,
   listPeople,
+  newPeopleStatements,
   readPermissionList,
   hashNewPassword,
 } from '#/features/accounts/person-service.ts'
-import { columnReadBy, lineColumn } from './columns.ts'
+import type { Changes } from '#/db/bulk-write.ts'
+import type { NewPerson, Person } from '#/features/accounts/person-service.ts'
+import { columnReadBy, lineColumn } from '@film-crew/domain/imports/columns'
 import { differences, hasFields, inSlices } from './import-plan.ts'
-import { addPeople, changePeople } from './import-store.ts'
-import type { Importer, Progress } from './import-plan.ts'
-import type { NewPerson } from './import-store.ts'
+import type { GeneratedPassword, Importer, Progress } from './import-plan.ts'
+
+type Newcomer = Omit<NewPerson, 'passwordHash'> & { password: string }
 
 const columns = {
   email: { ...lineColumn(emailField), aliases: ['email address'] },
@@ -33,36 +37,35 @@ const columns = {
   },
 }
 
-async function sealAll(
-  people: NewPerson[],
+async function hashPasswords(
+  people: Newcomer[],
   progress: Progress,
 ): Promise<NewPerson[]> {
-  const sealed: NewPerson[] = []
+  const hashed: NewPerson[] = []
   const waiting = people.values()
   // One core is left to the server.
   const lanes = Math.max(1, availableParallelism() - 1)
   await Promise.all(
     Array.from({ length: lanes }, async () => {
-      for (const one of waiting) {
-        const password = await hashNewPassword(one.password)
-        sealed.push({ ...one, password })
-        progress('Sealing passwords', sealed.length, people.length)
+      for (const { password, ...details } of waiting) {
+        const passwordHash = await hashNewPassword(password)
+        hashed.push({ ...details, passwordHash })
+        progress('Hashing passwords', hashed.length, people.length)
       }
     }),
   )
-  return sealed
+  return hashed
 }
 
 export const peopleImporter: Importer<typeof columns> = {
-  noun: ['person', 'people'],
   layout: { columns, key: 'email', identify: (email) => email },
   plan: async (scope, { rows, problems }) => {
     const people = new Map(
       (await listPeople(scope)).map((one) => [one.email, one]),
     )
-    const added: NewPerson[] = []
-    const changed: Parameters<typeof changePeople>[0] = []
-    const invented: string[] = []
+    const added: Newcomer[] = []
+    const changed: Changes<Person>[] = []
+    const passwords: GeneratedPassword[] = []
     for (const { number, key: email, values } of rows) {
       const name = values.name ?? undefined
       const permissions = values.permissions === null ? [] : values.permissions
@@ -72,7 +75,7 @@ export const peopleImporter: Importer<typeof columns> = {
         if (hasFields(changes)) changed.push({ id: stored.id, ...changes })
       } else if (name) {
         const password = values.password ?? inventPassword()
-        if (!values.password) invented.push(`${email}\t${password}`)
+        if (!values.password) passwords.push({ email, password })
         added.push({
           id: randomUUID(),
           email,
@@ -86,13 +89,10 @@ export const peopleImporter: Importer<typeof columns> = {
       added: added.length,
       changed: changed.length,
       prepare: async (progress) => [
-        ...inSlices(await sealAll(added, progress), addPeople),
-        ...inSlices(changed, changePeople),
+        ...inSlices(await hashPasswords(added, progress), newPeopleStatements),
+        ...inSlices(changed, changedPeopleStatements),
       ],
-      receipt:
-        invented.length > 0
-          ? ['', 'Passwords, shown only this once:', ...invented]
-          : [],
+      passwords,
     }
   },
 }

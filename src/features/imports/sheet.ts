@@ -6,11 +6,13 @@ import {
   cellText,
   lineColumn,
   textColumn,
-} from './columns.ts'
+} from '@film-crew/domain/imports/columns'
+import type { ProblemCode } from '@film-crew/domain/imports/import-schemas'
+
 import { Problems, quoted } from './problems.ts'
 import { readTableFile } from './table-file.ts'
-import type { Column, Habits } from './columns.ts'
-import type { Cell, Table, TableRow } from './table-file.ts'
+import type { Cell, Column, Notation } from '@film-crew/domain/imports/columns'
+import type { ImportFile, Table, TableRow } from './table-file.ts'
 
 export type Columns = Record<string, Column<unknown>>
 
@@ -44,7 +46,7 @@ export interface Sheet<TColumns extends Columns> {
   problems: Problems
 }
 
-export interface SheetOptions extends Habits {
+export interface SheetOptions extends Notation {
   encoding?: string
 }
 
@@ -94,16 +96,16 @@ function readHeader(
 }
 
 /** A date order or decimal mark is taken from the file only when no cell contradicts it. */
-function learnHabits(rows: TableRow[], fields: Field[]): Habits {
-  const shown = new Map<string, Habits>()
+function inferNotation(rows: TableRow[], fields: Field[]): Notation {
+  const shown = new Map<string, Notation>()
   for (const { index, column } of fields) {
     if (!column.reveals) continue
     for (const cell of new Set(rows.map(({ cells }) => cells[index]))) {
-      const habit = typeof cell === 'string' && column.reveals(cell)
-      if (habit) shown.set(habit.dateOrder ?? habit.decimalMark ?? '', habit)
+      const hint = typeof cell === 'string' && column.reveals(cell)
+      if (hint) shown.set(hint.dateOrder ?? hint.decimalMark ?? '', hint)
     }
   }
-  const agreed = (one: string, other: string): Habits | undefined =>
+  const agreed = (one: string, other: string): Notation | undefined =>
     shown.has(one) && shown.has(other)
       ? undefined
       : (shown.get(one) ?? shown.get(other))
@@ -149,30 +151,31 @@ function checkShape({ header, rows }: Table, problems: Problems): void {
 function readCell(
   { name, column }: Field,
   cell: Cell,
-  habits: Habits,
-  complain: (column: string, cause: string) => void,
+  notation: Notation,
+  complain: (column: string, cause: string, code?: ProblemCode) => void,
 ): unknown {
   const text = cellText(cell)
   if (column.secret ? text === '' : NOTHING.test(text)) return null
   const value = FORMULA_ERROR.test(text)
     ? new BadCell('Is a formula’s error')
-    : column.read(cell, habits)
+    : column.read(cell, notation)
   if (!(value instanceof BadCell)) return value
   complain(
     name,
     column.secret ? value.cause : `${quoted(text)}: ${value.cause}`,
+    value.code,
   )
   return undefined
 }
 
 /** Reads a file into typed rows. What is wrong with it is gathered in `problems`, for the caller to add to. */
 export async function readSheetFile<TColumns extends Columns>(
-  path: string,
+  file: ImportFile,
   { columns, key: keyName, identify, keepsOthers }: SheetLayout<TColumns>,
   options: SheetOptions,
 ): Promise<Sheet<TColumns>> {
   const names = namesByHeader(columns)
-  const table = await readTableFile(path, {
+  const table = await readTableFile(file, {
     encoding: options.encoding,
     keyName,
     scoreHeader: (cells) => {
@@ -185,11 +188,11 @@ export async function readSheetFile<TColumns extends Columns>(
   })
   const problems = new Problems()
   const allFields = readHeader(table.header, columns, problems)
-  problems.refuseIfAny()
+  if (problems.count > 0) return { rows: [], otherHeaders: [], problems }
   checkShape(table, problems)
   const fields = allFields.filter(({ listed }) => listed || keepsOthers)
-  const learned = learnHabits(table.rows, fields)
-  const habits = {
+  const learned = inferNotation(table.rows, fields)
+  const notation = {
     dateOrder: options.dateOrder ?? learned.dateOrder,
     decimalMark: options.decimalMark ?? learned.decimalMark,
   }
@@ -206,7 +209,7 @@ export async function readSheetFile<TColumns extends Columns>(
     for (const field of fields) {
       const cell = cells[field.index]
       if (cell === undefined) continue
-      const value = readCell(field, cell, habits, complain)
+      const value = readCell(field, cell, notation, complain)
       if (field.listed) values[field.name] = value
       else if (value !== undefined)
         others.push([field.name, value as string | null])

@@ -7,10 +7,19 @@ import {
 } from '@film-crew/domain/shoots/shoot-contract'
 import { foldText } from '@film-crew/domain/text'
 
-import { listShoots, listSubprojects } from '#/features/shoots/shoot-service.ts'
-import { hoursColumn, lineColumn, listColumn, yesNoColumn } from './columns.ts'
+import {
+  listShoots,
+  listSubprojects,
+  shootStatements,
+} from '#/features/shoots/shoot-service.ts'
+import type { ShootChange } from '#/features/shoots/shoot-service.ts'
+import {
+  hoursColumn,
+  lineColumn,
+  listColumn,
+  yesNoColumn,
+} from '@film-crew/domain/imports/columns'
 import { differences, hasFields, inSlices } from './import-plan.ts'
-import { addShoots, addSubprojects, changeShoots } from './import-store.ts'
 import type { Importer } from './import-plan.ts'
 
 const columns = {
@@ -30,7 +39,6 @@ const columns = {
 }
 
 export const shootImporter: Importer<typeof columns> = {
-  noun: ['shoot', 'shoots'],
   layout: { columns, key: 'name', identify: foldText },
   plan: async (scope, { rows }) => {
     const shoots = new Map(
@@ -41,18 +49,16 @@ export const shootImporter: Importer<typeof columns> = {
         ({ shootId, name }) => shootId + foldText(name),
       ),
     )
-    const added: Parameters<typeof addShoots>[0] = []
-    const changed: Parameters<typeof changeShoots>[0] = []
-    const subprojects: Parameters<typeof addSubprojects>[0] = []
+    const changes: ShootChange[] = []
     for (const { key: name, values } of rows) {
       const stored = shoots.get(foldText(name))
       const id = stored?.id ?? randomUUID()
-      const subprojectsBefore = subprojects.length
+      const subprojects: ShootChange['subprojects'] = []
       for (const unit of values.subprojects ?? []) {
         const foldedName = foldText(unit)
         if (knownSubprojects.has(id + foldedName)) continue
         knownSubprojects.add(id + foldedName)
-        subprojects.push({ shootId: id, name: unit, foldedName })
+        subprojects.push({ shootId: id, name: unit })
       }
       const given = {
         name,
@@ -60,19 +66,16 @@ export const shootImporter: Importer<typeof columns> = {
         minTurnaroundHours: values.min_turnaround_hours ?? undefined,
         active: values.active ?? undefined,
       }
-      const changes = stored && differences(stored, given)
-      if (!changes) added.push({ id, ...given, foldedName: foldText(name) })
-      else if (hasFields(changes) || subprojects.length > subprojectsBefore)
-        changed.push({ id, ...changes })
+      const fields = stored && differences(stored, given)
+      if (!fields) changes.push({ added: { id, ...given }, subprojects })
+      else if (hasFields(fields) || subprojects.length > 0)
+        changes.push({ changed: { id, ...fields }, subprojects })
     }
+    const added = changes.filter((change) => change.added).length
     return {
-      added: added.length,
-      changed: changed.length,
-      prepare: () => [
-        ...inSlices(added, addShoots),
-        ...inSlices(changed, changeShoots),
-        ...inSlices(subprojects, addSubprojects),
-      ],
+      added,
+      changed: changes.length - added,
+      prepare: () => inSlices(changes, shootStatements),
     }
   },
 }

@@ -1,5 +1,3 @@
-import { writeFile } from 'node:fs/promises'
-import { join } from 'node:path'
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
 import iconv from 'iconv-lite'
 import writeWorkbook from 'write-excel-file/node'
@@ -7,7 +5,6 @@ import { beforeAll, expect, test } from 'vitest'
 
 import { importerFor, problemsOf } from '#/testing/import-file.ts'
 import { serverForFile } from '#/testing/test-server.ts'
-import { IMPORT_READERS } from './import-service.ts'
 
 const server = serverForFile()
 const importItems = importerFor(server, 'items')
@@ -107,7 +104,7 @@ test('every problem is given at once, with its row, column and cause, and nothin
     'Total,,12,',
   ].join('\n')
   expect(await problemsOf(importItems(file))).toEqual([
-    'Row 6, column weight_kg: "2001": Must be 0.01 to 2,000 kg',
+    'Row 6, column weight_kg: "2001": Must be 0.01 to 2000 kg',
     'Row 6, column kind: "crate": Use one of item, box, group',
     'Row 7, column code: Required',
     'Row 8, column code: "OK-1" is also in row 4',
@@ -164,15 +161,11 @@ test('a formula’s error in a workbook is not taken for an empty cell', async (
   parts[sheet] = strToU8(
     strFromU8(parts[sheet]!).replace('><v>7<', ' t="e"><v>#REF!<'),
   )
-  const path = join(server.company.dataFolder, 'broken.xlsx')
-  await writeFile(path, zipSync(parts))
-  const store = await IMPORT_READERS.items(path, {})
-  await expect(store(server.company)).rejects.toThrow(
-    'Row 2, column serial: "#REF!"',
-  )
-
-  await writeFile(path, CLEAN)
-  await expect(IMPORT_READERS.items(path, {})).rejects.toThrow(
+  const name = 'broken.xlsx'
+  await expect(
+    importItems(Buffer.from(zipSync(parts)), { name }),
+  ).rejects.toThrow('Row 2, column serial: "#REF!"')
+  await expect(importItems(CLEAN, { name })).rejects.toThrow(
     'not an .xlsx workbook',
   )
 })

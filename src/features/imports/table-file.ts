@@ -1,21 +1,22 @@
 import { isAscii, isUtf8 } from 'node:buffer'
-import { createReadStream } from 'node:fs'
-import { buffer } from 'node:stream/consumers'
 import { CsvError, parse } from 'csv-parse/sync'
 import iconv from 'iconv-lite'
 import type { InfoRecord } from 'csv-parse/sync'
 
+import { IMPORT_BYTE_LIMIT } from '@film-crew/domain/imports/import-schemas'
 import { RefusalError } from '@film-crew/domain/refusal'
+import type { Cell } from '@film-crew/domain/imports/columns'
 
-import type { Cell } from './workbook-cells.ts'
-
-export const IMPORT_BYTE_LIMIT = 50 * 1024 * 1024
 export const IMPORT_ROW_LIMIT = 200_000
 /** Rows times the header's columns. */
 const WORKBOOK_CELL_LIMIT = 10_000_000
 const HEADER_SEARCH_ROWS = 50
 
-export type { Cell }
+export interface ImportFile {
+  /** Its ending tells a workbook from a CSV file. */
+  name: string
+  bytes: Buffer
+}
 
 export interface TableRow {
   /** As a spreadsheet numbers it. */
@@ -49,15 +50,18 @@ const CSV_DIALECT = {
 
 const badFile = (code: string, message: string): RefusalError =>
   new RefusalError(400, code, message)
-const tooLarge = (message: string): RefusalError =>
-  new RefusalError(413, 'too_large', message)
+const tooLarge = (code: string, message: string): RefusalError =>
+  new RefusalError(413, code, message)
 
 const isFilled = (cells: Cell[]): boolean =>
   cells.some((cell) => typeof cell !== 'string' || cell.trim() !== '')
 
 function checkRowCount(count: number): void {
   if (count > IMPORT_ROW_LIMIT)
-    throw tooLarge('An import can hold at most 200,000 rows. Split the file.')
+    throw tooLarge(
+      'too_many_rows',
+      'An import can hold at most 200,000 rows. Split the file.',
+    )
 }
 
 function noHeader({ keyName }: TableRequest): RefusalError {
@@ -213,6 +217,7 @@ async function readWorkbook(
     checkRowCount(rows.length)
     if (rows.length * headed.size > WORKBOOK_CELL_LIMIT)
       throw tooLarge(
+        'too_many_cells',
         'An import can hold at most 10 million cells. Remove columns, or split the file.',
       )
   })
@@ -221,22 +226,15 @@ async function readWorkbook(
 
 /** Reads a CSV file or a workbook, from its header down, without its empty rows. */
 export async function readTableFile(
-  path: string,
+  { name, bytes }: ImportFile,
   request: TableRequest,
 ): Promise<Table> {
-  const bytes = await buffer(
-    createReadStream(path, { end: IMPORT_BYTE_LIMIT, highWaterMark: 1 << 20 }),
-  ).catch((error: NodeJS.ErrnoException) => {
-    throw badFile(
-      'unreadable_file',
-      error.code === 'ENOENT'
-        ? `There is no file ${path}`
-        : `Cannot read ${path}: ${error.message}`,
-    )
-  })
   if (bytes.length > IMPORT_BYTE_LIMIT)
-    throw tooLarge('An import can be at most 50 MB. Split the file.')
-  return /\.(xls[xmb]?|ods|numbers)$/i.test(path)
+    throw tooLarge(
+      'file_too_large',
+      'An import can be at most 50 MB. Split the file.',
+    )
+  return /\.(xls[xmb]?|ods|numbers)$/i.test(name)
     ? readWorkbook(bytes, request)
     : readCsv(bytes, request)
 }

@@ -2,6 +2,7 @@ import { nameField, textField } from '@film-crew/domain/fields'
 import { kmField } from '@film-crew/domain/fleet/odometer'
 import { plateField } from '@film-crew/domain/codes/plate'
 import { vehicleEntrySchema } from '@film-crew/domain/fleet/vehicle'
+import type { VehicleEntry } from '@film-crew/domain/fleet/vehicle'
 import type { z } from 'zod'
 
 import {
@@ -10,9 +11,8 @@ import {
   lineColumn,
   textColumn,
   wholeColumn,
-} from './columns.ts'
-import type { Column } from './columns.ts'
-import type { StoredVehicle } from './import-store.ts'
+} from '@film-crew/domain/imports/columns'
+import type { Column } from '@film-crew/domain/imports/columns'
 import type { SheetRow } from './sheet.ts'
 
 const fields = vehicleEntrySchema.shape
@@ -75,7 +75,9 @@ export const vehicleColumns = {
 export type VehicleRow = SheetRow<typeof vehicleColumns>
 
 /** Phones edit these too, so an empty cell clears none of them. */
-export function identityIn({ values }: VehicleRow): Partial<StoredVehicle> {
+export function identityIn({
+  values,
+}: VehicleRow): Partial<Omit<VehicleEntry, 'id' | 'plate' | 'base'>> {
   const identity = {
     model: values.model,
     type: values.type,

@@ -148,3 +148,36 @@ test('plates and codes are each one vehicle’s', async () => {
     'Row 5, column model: Required for a new vehicle',
   ])
 })
+
+test('a code in another case is the same code, stored or in the file', async () => {
+  await importVehicles('plate,model,type,code\n7 GGG,Daily,truck,Case-1\n')
+  expect(
+    await problemsOf(
+      importVehicles(
+        'plate,model,type,code\n8 GGG,Daily,truck,CASE-1\n9 GGG,Daily,truck,case-2\n10 GGG,Daily,truck,CASE-2\n',
+      ),
+    ),
+  ).toEqual([
+    expect.stringContaining('"CASE-1" is already on another record'),
+    expect.stringContaining('"CASE-2" is also in row 3'),
+  ])
+  expect(await importVehicles('plate,code\n7 GGG,CASE-1\n')).toContain(
+    '1 changed',
+  )
+})
+
+test('an imported document makes its kind required again, and history says so', async () => {
+  await importVehicles('plate,model,type\n11 HHH,Daily,truck\n')
+  const vehicleId = (await recordOf('11 HHH')).vehicle.id
+  for (const kind of ['inspection', 'insurance', 'transport_card'])
+    await driver.op('document.require', { vehicleId, kind, required: false })
+  await importVehicles(
+    'plate,inspection,insurance\n11 HHH,2028-01-31,2028-01-31\n',
+  )
+  const { vehicle, history } = await recordOf('11 HHH')
+  expect(vehicle.notRequired).toEqual(['transport_card'])
+  expect(history.slice(0, 2).map(({ action }: any) => action)).toEqual([
+    'filed',
+    'required',
+  ])
+})

@@ -1,17 +1,32 @@
 import { createHash, randomUUID } from 'node:crypto'
 
-import { DOCUMENT_KINDS } from '@film-crew/domain/fleet/documents'
-import { OPENING_READING_AT } from '@film-crew/domain/fleet/odometer'
+import { foldCode } from '@film-crew/domain/codes/label-codes'
 import { foldPlate } from '@film-crew/domain/codes/plate'
+import { DOCUMENT_KINDS } from '@film-crew/domain/fleet/documents'
+import { RefusalError } from '@film-crew/domain/refusal'
 import type { DocumentKind } from '@film-crew/domain/fleet/documents'
+import type { OpPayload } from '@film-crew/domain/ops'
 
+import { findRival, loadCodeOwners } from '#/features/codes/code-service.ts'
+import {
+  fleetStatements,
+  listWholeFleet,
+} from '#/features/fleet/bulk-service.ts'
+import { fileDocuments } from '#/features/fleet/document-service.ts'
+import {
+  checkVehicleEntry,
+  openingReading,
+} from '#/features/fleet/identity-service.ts'
+import type {
+  DocumentRow,
+  FleetChange,
+  VehicleRow as VehicleRecord,
+} from '#/features/fleet/bulk-service.ts'
+import type { ActorScope } from '#/lib/company.ts'
 import { differences, hasFields, inSlices } from './import-plan.ts'
-import { saveVehicles, selectFleet, selectOwnCodes } from './import-store.ts'
 import { quoted } from './problems.ts'
 import { identityIn, vehicleColumns } from './vehicle-columns.ts'
-import type { Db } from '#/db/database.ts'
 import type { Importer } from './import-plan.ts'
-import type { StoredDocument, VehicleChange } from './import-store.ts'
 import type { Problems } from './problems.ts'
 import type { VehicleRow } from './vehicle-columns.ts'
 
@@ -25,153 +40,127 @@ function importedDocumentId(...parts: [string, DocumentKind, string]): string {
     .replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5')
 }
 
-function fileDocuments(
+/** The row's expiries that are later than those on record. An old sheet must not undo a renewal. */
+function newDocumentsIn(
   row: VehicleRow,
-  { vehicleId, at }: { vehicleId: string; at: Date },
-  filed: StoredDocument[],
-  change: VehicleChange,
+  vehicleId: string,
+  filed: DocumentRow[],
   notes: string[],
-): void {
-  for (const kind of DOCUMENT_KINDS) {
+): OpPayload<'document.save'>[] {
+  return DOCUMENT_KINDS.flatMap((kind) => {
     const expiresOn = row.values[kind]
-    if (!expiresOn) continue
+    if (!expiresOn) return []
     const id = importedDocumentId(vehicleId, kind, expiresOn)
     const latest = filed
       .filter((document) => document.kind === kind && !document.removedAt)
       .map((document) => document.expiresOn)
       .sort()
       .at(-1)
-    if (latest === expiresOn) continue
+    if (latest === expiresOn) return []
     if ((latest && latest > expiresOn) || filed.some((one) => one.id === id)) {
       notes.push(
         `${row.key}: kept the ${kind} on record (${latest ?? 'removed'}), not the file’s ${expiresOn}. If the file is right, correct it in the app.`,
       )
-      continue
+      return []
     }
-    const blank = { number: '', issuer: '', photoIds: [], removedAt: null }
-    change.documents.push({
-      id,
-      vehicleId,
-      kind,
-      expiresOn,
-      filedAt: at,
-      ...blank,
-    })
-    change.events.push({
-      id: randomUUID(),
-      vehicleId,
-      at,
-      happening: {
-        kind: 'document',
-        documentKind: kind,
-        action: latest ? 'renewed' : 'filed',
-        expiresOn,
-        previousExpiry: latest ?? null,
-      },
-    })
-  }
+    return { id, vehicleId, kind, expiresOn }
+  })
 }
 
-function addVehicle(
+function identityChanges(
+  scope: ActorScope,
   row: VehicleRow,
-  { vehicleId, at }: { vehicleId: string; at: Date },
+  id: string,
+  stored: VehicleRecord | undefined,
   problems: Problems,
-): VehicleChange {
-  const { model = '', type = '', ...identity } = identityIn(row)
-  if (!model) problems.add(row.number, 'model', 'Required for a new vehicle')
-  if (!type) problems.add(row.number, 'type', 'Required for a new vehicle')
-  const km = row.values.odometer_km ?? undefined
-  const plate = { plate: row.key, foldedPlate: foldPlate(row.key) }
-  const added = {
-    ...identity,
-    id: vehicleId,
-    ...plate,
-    model,
-    type,
-    odometerKm: km,
-  }
-  if (km === undefined)
-    return { added, readings: [], documents: [], events: [] }
-  const id = randomUUID()
-  const happening = {
-    kind: 'reading',
-    km,
-    voided: null,
-    opening: true,
-  } as const
-  return {
-    added,
-    readings: [{ id, entryId: id, vehicleId, km, at: OPENING_READING_AT }],
-    documents: [],
-    events: [{ id, vehicleId, at, happening }],
+): FleetChange[] {
+  const given = identityIn(row)
+  const missing = (['model', 'type'] as const).filter(
+    (name) => !stored && !given[name],
+  )
+  for (const name of missing)
+    problems.add(row.number, name, 'Required for a new vehicle')
+  if (missing.length > 0) return []
+  try {
+    const plate = stored?.plate ?? row.key
+    const { odometerKm: _km, ...details } = checkVehicleEntry(
+      { ...given, id, plate },
+      stored,
+    )
+    const km = row.values.odometer_km
+    if (!stored)
+      return [
+        { added: details },
+        ...(km == null ? [] : [openingReading(scope, id, km)]),
+      ]
+    const fields = differences(stored, details)
+    return hasFields(fields) ? [{ changed: { ...fields, id } }] : []
+  } catch (error) {
+    if (!(error instanceof RefusalError)) throw error
+    problems.add(row.number, null, error.message)
+    return []
   }
 }
 
-async function checkCodes(
-  db: Db,
+/** Returns a check that a row's code is on no other record, stored or earlier in the file. */
+async function loadCodeCheck(
+  scope: ActorScope,
   rows: VehicleRow[],
-  idOf: (row: VehicleRow) => string | undefined,
   problems: Problems,
-): Promise<void> {
+): Promise<(row: VehicleRow, id: string, stored?: VehicleRecord) => void> {
   const codes = rows.flatMap(({ values }) => values.code ?? [])
-  const taken = await selectOwnCodes(db, { codes })
+  const owners = await loadCodeOwners(scope, { codes })
   const firstRowOf = new Map<string, number>()
-  for (const row of rows) {
-    const { code } = row.values
-    if (!code) continue
-    const [owner, twin] = [taken.get(code), firstRowOf.get(code)]
-    if (owner && owner.targetId !== idOf(row))
+  return ({ number, values: { code } }, targetId, stored) => {
+    if (!code || code === stored?.code) return
+    const owner = findRival(owners, { targetType: 'vehicle', targetId }, code)
+    const twin = firstRowOf.get(foldCode(code))
+    if (owner)
       problems.add(
-        row.number,
+        number,
         'code',
         `${quoted(code)} is already on another record (${owner.targetType})`,
       )
     else if (twin)
-      problems.add(row.number, 'code', `${quoted(code)} is also in row ${twin}`)
-    else firstRowOf.set(code, row.number)
+      problems.add(number, 'code', `${quoted(code)} is also in row ${twin}`)
+    else firstRowOf.set(foldCode(code), number)
   }
 }
 
 export const vehicleImporter: Importer<typeof vehicleColumns> = {
-  noun: ['vehicle', 'vehicles'],
   layout: { columns: vehicleColumns, key: 'plate', identify: foldPlate },
-  plan: async ({ db, now }, { rows, problems }) => {
-    const { vehicles, documents } = await selectFleet(db)
-    const byPlate = new Map(vehicles.map((one) => [one.foldedPlate, one]))
-    const documentsOf = new Map<string, StoredDocument[]>(
-      vehicles.map(({ id }) => [id, []]),
+  plan: async (scope, { rows, problems }) => {
+    const fleet = new Map(
+      (await listWholeFleet(scope)).map((one) => [
+        one.vehicle.foldedPlate,
+        one,
+      ]),
     )
-    for (const one of documents) documentsOf.get(one.vehicleId)?.push(one)
-    const storedFor = (row: VehicleRow) => byPlate.get(foldPlate(row.key))
-    await checkCodes(db, rows, (row) => storedFor(row)?.id, problems)
-
-    const changes: VehicleChange[] = []
+    const checkCode = await loadCodeCheck(scope, rows, problems)
+    const changesOfRows: FleetChange[][] = []
     const notes: string[] = []
     for (const row of rows) {
-      const stored = storedFor(row)
-      const vehicleId = stored?.id ?? randomUUID()
-      const entry = { vehicleId, at: now }
-      const change: VehicleChange = stored
-        ? { readings: [], documents: [], events: [] }
-        : addVehicle(row, entry, problems)
-      fileDocuments(row, entry, documentsOf.get(vehicleId) ?? [], change, notes)
-      if (stored) {
-        // A document that is filed is required again.
-        const notRequired = stored.notRequired.filter(
-          (kind) => !change.documents.some((one) => one.kind === kind),
-        )
-        const fields = differences(stored, { ...identityIn(row), notRequired })
-        if (!hasFields(fields) && change.documents.length === 0) continue
-        change.changed = { ...fields, id: vehicleId }
-      }
-      changes.push(change)
+      const { vehicle: stored, documents = [] } =
+        fleet.get(foldPlate(row.key)) ?? {}
+      const vehicle = stored ?? { id: randomUUID(), notRequired: [] }
+      checkCode(row, vehicle.id, stored)
+      const changes = identityChanges(scope, row, vehicle.id, stored, problems)
+      const entries = newDocumentsIn(row, vehicle.id, documents, notes)
+      if (entries.length > 0)
+        changes.push(fileDocuments(scope, vehicle, documents, entries))
+      if (changes.length > 0) changesOfRows.push(changes)
     }
-    const added = changes.filter((change) => change.added).length
+    const added = changesOfRows.filter(([first]) => first?.added).length
     return {
       added,
-      changed: changes.length - added,
+      changed: changesOfRows.length - added,
       notes,
-      prepare: () => inSlices(changes, saveVehicles, SLICE_VEHICLES),
+      prepare: () =>
+        inSlices(
+          changesOfRows,
+          (some) => fleetStatements(some.flat()),
+          SLICE_VEHICLES,
+        ),
     }
   },
 }

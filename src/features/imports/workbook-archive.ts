@@ -59,7 +59,7 @@ export async function openArchive(bytes: Buffer): Promise<ReadPart> {
   if (unpacked > UNPACKED_BYTE_LIMIT)
     throw new RefusalError(
       413,
-      'too_large',
+      'workbook_too_large',
       'A workbook can unpack to at most 400 MB. Split it, or save it as CSV.',
     )
   return async (path, listener) => {

@@ -1,10 +1,9 @@
 import { RefusalError } from '@film-crew/domain/refusal'
+import type { Cell } from '@film-crew/domain/imports/columns'
 
 import type { ReadPart } from './workbook-archive.ts'
 
 /** Only a workbook has cells other than text. */
-export type Cell = string | number | boolean | Date
-
 /** What a cell's stored value refers to. */
 export interface CellContext {
   sharedTexts: string[]
@@ -35,7 +34,7 @@ export function createTextKeeper(): KeepText {
     if (byteCount > TEXT_BYTE_LIMIT)
       throw new RefusalError(
         413,
-        'too_large',
+        'too_much_text',
         'The workbook holds too much text. Split it.',
       )
     const unescaped = text.replace(/_x([\dA-Fa-f]{4})_/g, (_, hex: string) =>

@@ -1,9 +1,7 @@
-import { writeFile } from 'node:fs/promises'
-import { join } from 'node:path'
 import { expect, test } from 'vitest'
 
+import { importerFor } from '#/testing/import-file.ts'
 import { serverForFile } from '#/testing/test-server.ts'
-import { IMPORT_READERS } from './import-service.ts'
 import { textCell, textRow, workbookOf } from './testing/workbook-xml.ts'
 import { readWorkbookSheets } from './workbook.ts'
 
@@ -16,11 +14,10 @@ async function cellsOf(rows: string, parts = {}) {
   return cells
 }
 
-async function importItems(rows: string) {
-  const path = join(server.company.dataFolder, 'items.xlsx')
-  await writeFile(path, workbookOf(rows))
-  return (await IMPORT_READERS.items(path, {}))(server.company)
-}
+const importItems = (rows: string) =>
+  importerFor(server, 'items')(Buffer.from(workbookOf(rows)), {
+    name: 'items.xlsx',
+  })
 
 test('texts are read as a spreadsheet shows them', async () => {
   const sharedStrings =

@@ -1,6 +1,7 @@
 import { posix } from 'node:path'
 
 import { RefusalError } from '@film-crew/domain/refusal'
+import type { Cell } from '@film-crew/domain/imports/columns'
 
 import { openArchive } from './workbook-archive.ts'
 import {
@@ -10,7 +11,7 @@ import {
   readSharedTexts,
 } from './workbook-cells.ts'
 import type { ReadPart, XmlListener } from './workbook-archive.ts'
-import type { Cell, CellContext, KeepText } from './workbook-cells.ts'
+import type { CellContext, KeepText } from './workbook-cells.ts'
 
 const MAIN_PART = 'xl/workbook.xml'
 const LAST_COLUMN = 16_384

@@ -1,4 +1,4 @@
-import { invalidInput, noSuch } from '@film-crew/domain/refusal'
+import { RefusalError, noSuch } from '@film-crew/domain/refusal'
 import { LABELLED_TYPES } from '@film-crew/domain/codes/label-codes'
 import type { LabelledType } from '@film-crew/domain/codes/label-codes'
 import type { CodeMatch } from '@film-crew/domain/warehouse/warehouse-contract'
@@ -21,6 +21,22 @@ export async function chooseLabels(
     labels.push(...(await listCaptions(scope, types, targets)))
   }
   if (labels.length === 0)
-    throw invalidInput(`No ${type ?? 'item, device or vehicle'} has a code yet`)
+    throw new RefusalError(
+      400,
+      'nothing_to_label',
+      `No ${type ?? 'item, device or vehicle'} has a code yet`,
+    )
   return labels
+}
+
+export async function drawLabels(
+  labels: CodeMatch[],
+  onProgress?: (done: number) => void,
+): Promise<{ pdf: Buffer; sheets: number }> {
+  // Loaded here, since the PDF and barcode libraries are slow to start.
+  const { LABELS_PER_SHEET, drawLabelSheets } = await import('./label-sheet.ts')
+  return {
+    pdf: await drawLabelSheets(labels, onProgress),
+    sheets: Math.ceil(labels.length / LABELS_PER_SHEET),
+  }
 }

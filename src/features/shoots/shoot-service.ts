@@ -18,6 +18,9 @@ import {
   upsertShoot,
 } from './shoot-store.ts'
 
+export { shootStatements } from './shoot-store.ts'
+export type { ShootChange } from './shoot-store.ts'
+
 const shootDetailsSchema = z.object({
   name: nameField,
   standardDayHours: standardDayField.optional(),

@@ -3,11 +3,25 @@ import { asc, eq } from 'drizzle-orm'
 import { foldText } from '@film-crew/domain/text'
 import type { Shoot, Subproject } from '@film-crew/domain/shoots/shoot-contract'
 
+import { bulkInsert, bulkUpdate } from '#/db/bulk-write.ts'
 import { onlyRow } from '#/db/database.ts'
 import { shoot, subproject } from '#/db/schema/shoots.ts'
+import type { BulkStatement, Changes } from '#/db/bulk-write.ts'
 import type { Db } from '#/db/database.ts'
 
 export type ShootDetails = Pick<Shoot, 'name'> & Partial<Omit<Shoot, 'id'>>
+
+export interface ShootChange {
+  added?: ShootDetails & { id: string }
+  changed?: Changes<Shoot>
+  subprojects: Omit<Subproject, 'id'>[]
+}
+
+function withFoldedName<TRow extends { name: string }>(
+  row: TRow,
+): TRow & { foldedName: string } {
+  return { ...row, foldedName: foldText(row.name) }
+}
 
 const shootColumns = {
   id: shoot.id,
@@ -43,7 +57,7 @@ export async function upsertShoot(
   return onlyRow(
     await db
       .insert(shoot)
-      .values({ ...details, foldedName: foldText(details.name) })
+      .values(withFoldedName(details))
       .onConflictDoUpdate({ target: shoot.foldedName, set: details })
       .returning(shootColumns),
   )
@@ -72,8 +86,18 @@ export async function insertSubprojects(
   if (names.length === 0) return
   await db
     .insert(subproject)
-    .values(
-      names.map((name) => ({ shootId, name, foldedName: foldText(name) })),
-    )
+    .values(names.map((name) => withFoldedName({ shootId, name })))
     .onConflictDoNothing()
+}
+
+/** A changed name must fold as the stored one does. */
+export function shootStatements(changes: ShootChange[]): BulkStatement[] {
+  const added = changes.flatMap((change) => change.added ?? [])
+  const changed = changes.flatMap((change) => change.changed ?? [])
+  const subprojects = changes.flatMap((change) => change.subprojects)
+  return [
+    ...bulkInsert(shoot, added.map(withFoldedName)),
+    ...bulkUpdate(shoot, changed),
+    ...bulkInsert(subproject, subprojects.map(withFoldedName)),
+  ]
 }

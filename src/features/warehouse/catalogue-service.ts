@@ -1,8 +1,9 @@
 import type { Category } from '@film-crew/domain/warehouse/item-schemas'
 
+import { runStatements } from '#/db/bulk-write.ts'
 import type { Scope } from '#/lib/company.ts'
 import {
-  replaceEdition,
+  newEditionStatements,
   selectCategories,
   upsertCategory,
 } from './catalogue-store.ts'
@@ -23,5 +24,5 @@ export async function ensureCategory(
 
 /** Call it in the transaction that adds items, or changes their names, codes, serials or categories. */
 export function markCatalogueChanged({ db }: Scope): Promise<void> {
-  return replaceEdition(db)
+  return runStatements(db, newEditionStatements())
 }

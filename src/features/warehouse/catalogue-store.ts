@@ -1,10 +1,11 @@
-import { asc, gt, sql } from 'drizzle-orm'
+import { asc, gt } from 'drizzle-orm'
 
 import { foldText } from '@film-crew/domain/text'
 import type { Category, Item } from '@film-crew/domain/warehouse/item-schemas'
 
 import { onlyRow } from '#/db/database.ts'
 import { catalogue, category, item } from '#/db/schema/warehouse.ts'
+import type { BulkStatement } from '#/db/bulk-write.ts'
 import type { Db } from '#/db/database.ts'
 
 export type Listing = Pick<
@@ -46,14 +47,11 @@ export async function selectEdition(db: Db): Promise<string | undefined> {
   return found?.edition
 }
 
-export async function replaceEdition(db: Db): Promise<void> {
-  await db
-    .insert(catalogue)
-    .values({})
-    .onConflictDoUpdate({
-      target: catalogue.only,
-      set: { edition: sql`gen_random_uuid()` },
-    })
+/** A new edition tells each server that its copy for search is old. */
+export function newEditionStatements(): BulkStatement[] {
+  const text = `insert into catalogue ("only") values ($1)
+    on conflict ("only") do update set edition = gen_random_uuid()`
+  return [{ text, rows: 'true' }]
 }
 
 export function selectListings(

@@ -1,35 +1,40 @@
 import { isValid } from 'date-fns/isValid'
 import type { z } from 'zod'
 
-import { RefusalError } from '@film-crew/domain/refusal'
-import { foldText } from '@film-crew/domain/text'
+import { RefusalError } from '../refusal.ts'
+import { foldText } from '../text.ts'
 import {
   isAmbiguousNumber,
   readTypedDecimal,
   readTypedWhole,
-} from '@film-crew/domain/typed-number'
-import type { DecimalMark } from '@film-crew/domain/typed-number'
+} from '../typed-number.ts'
+import type { DecimalMark } from '../typed-number.ts'
 
 import { dateReadings } from './typed-date.ts'
-import type { Cell } from './table-file.ts'
+import type { ProblemCode } from './import-schemas.ts'
 import type { DateOrder } from './typed-date.ts'
 
+export type Cell = string | number | boolean | Date
+
 /** How one file writes what could be read two ways. */
-export interface Habits {
+export interface Notation {
   dateOrder?: DateOrder
   decimalMark?: DecimalMark
 }
 
 /** Why a cell can't be read. Returned and not thrown, since a file may have 200,000 of them. */
 export class BadCell {
-  constructor(readonly cause: string) {}
+  constructor(
+    readonly cause: string,
+    readonly code?: ProblemCode,
+  ) {}
 }
 
 export interface Column<TValue> {
   /** Is given no empty cell. */
-  read: (cell: Cell, habits: Habits) => TValue | BadCell
-  /** What the cell gives away of the file's habits. */
-  reveals?: (text: string) => Habits | undefined
+  read: (cell: Cell, notation: Notation) => TValue | BadCell
+  /** What the cell gives away of the file's notation. */
+  reveals?: (text: string) => Notation | undefined
   /** Other headers that mean this column. */
   aliases?: string[]
   /** Its cells are never quoted in a message. */
@@ -78,7 +83,7 @@ export function textColumn(field: z.ZodType<string>): Column<string> {
 export function codeColumn(field: z.ZodType<string>): Column<string> {
   const line = lineColumn(field)
   return {
-    read: (cell, habits) => {
+    read: (cell, notation) => {
       const mangled =
         typeof cell === 'string'
           ? /^\s*\d([.,]\d+)?E\+\d\d\s*$/i.test(cell)
@@ -88,7 +93,7 @@ export function codeColumn(field: z.ZodType<string>): Column<string> {
           'The spreadsheet has turned this into a date or a rounded number. Format the column as text and type it again',
         )
       // ="00123" is how exports keep a spreadsheet from dropping zeros.
-      return line.read(cellText(cell).replace(/^="(.*)"$/, '$1'), habits)
+      return line.read(cellText(cell).replace(/^="(.*)"$/, '$1'), notation)
     },
   }
 }
@@ -99,11 +104,11 @@ export function listColumn(
 ): Column<string[]> {
   const line = lineColumn(field)
   return {
-    read: (cell, habits) => {
+    read: (cell, notation) => {
       const parts = cellText(cell)
         .split(separator)
         .filter((part) => part.trim() !== '')
-        .map((part) => line.read(part, habits))
+        .map((part) => line.read(part, notation))
       return (
         parts.find((part) => part instanceof BadCell) ?? (parts as string[])
       )
@@ -186,7 +191,8 @@ export function decimalColumn(
       const text = withoutUnit(cell, unit)
       if (!decimalMark && isAmbiguousNumber(text))
         return new BadCell(
-          'The mark could part decimals or thousands. Add --decimal-mark point or --decimal-mark comma',
+          'The mark could part decimals or thousands',
+          'ambiguous_number',
         )
       const number = readTypedDecimal(text, decimalMark)
       return number === null ? notANumber(unit) : checked(field, number)
@@ -217,7 +223,7 @@ export function hoursColumn(field: z.ZodType<number>): Column<number> {
   const decimal = decimalColumn(field, unit)
   return {
     ...decimal,
-    read: (cell, habits) => {
+    read: (cell, notation) => {
       if (cell instanceof Date) {
         const days = (cell.getTime() - SPREADSHEET_EPOCH) / DAY_MS
         return checked(field, Math.round(days * 24 * 60) / 60)
@@ -230,7 +236,7 @@ export function hoursColumn(field: z.ZodType<number>): Column<number> {
       const clock = /^(\d\d?)[:h]([0-5]\d)(:00)?$/.exec(withoutUnit(cell, unit))
       return clock
         ? checked(field, Number(clock[1]) + Number(clock[2]) / 60)
-        : decimal.read(cell, habits)
+        : decimal.read(cell, notation)
     },
   }
 }
@@ -250,12 +256,13 @@ export const dateColumn: Column<string> = {
     if (dateOrder)
       return (
         readings[dateOrder] ??
-        new BadCell(`Is not a date under --date-order ${dateOrder}`)
+        new BadCell(
+          `Is not a date with the ${dateOrder === 'dmy' ? 'day' : 'month'} first`,
+          'wrong_date_order',
+        )
       )
     return dmy && mdy && dmy !== mdy
-      ? new BadCell(
-          'Day and month cannot be told apart. Add --date-order dmy or --date-order mdy',
-        )
+      ? new BadCell('Day and month cannot be told apart', 'ambiguous_date')
       : (dmy ?? mdy ?? '')
   },
 }

@@ -1,5 +1,5 @@
-import { dateField } from '@film-crew/domain/fields'
-import { foldText } from '@film-crew/domain/text'
+import { dateField } from '../fields.ts'
+import { foldText } from '../text.ts'
 
 export type DateOrder = 'dmy' | 'mdy'
 

@@ -2,8 +2,8 @@ import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { z } from 'zod'
 
-import { formatDate } from '@film-crew/domain/calendar'
-import { dateField, nameField } from '@film-crew/domain/fields'
+import { formatDate } from '../calendar.ts'
+import { dateField, nameField } from '../fields.ts'
 
 import {
   BadCell,
@@ -15,7 +15,7 @@ import {
   wholeColumn,
   yesNoColumn,
 } from './columns.ts'
-import type { Cell } from './table-file.ts'
+import type { Cell } from './columns.ts'
 
 const SEEDED = { seed: 20270331, numRuns: 2000 }
 const kilos = decimalColumn(z.number(), 'kg')

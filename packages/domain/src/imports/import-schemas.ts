@@ -1,0 +1,46 @@
+import { z } from 'zod'
+
+export const IMPORT_KINDS = ['people', 'shoots', 'vehicles', 'items'] as const
+export type ImportKind = (typeof IMPORT_KINDS)[number]
+
+export const IMPORT_NOUNS: Record<ImportKind, [one: string, many: string]> = {
+  people: ['person', 'people'],
+  shoots: ['shoot', 'shoots'],
+  vehicles: ['vehicle', 'vehicles'],
+  items: ['item', 'items'],
+}
+
+export const IMPORT_BYTE_LIMIT = 50 * 1024 * 1024
+
+/** What would settle a problem without changing the file. */
+export const PROBLEM_CODES = [
+  'ambiguous_date',
+  'wrong_date_order',
+  'ambiguous_number',
+] as const
+export type ProblemCode = (typeof PROBLEM_CODES)[number]
+
+export const problemSchema = z.object({
+  /** As a spreadsheet numbers it. */
+  row: z.int(),
+  column: z.string().nullable(),
+  message: z.string(),
+  code: z.enum(PROBLEM_CODES).optional(),
+})
+export type Problem = z.infer<typeof problemSchema>
+
+/** What a file would change, and what stands in its way. */
+export const importCheckSchema = z.object({
+  added: z.int(),
+  changed: z.int(),
+  unchanged: z.int(),
+  problemCount: z.int(),
+  /** The first thousand, by row. */
+  problems: z.array(problemSchema),
+  /** What the file says and the import leaves as it is. */
+  notes: z.array(z.string()),
+  /** Headers that are none of our columns. */
+  specHeaders: z.array(z.string()),
+  unreadHeaders: z.array(z.string()),
+})
+export type ImportCheck = z.infer<typeof importCheckSchema>
