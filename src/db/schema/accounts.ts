@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm'
 import {
+  bigint,
   boolean,
   check,
   index,
@@ -7,6 +8,7 @@ import {
   pgTable,
   primaryKey,
   text,
+  unique,
   uuid,
 } from 'drizzle-orm/pg-core'
 
@@ -31,11 +33,13 @@ export const person = pgTable(
     permissions: text().array().$type<Permission[]>().notNull().default([]),
     biometricOffered: boolean().notNull().default(false),
     disabled: boolean().notNull().default(false),
+    department: text(),
+    payrollNumber: text(),
   },
   (table) => [
     check(
       'person_known_permissions',
-      sql`${table.permissions} <@ array['hours', 'warehouse', 'fleet', 'tech']`,
+      sql`${table.permissions} <@ array['hours', 'warehouse', 'fleet', 'tech', 'office']`,
     ),
   ],
 )
@@ -89,4 +93,30 @@ export const passwordAttempt = pgTable(
     lastAt: instant().notNull(),
   },
   (table) => [primaryKey({ columns: [table.address, table.email] })],
+)
+
+/** A person's one live link. The row without a person is for the company's first office account. */
+export const invitation = pgTable(
+  'invitation',
+  {
+    /** Of the token, so that a copy of the database holds no link. */
+    digest: text().primaryKey(),
+    userId: uuid().references(() => person.id),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [unique().on(table.userId).nullsNotDistinct()],
+)
+
+/** What was done to a person, a shoot or the company. */
+export const officeAction = pgTable(
+  'office_action',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedByDefaultAsIdentity(),
+    recordId: uuid().notNull(),
+    text: text().notNull(),
+    /** Null for a command on the server. */
+    userId: uuid().references(() => person.id),
+    at: instant().notNull(),
+  },
+  (table) => [index().on(table.recordId)],
 )

@@ -20,6 +20,7 @@ import {
 import type { Company, UserScope } from '#/lib/company.ts'
 import type { Api } from '#/lib/http.ts'
 import type { OpHandlers } from '#/lib/op-handlers.ts'
+import { readCompany } from './company-service.ts'
 import { listPeople, noteBiometricOffer } from './person-service.ts'
 import { endSession, userOfToken } from './session-service.ts'
 import { changeOwnPassword, signIn } from './sign-in-service.ts'
@@ -118,6 +119,10 @@ export function addAccountRoutes(
   )
 
   serveRead(api, 'me', async ({ user, restoredAt }) => ({ user, restoredAt }))
+  serveRead(api, 'company', async (scope) => ({
+    ...(await readCompany(scope)),
+    ...(!scope.user.permissions.includes('office') && { taxNumber: null }),
+  }))
   serveRead(api, 'people', async (scope) => ({
     people: (await listPeople(scope))
       .filter(({ disabled }) => !disabled)

@@ -119,7 +119,9 @@ export async function addPerson(
 export function changePerson(
   { db }: Scope,
   id: string,
-  changes: Partial<Pick<Person, 'name' | 'permissions'>>,
+  changes: Partial<
+    Pick<Person, 'name' | 'permissions' | 'department' | 'payrollNumber'>
+  >,
 ): Promise<void> {
   return updatePerson(db, id, changes)
 }

@@ -15,6 +15,8 @@ export interface Person {
   permissions: Permission[]
   biometricOffered: boolean
   disabled: boolean
+  department: string | null
+  payrollNumber: string | null
 }
 
 export interface NewPerson extends Pick<
@@ -37,7 +39,12 @@ export const userColumns = {
   permissions: person.permissions,
   biometricOffered: person.biometricOffered,
 }
-const personColumns = { ...userColumns, disabled: person.disabled }
+const personColumns = {
+  ...userColumns,
+  disabled: person.disabled,
+  department: person.department,
+  payrollNumber: person.payrollNumber,
+}
 
 export function selectPeople(db: Db): Promise<Person[]> {
   return db.select(personColumns).from(person).orderBy(asc(person.name))

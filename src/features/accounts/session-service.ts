@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto'
 
+import { userSchema } from '@film-crew/domain/accounts/account-contract'
 import { RefusalError } from '@film-crew/domain/refusal'
 import type {
   SignedIn,
@@ -43,8 +44,8 @@ export async function userOfToken(
 /** Signs a person in. Check their proof in the same transaction, after `lockPerson`, so that it can't lapse in between. */
 export function startSession(scope: Scope, userId: string): Promise<SignedIn> {
   return inTransaction(scope, async ({ db, now }) => {
-    const { disabled, ...user } = await lockPerson(db, userId)
-    if (disabled)
+    const person = await lockPerson(db, userId)
+    if (person.disabled)
       throw new RefusalError(
         401,
         'account_disabled',
@@ -52,7 +53,7 @@ export function startSession(scope: Scope, userId: string): Promise<SignedIn> {
       )
     const token = randomBytes(32).toString('base64url')
     await insertSession(db, userId, digestOf(token), expiryFrom(now))
-    return { token, user }
+    return { token, user: userSchema.parse(person) }
   })
 }
 

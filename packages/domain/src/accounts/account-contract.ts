@@ -50,7 +50,22 @@ export const healthSchema = z.object({
   installationId: z.string(),
 })
 
+export const companySchema = z.object({
+  name: z.string().nullable(),
+  /** Only the office is told. */
+  taxNumber: z.string().nullable(),
+  timeZone: z.string(),
+})
+export type CompanyDetails = z.infer<typeof companySchema>
+
 export const accountReads = {
+  company: {
+    path: '/company',
+    summary: 'The company’s name and time zone; for the office, its tax number',
+    access: 'signed-in',
+    input: z.object({}),
+    reply: companySchema,
+  },
   me: {
     path: '/me',
     summary: 'The signed-in person, with their present permissions',

@@ -1,0 +1,5 @@
+export const ROUTES = {
+  'GET /company': 'signed-in',
+}
+
+export const OP_TYPES = {}
