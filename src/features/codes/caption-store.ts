@@ -1,4 +1,4 @@
-import { and, asc, inArray, isNotNull, isNull, sql } from 'drizzle-orm'
+import { and, asc, gt, inArray, isNotNull, isNull, sql } from 'drizzle-orm'
 
 import type { LabelledType } from '@film-crew/domain/codes/label-codes'
 import type { CodeMatch } from '@film-crew/domain/warehouse/warehouse-contract'
@@ -6,6 +6,8 @@ import type { CodeMatch } from '@film-crew/domain/warehouse/warehouse-contract'
 import { vehicle } from '#/db/schema/fleet.ts'
 import { device, item } from '#/db/schema/warehouse.ts'
 import type { Db } from '#/db/database.ts'
+
+const PAGE_ROWS = 2000
 
 const SOURCES = {
   item: { table: item, name: sql<string>`${item.name}`, inUse: undefined },
@@ -28,10 +30,22 @@ export async function selectCaptions(
   ids?: string[],
 ): Promise<CodeMatch[]> {
   const { table, name, inUse } = SOURCES[targetType]
-  const rows = await db
-    .select({ targetId: table.id, name, code: sql<string>`${table.code}` })
-    .from(table)
-    .where(ids ? inArray(table.id, ids) : inUse)
-    .orderBy(asc(table.code))
-  return rows.map((row) => ({ targetType, ...row }))
+  const captions: CodeMatch[] = []
+  // In pages, between which the phones get their turn.
+  for (;;) {
+    const after = captions.at(-1)?.code
+    const page = await db
+      .select({ targetId: table.id, name, code: sql<string>`${table.code}` })
+      .from(table)
+      .where(
+        and(
+          ids ? inArray(table.id, ids) : inUse,
+          after === undefined ? undefined : gt(table.code, after),
+        ),
+      )
+      .orderBy(asc(table.code))
+      .limit(PAGE_ROWS)
+    captions.push(...page.map((row) => ({ targetType, ...row })))
+    if (page.length < PAGE_ROWS) return captions
+  }
 }
