@@ -1,0 +1,33 @@
+import { z } from 'zod'
+
+import { dateField, idField } from '../fields.ts'
+
+/** `totals` is a CSV with a row a person. It is a file of its own, so that the rows of `csv` can be summed. */
+export const EXPORT_FORMATS = ['xlsx', 'csv', 'pdf', 'totals'] as const
+export type ExportFormat = (typeof EXPORT_FORMATS)[number]
+
+export const EXPORT_FILES = {
+  xlsx: {
+    extension: 'xlsx',
+    mimeType:
+      'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  },
+  csv: { extension: 'csv', mimeType: 'text/csv' },
+  pdf: { extension: 'pdf', mimeType: 'application/pdf' },
+  totals: { extension: 'csv', mimeType: 'text/csv' },
+} satisfies Record<ExportFormat, { extension: string; mimeType: string }>
+
+/** A closed period, or both dates. */
+export const exportFilterSchema = z.object({
+  periodId: idField.optional(),
+  from: dateField.optional(),
+  to: dateField.optional(),
+  shootId: idField.optional(),
+  userId: idField.optional(),
+})
+export type ExportFilter = z.infer<typeof exportFilterSchema>
+
+export const exportQuerySchema = exportFilterSchema.extend({
+  format: z.enum(EXPORT_FORMATS).default('csv'),
+})
+export type ExportQuery = z.infer<typeof exportQuerySchema>
