@@ -1,6 +1,25 @@
+import { serveRead } from '#/lib/http.ts'
 import type { Api } from '#/lib/http.ts'
 import type { OpHandlers } from '#/lib/op-handlers.ts'
+import {
+  cancelCall,
+  declineCall,
+  lockCall,
+  requireCall,
+  saveCall,
+} from './call-service.ts'
+import { readMissingDays, readOwnCalls } from './missing-service.ts'
 
-export const callOpHandlers = {} satisfies Partial<OpHandlers>
+export const callOpHandlers = {
+  'call.save': { lock: lockCall, apply: saveCall },
+  'call.cancel': { lock: lockCall, apply: cancelCall },
+  'call.decline': declineCall,
+} satisfies Partial<OpHandlers>
 
-export function addCallRoutes(_api: Api): void {}
+export function addCallRoutes(api: Api): void {
+  serveRead(api, 'myCalls', readOwnCalls)
+  serveRead(api, 'call', async (scope, { id }) => ({
+    call: await requireCall(scope, id),
+  }))
+  serveRead(api, 'missingDays', readMissingDays)
+}

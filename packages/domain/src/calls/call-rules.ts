@@ -1,0 +1,100 @@
+import { formatDay } from '../calendar.ts'
+import { formatShift } from '../hours/figures.ts'
+import {
+  datesOpenTo,
+  findShiftProblem,
+  settleShift,
+} from '../hours/shift-rules.ts'
+import { DAY_MINUTES, clockOfStamp, laterBy } from '../hours/stamp.ts'
+import { counted } from '../text.ts'
+import type { RecordKind, Values } from '../corrections.ts'
+import type { ShiftProblem } from '../hours/shift-rules.ts'
+
+export interface CallTimes {
+  startAt: string
+  /** The wrap, which is often not known beforehand. */
+  endAt: string | null
+  mealMinutes: number | null
+}
+
+type EnteredTimes = Pick<CallTimes, 'startAt'> & Partial<CallTimes>
+
+/** As for a day: no seconds, and a wrap before the start falls on the next day. */
+export function settleCall({
+  startAt,
+  endAt,
+  mealMinutes = null,
+}: EnteredTimes): CallTimes {
+  const shift = settleShift({
+    startAt,
+    endAt: endAt ?? startAt,
+    mealMinutes: 0,
+  })
+  return {
+    startAt: shift.startAt,
+    endAt: endAt ? shift.endAt : null,
+    mealMinutes,
+  }
+}
+
+export function callOverAt({ startAt, endAt }: CallTimes): string {
+  return endAt ?? laterBy(startAt, DAY_MINUTES)
+}
+
+/** A call must be one that its crew can log as a day. */
+export function findCallProblem(
+  call: CallTimes & { date: string },
+): ShiftProblem | null {
+  const { date, startAt, mealMinutes } = call
+  if (!datesOpenTo(startAt).includes(date)) {
+    return {
+      code: 'date_not_of_start',
+      field: 'start',
+      message:
+        'The date must be the start’s date, or the day before for a start before 06:00',
+    }
+  }
+  return findShiftProblem(
+    { startAt, endAt: callOverAt(call), mealMinutes: mealMinutes ?? 0 },
+    new Date(startAt),
+  )
+}
+
+/** "08:00–20:30", or "08:00" while there is no wrap. */
+export function formatCallTimes({ startAt, endAt }: EnteredTimes): string {
+  return endAt ? formatShift({ startAt, endAt }) : clockOfStamp(startAt)
+}
+
+export function formatCall(call: EnteredTimes & { date: string }): string {
+  return `${formatDay(call.date)}, ${formatCallTimes(call)}`
+}
+
+export const CALL_RECORD: RecordKind = {
+  name: 'call',
+  isRemoved: ({ cancelledAt }: Values) => Boolean(cancelledAt),
+  groups: [
+    {
+      label: 'Times',
+      fields: ['date', 'startAt', 'endAt'],
+      format: formatCall,
+    },
+    {
+      label: 'Meal',
+      fields: ['mealMinutes'],
+      format: ({ mealMinutes }: CallTimes) =>
+        mealMinutes === null ? '' : `${mealMinutes} min`,
+    },
+    {
+      label: 'Shoot',
+      fields: ['shootId'],
+      format: ({ shootName, about }: Values) =>
+        String(shootName ?? about ?? ''),
+    },
+    {
+      label: 'Crew',
+      fields: ['userIds'],
+      format: ({ userIds }: { userIds: string[] }) =>
+        counted(userIds.length, 'person', 'people'),
+    },
+  ],
+}

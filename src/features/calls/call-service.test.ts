@@ -1,0 +1,145 @@
+import { randomUUID } from 'node:crypto'
+import { beforeEach, expect, test } from 'vitest'
+
+import { serverForFile } from '#/testing/test-server.ts'
+import type { TestPerson } from '#/testing/test-server.ts'
+
+const server = serverForFile()
+let office: TestPerson
+let ana: TestPerson
+let ben: TestPerson
+let shootId: string
+
+const at = (date: string, clock: string) => `${date}T${clock}:00+01:00`
+const MONDAY = '2027-01-04'
+const TUESDAY = '2027-01-05'
+
+beforeEach(async () => {
+  server.setClock(at(TUESDAY, '12:00'))
+  office = await server.addUser(['office'], 'Olga')
+  ana = await server.addUser(['hours'], 'Ana')
+  ben = await server.addUser(['hours'], 'Ben')
+  shootId = (await server.addShoot()).id
+})
+
+const callOn = (date: string, more = {}) => ({
+  id: randomUUID(),
+  shootId,
+  date,
+  startAt: at(date, '08:00'),
+  endAt: at(date, '19:00'),
+  mealMinutes: 60,
+  userIds: [ana.id, ben.id],
+  ...more,
+})
+
+async function save(call: any) {
+  expect((await office.op('call.save', call)).body).not.toHaveProperty('code')
+  return (await office.get(`/office/calls/${call.id}`)).body.call
+}
+
+const statesOf = async (person: TestPerson) =>
+  (await person.get('/calls')).body.calls.map(({ state }: any) => state)
+
+const missing = async (query = '') =>
+  (await office.get(`/office/missing-days${query}`)).body.missing
+    .filter(({ call }: any) => call.shootId === shootId)
+    .map(({ userName, date }: any) => `${userName} ${date}`)
+
+test('a day is missing from its wrap, or else from 24 hours after its start', async () => {
+  await save(callOn(TUESDAY, { userIds: [ana.id] }))
+  await save(callOn(TUESDAY, { userIds: [ben.id], endAt: null }))
+  expect(await missing()).toEqual([])
+  expect(await statesOf(ana)).toEqual(['open'])
+  server.setClock(at(TUESDAY, '19:00'))
+  expect(await missing()).toEqual([`Ana ${TUESDAY}`])
+  server.setClock(at('2027-01-06', '07:59'))
+  expect(await statesOf(ben)).toEqual(['open'])
+  server.setClock(at('2027-01-06', '08:00'))
+  expect(await statesOf(ben)).toEqual(['missing'])
+  expect(await missing(`?to=${MONDAY}`)).toEqual([])
+})
+
+test('only a live day of that date and shoot, or a decline, answers a call', async () => {
+  const call = await save(callOn(MONDAY))
+  const day = { ...callOn(MONDAY), shootId: (await server.addShoot()).id }
+  await ana.op('workday.save', day)
+  expect(await missing()).toEqual([`Ana ${MONDAY}`, `Ben ${MONDAY}`])
+  await ana.op('workday.save', { ...day, shootId })
+  await ben.op('call.decline', { id: call.id })
+  expect(await missing()).toEqual([])
+  expect([await statesOf(ana), await statesOf(ben)]).toEqual([
+    ['logged'],
+    ['declined'],
+  ])
+  await ana.op('workday.delete', { id: day.id })
+  expect(await missing()).toEqual([`Ana ${MONDAY}`])
+})
+
+test('crew see nothing of the others, and decline only their own call', async () => {
+  const call = await save(callOn(MONDAY))
+  const reply = JSON.stringify((await ana.get('/calls')).body)
+  expect(reply).toContain(call.shootName)
+  expect(reply).not.toMatch(new RegExp(`${ben.id}|Ben`))
+  const stranger = await server.addUser(['hours'])
+  expect(await statesOf(stranger)).toEqual([])
+  expect((await stranger.op('call.decline', { id: call.id })).status).toBe(404)
+})
+
+test('a decline outlives a change of times, but not a move to another date', async () => {
+  const call = await save(callOn(MONDAY))
+  await ana.op('call.decline', { id: call.id, date: MONDAY })
+  await save({ ...call, startAt: at(MONDAY, '09:00') })
+  expect(await statesOf(ana)).toEqual(['declined'])
+  await save(callOn('2027-01-03', { id: call.id }))
+  await ben.op('call.decline', { id: call.id, date: MONDAY })
+  expect(await missing()).toEqual(['Ana 2027-01-03', 'Ben 2027-01-03'])
+})
+
+test('two coordinators’ changes merge, unless they change the same thing', async () => {
+  const base = await save(callOn(MONDAY))
+  await save({ ...base, base, userIds: [ana.id] })
+  const late = { ...base, base, userIds: [...base.userIds].reverse() }
+  expect(await save({ ...late, endAt: at(MONDAY, '21:00') })).toMatchObject({
+    userIds: [ana.id],
+    endAt: at(MONDAY, '21:00'),
+  })
+  for (const type of ['call.save', 'call.cancel']) {
+    const { body } = await office.op(type, { ...late, endAt: null })
+    expect(body.code).toBe('changed_meanwhile')
+  }
+})
+
+test('a cancelled call is gone for its crew, and a late change does not bring it back', async () => {
+  const call = await save(callOn(MONDAY))
+  await office.op('call.cancel', { id: call.id, base: call })
+  expect([await statesOf(ana), await missing()]).toEqual([[], []])
+  expect((await office.op('call.save', call)).body.code).toBe('call_cancelled')
+  await save(callOn(MONDAY))
+})
+
+test('of two calls for one person, date and shoot, one is refused', async () => {
+  const replies = await Promise.all(
+    [1, 2].map(() => office.op('call.save', callOn(MONDAY))),
+  )
+  expect(replies.map(({ body }) => body.code).sort()).toEqual([
+    'already_called',
+    undefined,
+  ])
+})
+
+test('a call must be one that can be logged', async () => {
+  const night = await save(callOn(MONDAY, { endAt: at(MONDAY, '02:00') }))
+  expect(night.endAt).toBe(at(TUESDAY, '02:00'))
+  for (const [more, code] of [
+    [{ date: MONDAY }, 'date_not_of_start'],
+    [{ endAt: at('2027-01-06', '09:00') }, 'shift_too_long'],
+    [{ endAt: at(TUESDAY, '08:30') }, 'meal_too_long'],
+    [{ userIds: [] }, 'invalid_input'],
+    [{ userIds: [randomUUID()] }, 'not_found'],
+    [{ shootId: randomUUID() }, 'not_found'],
+  ] as const)
+    expect(
+      (await office.op('call.save', callOn(TUESDAY, more))).body.code,
+    ).toBe(code)
+})

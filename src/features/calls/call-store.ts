@@ -1,0 +1,169 @@
+import { and, eq, ne, sql } from 'drizzle-orm'
+import type { SQL } from 'drizzle-orm'
+
+import { offsetOf, stampAt } from '@film-crew/domain/hours/stamp'
+import type { Call, CallFacts } from '@film-crew/domain/calls/call-contract'
+
+import { person } from '#/db/schema/accounts.ts'
+import { call, calledPerson, isLiveCall } from '#/db/schema/calls.ts'
+import { shoot } from '#/db/schema/shoots.ts'
+import type { Db } from '#/db/database.ts'
+
+export type EnteredCall = Omit<
+  Call,
+  'shootName' | 'minTurnaroundMinutes' | 'cancelledAt'
+>
+
+/** For a query that joins a call with its shoot. */
+export const callColumns = {
+  row: call,
+  shootName: shoot.name,
+  minTurnaroundHours: shoot.minTurnaroundHours,
+}
+
+interface CallRow {
+  row: typeof call.$inferSelect
+  shootName: string
+  minTurnaroundHours: number
+}
+
+export function toCallFacts({
+  row,
+  shootName,
+  minTurnaroundHours,
+}: CallRow): CallFacts {
+  return {
+    id: row.id,
+    shootId: row.shootId,
+    shootName,
+    date: row.date,
+    startAt: stampAt(row.startAt.getTime(), row.startOffset),
+    endAt: row.endAt && stampAt(row.endAt.getTime(), row.endOffset ?? 0),
+    mealMinutes: row.mealMinutes,
+    minTurnaroundMinutes: Math.round(minTurnaroundHours * 60),
+  }
+}
+
+const isAnyOf = (ids: string[]): SQL => sql`any(${sql.param(ids)}::uuid[])`
+
+/** Calls change one transaction at a time, since each is checked against the others of its date. */
+export async function lockCalls(db: Db): Promise<void> {
+  await db.execute(
+    sql`select pg_advisory_xact_lock(hashtextextended('calls', 0))`,
+  )
+}
+
+/** Earliest first. */
+async function selectCalls(db: Db, where: SQL | undefined): Promise<Call[]> {
+  const rows = await db
+    .select({
+      ...callColumns,
+      userIds: sql<
+        string[]
+      >`array(select ${calledPerson.userId}::text from ${calledPerson} where ${calledPerson.callId} = ${call.id})`,
+    })
+    .from(call)
+    .innerJoin(shoot, eq(shoot.id, call.shootId))
+    .where(where)
+    .orderBy(call.startAt, call.id)
+  return rows.map((one) => ({
+    ...toCallFacts(one),
+    userIds: one.userIds.sort(),
+    cancelledAt: one.row.cancelledAt?.toISOString() ?? null,
+  }))
+}
+
+export async function selectCall(
+  db: Db,
+  id: string,
+): Promise<Call | undefined> {
+  return (await selectCalls(db, eq(call.id, id)))[0]
+}
+
+export function selectOtherCallsOfDate(
+  db: Db,
+  { id, shootId, date }: EnteredCall,
+): Promise<Call[]> {
+  return selectCalls(
+    db,
+    and(
+      eq(call.shootId, shootId),
+      eq(call.date, date),
+      ne(call.id, id),
+      isLiveCall,
+    ),
+  )
+}
+
+export function selectNames(
+  db: Db,
+  userIds: string[],
+): Promise<{ id: string; name: string }[]> {
+  return db
+    .select({ id: person.id, name: person.name })
+    .from(person)
+    .where(eq(person.id, isAnyOf(userIds)))
+    .orderBy(person.name)
+}
+
+export async function upsertCall(
+  db: Db,
+  { id, shootId, date, startAt, endAt, mealMinutes, userIds }: EnteredCall,
+  created: { createdBy: string; createdAt: Date },
+): Promise<void> {
+  const values = {
+    shootId,
+    date,
+    startAt: new Date(startAt),
+    startOffset: offsetOf(startAt),
+    endAt: endAt ? new Date(endAt) : null,
+    endOffset: endAt ? offsetOf(endAt) : null,
+    mealMinutes,
+  }
+  await db
+    .insert(call)
+    .values({ id, ...values, ...created })
+    .onConflictDoUpdate({ target: call.id, set: values })
+  await db
+    .delete(calledPerson)
+    .where(
+      and(
+        eq(calledPerson.callId, id),
+        sql`not ${eq(calledPerson.userId, isAnyOf(userIds))}`,
+      ),
+    )
+  await db
+    .insert(calledPerson)
+    .values(userIds.map((userId) => ({ callId: id, userId })))
+    .onConflictDoNothing()
+}
+
+export async function markCancelled(
+  db: Db,
+  id: string,
+  cancelled: { cancelledBy: string; cancelledAt: Date },
+): Promise<void> {
+  await db
+    .update(call)
+    .set(cancelled)
+    .where(and(eq(call.id, id), isLiveCall))
+}
+
+export async function markDeclined(
+  db: Db,
+  { callId, userId, declinedAt }: typeof calledPerson.$inferSelect,
+): Promise<void> {
+  await db
+    .update(calledPerson)
+    .set({ declinedAt })
+    .where(
+      and(eq(calledPerson.callId, callId), eq(calledPerson.userId, userId)),
+    )
+}
+
+export async function clearDeclines(db: Db, callId: string): Promise<void> {
+  await db
+    .update(calledPerson)
+    .set({ declinedAt: null })
+    .where(eq(calledPerson.callId, callId))
+}

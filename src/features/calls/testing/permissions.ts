@@ -1,0 +1,11 @@
+export const ROUTES = {
+  'GET /calls': 'hours',
+  'GET /office/calls/:id': 'office',
+  'GET /office/missing-days': 'office',
+}
+
+export const OP_TYPES = {
+  'call.save': 'office',
+  'call.cancel': 'office',
+  'call.decline': 'hours',
+}
