@@ -3,7 +3,7 @@ import { setFlagsFromString } from 'node:v8'
 import { runInNewContext } from 'node:vm'
 import { eq, sql } from 'drizzle-orm'
 import { integer, pgTable } from 'drizzle-orm/pg-core'
-import { afterAll, beforeAll, expect, test } from 'vitest'
+import { afterAll, beforeAll, expect, test, vi } from 'vitest'
 
 import { connectDatabase } from '#/db/database.ts'
 import { scratchFolder } from '#/testing/film-crew-process.ts'
@@ -59,4 +59,12 @@ test('a statement is planned once, and outlives an error, a new table and a new 
   const client = await pool.connect()
   client.release(true)
   expect(await find(1)).toEqual([{ mark: 1 }])
+})
+
+test('a run of statements leaves room for new requests', async () => {
+  const heard = vi.fn()
+  await database.pool.query('select 1')
+  setImmediate(heard)
+  await database.pool.query('select 1')
+  expect(heard).toHaveBeenCalled()
 })
