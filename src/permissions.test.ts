@@ -180,7 +180,7 @@ function expected(who: string, passed: unknown) {
     ...Object.fromEntries(
       [...callers.keys()].map((name) => [
         name,
-        isOpen || name === who ? passed : 403,
+        isOpen || who.split(' or ').includes(name) ? passed : 403,
       ]),
     ),
   }

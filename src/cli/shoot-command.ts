@@ -3,7 +3,7 @@ import type { Command } from 'commander'
 import { counted } from '@film-crew/domain/text'
 import type { Shoot } from '@film-crew/domain/shoots/shoot-contract'
 
-import { recalculateShoot } from '#/features/hours/workday-service.ts'
+import { recalculateShoot } from '#/features/hours/recalculation-service.ts'
 import {
   listShoots,
   requireShootByName,

@@ -18,6 +18,11 @@ export interface CorrectionHandler<TPayload> {
   ) => Promise<unknown>
 }
 
+/** For work too long for one transaction. It commits by itself, so it must be safe to cut short and to repeat. */
+export interface SteppedHandler<TPayload> {
+  inSteps: OpHandler<TPayload>
+}
+
 /**
  * A handler runs in the op's transaction and must change nothing outside it: a repeat runs it again,
  * and is then rolled back. What it returns is the op's result.
@@ -25,5 +30,5 @@ export interface CorrectionHandler<TPayload> {
 export type OpHandlers = {
   [TType in OpType]: (typeof OPS)[TType] extends { corrects: object }
     ? CorrectionHandler<OpPayload<TType>>
-    : OpHandler<OpPayload<TType>>
+    : OpHandler<OpPayload<TType>> | SteppedHandler<OpPayload<TType>>
 }

@@ -13,7 +13,11 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core'
 
-import type { DayFacts, Revision } from '@film-crew/domain/hours/hours-contract'
+import type {
+  DayFacts,
+  Revision,
+  WorkDay,
+} from '@film-crew/domain/hours/hours-contract'
 
 import { person } from './accounts.ts'
 import { instant } from './columns.ts'
@@ -46,6 +50,7 @@ export const workday = pgTable(
     turnaroundMinutes: integer(),
     correctedAt: instant(),
     deletedAt: instant(),
+    changedBy: jsonb().$type<WorkDay['changedBy']>(),
     /** Also moves when a neighbour changes this day's turnaround, since payroll needs to hear of that. */
     changedAt: instant().notNull(),
   },
@@ -79,6 +84,7 @@ export const workdayRevision = pgTable(
       .references(() => workday.id),
     kind: text().$type<Revision['kind']>().notNull(),
     userId: uuid().references(() => person.id),
+    reason: text(),
     at: instant().notNull(),
     before: jsonb().$type<DayFacts>(),
     after: jsonb().$type<DayFacts>(),

@@ -10,6 +10,7 @@ import {
   formatOverlap,
 } from '@film-crew/domain/hours/shift-rules'
 import { minutesBetween } from '@film-crew/domain/hours/stamp'
+import { isClosed } from '@film-crew/domain/periods/period'
 import { brokenRule, noSuch } from '@film-crew/domain/refusal'
 import type {
   DayFacts,
@@ -17,22 +18,27 @@ import type {
   WorkDay,
 } from '@film-crew/domain/hours/hours-contract'
 
-import type { Scope } from '#/lib/company.ts'
+import {
+  adjustClosedPeriods,
+  keepAsClosed,
+  refuseClosedDates,
+} from '#/features/periods/closed-day-service.ts'
+import type { ActorScope, Scope } from '#/lib/company.ts'
 import {
   lockDaysOf,
-  selectNeighbours,
+  selectSurroundings,
   updateTurnaround,
   writeDay,
 } from './day-change-store.ts'
 import { selectDay } from './workday-store.ts'
-import type { DayPlace, Neighbour } from './day-change-store.ts'
+import type { DayPlace, Neighbour, Surroundings } from './day-change-store.ts'
 
 export interface DayChange {
   kind: Revision['kind']
-  /** Who makes the change; null for the command line. */
-  actorId: string | null
   /** Whose day it is. */
   ownerId: string
+  /** Why the office makes the change; null when it is the person's own. Only the office can change a closed day. */
+  officeReason: string | null
   id: string
   /** As read after the owner's days were locked; undefined for a new day. */
   stored: WorkDay | undefined
@@ -41,6 +47,9 @@ export interface DayChange {
 }
 
 export const factsOf = (day: DayFacts): DayFacts => dayFactsSchema.parse(day)
+
+export const liveFactsOf = (day: WorkDay | undefined): DayFacts | null =>
+  day && !day.deletedAt ? factsOf(day) : null
 
 /** Locks all of the owner's days and reads this one. Someone else's day is as good as absent. */
 export async function lockDay(
@@ -69,7 +78,8 @@ export async function findDayBefore(
   { db }: Scope,
   day: DayPlace,
 ): Promise<Neighbour | undefined> {
-  return lastBefore(byStart(await selectNeighbours(db, day)), day.startAt)
+  const { neighbours } = await selectSurroundings(db, day)
+  return lastBefore(byStart(neighbours), day.startAt)
 }
 
 async function refuseClashes(
@@ -89,30 +99,48 @@ async function refuseClashes(
 
 /** The day after each start has a new day before it. `days` are the live ones around those starts. */
 async function refreshTurnarounds(
-  { db, now }: Scope,
+  scope: Scope,
   days: Neighbour[],
   starts: string[],
+  closedThrough: string | null,
 ): Promise<void> {
+  const { db, now } = scope
   const followers = starts.map((start) =>
     days.find((day) => minutesBetween(start, day.startAt) > 0),
   )
   for (const follower of new Set(followers)) {
     if (!follower) continue
-    const { id, startAt, turnaroundMinutes } = follower
+    const { id, date, startAt, turnaroundMinutes } = follower
     const minutes = turnaroundBetween(lastBefore(days, startAt)?.endAt, startAt)
-    if (minutes !== turnaroundMinutes)
-      await updateTurnaround(db, { id, minutes, now })
+    if (minutes === turnaroundMinutes) continue
+    const closed = isClosed(date, closedThrough) && (await selectDay(db, id))
+    if (closed) await keepAsClosed(scope, closed)
+    await updateTurnaround(db, { id, minutes, now })
   }
 }
 
+function changedByAfter(
+  { user }: ActorScope,
+  { kind, stored, officeReason }: DayChange,
+): WorkDay['changedBy'] {
+  // A recalculation leaves what was entered, and so who entered it.
+  if (kind === 'recalculated') return stored?.changedBy ?? null
+  return user && officeReason
+    ? { userId: user.id, name: user.name, reason: officeReason }
+    : null
+}
+
 function dayAfter(
-  { now }: Scope,
-  { id, ownerId, stored, after }: DayChange,
+  scope: ActorScope,
+  change: DayChange,
   others: Neighbour[],
 ): WorkDay {
+  const { now } = scope
+  const { id, ownerId, stored, after } = change
+  const changedBy = changedByAfter(scope, change)
   if (!after) {
     if (!stored) throw noSuch('Day')
-    return { ...stored, deletedAt: now.toISOString() }
+    return { ...stored, changedBy, deletedAt: now.toISOString() }
   }
   const previous = lastBefore(others, after.startAt)
   const turnaroundMinutes = turnaroundBetween(previous?.endAt, after.startAt)
@@ -124,6 +152,7 @@ function dayAfter(
     turnaroundShort: isShortTurnaround(turnaroundMinutes, after),
     correctedAt: stored ? now.toISOString() : null,
     deletedAt: null,
+    changedBy,
   }
 }
 
@@ -132,36 +161,47 @@ function dayAfter(
  * belongs here. Call it in a transaction that has locked the owner's days. With nothing to change, it returns `stored`.
  */
 export async function changeDay(
-  scope: Scope,
+  scope: ActorScope,
   change: DayChange,
 ): Promise<WorkDay> {
-  const { db, now } = scope
-  const { kind, actorId, ownerId, id, stored, after } = change
-  const before = stored && !stored.deletedAt ? factsOf(stored) : null
+  const { db, now, user } = scope
+  const { kind, ownerId, officeReason, id, stored, after } = change
+  const before = liveFactsOf(stored)
   if (stored && isDeepStrictEqual(before, after)) return stored
 
   const places = [after, before].filter((facts) => facts !== null)
-  const found: Neighbour[] = []
+  const found: Surroundings[] = []
   for (const { date, startAt } of places)
     found.push(
-      ...(await selectNeighbours(db, { id, userId: ownerId, date, startAt })),
+      await selectSurroundings(db, { id, userId: ownerId, date, startAt }),
     )
-  const others = byStart(found)
+  const closedThrough = found[0]?.closedThrough ?? null
+  if (!officeReason) refuseClosedDates(places, closedThrough)
+  const others = byStart(found.flatMap(({ neighbours }) => neighbours))
   if (after) await refuseClashes(scope, after, others)
 
   const day = dayAfter(scope, change, others)
   await writeDay(db, day, {
     workdayId: id,
     kind,
-    userId: actorId,
+    userId: user?.id ?? null,
+    reason: officeReason,
     at: now,
     before,
     after,
   })
+  if (officeReason)
+    await adjustClosedPeriods(scope, {
+      closedThrough,
+      before: stored ?? null,
+      after: after && day,
+      reason: officeReason,
+    })
   await refreshTurnarounds(
     scope,
     after ? byStart([...others, day]) : others,
     places.map(({ startAt }) => startAt),
+    closedThrough,
   )
   return day
 }

@@ -2,22 +2,24 @@ import { and, asc, desc, eq, gte, lt, ne, sql } from 'drizzle-orm'
 import { unionAll } from 'drizzle-orm/pg-core'
 import type { SQL } from 'drizzle-orm'
 
-import { revisionSchema } from '@film-crew/domain/hours/hours-contract'
 import { offsetOf } from '@film-crew/domain/hours/stamp'
-import type { Revision, WorkDay } from '@film-crew/domain/hours/hours-contract'
+import type { WorkDay } from '@film-crew/domain/hours/hours-contract'
 
 import { columnsOf, prepared } from '#/db/prepared.ts'
-import { person } from '#/db/schema/accounts.ts'
 import { isLiveDay, workday, workdayRevision } from '#/db/schema/hours.ts'
+import { CLOSING_LOCK, closedThrough } from '#/db/schema/periods.ts'
 import type { Db } from '#/db/database.ts'
 import type { Given, WholeRow } from '#/db/prepared.ts'
 
-/** One person's days change one transaction at a time, since each day depends on its neighbours. */
+/** One person's days change one transaction at a time, since each day depends on its neighbours, and never during a closing. */
 export const lockDaysOf = prepared(
   (db, { userId }: Given<{ userId: string }>) =>
     db
-      .select({})
-      .from(sql`pg_advisory_xact_lock(hashtextextended(${userId}, 0))`),
+      .select({
+        closing: sql`pg_advisory_xact_lock_shared(${CLOSING_LOCK})`,
+        person: sql`pg_advisory_xact_lock(hashtextextended(${userId}, 0))`,
+      })
+      .from(sql`(select) as one`),
 )
 
 export type DayPlace = Pick<WorkDay, 'id' | 'userId' | 'date' | 'startAt'>
@@ -35,23 +37,51 @@ const selectNeighbourRows = prepared((db, day: Given<DayPlace>) => {
       .where(
         and(eq(workday.userId, day.userId), isLiveDay, ne(id, day.id), where),
       )
-  return unionAll(
+  const near = unionAll(
     others(lt(startAt, day.startAt)).orderBy(desc(startAt)).limit(1),
     others(gte(startAt, day.startAt)).orderBy(asc(startAt)).limit(1),
     others(eq(date, day.date)),
-  )
+  ).as('near')
+  return db
+    .select({
+      closedThrough,
+      day: {
+        id: near.id,
+        shootId: near.shootId,
+        date: near.date,
+        startAt: near.startAt,
+        endAt: near.endAt,
+        turnaroundMinutes: near.turnaroundMinutes,
+      },
+    })
+    .from(sql`(select) as one`)
+    .leftJoin(near, sql`true`)
 })
 
-/** The person's other days that start last before this one and first after it, and those of its date. One may come twice. */
-export async function selectNeighbours(
+export interface Surroundings {
+  /** The person's other days that start last before this one and first after it, and those of its date. One may come twice. */
+  neighbours: Neighbour[]
+  closedThrough: string | null
+}
+
+/** Both in one statement, which spares every save a trip to the database. */
+export async function selectSurroundings(
   db: Db,
-  day: DayPlace,
-): Promise<Neighbour[]> {
-  return (await selectNeighbourRows(db, day)).map((row) => ({
-    ...row,
-    startAt: row.startAt.toISOString(),
-    endAt: row.endAt.toISOString(),
-  }))
+  place: DayPlace,
+): Promise<Surroundings> {
+  const rows = await selectNeighbourRows(db, place)
+  return {
+    closedThrough: rows[0]?.closedThrough ?? null,
+    neighbours: rows.flatMap(({ day }) =>
+      day
+        ? {
+            ...day,
+            startAt: day.startAt.toISOString(),
+            endAt: day.endAt.toISOString(),
+          }
+        : [],
+    ),
+  }
 }
 
 type RevisionRow = WholeRow<typeof workdayRevision>
@@ -120,19 +150,3 @@ export const updateTurnaround = prepared(
       .set({ turnaroundMinutes: sql`${minutes}`, changedAt: sql`${now}` })
       .where(eq(workday.id, id)),
 )
-
-export async function selectRevisions(
-  db: Db,
-  workdayId: string,
-): Promise<Revision[]> {
-  const { kind, at, userId, before, after } = workdayRevision
-  const rows = await db
-    .select({ kind, at, userId, userName: person.name, before, after })
-    .from(workdayRevision)
-    .leftJoin(person, eq(person.id, userId))
-    .where(eq(workdayRevision.workdayId, workdayId))
-    .orderBy(asc(workdayRevision.id))
-  return rows.map((row) =>
-    revisionSchema.parse({ ...row, at: row.at.toISOString() }),
-  )
-}

@@ -45,12 +45,27 @@ function whereFiltered(
   )
 }
 
-export async function selectDaysFiltered(
+export function selectDaysFiltered(
   db: Db,
   userId: string,
   filter: DayFilter,
 ): Promise<WorkDay[]> {
-  const where = whereFiltered(userId, filter)
+  return selectInPages(db, whereFiltered(userId, filter))
+}
+
+export function selectDaysOfPeople(
+  db: Db,
+  userIds: string[],
+  range: Partial<DateRange>,
+): Promise<WorkDay[]> {
+  const theirs = sql`${workday.userId} = any(${sql.param(userIds)})`
+  return selectInPages(db, and(theirs, withinDates(range)))
+}
+
+async function selectInPages(
+  db: Db,
+  where: SQL | undefined,
+): Promise<WorkDay[]> {
   const first = await selectDaysWhere(db, where, DAYS_AT_ONCE)
   if (first.length < DAYS_AT_ONCE) return first
 

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest'
 
 import { saveShoot } from '#/features/shoots/shoot-service.ts'
 import { serverForFile } from '#/testing/test-server.ts'
-import { recalculateShoot } from './workday-service.ts'
+import { recalculateShoot } from './recalculation-service.ts'
 
 const server = serverForFile()
 

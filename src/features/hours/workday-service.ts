@@ -1,77 +1,62 @@
 import { formatDay } from '@film-crew/domain/calendar'
-import {
-  overtimeIn,
-  termsOfShoot,
-  workedIn,
-} from '@film-crew/domain/hours/figures'
+import { figuresUnder, termsOfShoot } from '@film-crew/domain/hours/figures'
 import {
   datesOpenTo,
   findShiftProblem,
   settleShift,
 } from '@film-crew/domain/hours/shift-rules'
 import { dateOfStamp } from '@film-crew/domain/hours/stamp'
-import { RefusalError, brokenRule, noSuch } from '@film-crew/domain/refusal'
-import type { DayTerms, Shift } from '@film-crew/domain/hours/figures'
+import { correctionOf } from '@film-crew/domain/ops'
+import { RefusalError, brokenRule, notAllowed } from '@film-crew/domain/refusal'
 import type { DayFacts, WorkDay } from '@film-crew/domain/hours/hours-contract'
 import type { OpPayload } from '@film-crew/domain/ops'
 import type { Shoot } from '@film-crew/domain/shoots/shoot-contract'
 
+import { requirePerson } from '#/features/accounts/person-service.ts'
+import { applyCorrection } from '#/features/changes/change-service.ts'
 import {
   findShootByName,
   requireShoot,
 } from '#/features/shoots/shoot-service.ts'
-import { inTransaction } from '#/lib/company.ts'
 import type { Scope, UserScope } from '#/lib/company.ts'
-import {
-  changeDay,
-  factsOf,
-  findDayBefore,
-  lockDay,
-} from './day-change-service.ts'
-import { lockDaysOf } from './day-change-store.ts'
-import { selectDaysFiltered } from './day-list-store.ts'
-import { selectCrewOfShoot, selectDay } from './workday-store.ts'
+import { changeDay, findDayBefore, lockDay } from './day-change-service.ts'
 import type { DayChange } from './day-change-service.ts'
 import type { DayPlace } from './day-change-store.ts'
 
 type DayEntry = OpPayload<'workday.save'>
+type Deletion = OpPayload<'workday.delete'>
 
-function figuresUnder(
-  shift: Shift,
-  terms: DayTerms,
-): DayTerms & Pick<DayFacts, 'workedMinutes' | 'overtimeMinutes'> {
-  const { standardDayMinutes, minTurnaroundMinutes } = terms
-  const workedMinutes = workedIn(shift)
-  return {
-    standardDayMinutes,
-    minTurnaroundMinutes,
-    workedMinutes,
-    overtimeMinutes: overtimeIn(workedMinutes, terms),
-  }
+/** Whose days a read or an entry is about: one's own, or for the office anyone's. */
+export function ownerIdOf({ user }: UserScope, userId?: string | null): string {
+  const ownerId = userId ?? user.id
+  const isOwn = ownerId === user.id && user.permissions.includes('hours')
+  if (isOwn || (userId && user.permissions.includes('office'))) return ownerId
+  throw notAllowed()
 }
 
-/** Someone else's day is as good as absent. */
-export async function requireOwnDay(
-  { db, user }: UserScope,
-  id: string,
-): Promise<WorkDay> {
-  const day = await selectDay(db, id)
-  if (day?.userId !== user.id) throw noSuch('Day')
-  return day
-}
-
-/** Who acts in an entry, and whose day it is. Everyone changes only their own. */
-function partiesTo({
-  user,
-}: UserScope): Pick<DayChange, 'actorId' | 'ownerId'> {
-  return { actorId: user.id, ownerId: user.id }
-}
-
-export function lockDayOfEntry(
+function partiesTo(
   scope: UserScope,
-  { id }: { id: string },
+  { userId, reason }: Deletion,
+): Pick<DayChange, 'ownerId' | 'officeReason'> {
+  const { user } = scope
+  const ownerId = ownerIdOf(scope, userId)
+  if (ownerId !== user.id && !reason)
+    throw new RefusalError(
+      400,
+      'reason_required',
+      'Give a reason for changing someone else’s day',
+    )
+  const isOffice = user.permissions.includes('office')
+  return { ownerId, officeReason: isOffice && reason ? reason : null }
+}
+
+async function lockDayOfEntry(
+  scope: UserScope,
+  entry: Deletion,
 ): Promise<WorkDay | undefined> {
-  return lockDay(scope, partiesTo(scope).ownerId, id)
+  const { ownerId } = partiesTo(scope, entry)
+  if (ownerId !== scope.user.id) await requirePerson(scope, ownerId)
+  return lockDay(scope, ownerId, entry.id)
 }
 
 async function resolveShoot(
@@ -117,13 +102,14 @@ function resolveDate(
   return entry.date ?? (keepsDate ? stored.date : dateOfStamp(startAt))
 }
 
-export async function saveDay(
-  scope: UserScope,
+/** The day that an entry asks for, checked by itself but not yet against other days. */
+export async function factsOfEntry(
+  scope: Scope,
+  ownerId: string,
   entry: DayEntry,
   stored: WorkDay | undefined,
-): Promise<{ day: WorkDay }> {
+): Promise<DayFacts> {
   const { id } = entry
-  const parties = partiesTo(scope)
   const shift = settleShift({
     ...entry,
     pauses: entry.pauses ?? stored?.pauses,
@@ -138,9 +124,9 @@ export async function saveDay(
     )
 
   const date = resolveDate(entry, shift.startAt, stored)
-  const place = { id, userId: parties.ownerId, date, startAt: shift.startAt }
+  const place = { id, userId: ownerId, date, startAt: shift.startAt }
   const shoot = await resolveShoot(scope, entry, place)
-  const after: DayFacts = {
+  return {
     ...shift,
     ...figuresUnder(
       shift,
@@ -151,61 +137,46 @@ export async function saveDay(
     shootName: shoot.name,
     note: entry.note ?? stored?.note ?? '',
   }
+}
+
+async function saveDay(
+  scope: UserScope,
+  entry: DayEntry,
+  stored: WorkDay | undefined,
+): Promise<{ day: WorkDay }> {
+  const { id } = entry
+  const parties = partiesTo(scope, entry)
+  const after = await factsOfEntry(scope, parties.ownerId, entry, stored)
   const kind = stored ? 'corrected' : 'logged'
   return {
     day: await changeDay(scope, { ...parties, kind, id, stored, after }),
   }
 }
 
-export async function deleteDay(
+async function deleteDay(
   scope: UserScope,
-  { id }: OpPayload<'workday.delete'>,
+  entry: Deletion,
   stored: WorkDay | undefined,
 ): Promise<void> {
   await changeDay(scope, {
-    ...partiesTo(scope),
+    ...partiesTo(scope, entry),
     kind: 'deleted',
-    id,
+    id: entry.id,
     stored,
     after: null,
   })
 }
 
-async function recalculateDay(
-  scope: Scope,
-  stored: WorkDay,
-  terms: DayTerms,
-): Promise<boolean> {
-  const day = await changeDay(scope, {
-    kind: 'recalculated',
-    actorId: null,
-    ownerId: stored.userId,
-    id: stored.id,
-    stored,
-    after: { ...factsOf(stored), ...figuresUnder(stored, terms) },
-  })
-  return day !== stored
+export const dayHandlers = {
+  'workday.save': { lock: lockDayOfEntry, apply: saveDay },
+  'workday.delete': { lock: lockDayOfEntry, apply: deleteDay },
 }
 
-/** Applies a shoot's present terms to its days from a date on, and returns how many changed. */
-export async function recalculateShoot(
-  scope: Scope,
-  shoot: Shoot,
-  from: string,
-): Promise<number> {
-  let changed = 0
-  // A person at a time, so that phones are not kept waiting. If it is cut short, running it again finishes it.
-  for (const userId of await selectCrewOfShoot(scope.db, shoot.id)) {
-    await inTransaction(scope, async (transaction) => {
-      await lockDaysOf(transaction.db, { userId })
-      for (const day of await selectDaysFiltered(transaction.db, userId, {
-        shootId: shoot.id,
-        from,
-      })) {
-        if (await recalculateDay(transaction, day, termsOfShoot(shoot)))
-          changed += 1
-      }
-    })
-  }
-  return changed
+/** For another op that logs, corrects or deletes a day, by the same rules as that day's own op. */
+export function applyDayEntry<TType extends keyof typeof dayHandlers>(
+  scope: UserScope,
+  type: TType,
+  entry: OpPayload<TType>,
+): Promise<unknown> {
+  return applyCorrection(scope, correctionOf(type), dayHandlers[type], entry)
 }

@@ -49,10 +49,11 @@ export function runHandler<TType extends OpType>(
 ): Promise<unknown> {
   const handler = handlers[type as OpType]
   if (typeof handler === 'function') return handler(scope, payload as never)
+  if ('inSteps' in handler) return handler.inSteps(scope, payload as never)
   return applyCorrection(scope, correctionOf(type), handler, payload as HasBase)
 }
 
-function applyOnce(
+async function applyOnce(
   scope: UserScope,
   handlers: OpHandlers,
   { opId, type, payload, restoredAt }: OpEnvelope,
@@ -70,14 +71,16 @@ function applyOnce(
     restoredAt !== scope.restoredAt &&
     definition.askInstead?.(input)
   if (question) throw brokenRule(question.code, question.message)
-  return inTransaction(scope, async (transaction) => {
+
+  const apply = async (within: UserScope): Promise<OpAnswer> => {
     const result =
-      (await runHandler(transaction, handlers, type, input as never)) ?? null
+      (await runHandler(within, handlers, type, input as never)) ?? null
     const answer = { status: 200, body: { opId, result } }
-    if (!(await recordAnswer(transaction, opId, answer)))
-      throw new RepeatedOpError()
+    if (!(await recordAnswer(within, opId, answer))) throw new RepeatedOpError()
     return answer
-  })
+  }
+  if (!('inSteps' in handlers[type])) return inTransaction(scope, apply)
+  return (await findAnswer(scope, opId)) ?? apply(scope)
 }
 
 /** Applies an op and stores its answer in one commit. A repeat gets the first answer, a refusal too. */

@@ -76,6 +76,20 @@ export function overtimeIn(workedMinutes: number, terms: DayTerms): number {
   return Math.max(0, workedMinutes - terms.standardDayMinutes)
 }
 
+export function figuresUnder(
+  shift: Shift,
+  terms: DayTerms,
+): DayTerms & { workedMinutes: number; overtimeMinutes: number } {
+  const { standardDayMinutes, minTurnaroundMinutes } = terms
+  const workedMinutes = workedIn(shift)
+  return {
+    standardDayMinutes,
+    minTurnaroundMinutes,
+    workedMinutes,
+    overtimeMinutes: overtimeIn(workedMinutes, terms),
+  }
+}
+
 export function turnaroundBetween(
   previousEndAt: string | undefined,
   startAt: string,

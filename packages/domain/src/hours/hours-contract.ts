@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 import { formatDay } from '../calendar.ts'
-import { defineCorrection } from '../contract.ts'
+import { defineCorrection, defineOp } from '../contract.ts'
 import { baseField } from '../corrections.ts'
 import {
   dateField,
@@ -49,6 +49,11 @@ export const workDaySchema = dayFactsSchema.extend({
   turnaroundShort: z.boolean(),
   correctedAt: z.string().nullable(),
   deletedAt: z.string().nullable(),
+  /** Set while the last to log, correct or delete the day was the office. */
+  changedBy: z
+    .object({ userId: z.string(), name: z.string(), reason: z.string() })
+    .nullable()
+    .default(null),
 })
 export type WorkDay = z.infer<typeof workDaySchema>
 
@@ -65,6 +70,8 @@ export const revisionSchema = z.object({
   /** Null when the office made the change from the command line. */
   userId: z.string().nullable(),
   userName: z.string().nullable(),
+  /** Why the office made the change. */
+  reason: z.string().nullable().default(null),
   before: dayFactsSchema.nullable(),
   after: dayFactsSchema.nullable(),
 })
@@ -89,6 +96,8 @@ export type DateTotal = z.infer<typeof dateTotalSchema>
 
 export const savedDaySchema = z.object({ day: workDaySchema })
 
+export const recalculatedSchema = z.object({ changed: z.number() })
+
 export const timesheetQuerySchema = z.object({
   from: dateField.optional(),
   to: dateField.optional(),
@@ -97,7 +106,13 @@ export const timesheetQuerySchema = z.object({
 })
 export type TimesheetQuery = z.infer<typeof timesheetQuerySchema>
 
-const access = ['hours'] as const
+/** One's own days need `hours`, and someone else's `office`. */
+const access = ['hours', 'office'] as const
+const whose = {
+  userId: idField.optional().describe('Whose days, for the office'),
+}
+/** The last date of the closed periods. */
+const closedThrough = z.string().nullable().default(null)
 
 export const hoursReads = {
   workdays: {
@@ -105,27 +120,32 @@ export const hoursReads = {
     summary:
       'Your days in an ISO week (by default this one), with totals per shoot',
     access,
-    input: z.object({ week: weekField.optional() }),
+    input: z.object({ week: weekField.optional(), ...whose }),
     reply: z.object({
       days: z.array(workDaySchema),
       totals: totalsSchema,
       deleted: z.array(workDaySchema),
       /** The last day before this week, which the first turnaround is counted from. */
       previous: workDaySchema.nullable(),
+      closedThrough,
     }),
   },
   recentWorkdays: {
     path: '/workdays/recent',
     summary: 'Your latest 30 days, newest first',
     access,
-    input: z.object({}),
-    reply: z.object({ days: z.array(workDaySchema) }),
+    input: z.object(whose),
+    reply: z.object({ days: z.array(workDaySchema), closedThrough }),
   },
   workdayTotals: {
     path: '/workdays/totals',
     summary: 'Your totals per shoot between two dates, or for all time',
     access,
-    input: z.object({ from: dateField.optional(), to: dateField.optional() }),
+    input: z.object({
+      from: dateField.optional(),
+      to: dateField.optional(),
+      ...whose,
+    }),
     reply: z.object({
       totals: totalsSchema,
       /** Dates worked, on any shoot. */
@@ -138,14 +158,14 @@ export const hoursReads = {
     path: '/workdays/{id}',
     summary: 'One of your days, deleted or not',
     access,
-    input: z.object({ id: idField }),
+    input: z.object({ id: idField, ...whose }),
     reply: savedDaySchema,
   },
   workdayRevisions: {
     path: '/workdays/{id}/revisions',
     summary: 'Every change to one of your days, oldest first',
     access,
-    input: z.object({ id: idField }),
+    input: z.object({ id: idField, ...whose }),
     reply: z.object({ revisions: z.array(revisionSchema) }),
   },
 } satisfies Record<string, ReadDefinition>
@@ -155,7 +175,16 @@ export const mealField = z
   .min(0, MEAL_RANGE_MESSAGE)
   .max(MEAL_LIMIT_MINUTES, MEAL_RANGE_MESSAGE)
 
-const LAST_SHOOT = 'workday:last-shoot'
+const forSomeoneElse = {
+  userId: idField.nullish().describe('Whose day it is, for the office'),
+  reason: textField
+    .nullish()
+    .describe('The office needs one for someone else’s day, or a closed one'),
+}
+
+/** Each person has their own last shoot, also in the office's queue. */
+const lastShootOf = ({ userId }: { userId?: string | null }): string =>
+  userId ? `workday:last-shoot:${userId}` : 'workday:last-shoot'
 const WHICH_SHOOT = {
   code: 'no_earlier_day',
   message: 'The day that “same shoot” meant may be gone. Pick the shoot.',
@@ -182,6 +211,7 @@ export const hoursOps = {
         shootId: idField.nullish(),
         shootName: nameField.nullish(),
         sameShootAsLast: z.boolean().nullish(),
+        ...forSomeoneElse,
         base: baseField,
       })
       .refine(
@@ -193,8 +223,8 @@ export const hoursOps = {
     access,
     describe: (day) =>
       `${formatDay(day.date ?? dateOfStamp(day.startAt))}, ${formatShift(day)}`,
-    makes: (day) => (leavesShootAlone(day) ? null : LAST_SHOOT),
-    needs: (day) => [meansLastShoot(day) ? LAST_SHOOT : null],
+    makes: (day) => (leavesShootAlone(day) ? null : lastShootOf(day)),
+    needs: (day) => [meansLastShoot(day) ? lastShootOf(day) : null],
     happensAt: ({ startAt }) => startAt,
     askInstead: (day) => (meansLastShoot(day) ? WHICH_SHOOT : null),
     replacesFailed: true,
@@ -210,11 +240,16 @@ export const hoursOps = {
     },
   }),
   'workday.delete': defineCorrection({
-    payload: z.object({ id: idField, base: baseField }),
+    payload: z.object({ id: idField, ...forSomeoneElse, base: baseField }),
     access,
     describe: () => 'Delete a day',
     doneIfMissing: true,
     replacesFailed: true,
     corrects: { record: DAY_RECORD, idOf: ({ id }) => id, removes: true },
+  }),
+  'shoot.recalculate': defineOp({
+    payload: z.object({ id: idField, from: dateField }),
+    access: ['office'],
+    describe: ({ from }) => `Recalculate a shoot from ${formatDay(from)}`,
   }),
 }
