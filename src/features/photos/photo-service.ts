@@ -15,8 +15,6 @@ import {
 } from './photo-store.ts'
 import type { PhotoFile } from './photo-files.ts'
 
-const PHOTOS_SHOWN = 20
-
 /** A fault or photo needs the permission of what it is about. */
 export function requireOwnerPermission(
   { user }: UserScope,
@@ -31,7 +29,7 @@ export function listPhotoIdsOfEach(
   type: OwnerType,
   ownerIds: string[],
 ): Promise<Map<string, string[]>> {
-  return selectShownPhotoIds(db, type, ownerIds, PHOTOS_SHOWN)
+  return selectShownPhotoIds(db, type, ownerIds)
 }
 
 export async function listPhotoIds(

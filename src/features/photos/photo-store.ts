@@ -2,8 +2,10 @@ import { and, eq, inArray, sql } from 'drizzle-orm'
 
 import type { OwnerType } from '@film-crew/domain/photos/photo-contract'
 
+import { prepared } from '#/db/prepared.ts'
 import { photo } from '#/db/schema/photos.ts'
 import type { Db } from '#/db/database.ts'
+import type { Given } from '#/db/prepared.ts'
 
 export type PhotoRow = typeof photo.$inferSelect
 
@@ -11,18 +13,34 @@ export function selectPhotos(db: Db, ids: string[]): Promise<PhotoRow[]> {
   return db.select().from(photo).where(inArray(photo.id, ids))
 }
 
+const PHOTOS_SHOWN = 20
+
+const shownPhotoIds = prepared(
+  (
+    db,
+    {
+      ownerType,
+      ownerIds,
+    }: Given<{ ownerType: OwnerType; ownerIds: string[] }>,
+  ) =>
+    db
+      .select({
+        owner: sql<string>`owner`,
+        ids: sql<string[]>`array(
+          select id from photo
+          where owner_id = owner and owner_type = ${ownerType} and place = 'shown'
+          order by taken_at desc limit ${sql.raw(String(PHOTOS_SHOWN))})`,
+      })
+      // As a subquery the list has no known length, so PostgreSQL keeps one plan.
+      .from(sql`unnest((select ${ownerIds}::uuid[])) as owner`),
+)
+
 export async function selectShownPhotoIds(
   db: Db,
   ownerType: OwnerType,
   ownerIds: string[],
-  limit: number,
 ): Promise<Map<string, string[]>> {
-  const { rows } = await db.execute<{ owner: string; ids: string[] }>(sql`
-    select owner, array(
-      select id from photo
-      where owner_id = owner and owner_type = ${ownerType} and place = 'shown'
-      order by taken_at desc limit ${sql.raw(String(limit))}) as ids
-    from unnest(${sql.param(ownerIds)}::uuid[]) as owner`)
+  const rows = await shownPhotoIds(db, { ownerType, ownerIds })
   return new Map(rows.map(({ owner, ids }) => [owner, ids]))
 }
 

@@ -5,9 +5,11 @@ import type { Shoot, Subproject } from '@film-crew/domain/shoots/shoot-contract'
 
 import { bulkInsert, bulkUpdate } from '#/db/bulk-write.ts'
 import { onlyRow } from '#/db/database.ts'
+import { prepared } from '#/db/prepared.ts'
 import { shoot, subproject } from '#/db/schema/shoots.ts'
 import type { BulkStatement, Changes } from '#/db/bulk-write.ts'
 import type { Db } from '#/db/database.ts'
+import type { Given } from '#/db/prepared.ts'
 
 export type ShootDetails = Pick<Shoot, 'name'> & Partial<Omit<Shoot, 'id'>>
 
@@ -35,18 +37,20 @@ export function selectShoots(db: Db): Promise<Shoot[]> {
   return db.select(shootColumns).from(shoot).orderBy(asc(shoot.foldedName))
 }
 
+const shootById = prepared((db, { id }: Given<{ id: string }>) =>
+  db.select(shootColumns).from(shoot).where(eq(shoot.id, id)),
+)
+const shootByName = prepared((db, { folded }: Given<{ folded: string }>) =>
+  db.select(shootColumns).from(shoot).where(eq(shoot.foldedName, folded)),
+)
+
 export async function selectShoot(
   db: Db,
   by: { id: string } | { name: string },
 ): Promise<Shoot | undefined> {
-  const [found] = await db
-    .select(shootColumns)
-    .from(shoot)
-    .where(
-      'id' in by
-        ? eq(shoot.id, by.id)
-        : eq(shoot.foldedName, foldText(by.name)),
-    )
+  const [found] = await ('id' in by
+    ? shootById(db, by)
+    : shootByName(db, { folded: foldText(by.name) }))
   return found
 }
 
