@@ -1,6 +1,8 @@
 import { text } from 'node:stream/consumers'
 import type { Command } from 'commander'
 
+import { PERMISSIONS } from '@film-crew/domain/access'
+
 import {
   addPerson,
   changePerson,
@@ -49,11 +51,7 @@ export function addPersonCommand(program: Command): void {
     .command('add <email>')
     .description('add a person')
     .requiredOption('--name <name>', 'full name, as on timesheets')
-    .option(
-      '--permissions <list>',
-      'any of hours, warehouse, fleet, tech',
-      'hours',
-    )
+    .option('--permissions <list>', `any of ${PERMISSIONS.join(', ')}`, 'hours')
     .option(...PASSWORD_OPTION)
     .action(
       async (

@@ -5,8 +5,12 @@ import type { Server } from 'node:http'
 import type { AddressInfo } from 'node:net'
 import type { Command } from 'commander'
 
+import { invitationLink } from '@film-crew/domain/accounts/invitation'
+
+import { inviteFirstOffice } from '#/features/accounts/invitation-service.ts'
 import { startUpkeep } from '#/features/upkeep/upkeep-service.ts'
-import { openCompany } from '#/lib/company.ts'
+import { openCompany, scopeOf } from '#/lib/company.ts'
+import type { Company } from '#/lib/company.ts'
 import { print } from './output.ts'
 import { isDemo, settingsFor } from './with-company.ts'
 
@@ -25,6 +29,21 @@ async function drain(server: Server): Promise<void> {
   )
   await once(server.close(), 'close')
   clearTimeout(deadline)
+}
+
+async function firstRunLines(
+  company: Company,
+  address: string,
+): Promise<string[]> {
+  const invitation = await inviteFirstOffice(scopeOf(company))
+  if (!invitation) return []
+  // "Every address" is not one that a browser can open.
+  const reachable = address.replace(/\/\/(0\.0\.0\.0|\[::\]):/, '//localhost:')
+  return [
+    '',
+    'Open this link to set up the company and its first office account:',
+    `  ${invitationLink(reachable, invitation.token)}`,
+  ]
 }
 
 async function runServer(
@@ -70,6 +89,7 @@ async function runServer(
       `Data folder: ${company.dataFolder}`,
       `Database: ${settings.databaseUrl ? 'PostgreSQL' : 'embedded, in that folder'}`,
       `Time zone: ${company.timeZone}`,
+      ...(await firstRunLines(company, address)),
       ...(signIns.length > 0 ? ['', 'Sample sign-ins:'] : []),
       ...signIns.map(
         ({ email, password, permissions }) =>

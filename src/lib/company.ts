@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs'
 import { TZDate, tzOffset } from '@date-fns/tz'
-import { ne } from 'drizzle-orm'
+import { sql } from 'drizzle-orm'
 
 import { dateOfStamp, stampAt } from '@film-crew/domain/hours/stamp'
 import { RefusalError } from '@film-crew/domain/refusal'
@@ -92,7 +92,10 @@ export function companyMidnight(
   return new Date(new TZDate(year, month - 1, day, timeZone).getTime())
 }
 
-/** Only a server moves a company to another zone: a report run with a stray setting must not. */
+/**
+ * Only a server moves a company to another zone: a report run with a stray setting must not.
+ * A setting does so once, or each restart would undo the office's later choice.
+ */
 async function setUpInstallation(
   db: Db,
   { timeZone, isServer }: CompanyOptions,
@@ -106,8 +109,8 @@ async function setUpInstallation(
   if (isServer && timeZone)
     await db
       .update(installation)
-      .set({ timeZone })
-      .where(ne(installation.timeZone, timeZone))
+      .set({ timeZone, timeZoneSetting: timeZone })
+      .where(sql`${installation.timeZoneSetting} is distinct from ${timeZone}`)
 }
 
 export async function readInstallation(

@@ -9,6 +9,8 @@ export const installation = pgTable(
     onlyRow: boolean().primaryKey().default(true),
     id: uuid().notNull().defaultRandom(),
     timeZone: text().notNull(),
+    /** The FILM_CREW_TZ that a server last started with. */
+    timeZoneSetting: text(),
     name: text(),
     taxNumber: text(),
     /** When the database was last filled from a backup. */

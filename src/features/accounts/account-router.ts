@@ -20,9 +20,22 @@ import {
 import type { Company, UserScope } from '#/lib/company.ts'
 import type { Api } from '#/lib/http.ts'
 import type { OpHandlers } from '#/lib/op-handlers.ts'
-import { readCompany } from './company-service.ts'
-import { listPeople, noteBiometricOffer } from './person-service.ts'
-import { endSession, userOfToken } from './session-service.ts'
+import { listActions } from './action-service.ts'
+import {
+  listTimeZones,
+  lockCompany,
+  readCompany,
+  saveCompany,
+} from './company-service.ts'
+import { addInvitationRoutes } from './invitation-router.ts'
+import {
+  listAccounts,
+  listPeople,
+  lockForChange,
+  noteBiometricOffer,
+  savePerson,
+} from './person-service.ts'
+import { endSession, requireSession } from './session-service.ts'
 import { changeOwnPassword, signIn } from './sign-in-service.ts'
 
 function tokenOf(request: Context): string {
@@ -46,11 +59,21 @@ export async function authenticateRequest(
   request: Context,
 ): Promise<UserScope> {
   const scope = scopeOf(company)
-  return { ...scope, user: await userOfToken(scope, tokenOf(request)) }
+  const session = await requireSession(scope, tokenOf(request))
+  // For the work that this request starts with a scope of its own.
+  company.timeZone = session.timeZone
+  return { ...scope, ...session }
 }
 
 export const accountOpHandlers = {
   'biometric.offered': noteBiometricOffer,
+  'person.save': {
+    lock: lockForChange,
+    apply: async (scope, entry) => ({
+      id: (await savePerson(scope, entry)).id,
+    }),
+  },
+  'company.save': { lock: lockCompany, apply: saveCompany },
 } satisfies Partial<OpHandlers>
 
 export function addAccountRoutes(
@@ -118,6 +141,15 @@ export function addAccountRoutes(
     },
   )
 
+  addInvitationRoutes(api, company)
+
+  serveRead(api, 'accounts', async (scope) => ({
+    people: await listAccounts(scope),
+  }))
+  serveRead(api, 'officeActions', async (scope, { id }) => ({
+    actions: await listActions(scope, id),
+  }))
+  serveRead(api, 'timeZones', async () => ({ timeZones: listTimeZones() }))
   serveRead(api, 'me', async ({ user, restoredAt }) => ({ user, restoredAt }))
   serveRead(api, 'company', async (scope) => ({
     ...(await readCompany(scope)),

@@ -3,11 +3,15 @@ import { hashPassword } from 'better-auth/crypto'
 import { z } from 'zod'
 
 import { PERMISSIONS } from '@film-crew/domain/access'
+import { newPasswordField } from '@film-crew/domain/accounts/account-contract'
 import {
+  LAST_OFFICE_MESSAGE,
+  PERSON_RECORD,
   emailField,
-  newPasswordField,
-} from '@film-crew/domain/accounts/account-contract'
-import { nameField } from '@film-crew/domain/fields'
+  formatPermissions,
+  personDetailsSchema,
+  removesLastOffice,
+} from '@film-crew/domain/accounts/person'
 import {
   RefusalError,
   brokenRule,
@@ -15,14 +19,19 @@ import {
   parseOrRefuse,
 } from '@film-crew/domain/refusal'
 import type { Permission } from '@film-crew/domain/access'
+import type { Account, PersonDetails } from '@film-crew/domain/accounts/person'
 
 import { runStatements } from '#/db/bulk-write.ts'
 import { inTransaction } from '#/lib/company.ts'
-import type { Scope, UserScope } from '#/lib/company.ts'
+import type { ActorScope, Scope, UserScope } from '#/lib/company.ts'
+import { describeChanges, recordActions } from './action-service.ts'
 import { clearAttempts } from './attempt-store.ts'
+import { deleteInvitation } from './invitation-store.ts'
 import {
+  lockPeople,
   lockPerson,
   newPeopleStatements,
+  selectAccounts,
   selectPeople,
   selectPerson,
   updatePasswordHash,
@@ -33,7 +42,6 @@ import type { Person } from './person-store.ts'
 
 export { changedPeopleStatements, newPeopleStatements } from './person-store.ts'
 export type { NewPerson, Person } from './person-store.ts'
-export type PersonDetails = Pick<Person, 'email' | 'name' | 'permissions'>
 
 // No 0/o or 1/l/i: these are read off paper and typed with one thumb.
 const PASSWORD_LETTERS = 'abcdefghjkmnpqrstuvwxyz23456789'
@@ -97,50 +105,113 @@ export async function requirePersonByEmail(
   return found
 }
 
-export async function addPerson(
-  scope: Scope,
-  details: PersonDetails,
-  passwordHash: string,
-): Promise<Person> {
-  const { email, name } = parseOrRefuse(
-    z.object({ email: emailField, name: nameField }),
-    details,
+export async function listAccounts({ db, now }: Scope): Promise<Account[]> {
+  return (await selectAccounts(db, now)).map(
+    ({ biometricOffered: _offered, linkExpiresAt, ...account }) => ({
+      ...account,
+      linkExpiresAt: linkExpiresAt?.toISOString() ?? null,
+    }),
   )
-  if (await selectPerson(scope.db, { email }))
-    throw brokenRule('email_taken', `${email} already has an account`)
-  const { permissions } = details
-  const added = { id: randomUUID(), email, name, permissions, passwordHash }
-  await inTransaction(scope, ({ db }) =>
-    runStatements(db, newPeopleStatements([added])),
-  )
-  return requirePerson(scope, added.id)
 }
 
-export function changePerson(
+/** Reads a person, if there is one, and keeps others from adding or changing anyone until the transaction ends. */
+export async function lockForChange(
   { db }: Scope,
-  id: string,
-  changes: Partial<
-    Pick<Person, 'name' | 'permissions' | 'department' | 'payrollNumber'>
-  >,
-): Promise<void> {
-  return updatePerson(db, id, changes)
+  { id }: { id: string },
+): Promise<Person | undefined> {
+  await lockPeople(db)
+  return selectPerson(db, { id })
 }
 
-export function setPersonDisabled(
-  scope: Scope,
-  id: string,
-  disabled: boolean,
+async function insertPerson(
+  scope: ActorScope,
+  added: PersonDetails & { id: string },
+  passwordHash: string | null,
 ): Promise<void> {
+  const text = `Added, with permissions: ${formatPermissions(added.permissions)}`
+  await runStatements(
+    scope.db,
+    newPeopleStatements([{ ...added, passwordHash }]),
+  )
+  await recordActions(scope, added.id, text)
+}
+
+async function updateDetails(
+  scope: ActorScope,
+  stored: Person,
+  details: PersonDetails,
+): Promise<void> {
+  const { id } = stored
+  if (removesLastOffice(await listPeople(scope), [{ id, ...details }]))
+    throw brokenRule('last_office_account', LAST_OFFICE_MESSAGE)
+  await updatePerson(scope.db, id, details)
+  if (details.disabled) {
+    // A lost phone or link must stay useless when its owner is enabled again.
+    await endSessionsOf(scope, id)
+    await deleteInvitation(scope.db, { userId: id })
+  }
+  const saved = await requirePerson(scope, id)
+  await recordActions(
+    scope,
+    id,
+    ...describeChanges(PERSON_RECORD, stored, saved),
+  )
+}
+
+/** Adds the person of that id, or changes them. Someone added without a password chooses it through a link. */
+export function savePerson(
+  scope: ActorScope,
+  { id, ...given }: PersonDetails & { id: string },
+  passwordHash: string | null = null,
+): Promise<Person> {
+  const details = parseOrRefuse(personDetailsSchema, given)
   return inTransaction(scope, async (transaction) => {
-    await updatePerson(transaction.db, id, { disabled })
-    // A lost phone must stay signed out when its owner is enabled again.
-    if (disabled) await endSessionsOf(transaction, id)
+    const stored = await lockForChange(transaction, { id })
+    const { email } = details
+    const owner = await selectPerson(transaction.db, { email })
+    if (owner && owner.id !== id)
+      throw brokenRule(
+        'email_taken',
+        `${email} already has an account`,
+        owner.id,
+      )
+    if (stored) await updateDetails(transaction, stored, details)
+    else await insertPerson(transaction, { id, ...details }, passwordHash)
+    return requirePerson(transaction, id)
   })
 }
 
-/** Stores a hash from `hashNewPassword`, and ends every session of the person but the kept one. */
+export async function addPerson(
+  scope: ActorScope,
+  details: PersonDetails,
+  passwordHash: string | null,
+): Promise<Person> {
+  return savePerson(scope, { ...details, id: randomUUID() }, passwordHash)
+}
+
+export function changePerson(
+  scope: ActorScope,
+  id: string,
+  changes: Partial<PersonDetails>,
+): Promise<void> {
+  return inTransaction(scope, async (transaction) => {
+    const stored = await lockForChange(transaction, { id })
+    if (!stored) throw noSuch('Person')
+    await savePerson(transaction, { ...stored, ...changes })
+  })
+}
+
+export function setPersonDisabled(
+  scope: ActorScope,
+  id: string,
+  disabled: boolean,
+): Promise<void> {
+  return changePerson(scope, id, { disabled })
+}
+
+/** Stores a hash from `hashNewPassword`, and ends the person's link, and every session but the kept one. */
 export function setPassword(
-  scope: Scope,
+  scope: ActorScope,
   userId: string,
   passwordHash: string,
   keptToken?: string,
@@ -150,6 +221,8 @@ export function setPassword(
     await updatePasswordHash(transaction.db, userId, passwordHash)
     await endSessionsOf(transaction, userId, keptToken)
     await clearAttempts(transaction.db, { email })
+    await deleteInvitation(transaction.db, { userId })
+    await recordActions(transaction, userId, 'Set the password')
   })
 }
 

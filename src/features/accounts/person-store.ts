@@ -1,10 +1,10 @@
-import { asc, eq } from 'drizzle-orm'
+import { and, asc, eq, gt, isNotNull, sql } from 'drizzle-orm'
 
 import type { Permission } from '@film-crew/domain/access'
 
 import { bulkInsert, bulkUpdate } from '#/db/bulk-write.ts'
 import { onlyRow } from '#/db/database.ts'
-import { credential, person } from '#/db/schema/accounts.ts'
+import { credential, invitation, person } from '#/db/schema/accounts.ts'
 import type { BulkStatement, Changes } from '#/db/bulk-write.ts'
 import type { Db } from '#/db/database.ts'
 
@@ -19,10 +19,10 @@ export interface Person {
   payrollNumber: string | null
 }
 
-export interface NewPerson extends Pick<
-  Person,
-  'id' | 'email' | 'name' | 'permissions'
-> {
+export interface NewPerson
+  extends
+    Pick<Person, 'id' | 'email' | 'name' | 'permissions'>,
+    Partial<Pick<Person, 'department' | 'payrollNumber' | 'disabled'>> {
   /** Null for someone who will choose a password when invited. */
   passwordHash: string | null
 }
@@ -48,6 +48,30 @@ const personColumns = {
 
 export function selectPeople(db: Db): Promise<Person[]> {
   return db.select(personColumns).from(person).orderBy(asc(person.name))
+}
+
+export function selectAccounts(
+  db: Db,
+  now: Date,
+): Promise<(Person & { hasPassword: boolean; linkExpiresAt: Date | null })[]> {
+  return db
+    .select({
+      ...personColumns,
+      hasPassword: isNotNull(credential.password).mapWith(Boolean),
+      linkExpiresAt: invitation.expiresAt,
+    })
+    .from(person)
+    .leftJoin(credential, eq(credential.userId, person.id))
+    .leftJoin(
+      invitation,
+      and(eq(invitation.userId, person.id), gt(invitation.expiresAt, now)),
+    )
+    .orderBy(asc(person.name))
+}
+
+/** Until the transaction ends, nobody else adds or changes a person. The trigger person_keeps_office takes it too. */
+export async function lockPeople(db: Db): Promise<void> {
+  await db.execute(sql`select pg_advisory_xact_lock(hashtext('people'))`)
 }
 
 export async function selectPerson(

@@ -23,14 +23,15 @@ const SESSION_MS = 90 * 24 * 60 * 60_000
 const RENEWAL_MS = 60 * 60_000
 
 /** Only this reaches the database, so that no copy of it or of its log signs anyone in. */
-const digestOf = (token: string): string =>
+export const digestOf = (token: string): string =>
   createHash('sha256').update(token).digest('hex')
 const expiryFrom = (now: Date): Date => new Date(now.getTime() + SESSION_MS)
 
-export async function userOfToken(
+/** With the company's present time zone, which the office can change through any server. */
+export async function requireSession(
   { db, now }: Scope,
   token: string,
-): Promise<User> {
+): Promise<{ user: User; timeZone: string }> {
   const digest = digestOf(token)
   const found = await selectSession(db, digest)
   if (!found || found.expiresAt <= now)
@@ -38,7 +39,7 @@ export async function userOfToken(
   const expiresAt = expiryFrom(now)
   if (expiresAt.getTime() - found.expiresAt.getTime() > RENEWAL_MS)
     await updateSessionExpiry(db, digest, expiresAt)
-  return found.user
+  return { user: found.user, timeZone: found.timeZone }
 }
 
 /** Signs a person in. Check their proof in the same transaction, after `lockPerson`, so that it can't lapse in between. */

@@ -1,16 +1,21 @@
-import { and, eq, ne } from 'drizzle-orm'
+import { and, eq, ne, sql } from 'drizzle-orm'
 
 import type { User } from '@film-crew/domain/accounts/account-contract'
 
 import { prepared } from '#/db/prepared.ts'
 import { person, session } from '#/db/schema/accounts.ts'
+import { installation } from '#/db/schema/installation.ts'
 import type { Db } from '#/db/database.ts'
 import type { Given } from '#/db/prepared.ts'
 import { userColumns } from './person-store.ts'
 
 const sessionByDigest = prepared((db, { digest }: Given<{ digest: string }>) =>
   db
-    .select({ user: userColumns, expiresAt: session.expiresAt })
+    .select({
+      user: userColumns,
+      expiresAt: session.expiresAt,
+      timeZone: sql<string>`(select ${installation.timeZone} from ${installation} limit 1)`,
+    })
     .from(session)
     .innerJoin(person, eq(person.id, session.userId))
     .where(and(eq(session.token, digest), eq(person.disabled, false))),
@@ -19,7 +24,7 @@ const sessionByDigest = prepared((db, { digest }: Given<{ digest: string }>) =>
 export async function selectSession(
   db: Db,
   digest: string,
-): Promise<{ user: User; expiresAt: Date } | undefined> {
+): Promise<{ user: User; expiresAt: Date; timeZone: string } | undefined> {
   return (await sessionByDigest(db, { digest }))[0]
 }
 

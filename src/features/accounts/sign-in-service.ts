@@ -13,12 +13,12 @@ import type { Scope, UserScope } from '#/lib/company.ts'
 import { slowGuessing } from './attempt-service.ts'
 import { hashNewPassword, setPassword } from './person-service.ts'
 import { lockPerson, selectCredential } from './person-store.ts'
-import { startSession, userOfToken } from './session-service.ts'
+import { startSession, requireSession } from './session-service.ts'
 import type { Attempter } from './attempt-store.ts'
 import type { Credential } from './person-store.ts'
 
 /** A hash takes 32 MB and one of Node's four threads, which files and photos need too. */
-const takeHashingTurn = createTurns({ atOnce: 2, mayWait: 250 })
+export const takeHashingTurn = createTurns({ atOnce: 2, mayWait: 250 })
 
 const wrongSignIn = (): RefusalError =>
   new RefusalError(401, 'wrong_password', 'Wrong email or password')
@@ -84,7 +84,7 @@ export async function changeOwnPassword(
   await inTransaction(scope, async (transaction) => {
     await lockIfUnchanged(transaction, checked, wrongCurrentPassword)
     // The office may have ended this session meanwhile.
-    await userOfToken(transaction, token)
+    await requireSession(transaction, token)
     await setPassword(transaction, checked.userId, hash, token)
   })
 }

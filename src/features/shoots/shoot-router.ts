@@ -1,8 +1,20 @@
 import { serveRead } from '#/lib/http.ts'
 import type { Api } from '#/lib/http.ts'
-import { listShoots, listSubprojects, requireShoot } from './shoot-service.ts'
+import type { OpHandlers } from '#/lib/op-handlers.ts'
+import {
+  listShoots,
+  listSubprojects,
+  lockShoot,
+  lockSubproject,
+  requireShoot,
+  storeShoot,
+  storeSubproject,
+} from './shoot-service.ts'
 
-export const shootOpHandlers = {}
+export const shootOpHandlers = {
+  'shoot.save': { lock: lockShoot, apply: storeShoot },
+  'subproject.save': { lock: lockSubproject, apply: storeSubproject },
+} satisfies Partial<OpHandlers>
 
 export function addShootRoutes(api: Api): void {
   serveRead(api, 'shoots', async (scope) => ({

@@ -1,4 +1,4 @@
-import { asc, eq } from 'drizzle-orm'
+import { asc, eq, sql } from 'drizzle-orm'
 
 import { foldText } from '@film-crew/domain/text'
 import type { Shoot, Subproject } from '@film-crew/domain/shoots/shoot-contract'
@@ -54,15 +54,21 @@ export async function selectShoot(
   return found
 }
 
+/** Until the transaction ends, no other op or command adds or changes a shoot or a subproject. */
+export async function lockShoots(db: Db): Promise<void> {
+  await db.execute(sql`select pg_advisory_xact_lock(hashtext('shoots'))`)
+}
+
 export async function upsertShoot(
   db: Db,
-  details: ShootDetails,
+  details: ShootDetails & { id: string },
 ): Promise<Shoot> {
+  const row = withFoldedName(details)
   return onlyRow(
     await db
       .insert(shoot)
-      .values(withFoldedName(details))
-      .onConflictDoUpdate({ target: shoot.foldedName, set: details })
+      .values(row)
+      .onConflictDoUpdate({ target: shoot.id, set: row })
       .returning(shootColumns),
   )
 }
@@ -82,16 +88,17 @@ export function selectSubprojects(
     .orderBy(asc(subproject.foldedName))
 }
 
-export async function insertSubprojects(
+export async function upsertSubproject(
   db: Db,
-  shootId: string,
-  names: string[],
+  { id, shootId, name }: Subproject,
 ): Promise<void> {
-  if (names.length === 0) return
   await db
     .insert(subproject)
-    .values(names.map((name) => withFoldedName({ shootId, name })))
-    .onConflictDoNothing()
+    .values(withFoldedName({ id, shootId, name }))
+    .onConflictDoUpdate({
+      target: subproject.id,
+      set: withFoldedName({ name }),
+    })
 }
 
 /** A changed name must fold as the stored one does. */

@@ -1,9 +1,25 @@
 import { z } from 'zod'
 
 import { PERMISSIONS } from '../access.ts'
-import { defineOp } from '../contract.ts'
-import { listOfKnown } from '../fields.ts'
+import { defineCorrection, defineOp } from '../contract.ts'
+import { baseField } from '../corrections.ts'
+import { idField, listOfKnown } from '../fields.ts'
+import {
+  COMPANY_ID,
+  COMPANY_RECORD,
+  companyEntrySchema,
+  companySchema,
+} from './company.ts'
+import {
+  PERSON_RECORD,
+  accountSchema,
+  emailField,
+  personDetailsSchema,
+} from './person.ts'
 import type { ReadDefinition } from '../contract.ts'
+
+export type { CompanyDetails } from './company.ts'
+export { emailField }
 
 export const userSchema = z.object({
   id: z.string(),
@@ -13,13 +29,6 @@ export const userSchema = z.object({
   biometricOffered: z.boolean(),
 })
 export type User = z.infer<typeof userSchema>
-
-export const emailField = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .max(254, 'At most 254 characters')
-  .pipe(z.email('Enter an email address, such as name@example.com'))
 
 const typedPassword = z
   .string()
@@ -50,13 +59,14 @@ export const healthSchema = z.object({
   installationId: z.string(),
 })
 
-export const companySchema = z.object({
-  name: z.string().nullable(),
-  /** Only the office is told. */
-  taxNumber: z.string().nullable(),
-  timeZone: z.string(),
+const officeActionSchema = z.object({
+  id: z.number(),
+  text: z.string(),
+  /** Null when it was done on the server. */
+  by: z.string().nullable(),
+  at: z.string(),
 })
-export type CompanyDetails = z.infer<typeof companySchema>
+export type OfficeAction = z.infer<typeof officeActionSchema>
 
 export const accountReads = {
   company: {
@@ -86,9 +96,42 @@ export const accountReads = {
       people: z.array(z.object({ id: z.string(), name: z.string() })),
     }),
   },
+  accounts: {
+    path: '/office/people',
+    summary: 'Everyone, disabled people too, with their details',
+    access: ['office'],
+    input: z.object({}),
+    reply: z.object({ people: z.array(accountSchema) }),
+  },
+  officeActions: {
+    path: '/office/actions/{id}',
+    summary: 'Who did what to a person, a shoot or the company (the nil uuid)',
+    access: ['office'],
+    input: z.object({ id: idField }),
+    reply: z.object({ actions: z.array(officeActionSchema) }),
+  },
+  timeZones: {
+    path: '/office/time-zones',
+    summary: 'The time zones that a company can choose',
+    access: ['office'],
+    input: z.object({}),
+    reply: z.object({ timeZones: z.array(z.string()) }),
+  },
 } satisfies Record<string, ReadDefinition>
 
 export const accountOps = {
+  'person.save': defineCorrection({
+    payload: personDetailsSchema.extend({ id: idField, base: baseField }),
+    access: ['office'],
+    describe: ({ name }) => `Account of ${name}`,
+    corrects: { record: PERSON_RECORD, idOf: ({ id }) => id },
+  }),
+  'company.save': defineCorrection({
+    payload: companyEntrySchema.extend({ base: baseField }),
+    access: ['office'],
+    describe: () => 'The company’s details',
+    corrects: { record: COMPANY_RECORD, idOf: () => COMPANY_ID },
+  }),
   'biometric.offered': defineOp({
     payload: z.object({}),
     access: 'signed-in',

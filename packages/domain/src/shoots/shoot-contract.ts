@@ -1,7 +1,10 @@
 import { z } from 'zod'
 
-import { idField } from '../fields.ts'
+import { defineCorrection } from '../contract.ts'
+import { baseField, singleField } from '../corrections.ts'
+import { idField, nameField } from '../fields.ts'
 import type { ReadDefinition } from '../contract.ts'
+import type { RecordKind } from '../corrections.ts'
 
 export const shootSchema = z.object({
   id: z.string(),
@@ -28,6 +31,10 @@ export const minTurnaroundField = z
   .min(0, 'Must be 0 to 72 hours')
   .max(72, 'Must be 0 to 72 hours')
 
+export function formatHours(hours: number): string {
+  return `${Number(hours.toFixed(2))} h`
+}
+
 export const shootReads = {
   shoots: {
     path: '/shoots',
@@ -45,4 +52,63 @@ export const shootReads = {
   },
 } satisfies Record<string, ReadDefinition>
 
-export const shootOps = {}
+export const SHOOT_RECORD: RecordKind = {
+  name: 'shoot',
+  groups: [
+    singleField('name', 'Name'),
+    {
+      label: 'Standard day',
+      fields: ['standardDayHours'],
+      format: ({ standardDayHours }: Shoot) => formatHours(standardDayHours),
+    },
+    {
+      label: 'Turnaround',
+      fields: ['minTurnaroundHours'],
+      format: ({ minTurnaroundHours }: Shoot) =>
+        formatHours(minTurnaroundHours),
+    },
+    {
+      label: 'Status',
+      fields: ['active'],
+      format: ({ active }: Shoot) => (active ? 'Open' : 'Closed'),
+    },
+  ],
+}
+
+export const SUBPROJECT_RECORD: RecordKind = {
+  name: 'subproject',
+  groups: [singleField('name', 'Subproject')],
+}
+
+export const shootEntrySchema = z.object({
+  id: idField,
+  name: nameField,
+  standardDayHours: standardDayField,
+  minTurnaroundHours: minTurnaroundField,
+  active: z.boolean().optional(),
+  base: baseField,
+})
+export type ShootEntry = z.infer<typeof shootEntrySchema>
+
+export const shootOps = {
+  'shoot.save': defineCorrection({
+    payload: shootEntrySchema,
+    access: ['office'],
+    describe: ({ name }) => `Shoot ${name}`,
+    makes: ({ id, base }) => (base ? null : `shoot:${id}`),
+    needs: ({ id, base }) => [base ? `shoot:${id}` : null],
+    corrects: { record: SHOOT_RECORD, idOf: ({ id }) => id },
+  }),
+  'subproject.save': defineCorrection({
+    payload: z.object({
+      id: idField,
+      shootId: idField,
+      name: nameField,
+      base: baseField,
+    }),
+    access: ['office'],
+    describe: ({ name }) => `Subproject ${name}`,
+    needs: ({ shootId }) => [`shoot:${shootId}`],
+    corrects: { record: SUBPROJECT_RECORD, idOf: ({ id }) => id },
+  }),
+}
