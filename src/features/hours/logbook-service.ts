@@ -95,7 +95,7 @@ export async function readRevisions(
 /** Every change to these days but a person's own first logging, oldest first. */
 export async function listCorrections(
   { db }: Scope,
-  days: WorkDay[],
+  days: Pick<WorkDay, 'id' | 'correctedAt' | 'deletedAt' | 'changedBy'>[],
   lastRevisionId?: number,
 ): Promise<DayRevision[]> {
   const ids = days

@@ -50,12 +50,13 @@ async function readNames(scope: Scope): Promise<PeriodNames> {
   const shoots = await listShoots(scope)
   return {
     company: await readCompany(scope),
-    people: people.map(({ id, name, email, department, payrollNumber }) => ({
-      id,
-      name,
-      email,
-      department,
-      payrollNumber,
+    people: people.map((person) => ({
+      id: person.id,
+      name: person.name,
+      email: person.email,
+      department: person.department,
+      payrollNumber: person.payrollNumber,
+      logsHours: person.permissions.includes('hours') && !person.disabled,
     })),
     shoots: Object.fromEntries(shoots.map(({ id, name }) => [id, name])),
   }

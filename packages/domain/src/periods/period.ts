@@ -53,6 +53,8 @@ export interface PeriodNames {
     email: string
     department: string | null
     payrollNumber: string | null
+    /** Had `hours` and was not disabled. */
+    logsHours: boolean
   }[]
   shoots: Record<string, string>
 }
