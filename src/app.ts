@@ -4,6 +4,7 @@ import type { Logger } from 'pino'
 
 import { healthSchema } from '@film-crew/domain/accounts/account-contract'
 import { INSTALLATION_HEADER } from '@film-crew/domain/contract'
+import { LENGTH_HEADER } from '@film-crew/domain/download'
 import { RefusalError, noSuch } from '@film-crew/domain/refusal'
 
 import {
@@ -102,7 +103,7 @@ export function createApp(
   })
   // Sessions are bearer tokens and never cookies, so another origin has nothing to borrow.
   const allowOrigins = cors({
-    exposeHeaders: [INSTALLATION_HEADER],
+    exposeHeaders: [INSTALLATION_HEADER, LENGTH_HEADER],
     maxAge: 7200,
   })
   hono.use((request, next) =>
