@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react'
 import { Modal, Pressable, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { ReactNode } from 'react'
@@ -9,8 +10,16 @@ import { useSignal } from '@/hooks/use-signal.ts'
 
 /** Shows what `ask` asks, at the bottom where a thumb is. */
 export function QuestionSheet(): ReactNode {
-  const question = useSignal(openQuestion)
+  const asked = useSignal(openQuestion)
+  // The sheet outlasts its question for a moment, since iOS can freeze when one modal replaces another.
+  const [last, setLast] = useState(asked)
+  useEffect(() => {
+    if (asked) return setLast(asked)
+    const timer = setTimeout(() => setLast(null))
+    return () => clearTimeout(timer)
+  }, [asked])
   const { bottom } = useSafeAreaInsets()
+  const question = asked ?? last
   if (!question) return null
   const cancel = (): void => question.settle(null)
   return (

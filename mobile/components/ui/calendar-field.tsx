@@ -1,6 +1,8 @@
+import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
 import { CalendarInput } from './calendar-input'
+import { Chip } from './chip.tsx'
 import { Field } from './field.tsx'
 import type { CalendarInputProps } from './calendar-input.tsx'
 import type { FieldProps } from './field.tsx'
@@ -8,8 +10,9 @@ import type { FieldProps } from './field.tsx'
 export function CalendarField({
   value,
   onChange,
+  optional,
   ...field
-}: FieldProps & CalendarInputProps): ReactNode {
+}: FieldProps & CalendarInputProps & { optional?: boolean }): ReactNode {
   return (
     <Field {...field}>
       <CalendarInput
@@ -18,6 +21,11 @@ export function CalendarField({
         value={value}
         onChange={onChange}
       />
+      {optional && value ? (
+        <View className="items-start">
+          <Chip icon="close" label="Clear date" onPress={() => onChange('')} />
+        </View>
+      ) : null}
     </Field>
   )
 }

@@ -1,11 +1,12 @@
 import DateTimePicker from '@expo/ui/community/datetime-picker'
 import { useState } from 'react'
-import { Platform } from 'react-native'
+import { Platform, View } from 'react-native'
 import type { ReactNode } from 'react'
 
 import { localDateOf, noonOn, formatDate } from '@film-crew/domain/calendar'
 
 import { usePalette } from '@/hooks/use-palette.ts'
+import { Chip } from './chip.tsx'
 import { PickerTrigger } from './picker-trigger.tsx'
 
 export interface CalendarInputProps {
@@ -24,6 +25,7 @@ export function CalendarInput({
 }: CalendarInputProps): ReactNode {
   const [open, setOpen] = useState(false)
   const { primary } = usePalette()
+  const today = localDateOf(new Date())
   return (
     <>
       <PickerTrigger
@@ -32,17 +34,19 @@ export function CalendarInput({
         placeholder="Choose a date"
         icon="calendar-outline"
         error={error}
-        onPress={() => {
-          // The iOS calendar opens on today and reports only changes, so today could not be picked.
-          if (!value && Platform.OS === 'ios') onChange(localDateOf(new Date()))
-          setOpen(!open)
-        }}
+        onPress={() => setOpen(!open)}
       />
+      {/* The iOS calendar opens on today and reports only changes. */}
+      {open && !value && Platform.OS === 'ios' && (
+        <View className="items-start">
+          <Chip label="Today" onPress={() => onChange(today)} />
+        </View>
+      )}
       {open && (
         <DateTimePicker
           mode="date"
           display={Platform.OS === 'ios' ? 'inline' : 'default'}
-          value={value ? noonOn(value) : new Date()}
+          value={noonOn(value || today)}
           accentColor={primary}
           onDismiss={() => setOpen(false)}
           onValueChange={(_event, picked) => {

@@ -12,7 +12,8 @@ export interface FieldProps {
 }
 
 export function controlFrame(error?: string): string {
-  return `min-h-12 rounded-control border bg-raised px-3 py-2 ${error ? 'border-urgent' : 'border-outline'}`
+  // Each side by name: Android's text inputs ignore px and py.
+  return `min-h-12 rounded-control border bg-raised pt-2 pr-3 pb-2 pl-3 ${error ? 'border-urgent' : 'border-outline'}`
 }
 
 export function FieldError({ message }: { message: string }): ReactNode {

@@ -14,6 +14,11 @@ interface BoxProps extends TextInputProps {
   ref?: Ref<TextInput>
 }
 
+const GROWING = {
+  minHeight: 96,
+  ...(process.env.EXPO_OS === 'web' && { fieldSizing: 'content' }),
+}
+
 /** The input alone; its label is only spoken. */
 export function TextBox({
   label,
@@ -29,7 +34,10 @@ export function TextBox({
       aria-invalid={Boolean(error)}
       placeholderTextColor={palette.muted}
       textAlignVertical={input.multiline ? 'top' : 'center'}
+      // It grows instead: iOS keeps only a field that doesn't scroll above the keyboard.
+      scrollEnabled={input.multiline ? false : undefined}
       {...input}
+      style={[input.multiline && GROWING, input.style]}
       className={clsx(
         controlFrame(error),
         'w-full text-ink',
@@ -52,7 +60,7 @@ export function TextField({
       hint={hint}
       className={className}
     >
-      <TextBox {...box} className={box.multiline ? 'h-24' : undefined} />
+      <TextBox {...box} />
     </Field>
   )
 }

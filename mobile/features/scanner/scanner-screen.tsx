@@ -30,6 +30,9 @@ const SYMBOLOGIES: BarcodeSettings = {
   ],
 }
 
+/** About 1.6 times. A Pro iPhone can't focus nearer than 15 cm, where a small label is too small. */
+const ZOOM = process.env.EXPO_OS === 'ios' ? 0.1 : 0
+
 function Viewfinder({ onBroken }: { onBroken: () => void }): ReactNode {
   const { scan, onBarcode, retry } = useScan()
   const [torch, setTorch] = useState(false)
@@ -65,6 +68,7 @@ function Viewfinder({ onBroken }: { onBroken: () => void }): ReactNode {
         {useIsFocused() && (
           <CameraView
             style={StyleSheet.absoluteFill}
+            zoom={ZOOM}
             enableTorch={torch}
             barcodeScannerSettings={SYMBOLOGIES}
             onBarcodeScanned={onBarcode}

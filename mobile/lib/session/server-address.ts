@@ -11,3 +11,16 @@ export function readServerAddress(typed: string): string | null {
   const [, scheme, rest = ''] = match
   return `${scheme?.toLowerCase() ?? (LOCAL_HOST.test(rest) ? 'http' : 'https')}://${rest.replace(/\/+$/, '')}`
 }
+
+/** What to tell someone whose sign-in reached nothing, where the phone itself may be the cause. */
+export function explainUnreachable(
+  serverUrl: string,
+  phone: { os: string; isRelease: boolean },
+): string | undefined {
+  const [scheme, host = ''] = serverUrl.split('://')
+  if (phone.os === 'android' && phone.isRelease && scheme === 'http')
+    return 'Android lets this app use only https. Ask the office for its https address.'
+  if (phone.os === 'ios' && LOCAL_HOST.test(host))
+    return 'Join the office’s Wi-Fi, and allow Local Network for Film Crew in the iPhone’s settings.'
+  return undefined
+}

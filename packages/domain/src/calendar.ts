@@ -6,7 +6,8 @@ import { format } from 'date-fns/format'
 import { lightFormat } from 'date-fns/lightFormat'
 import { parseISO } from 'date-fns/parseISO'
 
-import { invalidInput } from './refusal.ts'
+import { RefusalError } from './refusal.ts'
+import { deviceOffsetOf, offsetInZone, wallClockAt } from './time-zone.ts'
 
 // Dates are `2027-03-31` strings and weeks `2027-W02`, so that no time zone can shift them.
 
@@ -15,9 +16,27 @@ export interface DateRange {
   to: string
 }
 
-/** The date on this device's own calendar. */
-export function localDateOf(moment: Date): string {
-  return lightFormat(moment, 'yyyy-MM-dd')
+/** On this device's own clock, or in a zone. */
+function wallClockOf(moment: Date, timeZone?: string): string {
+  const epochMs = moment.getTime()
+  return wallClockAt(
+    epochMs,
+    timeZone ? offsetInZone(timeZone, epochMs) : deviceOffsetOf(moment),
+  )
+}
+
+/** The date on this device's own calendar, or in a zone. */
+export function localDateOf(moment: Date, timeZone?: string): string {
+  return wallClockOf(moment, timeZone).slice(0, 10)
+}
+
+export function localClockOf(moment: Date, timeZone?: string): string {
+  return wallClockOf(moment, timeZone).slice(11)
+}
+
+/** Undoes `noonOn`. */
+function dateOfNoon(noon: Date): string {
+  return lightFormat(noon, 'yyyy-MM-dd')
 }
 
 export function noonOn(date: string): Date {
@@ -25,11 +44,11 @@ export function noonOn(date: string): Date {
 }
 
 export function shiftDate(date: string, days: number): string {
-  return localDateOf(addDays(noonOn(date), days))
+  return dateOfNoon(addDays(noonOn(date), days))
 }
 
 export function shiftMonths(date: string, months: number): string {
-  return localDateOf(addMonths(noonOn(date), months))
+  return dateOfNoon(addMonths(noonOn(date), months))
 }
 
 export function daysFrom(from: string, to: string): number {
@@ -41,8 +60,9 @@ export function weekOf(date: string): string {
 }
 
 export function weekRange(week: string): DateRange {
-  const from = localDateOf(parseISO(`${week}-1T12:00`))
-  if (weekOf(from) !== week) throw invalidInput(`There is no week ${week}`)
+  const from = dateOfNoon(parseISO(`${week}-1T12:00`))
+  if (weekOf(from) !== week)
+    throw new RefusalError(400, 'no_such_week', `There is no week ${week}`)
   return { from, to: shiftDate(from, 6) }
 }
 
@@ -65,7 +85,7 @@ export function weeksOfRange({ from, to }: DateRange): string[] {
 export function monthRange(date: string): DateRange {
   return {
     from: `${date.slice(0, 7)}-01`,
-    to: localDateOf(endOfMonth(noonOn(date))),
+    to: dateOfNoon(endOfMonth(noonOn(date))),
   }
 }
 
@@ -85,7 +105,8 @@ export function formatRange({ from, to }: DateRange): string {
   return `${formatDate(from, first)} – ${formatDate(to)}`
 }
 
-/** An instant on this device's own clock. */
-export function formatMoment(instant: string): string {
-  return format(new Date(instant), 'd MMM yyyy, HH:mm')
+/** An instant on this device's own clock, or in a zone. */
+export function formatMoment(instant: string, timeZone?: string): string {
+  const [date = '', clock] = wallClockOf(new Date(instant), timeZone).split('T')
+  return `${formatDate(date)}, ${clock}`
 }

@@ -1,6 +1,8 @@
 // A stamp is an instant with the UTC offset that it was typed in: `2027-01-05T08:00:00+01:00`.
 // Its clock time is read off the text, so it is the same wherever it is shown.
 
+import { deviceOffsetOf, wallClockAt } from '../time-zone.ts'
+
 export const MINUTE_MS = 60_000
 export const DAY_MINUTES = 24 * 60
 
@@ -15,14 +17,11 @@ export function formatOffset(offsetMinutes: number): string {
 }
 
 export function stampAt(epochMs: number, offsetMinutes: number): string {
-  const wallClock = new Date(epochMs + offsetMinutes * MINUTE_MS)
-    .toISOString()
-    .slice(0, 16)
-  return `${wallClock}:00${formatOffset(offsetMinutes)}`
+  return `${wallClockAt(epochMs, offsetMinutes)}:00${formatOffset(offsetMinutes)}`
 }
 
 export function deviceOffsetAt(epochMs: number): number {
-  return 0 - new Date(epochMs).getTimezoneOffset()
+  return deviceOffsetOf(new Date(epochMs))
 }
 
 export function deviceStamp(epochMs: number): string {

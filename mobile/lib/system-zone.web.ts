@@ -1,0 +1,3 @@
+export function followSystemZone(): void {
+  // A browser's Date follows it already.
+}
