@@ -1,5 +1,5 @@
-import { daysFrom, formatDate, shiftDate } from '@film-crew/domain/calendar'
-import { isClosed } from '@film-crew/domain/periods/period'
+import { daysFrom, shiftDate } from '@film-crew/domain/calendar'
+import { findClosingProblem } from '@film-crew/domain/periods/period'
 import { alreadySaved, brokenRule, noSuch } from '@film-crew/domain/refusal'
 import type { WorkDay } from '@film-crew/domain/hours/hours-contract'
 import type { OpPayload } from '@film-crew/domain/ops'
@@ -64,7 +64,9 @@ async function readNames(scope: Scope): Promise<PeriodNames> {
 
 export function nameIn({
   people,
-}: Pick<PeriodNames, 'people'>): (id: string | null) => string | null {
+}: {
+  people: { id: string; name: string }[]
+}): (id: string | null) => string | null {
   const names = new Map(people.map(({ id, name }) => [id, name]))
   return (id) => names.get(id ?? '') ?? null
 }
@@ -74,17 +76,13 @@ export async function closePeriod(
   { id, through }: OpPayload<'period.close'>,
 ): Promise<void> {
   const { db, user, now } = scope
-  if (through >= companyDate(scope))
-    throw brokenRule('date_not_past', 'Pick a date before today')
   await lockAllDays(db)
   if (await selectPeriod(db, id)) throw alreadySaved('period')
-  const last = await selectClosedThrough(db)
-  if (last && isClosed(through, last))
-    throw brokenRule(
-      'already_closed',
-      `Hours are already closed through ${formatDate(last)}`,
-    )
-  const from = last && shiftDate(last, 1)
+  const closedThrough = await selectClosedThrough(db)
+  const today = companyDate(scope)
+  const problem = findClosingProblem(through, { today, closedThrough })
+  if (problem) throw brokenRule(problem.code, problem.message)
+  const from = closedThrough && shiftDate(closedThrough, 1)
   await insertPeriod(
     db,
     { id, from, through, closedAt: now, closedBy: user.id },

@@ -74,3 +74,18 @@ export function formatPeriod({
     ? formatRange({ from, to: through })
     : `Through ${formatDate(through)}`
 }
+
+/** Why hours can't be closed through a date, if so. */
+export function findClosingProblem(
+  through: string,
+  { today, closedThrough }: { today: string; closedThrough: string | null },
+): { code: string; message: string } | null {
+  if (through >= today)
+    return { code: 'date_not_past', message: 'Pick a date before today' }
+  if (closedThrough && isClosed(through, closedThrough))
+    return {
+      code: 'already_closed',
+      message: `Hours are already closed through ${formatDate(closedThrough)}`,
+    }
+  return null
+}
