@@ -40,15 +40,17 @@ async function backUp(
   // The sample company is made when it is first opened.
   if (isDemo(command)) await withCompany(command, 'reads', async () => {})
   const { writeBackup } = await import('#/features/backup/backup-service.ts')
-  const { manifest, missingPhotoCount, savedAs } = await writeBackup(
-    settings,
-    resolve(file),
-  )
+  const { manifest, missingPhotoCount, savedAs, isRecorded } =
+    await writeBackup(settings, resolve(file))
   if (missingPhotoCount > 0)
     throw invalidInput(
       `The backup lacks ${counted(missingPhotoCount, 'photo')}, not found in ${settings.dataFolder}. Is FILM_CREW_DATA the server’s folder? It is saved as ${savedAs}, and ${file} is untouched.`,
     )
   print(`Saved ${formatContents(manifest)} in ${file}`)
+  if (!isRecorded)
+    console.error(
+      `Could not write in ${settings.dataFolder}, so the Office doesn’t know of this backup.`,
+    )
 }
 
 async function restore(

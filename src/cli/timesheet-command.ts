@@ -1,14 +1,21 @@
+import { extname } from 'node:path'
+import { buffer } from 'node:stream/consumers'
 import { Option } from 'commander'
 import type { Command } from 'commander'
 
 import { invalidInput } from '@film-crew/domain/refusal'
-
 import {
-  listPeople,
-  requirePersonByEmail,
-} from '#/features/accounts/person-service.ts'
+  EXPORT_FILES,
+  EXPORT_FORMATS,
+} from '@film-crew/domain/timesheets/timesheet-contract'
+import type { ExportFormat } from '@film-crew/domain/timesheets/timesheet-contract'
+
+import { requirePersonByEmail } from '#/features/accounts/person-service.ts'
 import { requireShootByName } from '#/features/shoots/shoot-service.ts'
-import { makeTimesheet } from '#/features/timesheets/timesheet-service.ts'
+import {
+  openExport,
+  writeTimesheet,
+} from '#/features/timesheets/timesheet-service.ts'
 import { dateOption } from './option-values.ts'
 import { saveOutput, writeOutput } from './output.ts'
 import { withCompany } from './with-company.ts'
@@ -19,29 +26,36 @@ interface TimesheetOptions {
   shoot?: string
   person?: string
   changedSince?: string
-  format?: 'csv' | 'pdf'
+  format?: ExportFormat
   out?: string
 }
 
-async function writeTimesheet(
-  { shoot, person, out, format: asked, ...dates }: TimesheetOptions,
+function formatOfFile(name = ''): ExportFormat {
+  const extension = extname(name).toLowerCase()
+  return extension === '.pdf' ? 'pdf' : extension === '.xlsx' ? 'xlsx' : 'csv'
+}
+
+async function exportHours(
+  {
+    shoot,
+    person,
+    out,
+    format = formatOfFile(out),
+    ...dates
+  }: TimesheetOptions,
   command: Command,
 ): Promise<void> {
-  const format = asked ?? (out?.toLowerCase().endsWith('.pdf') ? 'pdf' : 'csv')
-  if (format === 'pdf' && !out && process.stdout.isTTY)
-    throw invalidInput('Name a file for the PDF with --out')
+  if (EXPORT_FILES[format].extension !== 'csv' && !out && process.stdout.isTTY)
+    throw invalidInput(
+      `Name a file for the ${format === 'pdf' ? 'PDF' : 'workbook'} with --out`,
+    )
   const file = await withCompany(command, 'reads', async (scope) => {
-    const people = person
-      ? [await requirePersonByEmail(scope, person)]
-      : await listPeople(scope)
-    const shootId = shoot
-      ? (await requireShootByName(scope, shoot)).id
-      : undefined
-    return makeTimesheet(scope, people, {
+    const sheet = await openExport(scope, {
       ...dates,
-      shootId,
-      format,
+      userId: person && (await requirePersonByEmail(scope, person)).id,
+      shootId: shoot && (await requireShootByName(scope, shoot)).id,
     })
+    return buffer(writeTimesheet(sheet, format))
   })
   if (out) await saveOutput(out, file)
   else writeOutput(file)
@@ -61,10 +75,11 @@ export function addTimesheetCommand(program: Command): void {
       dateOption,
     )
     .addOption(
-      new Option('--format <format>', 'csv, unless --out ends in .pdf').choices(
-        ['csv', 'pdf'],
-      ),
+      new Option(
+        '--format <format>',
+        'csv, unless --out ends in .pdf or .xlsx; totals is a CSV with a row a person',
+      ).choices(EXPORT_FORMATS),
     )
     .option('--out <file>', 'write to a file instead of standard output')
-    .action(writeTimesheet)
+    .action(exportHours)
 }

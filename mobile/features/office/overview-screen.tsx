@@ -2,15 +2,155 @@ import { router } from 'expo-router'
 import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
+import { isNewCompany, overviewLines } from '@film-crew/domain/office/overview'
+import type { Overview, OverviewLine } from '@film-crew/domain/office/overview'
+
 import { ListRow } from '@/components/data/list-row.tsx'
+import { Notice } from '@/components/data/notice.tsx'
+import { WhenRead } from '@/components/data/when-read.tsx'
 import { OfficePage } from '@/components/layout/office-page.tsx'
+import { Section } from '@/components/layout/section.tsx'
 import { Icon } from '@/components/ui/icon.tsx'
+import { StatusTag } from '@/components/ui/status-tag.tsx'
 import { useIsWide } from '@/hooks/use-is-wide.ts'
+import { useRead } from '@/hooks/use-read.ts'
 import { OFFICE_PAGES } from '@/lib/office-pages.ts'
+import { ask } from '@/lib/prompts.ts'
+import type { IconName } from '@/components/ui/icon.tsx'
+
+function explainBackups(): void {
+  void ask({
+    title: 'Backups are made on the server',
+    message:
+      'Ask whoever runs it to schedule “film-crew backup FILE” every night, and to keep that file on another machine.',
+    answers: [],
+    cancelLabel: 'Close',
+  })
+}
+
+const TOPICS: Record<
+  OverviewLine['topic'],
+  { icon: IconName; open: (overview: Overview) => void }
+> = {
+  missing: {
+    icon: 'calendar-outline',
+    open: ({ missing: { firstDate } }) =>
+      router.push(
+        firstDate ? `/admin/week/missing?from=${firstDate}` : '/admin/week',
+      ),
+  },
+  requests: {
+    icon: 'chatbox-outline',
+    open: () => router.push('/admin/requests'),
+  },
+  closing: {
+    icon: 'lock-open-outline',
+    open: () => router.push('/admin/closing'),
+  },
+  backup: { icon: 'server-outline', open: explainBackups },
+}
+
+const STEPS = [
+  {
+    has: 'name',
+    title: 'Name the company',
+    path: '/admin/company',
+    icon: 'business-outline',
+  },
+  {
+    has: 'crew',
+    title: 'Add your crew',
+    path: '/admin/people',
+    icon: 'people-outline',
+  },
+  {
+    has: 'shoots',
+    title: 'Add a shoot',
+    path: '/admin/shoots',
+    icon: 'film-outline',
+  },
+  {
+    has: 'calls',
+    title: 'Set the first call',
+    path: '/admin/calls',
+    icon: 'megaphone-outline',
+  },
+] as const
+
+function NextSteps({ has }: Overview): ReactNode {
+  return (
+    <Section title="Next steps">
+      <View>
+        {STEPS.map((step) => (
+          <ListRow
+            key={step.has}
+            title={step.title}
+            leading={
+              <Icon name={step.icon} ink={has[step.has] ? 'muted' : 'accent'} />
+            }
+            trailing={
+              has[step.has] && (
+                <StatusTag icon="checkmark" label="Done" tone="good" />
+              )
+            }
+            onPress={() => router.push(step.path)}
+          />
+        ))}
+      </View>
+    </Section>
+  )
+}
+
+function Lines({
+  overview,
+  readAt,
+}: {
+  overview: Overview
+  readAt: number
+}): ReactNode {
+  const isNew = isNewCompany(overview)
+  const lines = overviewLines(overview, readAt)
+  const toDo = lines.filter(({ needsAction }) => needsAction)
+  const inOrder = isNew ? [] : lines.filter(({ needsAction }) => !needsAction)
+  return (
+    <>
+      {isNew && <NextSteps {...overview} />}
+      {toDo.length > 0 && (
+        <Section title="Needs you">
+          {toDo.map(({ topic, title, detail }) => (
+            <Notice
+              key={topic}
+              icon={TOPICS[topic].icon}
+              tone="warn"
+              label={title}
+              detail={detail}
+              onPress={() => TOPICS[topic].open(overview)}
+            />
+          ))}
+        </Section>
+      )}
+      {inOrder.length > 0 && (
+        <Section title="In order">
+          <View>
+            {inOrder.map(({ topic, title, detail }) => (
+              <ListRow
+                key={topic}
+                title={title}
+                detail={detail}
+                leading={<Icon name="checkmark-circle-outline" ink="good" />}
+                onPress={() => TOPICS[topic].open(overview)}
+              />
+            ))}
+          </View>
+        </Section>
+      )}
+    </>
+  )
+}
 
 function PageList(): ReactNode {
   return (
-    <View>
+    <View className="border-t border-hairline">
       {OFFICE_PAGES.slice(1).map(({ path, label, icon }) => (
         <ListRow
           key={path}
@@ -24,5 +164,28 @@ function PageList(): ReactNode {
 }
 
 export function OverviewScreen(): ReactNode {
-  return <OfficePage title="Office">{!useIsWide() && <PageList />}</OfficePage>
+  const reading = useRead('officeOverview', {})
+  const company = useRead('company', {}).data
+  return (
+    <OfficePage
+      title="Office"
+      subtitle={company?.name ?? undefined}
+      onRefresh={reading.reload}
+      add={
+        reading.data?.has.shoots === false
+          ? undefined
+          : {
+              label: 'New call',
+              onPress: () => router.push('/admin/calls/edit'),
+            }
+      }
+    >
+      <View className="max-w-200 gap-6">
+        <WhenRead reading={reading}>
+          {(overview) => <Lines overview={overview} readAt={reading.readAt} />}
+        </WhenRead>
+      </View>
+      {!useIsWide() && <PageList />}
+    </OfficePage>
+  )
 }

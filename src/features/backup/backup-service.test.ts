@@ -98,9 +98,14 @@ test('a backup made while serving restores whole, and so does a backup of that',
   expect(fs.statSync(backup).mode & 0o777).toBe(0o600)
   const target = await newTarget()
   expect((await runFilmCrew(['restore', backup], target)).stdout).toMatch(
-    /Restored 5 people.*\nThe backup was made on \w+day.*\nLater account changes are undone/,
+    /Restored \d+ people.*\nThe backup was made on \w+day.*\nLater account changes are undone/,
   )
   expect(await storedCompany(target)).toEqual(saved)
+  const lastBackupIn = (folder: string) =>
+    fs.readFileSync(join(folder, 'last-backup.json'), 'utf8')
+  expect(lastBackupIn(target.FILM_CREW_DATA)).toBe(
+    lastBackupIn(source.FILM_CREW_DATA),
+  )
 
   const [again, embedded] = [
     join(scratch, 'again.tar.gz'),
@@ -112,6 +117,7 @@ test('a backup made while serving restores whole, and so does a backup of that',
   expect(fs.readdirSync(embedded.FILM_CREW_DATA).sort()).toEqual([
     'database',
     'database.json',
+    'last-backup.json',
     'photos',
     'run',
   ])

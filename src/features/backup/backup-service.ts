@@ -32,6 +32,7 @@ import {
   selectLines,
   selectTableShapes,
 } from './backup-store.ts'
+import { recordBackup } from './last-backup-service.ts'
 import type { Manifest, SavedTable } from './backup-format.ts'
 
 /** Saved empty, so that a stolen or restored backup signs nobody in. */
@@ -116,14 +117,22 @@ async function writeArchive(
   )
 }
 
+interface SavedBackup {
+  manifest: Manifest
+  missingPhotoCount: number
+  savedAs: string
+  /** Whether the office's overview knows of it. */
+  isRecorded: boolean
+}
+
 /**
- * Works beside `file` and writes nothing in the data folder. An earlier file of that name is replaced
+ * Works beside `file`, so it needs no room in the data folder. An earlier file of that name is replaced
  * only by a whole backup; one that lacks photos is saved beside it.
  */
 export async function writeBackup(
   source: DatabaseOptions,
   file: string,
-): Promise<{ manifest: Manifest; missingPhotoCount: number; savedAs: string }> {
+): Promise<SavedBackup> {
   await checkDestination(file)
   await checkFolder(source, true)
   const madeAt = new Date().toISOString()
@@ -166,6 +175,9 @@ export async function writeBackup(
     )
     const savedAs = missingPhotoCount > 0 ? `${file}.incomplete` : file
     await moveIntoPlace(draft, savedAs)
-    return { manifest, missingPhotoCount, savedAs }
+    const isRecorded =
+      missingPhotoCount === 0 &&
+      (await recordBackup(source.dataFolder, { installationId: id, madeAt }))
+    return { manifest, missingPhotoCount, savedAs, isRecorded }
   })
 }

@@ -20,7 +20,11 @@ import { inClientTransaction } from '#/db/transaction.ts'
 import { UPKEEP_TICK_MS } from '#/features/upkeep/upkeep-service.ts'
 import { flushToDisk, withScratchFolder } from '#/disk/scratch-files.ts'
 import type { DatabaseOptions } from '#/db/database.ts'
-import { countMissingPhotos, listPhotoFiles } from './backup-files.ts'
+import {
+  countMissingPhotos,
+  listPhotoFiles,
+  readSavedIds,
+} from './backup-files.ts'
 import {
   MANIFEST_FILE,
   PHOTOS_FOLDER,
@@ -38,6 +42,7 @@ import {
   selectTableShapes,
   withoutKeysAndTriggers,
 } from './backup-store.ts'
+import { recordBackup } from './last-backup-service.ts'
 import type { Manifest } from './backup-format.ts'
 
 /** Starting a server fills these, so rows in them don't count as data. */
@@ -187,6 +192,16 @@ export async function restoreBackup(
         throw error
       }
       await recordDatabase(target, pool)
+      // Whatever the folder or the backup's own past said, this data was last saved in this file.
+      const [installationId] = await readSavedIds(
+        scratch,
+        manifest,
+        'installation',
+      )
+      await recordBackup(target.dataFolder, {
+        installationId,
+        madeAt: manifest.madeAt,
+      })
       // Gives a running server time to take up the restored installation id.
       if (wasSetUp) await sleep(UPKEEP_TICK_MS * 1.5)
       const photos = await listPhotoFiles(

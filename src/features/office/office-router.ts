@@ -1,3 +1,7 @@
+import { serveRead } from '#/lib/http.ts'
 import type { Api } from '#/lib/http.ts'
+import { readOverview } from './overview-service.ts'
 
-export function addOfficeRoutes(_api: Api): void {}
+export function addOfficeRoutes(api: Api): void {
+  serveRead(api, 'officeOverview', readOverview)
+}

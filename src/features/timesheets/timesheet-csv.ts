@@ -1,44 +1,67 @@
 import { stringify } from 'csv-stringify/sync'
 
-import {
-  minutesIn,
-  formatDuration,
-  formatShift,
-} from '@film-crew/domain/hours/figures'
+import { minutesIn, formatShift } from '@film-crew/domain/hours/figures'
 import { clockOfStamp } from '@film-crew/domain/hours/stamp'
+import {
+  formatMinutes,
+  totalOvertime,
+  totalWorked,
+} from '@film-crew/domain/timesheets/person-totals'
 import type { WorkDay } from '@film-crew/domain/hours/hours-contract'
+import type { PersonTotals } from '@film-crew/domain/timesheets/timesheet-contract'
 
 import { createPacer } from '#/lib/pacer.ts'
-import type { PersonSheet, Timesheet } from './timesheet.ts'
+import { totalsOf } from './timesheet.ts'
+import type { SheetAdjustment, Timesheet, Worker } from './timesheet.ts'
 
-type Cell = (day: WorkDay, person: PersonSheet) => string | number | null
+/** Text that we made, whose minus sign must not be taken for a user's formula. */
+interface Negative {
+  negative: string
+}
+type Value = string | number | Negative | null | undefined
+type Columns<TRow> = Record<string, (row: TRow, worker: Worker) => Value>
 
 const yesOrNo = (flag: unknown): string => (flag ? 'yes' : 'no')
 
-function duration(
+function duration<TRow>(
   name: string,
-  minutesOf: (day: WorkDay) => number | null,
-): Record<string, Cell> {
-  return {
-    [name]: (day) => {
-      const minutes = minutesOf(day)
-      return minutes === null ? null : formatDuration(minutes)
-    },
-    [`${name}_minutes`]: minutesOf,
-  }
+  minutesOf: (row: TRow) => number | null,
+): Columns<TRow> {
+  const cell =
+    (format: (minutes: number) => string) =>
+    (row: TRow): Value => {
+      const minutes = minutesOf(row)
+      if (minutes === null) return null
+      return minutes < 0 ? { negative: format(minutes) } : format(minutes)
+    }
+  return { [name]: cell(formatMinutes), [`${name}_minutes`]: cell(String) }
+}
+
+const PERSON: Columns<unknown> = {
+  person: (_row, { name }) => name,
+  email: (_row, { email }) => email,
+}
+const PERSON_NUMBERS: Columns<unknown> = {
+  department: (_row, { department }) => department,
+  payroll_number: (_row, { payrollNumber }) => payrollNumber,
+}
+const DATE_AND_SHOOT: Columns<SheetAdjustment> = {
+  date: (row) => row.date,
+  shoot: (row) => row.shootName,
+}
+const HOURS: Columns<Pick<WorkDay, 'workedMinutes' | 'overtimeMinutes'>> = {
+  ...duration('worked', (row) => row.workedMinutes),
+  ...duration('overtime', (row) => row.overtimeMinutes),
 }
 
 // Payroll programs read these by position, so a new column goes last.
-const COLUMNS: Record<string, Cell> = {
-  person: (_day, { name }) => name,
-  email: (_day, { email }) => email,
-  date: (day) => day.date,
-  shoot: (day) => day.shootName,
+const DAY: Columns<WorkDay> = {
+  ...PERSON,
+  ...DATE_AND_SHOOT,
   start: (day) => clockOfStamp(day.startAt),
   end: (day) => clockOfStamp(day.endAt),
   ...duration('meal', (day) => day.mealMinutes),
-  ...duration('worked', (day) => day.workedMinutes),
-  ...duration('overtime', (day) => day.overtimeMinutes),
+  ...HOURS,
   ...duration('turnaround', (day) => day.turnaroundMinutes),
   turnaround_short: (day) => yesOrNo(day.turnaroundShort),
   corrected: (day) => yesOrNo(day.correctedAt),
@@ -49,33 +72,84 @@ const COLUMNS: Record<string, Cell> = {
   day_id: (day) => day.id,
   parts: formatShift,
   ...duration('pause', (day) => minutesIn(day.pauses)),
+  ...PERSON_NUMBERS,
+  kind: () => 'day',
+}
+
+/** In a day's columns, so that a column's sum is what is owed. */
+const ADJUSTMENT: Columns<SheetAdjustment> = {
+  ...Object.fromEntries(Object.keys(DAY).map((name) => [name, () => null])),
+  ...PERSON,
+  ...DATE_AND_SHOOT,
+  ...duration('meal', () => 0),
+  ...HOURS,
+  turnaround_short: () => 'no',
+  corrected: () => 'yes',
+  deleted: () => 'no',
+  ...duration('pause', () => 0),
+  ...PERSON_NUMBERS,
+  kind: () => 'adjustment',
+}
+
+const TOTALS: Columns<PersonTotals> = {
+  ...PERSON,
+  ...PERSON_NUMBERS,
+  days: (totals) => totals.dayCount,
+  short_turnarounds: (totals) => totals.shortTurnarounds,
+  ...HOURS,
+  ...duration('worked_adjustment', (totals) => totals.workedAdjustmentMinutes),
+  ...duration('overtime_adjustment', (one) => one.overtimeAdjustmentMinutes),
+  ...duration('total_worked', totalWorked),
+  ...duration('total_overtime', totalOvertime),
 }
 
 const ROWS_AT_ONCE = 50
 
-const csvOf = (rows: ReturnType<Cell>[][]): Buffer =>
-  Buffer.from(
-    stringify(rows, {
-      record_delimiter: 'windows',
-      // Excel splits on semicolons in many locales.
-      quoted_match: /[;\t\r\n]/,
-      escape_formulas: true,
-    }),
-  )
+const csvOf = (rows: Value[][]): string =>
+  stringify(rows, {
+    record_delimiter: 'windows',
+    // Excel splits on semicolons in many locales.
+    quoted_match: /[;\t\r\n]/,
+    escape_formulas: true,
+    cast: {
+      object: ({ negative }) => ({
+        value: String(negative),
+        escape_formulas: false,
+      }),
+    },
+  })
 
-export async function timesheetCsv({ people }: Timesheet): Promise<Buffer> {
-  const cells = Object.values(COLUMNS)
-  // Excel needs the byte-order mark to read accents.
-  const pieces = [Buffer.from('\ufeff'), csvOf([Object.keys(COLUMNS)])]
+// Excel needs the byte-order mark to read accents.
+const headerOf = (columns: object): string =>
+  `\ufeff${csvOf([Object.keys(columns)])}`
+
+function linesOf<TRow>(
+  columns: Columns<TRow>,
+  rows: TRow[],
+  worker: Worker,
+): string {
+  const cells = Object.values(columns)
+  return csvOf(rows.map((row) => cells.map((cell) => cell(row, worker))))
+}
+
+export async function* timesheetCsv({
+  people,
+}: Timesheet): AsyncGenerator<string> {
   const pace = createPacer()
-  for (const person of people) {
+  yield headerOf(DAY)
+  for await (const person of people) {
     for (let first = 0; first < person.days.length; first += ROWS_AT_ONCE) {
-      const days = person.days.slice(first, first + ROWS_AT_ONCE)
-      pieces.push(
-        csvOf(days.map((day) => cells.map((cell) => cell(day, person)))),
-      )
+      yield linesOf(DAY, person.days.slice(first, first + ROWS_AT_ONCE), person)
       await pace()
     }
+    yield linesOf(ADJUSTMENT, person.adjustments, person)
   }
-  return Buffer.concat(pieces)
+}
+
+export async function* totalsCsv({
+  people,
+}: Timesheet): AsyncGenerator<string> {
+  yield headerOf(TOTALS)
+  for await (const person of people)
+    yield linesOf(TOTALS, [totalsOf(person)], person)
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { buffer } from 'node:stream/consumers'
 import { parse } from 'csv-parse/sync'
 import { extractText } from 'unpdf'
 import { expect, test } from 'vitest'
@@ -7,7 +8,7 @@ import { shiftDate } from '@film-crew/domain/calendar'
 
 import { serverForFile } from '#/testing/test-server.ts'
 import type { TestPerson } from '#/testing/test-server.ts'
-import { makeTimesheet } from './timesheet-service.ts'
+import { openExport, writeTimesheet } from './timesheet-service.ts'
 
 const server = serverForFile()
 
@@ -119,11 +120,13 @@ test('changes after payday include deletions, moved days and changed turnarounds
     from: '2026-05-01',
     to: '2026-05-31',
     changedSince: '2026-06-02',
-    format: 'csv',
-  } as const
+    userId: crew.id,
+  }
   expect(
     rowsOf(
-      await makeTimesheet(server.scope(), [{ ...crew, name: 'Crew' }], query),
+      await buffer(
+        writeTimesheet(await openExport(server.scope(), query), 'csv'),
+      ),
     ),
   ).toMatchObject([
     { date: '2026-05-05', deleted: 'yes', worked_minutes: '0' },
@@ -163,7 +166,7 @@ test('a split day shows its parts, and two shoots on one date are one day', asyn
   const [page] = await pagesOf((await crew.get('/timesheet?format=pdf')).body)
 
   expect(Object.keys(rows[0]!).join()).toBe(
-    'person,email,date,shoot,start,end,meal,meal_minutes,worked,worked_minutes,overtime,overtime_minutes,turnaround,turnaround_minutes,turnaround_short,corrected,deleted,note,start_at,end_at,day_id,parts,pause,pause_minutes',
+    'person,email,date,shoot,start,end,meal,meal_minutes,worked,worked_minutes,overtime,overtime_minutes,turnaround,turnaround_minutes,turnaround_short,corrected,deleted,note,start_at,end_at,day_id,parts,pause,pause_minutes,department,payroll_number,kind',
   )
   expect(rows).toMatchObject([
     { parts: '04:00–06:00', pause: '0:00' },

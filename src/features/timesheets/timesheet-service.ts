@@ -1,49 +1,152 @@
-import { RefusalError } from '@film-crew/domain/refusal'
-import type { User } from '@film-crew/domain/accounts/account-contract'
-import type { TimesheetQuery } from '@film-crew/domain/hours/hours-contract'
+import { shiftDate } from '@film-crew/domain/calendar'
+import { RefusalError, invalidInput } from '@film-crew/domain/refusal'
+import type { Adjustment } from '@film-crew/domain/periods/period'
+import type { ReadReply } from '@film-crew/domain/reads'
+import type {
+  ExportFilter,
+  ExportFormat,
+  PersonTotals,
+} from '@film-crew/domain/timesheets/timesheet-contract'
 
-import { listDays } from '#/features/hours/logbook-service.ts'
+import { readCompany } from '#/features/accounts/company-service.ts'
+import {
+  listPeople,
+  requirePerson,
+} from '#/features/accounts/person-service.ts'
+import {
+  listAdjustments,
+  readPeriods,
+  requireClosedPeriod,
+} from '#/features/periods/period-service.ts'
 import { requireShoot } from '#/features/shoots/shoot-service.ts'
-import { companyDate, companyMidnight } from '#/lib/company.ts'
+import type { PeriodRow } from '#/features/periods/period-service.ts'
 import type { Scope } from '#/lib/company.ts'
-import { timesheetCsv } from './timesheet-csv.ts'
-import { payableFigures } from './timesheet.ts'
+import { readPersonSheets } from './person-sheets.ts'
+import { timesheetCsv, totalsCsv } from './timesheet-csv.ts'
+import { totalsOf } from './timesheet.ts'
+import type { Selection } from './person-sheets.ts'
 import type { Timesheet } from './timesheet.ts'
 
-/** A person's own timesheet, or the office's for many. */
-export async function makeTimesheet(
+type Filter = ExportFilter & { changedSince?: string }
+
+async function openTimesheet(
   scope: Scope,
-  people: Pick<User, 'id' | 'name' | 'email'>[],
-  {
-    format,
-    changedSince,
-    ...filter
-  }: TimesheetQuery & { changedSince?: string },
-): Promise<Buffer> {
-  const { from, to, shootId } = filter
+  { from, to, shootId, userId, changedSince }: Filter,
+  period?: PeriodRow,
+  adjustments: Adjustment[] = [],
+): Promise<Timesheet> {
   if (from && to && from > to)
     throw new RefusalError(
       400,
       'dates_reversed',
       `The first date, ${from}, is after the last, ${to}`,
     )
-  const shootName = shootId && (await requireShoot(scope, shootId)).name
-  const sheet: Timesheet = {
+  const shoot = shootId ? await requireShoot(scope, shootId) : undefined
+  const person = userId ? await requirePerson(scope, userId) : undefined
+  const everyone =
+    period?.names.people ??
+    (person ? [person] : await listPeople(scope)).map((one) => ({
+      ...one,
+      logsHours: one.permissions.includes('hours') && !one.disabled,
+    }))
+  const people: Selection['people'] = person
+    ? [
+        {
+          ...(everyone.find(({ id }) => id === person.id) ?? person),
+          logsHours: true,
+        },
+      ]
+    : // Not everyone is expected on one shoot, or among the changes.
+      everyone.map((one) => ({
+        ...one,
+        logsHours: one.logsHours && !shoot && !changedSince,
+      }))
+  return {
     from,
     to,
-    shootName,
     changedSince,
-    madeOn: companyDate(scope),
-    people: [],
+    shootName: shoot && (period?.names.shoots[shoot.id] ?? shoot.name),
+    company: period?.names.company ?? (await readCompany(scope)),
+    isClosed: Boolean(period),
+    asOf: period?.closedAt ?? scope.now,
+    isForOne: Boolean(person),
+    people: readPersonSheets(scope, {
+      from,
+      to,
+      shootId,
+      changedSince,
+      people,
+      period,
+      adjustments,
+    }),
   }
-  const since = changedSince ? companyMidnight(scope, changedSince) : undefined
-  // A person at a time, so that phones get their turn at the database in between.
-  for (const { id, name, email } of people) {
-    const days = await listDays(scope, id, { ...filter, changedSince: since })
-    if (days.length > 0 || people.length === 1)
-      sheet.people.push({ name, email, days: days.map(payableFigures) })
+}
+
+/** A person's own days as they stand, which is what their screens show. */
+export function openOwnTimesheet(
+  scope: Scope,
+  filter: Omit<ExportFilter, 'periodId'> & { userId: string },
+): Promise<Timesheet> {
+  return openTimesheet(scope, filter)
+}
+
+/**
+ * A closed period's dates give that period, and dates that start the open period carry its adjustments.
+ * So the same dates give the same figures just before and after they are closed.
+ */
+export async function openExport(
+  scope: Scope,
+  filter: Filter,
+): Promise<Timesheet> {
+  const { periodId, from, to, changedSince } = filter
+  async function openPeriod(id: string): Promise<Timesheet> {
+    const period = await requireClosedPeriod(scope, id)
+    const dates = { from: period.from ?? from, to: period.through }
+    return openTimesheet(
+      scope,
+      { ...filter, ...dates },
+      period,
+      await listAdjustments(scope, period),
+    )
   }
-  return format === 'csv'
-    ? timesheetCsv(sheet)
-    : (await import('./timesheet-pdf.ts')).timesheetPdf(sheet)
+
+  if (periodId ? (from ?? to) : !from || !to)
+    throw invalidInput('Give either periodId, or both from and to')
+  if (periodId) return openPeriod(periodId)
+  if (changedSince) return openTimesheet(scope, filter)
+  const { periods, closedThrough, adjustments } = await readPeriods(scope)
+  // The first period has no first date, so its last alone names it.
+  const closed = periods.find(
+    (one) => !one.reopened && one.through === to && (one.from ?? from) === from,
+  )
+  if (closed) return openPeriod(closed.id)
+  const startsOpenPeriod = closedThrough && from === shiftDate(closedThrough, 1)
+  return openTimesheet(
+    scope,
+    filter,
+    undefined,
+    startsOpenPeriod ? adjustments : [],
+  )
+}
+
+export async function* writeTimesheet(
+  sheet: Timesheet,
+  format: ExportFormat,
+): AsyncGenerator<string | Buffer> {
+  // The other two are slow to load, and most commands need neither.
+  if (format === 'csv') yield* timesheetCsv(sheet)
+  else if (format === 'totals') yield* totalsCsv(sheet)
+  else if (format === 'pdf')
+    yield* (await import('./timesheet-pdf.ts')).timesheetPdf(sheet)
+  else yield* (await import('./timesheet-workbook.ts')).timesheetWorkbook(sheet)
+}
+
+export async function readExportTotals(
+  scope: Scope,
+  filter: ExportFilter,
+): Promise<ReadReply<'exportTotals'>> {
+  const sheet = await openExport(scope, filter)
+  const people: PersonTotals[] = []
+  for await (const person of sheet.people) people.push(totalsOf(person))
+  return { isClosed: sheet.isClosed, people }
 }

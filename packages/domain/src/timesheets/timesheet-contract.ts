@@ -31,3 +31,23 @@ export const exportQuerySchema = exportFilterSchema.extend({
   format: z.enum(EXPORT_FORMATS).default('csv'),
 })
 export type ExportQuery = z.infer<typeof exportQuerySchema>
+
+const totalFiguresSchema = z.object({
+  /** Dates worked, on any shoot. */
+  dayCount: z.number(),
+  workedMinutes: z.number(),
+  overtimeMinutes: z.number(),
+  shortTurnarounds: z.number(),
+  workedAdjustmentMinutes: z.number(),
+  overtimeAdjustmentMinutes: z.number(),
+})
+export type TotalFigures = z.infer<typeof totalFiguresSchema>
+
+export const personTotalsSchema = totalFiguresSchema.extend({
+  id: z.string(),
+  name: z.string(),
+  email: z.string(),
+  department: z.string().nullable(),
+  payrollNumber: z.string().nullable(),
+})
+export type PersonTotals = z.infer<typeof personTotalsSchema>

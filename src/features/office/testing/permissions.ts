@@ -1,0 +1,3 @@
+export const ROUTES = { 'GET /office/overview': 'office' }
+
+export const OP_TYPES = {}
