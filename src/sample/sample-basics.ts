@@ -13,7 +13,10 @@ import type { Scope, UserScope } from '#/lib/company.ts'
 
 /** The people and shoots that each part of the sample builds on. */
 export interface SampleBasics {
-  people: Record<'all' | 'crew' | 'warehouse' | 'fleet' | 'tech', User>
+  people: Record<
+    'all' | 'crew' | 'warehouse' | 'fleet' | 'tech' | 'office',
+    User
+  >
   shoots: Record<'feature' | 'spot' | 'closed', Shoot>
 }
 

@@ -15,6 +15,7 @@ import { inTransaction, scopeOf } from '#/lib/company.ts'
 import type { Company, Scope } from '#/lib/company.ts'
 import { addSampleFleet } from './sample-fleet.ts'
 import { addSampleHours } from './sample-hours.ts'
+import { addSampleOffice } from './sample-office.ts'
 import { addSampleWarehouse } from './sample-warehouse.ts'
 import type { SampleBasics } from './sample-basics.ts'
 
@@ -52,6 +53,7 @@ async function addSampleBasics(
         'warehouse',
         'fleet',
         'tech',
+        'office',
       ]),
       crew: await addRole('crew', 'Sample Crew', ['hours']),
       warehouse: await addRole('warehouse', 'Sample Storekeeper', [
@@ -60,6 +62,7 @@ async function addSampleBasics(
       ]),
       fleet: await addRole('fleet', 'Sample Driver', ['hours', 'fleet']),
       tech: await addRole('tech', 'Sample Technician', ['tech']),
+      office: await addRole('office', 'Sample Coordinator', ['office']),
     },
     shoots: {
       feature: await saveShoot(scope, {
@@ -86,6 +89,7 @@ export async function ensureSampleCompany(
     const signIns: SampleSignIn[] = []
     const basics = await addSampleBasics(scope, signIns)
     await addSampleHours(scope, basics)
+    await addSampleOffice(scope, basics)
     await addSampleFleet(scope, basics)
     await addSampleWarehouse(scope, basics)
     await writeFile(signInsFile, JSON.stringify(signIns), { mode: 0o600 })
