@@ -1,7 +1,7 @@
 import { opDefinition } from '@film-crew/domain/ops'
-import { parseOrRefuse } from '@film-crew/domain/refusal'
+import { RefusalError, parseOrRefuse } from '@film-crew/domain/refusal'
 
-import { blockerOf, withStates } from './entry-states.ts'
+import { blockerOf, isWaiting, withStates } from './entry-states.ts'
 import {
   amendEntry,
   dropReplacedEntries,
@@ -16,8 +16,11 @@ import type { QueueChange, QueueStore, StoreParts } from './queue-store.ts'
 
 /** The screen shows a new entry before the server's answer competes for the thread. */
 const DRAW_FIRST_MS = 100
+/** An entry is left to the tab that saved it, unless that tab has gone. */
+const OTHER_TAB_FIRST_MS = 2000
 
 export interface OutboxParts extends StoreParts, Omit<SenderParts, 'store'> {
+  newId: () => string
   restoredAt: () => string | null
 }
 
@@ -31,6 +34,8 @@ export interface Outbox extends Pick<
   /** The failed entry that this one would wait for, if it were added. */
   blockerFor: (entry: NewEntry, slot?: string) => QueueEntry | undefined
   sendNow: () => Promise<void>
+  /** Call it when another tab has written. True if an entry has left the queue. */
+  catchUp: () => Promise<boolean>
   /** Moves a stuck entry to the failed list, so that the others can go. */
   setAside: (entry: QueueEntry) => Promise<void>
   retry: (entries: readonly QueueEntry[]) => Promise<void>
@@ -39,6 +44,17 @@ export interface Outbox extends Pick<
 }
 
 const UNTRIED = { attempts: 0, lastError: null, failure: null }
+
+/** While its form was open, another tab may have sent the entry. A second version would then count twice. */
+function refuseIfSettled(entries: readonly StoredEntry[], slot: string): void {
+  const old = withStates(entries).find((entry) => entry.slot === slot)
+  if (!old || isWaiting(old))
+    throw new RefusalError(
+      409,
+      'entry_settled',
+      'This entry was retried or discarded meanwhile. Go back to see how it stands.',
+    )
+}
 
 export async function openOutbox(parts: OutboxParts): Promise<Outbox> {
   const store = await openQueueStore(parts)
@@ -53,6 +69,7 @@ export async function openOutbox(parts: OutboxParts): Promise<Outbox> {
   ): QueueChange {
     return (entries) => {
       const old = entries.find((other) => other.slot === slot)
+      if (slot) refuseIfSettled(entries, slot)
       const entry: StoredEntry = {
         ...UNTRIED,
         format: QUEUE_FORMAT,
@@ -75,7 +92,24 @@ export async function openOutbox(parts: OutboxParts): Promise<Outbox> {
     }
   }
 
+  const waitingOpIds = (): string[] =>
+    store.contents
+      .get()
+      .entries.filter(isWaiting)
+      .map(({ opId }) => opId)
+
+  async function catchUp(): Promise<boolean> {
+    const before = waitingOpIds()
+    await store.readAgain()
+    const after = waitingOpIds()
+    // Only for a new entry, or two tabs with no signal would wake each other at every try.
+    if (after.some((opId) => !before.includes(opId)))
+      setTimeout(() => void sender.wake(), OTHER_TAB_FIRST_MS)
+    return before.some((opId) => !after.includes(opId))
+  }
+
   return {
+    catchUp,
     contents: store.contents,
     discardUnreadable: store.discardUnreadable,
     add: (entry, slot) =>

@@ -1,3 +1,5 @@
+import { v5 as idFrom } from 'uuid'
+
 import { opDefinition } from '@film-crew/domain/ops'
 import { RefusalError } from '@film-crew/domain/refusal'
 import type { OpEnvelope, OpReceipt } from '@film-crew/domain/ops'
@@ -13,7 +15,6 @@ const LONGEST_DELAY_MS = 60_000
 
 export interface SenderParts {
   store: QueueStore
-  newId: () => string
   sendOp: (op: OpEnvelope) => Promise<OpReceipt>
   /** Null when the op never arrived. */
   findAnswer: (opId: string) => Promise<ReadReply<'op'> | null>
@@ -44,7 +45,7 @@ function firstNeeded(
 
 /** Sends entries one at a time, in order, after finding out what became of those that were set aside. */
 export function startQueueSender(parts: SenderParts): QueueSender {
-  const { store, newId, sendOp, findAnswer, uploadPhoto } = parts
+  const { store, sendOp, findAnswer, uploadPhoto } = parts
   const status = { stopped: false, wokenAgain: false }
   let running: Promise<void> | null = null
   let timer: ReturnType<typeof setTimeout> | undefined
@@ -106,7 +107,9 @@ export function startQueueSender(parts: SenderParts): QueueSender {
       entry.photos.some(({ uploaded }) => uploaded)
     ) {
       const photos = entry.photos.map((one) => ({ ...one, uploaded: false }))
-      return amend(entry.opId, { opId: newId(), photos })
+      // Not a random id: two tabs that get this refusal must send the same op.
+      const opId = idFrom(entry.opId, idFrom.URL)
+      return amend(entry.opId, { opId, photos })
     }
     await amend(entry.opId, {
       attempts: entry.attempts + 1,
@@ -138,6 +141,8 @@ export function startQueueSender(parts: SenderParts): QueueSender {
   }
 
   async function drain(): Promise<void> {
+    // A tab that was suspended has missed the others' changes.
+    await store.readAgain().catch(() => undefined)
     for (let entry = nextEntry(); entry; entry = nextEntry()) {
       status.wokenAgain = false
       // If the disk refuses a write, the entry is simply tried again.

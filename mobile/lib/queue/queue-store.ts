@@ -37,7 +37,12 @@ export type QueueChange = (
   entries: readonly StoredEntry[],
 ) => readonly StoredEntry[]
 
-/** One user's entries on disk. Every change is written before it is shown. */
+/**
+ * One user's entries on disk. Every change is written before it is shown.
+ *
+ * Browser tabs share the disk, and take no lock, which a suspended tab would keep. Each entry has its
+ * own key, each change starts from what the disk holds now, and an op that two tabs send counts once.
+ */
 export interface QueueStore {
   contents: Signal<QueueContents>
   /** A `sent` entry stays in view until `shownUntil` settles. */
@@ -46,11 +51,19 @@ export interface QueueStore {
     sent?: { entry: QueueEntry; shownUntil: () => Promise<void> },
   ) => Promise<void>
   discardUnreadable: (slot: string) => Promise<void>
+  /** Shows what another tab has written. */
+  readAgain: () => Promise<void>
   close: () => void
 }
 
 const photoIdsOf = (entries: readonly StoredEntry[]): string[] =>
   entries.flatMap(({ photos }) => photos.map(({ id }) => id))
+
+/** Two tabs that save in the same instant give their entries one `order`. Both must still agree on the first. */
+const byAge = (one: StoredEntry, other: StoredEntry): number =>
+  one.order - other.order ||
+  Date.parse(one.createdAt) - Date.parse(other.createdAt) ||
+  (one.slot < other.slot ? -1 : 1)
 
 export async function openQueueStore({
   disk,
@@ -65,9 +78,11 @@ export async function openQueueStore({
   let lastChange: Promise<unknown> = Promise.resolve()
   let closed = false
 
+  const inOrder = (): StoredEntry[] => [...stored.values()].sort(byAge)
+
   function publish(): void {
     contents.set({
-      entries: [...justSent, ...withStates([...stored.values()])],
+      entries: [...justSent, ...withStates(inOrder())],
       unreadable: [...texts]
         .filter(([slot]) => !stored.has(slot))
         .map(([slot, text]) => ({ slot, text })),
@@ -76,9 +91,8 @@ export async function openQueueStore({
 
   function inTurn(work: () => Promise<void>): Promise<void> {
     const turn = lastChange.then(async () => {
-      // The next sign-in opens the same keys, and must be their only writer.
       if (closed) throw new Error('Sign in again to save this')
-      await work().finally(publish)
+      await readDisk().then(work).finally(publish)
     })
     lastChange = turn.catch(() => undefined)
     return turn
@@ -99,26 +113,25 @@ export async function openQueueStore({
     remember(slot, text)
   }
 
-  /** True if another browser tab has sent or replaced one of them. */
-  async function readAgain(slots: string[]): Promise<boolean> {
-    let hasChanged = false
-    for (const slot of slots.filter((one) => texts.has(one))) {
-      const text = await disk.getItem(prefix + slot)
-      if (text === texts.get(slot)) continue
-      remember(slot, text)
-      hasChanged = true
-    }
-    return hasChanged
+  async function readDisk(): Promise<void> {
+    const slots = (await disk.getAllKeys())
+      .filter((key) => key.startsWith(prefix))
+      .map((key) => key.slice(prefix.length))
+    await Promise.all(
+      [...new Set([...slots, ...texts.keys()])].map(async (slot) => {
+        const known = texts.get(slot)
+        const text = await disk.getItem(prefix + slot).catch(() => known ?? '')
+        if (text !== known) remember(slot, text)
+      }),
+    )
   }
 
   async function apply(change: QueueChange): Promise<void> {
-    const before = [...stored.values()]
+    const before = inOrder()
     const after = dropReplacedEntries(change(before))
     const kept = new Set(after.map(({ slot }) => slot))
     const written = after.filter((entry) => stored.get(entry.slot) !== entry)
     const erased = before.filter(({ slot }) => !kept.has(slot))
-    if (await readAgain([...written, ...erased].map(({ slot }) => slot)))
-      return apply(change)
     // In this order, an app that is killed halfway has lost nothing.
     for (const entry of written) await write(entry.slot, entry)
     for (const { slot } of erased) await write(slot)
@@ -130,13 +143,7 @@ export async function openQueueStore({
     )
   }
 
-  for (const key of await disk.getAllKeys()) {
-    if (key.startsWith(prefix))
-      remember(
-        key.slice(prefix.length),
-        await disk.getItem(key).catch(() => ''),
-      )
-  }
+  await readDisk()
   // A full disk must not keep the queue from opening.
   await inTurn(() => apply((entries) => entries)).catch(() => undefined)
 
@@ -154,6 +161,7 @@ export async function openQueueStore({
         })
       }),
     discardUnreadable: (slot) => inTurn(() => write(slot)),
+    readAgain: () => inTurn(() => Promise.resolve()),
     close: () => {
       closed = true
     },
