@@ -13,6 +13,8 @@ export default defineConfig({
     timezoneId: 'Europe/Madrid',
     locale: 'en-GB',
     actionTimeout: 20_000,
+    // Installing takes time, so only the tests about it allow one.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: process.env.CHROMIUM_PATH },
   },

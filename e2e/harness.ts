@@ -21,6 +21,25 @@ interface Fixtures {
   signIn: (role: Role) => Promise<void>
 }
 
+/** The session, the queue with its photos, and the app's own files. */
+const MAY_BE_STORED =
+  /^(key (session|queue\/.*)|cookies |database held-photos|file \/((_expo|assets|icons)\/.*|\w+\.webmanifest))$/
+
+function listStored(page: Page) {
+  return page.evaluate(async () => {
+    const keys = [...Object.keys(localStorage), ...Object.keys(sessionStorage)]
+    const names = [
+      ...keys.map((key) => `key ${key}`),
+      ...(await indexedDB.databases()).map(({ name }) => `database ${name}`),
+      `cookies ${document.cookie}`,
+    ]
+    for (const cache of await caches.keys())
+      for (const { url } of await (await caches.open(cache)).keys())
+        names.push(`file ${new URL(url).pathname}`)
+    return names
+  })
+}
+
 /** Each test has its own real server, and ends by checking what the phone kept and whom it called. */
 export const test = base.extend<Fixtures, { preparedFolder: string }>({
   sample: [false, { option: true }],
@@ -40,10 +59,10 @@ export const test = base.extend<Fixtures, { preparedFolder: string }>({
     await company.stop()
   },
   baseURL: ({ company }, use) => use(company.url),
-  page: async ({ page, company, guardsTaps }, use) => {
+  page: async ({ page, context, company, guardsTaps }, use) => {
     // Playwright's next click can come sooner than any thumb's. The guard stands down after typing.
     if (!guardsTaps)
-      await page.addInitScript(() =>
+      await context.addInitScript(() =>
         addEventListener(
           'pointerup',
           () => dispatchEvent(new Event('input')),
@@ -51,8 +70,8 @@ export const test = base.extend<Fixtures, { preparedFolder: string }>({
         ),
       )
     const problems: string[] = []
-    page.on('pageerror', (error) => problems.push(error.message))
-    page.on('request', (request) => {
+    context.on('weberror', (error) => problems.push(error.error().message))
+    context.on('request', (request) => {
       if (
         /^https?:/.test(request.url()) &&
         !request.url().startsWith(company.url)
@@ -61,15 +80,9 @@ export const test = base.extend<Fixtures, { preparedFolder: string }>({
     })
     await use(page)
     expect(problems).toEqual([])
-    if (!page.url().startsWith(company.url)) return
-    const keys = await page.evaluate(() => [
-      ...Object.keys(localStorage),
-      ...Object.keys(sessionStorage),
-      document.cookie,
-    ])
-    expect(keys.filter((key) => !/^(session|queue\/.*|)$/.test(key))).toEqual(
-      [],
-    )
+    const tab = context.pages().find((one) => one.url().startsWith(company.url))
+    const stored = tab ? await listStored(tab) : []
+    expect(stored.filter((name) => !MAY_BE_STORED.test(name))).toEqual([])
   },
   signIn: ({ page, company }, use) =>
     use(async (role) => {
@@ -79,6 +92,8 @@ export const test = base.extend<Fixtures, { preparedFolder: string }>({
       await page.getByLabel('Password').fill(password)
       await button(page, 'Sign in').click()
       await expect(button(page, 'Settings')).toBeVisible()
+      // The gear screens are downloaded now, and a test may be about to cut the network.
+      await expect(page.locator('head script[src]')).toHaveCount(0)
     }),
 })
 

@@ -1,8 +1,12 @@
 import { execFileSync } from 'node:child_process'
-import { readFile, readdir, rename, rm, writeFile } from 'node:fs/promises'
+import { readFile, rename, rm, writeFile } from 'node:fs/promises'
 import { createRequire } from 'node:module'
 import { join, resolve } from 'node:path'
-import { gzipSync } from 'node:zlib'
+
+import { compressFiles } from './web/compress.js'
+import { writeFonts } from './web/fonts.js'
+import { writeManifest } from './web/manifest.js'
+import { writeServiceWorker } from './web/service-worker.js'
 
 const draft = resolve('dist/web.new')
 const expo = createRequire(resolve('mobile/package.json')).resolve(
@@ -20,12 +24,13 @@ execFileSync(
   },
 )
 
-for (const file of await readdir(draft, { recursive: true })) {
-  if (!/\.(js|css|ttf|wasm)$/.test(file)) continue
-  await writeFile(
-    join(draft, `${file}.gz`),
-    gzipSync(await readFile(join(draft, file)), { level: 9 }),
-  )
-}
+const page = join(draft, 'index.html')
+const html = await readFile(page, 'utf8')
+const fonts = await writeFonts(draft)
+await writeFile(page, html.replace('</head>', `${fonts}</head>`))
+await writeManifest(draft)
+await writeServiceWorker(draft)
+await compressFiles(draft)
+
 await rm('dist/web', { recursive: true, force: true })
 await rename(draft, 'dist/web')

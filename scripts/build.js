@@ -15,6 +15,7 @@ const WEB_INPUTS = [
   'packages',
   'package-lock.json',
   'scripts/build-web.js',
+  'scripts/web',
 ]
 const NOT_INPUTS =
   /^(node_modules|\.expo|android|ios|testing|dist)$|\.test\.|\.d\.ts$/

@@ -10,7 +10,8 @@ const SERVER_FEATURES = [
 const APP_FEATURES = [
   ...['sign-in', 'photos', 'faults', 'hours', 'fleet', 'inventory'],
   ...['measuring', 'devices', 'scanner', 'people', 'shoots', 'calls'],
-  ...['closing', 'exports', 'imports', 'office', 'settings', 'home', 'shell'],
+  ...['closing', 'exports', 'imports', 'office', 'settings', 'home'],
+  ...['install', 'shell'],
 ]
 
 const within = (folder, names) => names.map((name) => `${folder}/${name}/`)

@@ -7,6 +7,19 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="color-scheme" content="light dark" />
+    <meta
+      name="theme-color"
+      content="#ffffff"
+      media="(prefers-color-scheme: light)"
+    />
+    <meta
+      name="theme-color"
+      content="#0b1220"
+      media="(prefers-color-scheme: dark)"
+    />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="icon" href="/icons/192.png" />
+    <link rel="apple-touch-icon" href="/icons/180.png" />
     <title>%WEB_TITLE%</title>
     <style id="expo-reset">
       html,
@@ -18,6 +31,8 @@
       }
       body {
         overflow: hidden;
+        /* A pull at the top would reload the page. */
+        overscroll-behavior: none;
       }
       #root {
         display: flex;

@@ -10,6 +10,8 @@ const PAGE_POLICY =
   "default-src 'self'; script-src 'self' 'wasm-unsafe-eval'; style-src 'self' 'unsafe-inline'; " +
   "img-src 'self' blob: data:; connect-src * blob: data:; worker-src 'self' blob:; frame-ancestors 'none'"
 
+const NAMED_BY_DIGEST = /^\/(_expo|assets)\//
+
 const pageHeaders: MiddlewareHandler = async (request, next) => {
   request.header('Content-Security-Policy', PAGE_POLICY)
   await next()
@@ -21,15 +23,16 @@ export function addWebBuild(hono: OpenAPIHono): void {
   const page = serveStatic({ root: WEB_BUILD_FOLDER, path: 'index.html' })
   const files = serveStatic({ root: WEB_BUILD_FOLDER, precompressed: true })
   hono.get('*', pageHeaders, async (request, next) => {
-    // These files have their digest in their names.
-    if (/^\/(_expo|assets)\//.test(request.req.path))
+    if (NAMED_BY_DIGEST.test(request.req.path))
       request.header('Cache-Control', 'public, max-age=31536000, immutable')
     return files(request, next)
   })
   hono.get('*', (request, next) => {
     request.header('Cache-Control', 'no-store')
-    return request.req.header('Accept')?.includes('text/html')
-      ? page(request, next)
-      : next()
+    // A file of another release is missing, and this release's page must not stand in for it.
+    const isPage =
+      request.req.header('Accept')?.includes('text/html') &&
+      !NAMED_BY_DIGEST.test(request.req.path)
+    return isPage ? page(request, next) : next()
   })
 }

@@ -1,6 +1,3 @@
-import { IBMPlexSans_400Regular } from '@expo-google-fonts/ibm-plex-sans/400Regular'
-import { IBMPlexSans_600SemiBold } from '@expo-google-fonts/ibm-plex-sans/600SemiBold'
-import Ionicons from '@expo/vector-icons/Ionicons'
 import { useFonts } from 'expo-font'
 import { Stack } from 'expo-router'
 import * as SplashScreen from 'expo-splash-screen'
@@ -21,6 +18,8 @@ import {
 import { forgetSharedFiles } from '@/lib/share-file'
 import { useSignal } from '@/hooks/use-signal.ts'
 import { secondTapGuard } from '@/lib/taps/second-tap-guard'
+import { FONTS } from '@/theme/fonts.ts'
+import { InstallFrame } from '../install/install-frame'
 import { LockScreen } from '../sign-in/lock-screen.tsx'
 
 void SplashScreen.preventAutoHideAsync()
@@ -28,11 +27,7 @@ void SplashScreen.preventAutoHideAsync()
 export function AppRoot(): ReactNode {
   const { phase } = useSignal(sessionState)
   const { canvas } = usePalette()
-  const [fontsLoaded, fontError] = useFonts({
-    IBMPlexSans_400Regular,
-    IBMPlexSans_600SemiBold,
-    ...Ionicons.font,
-  })
+  const [fontsLoaded, fontError] = useFonts(FONTS)
   const ready = phase !== 'starting' && (fontsLoaded || fontError !== null)
 
   useEffect(() => {
@@ -53,19 +48,21 @@ export function AppRoot(): ReactNode {
   if (phase === 'locked') return <LockScreen />
   return (
     <View className="flex-1 bg-canvas" {...secondTapGuard}>
-      <Stack
-        screenOptions={{
-          headerShown: false,
-          contentStyle: { backgroundColor: canvas },
-        }}
-      >
-        <Stack.Protected guard={phase === 'signed-in'}>
-          <Stack.Screen name="(app)" />
-        </Stack.Protected>
-        <Stack.Protected guard={phase === 'signed-out'}>
-          <Stack.Screen name="(auth)/sign-in" />
-        </Stack.Protected>
-      </Stack>
+      <InstallFrame>
+        <Stack
+          screenOptions={{
+            headerShown: false,
+            contentStyle: { backgroundColor: canvas },
+          }}
+        >
+          <Stack.Protected guard={phase === 'signed-in'}>
+            <Stack.Screen name="(app)" />
+          </Stack.Protected>
+          <Stack.Protected guard={phase === 'signed-out'}>
+            <Stack.Screen name="(auth)/sign-in" />
+          </Stack.Protected>
+        </Stack>
+      </InstallFrame>
       <Announcer />
       <QuestionSheet />
     </View>

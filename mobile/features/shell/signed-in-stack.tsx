@@ -17,6 +17,7 @@ import {
 } from '@/hooks/use-session.ts'
 import { useSignal } from '@/hooks/use-signal.ts'
 import { useRead } from '@/hooks/use-read.ts'
+import { useGearRoutes } from './lazy/use-gear-routes'
 
 function SectionGuard({
   access,
@@ -56,6 +57,7 @@ function GuardedStack(): ReactNode {
   }, [isNew])
   // Read now, so that the pickers have it if the signal drops.
   useRead('shoots', {}, { forPicker: true })
+  useGearRoutes()
 
   return (
     <Stack

@@ -5,6 +5,8 @@ import { createApiClient } from '@film-crew/api-client'
 import type { ApiClient } from '@film-crew/api-client'
 
 import { deleteHeldPhoto, uploadHeldPhoto } from '../photos/held-photos'
+import { whenAnotherTabWrites } from '../install/other-tabs'
+import { demandUpdate } from '../install/updates'
 import { newId } from '../new-id.ts'
 import { announceProblem } from '../prompts.ts'
 import { announceArrival } from '../queue/announce-arrival.ts'
@@ -32,7 +34,7 @@ export async function openLiveSession(
     token: session.token,
     onSessionEnded,
   })
-  const { queries, reload } = createReadCache()
+  const { queries, reload } = createReadCache(demandUpdate)
   const outbox = await openOutbox({
     disk: AsyncStorage,
     owner: session,
@@ -55,6 +57,9 @@ export async function openLiveSession(
     void outbox.sendNow()
     void queries.invalidateQueries()
   })
+  const stopWatchingTabs = whenAnotherTabWrites(
+    () => void outbox.catchUp().then((hasSent) => (hasSent ? reload() : null)),
+  )
 
   return {
     api,
@@ -62,6 +67,7 @@ export async function openLiveSession(
     outbox,
     close: () => {
       stopWatching()
+      stopWatchingTabs()
       outbox.close()
       queries.clear()
     },

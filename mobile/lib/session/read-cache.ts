@@ -1,6 +1,6 @@
-import { QueryClient } from '@tanstack/react-query'
+import { QueryCache, QueryClient } from '@tanstack/react-query'
 
-import { NoConnectionError } from '@film-crew/api-client'
+import { NoConnectionError, UpdateNeededError } from '@film-crew/api-client'
 
 const OFFLINE_RETRY_MS = 8000
 
@@ -10,8 +10,13 @@ export interface ReadCache {
   reload: () => Promise<void>
 }
 
-export function createReadCache(): ReadCache {
+export function createReadCache(onUpdateNeeded: () => void): ReadCache {
   const queries = new QueryClient({
+    queryCache: new QueryCache({
+      onError: (error) => {
+        if (error instanceof UpdateNeededError) onUpdateNeeded()
+      },
+    }),
     defaultOptions: {
       queries: {
         networkMode: 'always',

@@ -1,0 +1,114 @@
+import type { Page } from '@playwright/test'
+
+import { test as base, button, expect, shown } from './harness.ts'
+import {
+  chip,
+  saveButton,
+  setPhoneClock,
+  timeBox,
+  typeDay,
+} from './hours-steps.ts'
+import { installServer } from './installed-server.ts'
+import type { InstalledServer } from './installed-server.ts'
+
+const test = base.extend<{ server: InstalledServer }>({
+  server: async ({ preparedFolder }, use) => {
+    const server = await installServer(preparedFolder)
+    await use(server)
+    await server.remove()
+  },
+  company: ({ server }, use) => use(server as never),
+})
+test.use({ serviceWorkers: 'allow' })
+test.beforeEach(({ page }) => setPhoneClock(page))
+
+const isInstalled = (page: Page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller)
+
+async function typeShootDay(page: Page, date: string) {
+  await button(page, /^Log (today|a day)$/).click()
+  await typeDay(page, '8', '19', date)
+  await chip(page, 'Type its name').click()
+  await page.getByLabel('Shoot name').fill('Marea Baja')
+}
+
+test('closed and reopened with no network, the app logs a day that arrives once', async ({
+  page,
+  context,
+  server,
+  signIn,
+}) => {
+  await signIn('crew')
+  await isInstalled(page)
+  const browser = await context.newCDPSession(page)
+  const { errors, data } = await browser.send('Page.getAppManifest')
+  expect(errors).toEqual([])
+  expect(JSON.parse(data!)).toMatchObject({ start_url: '/' })
+  for (const path of ['/health', '/openapi.json']) {
+    const reply = await page.goto(path)
+    expect(reply!.headers()['content-type']).toContain('json')
+  }
+  await browser.send('Network.clearBrowserCache')
+
+  await server.stop()
+  await context.setOffline(true)
+  await page.close()
+  const reopened = await context.newPage()
+  await reopened.goto('/fleet/calendar')
+  await expect(shown(reopened, 'Not allowed')).toBeVisible()
+  await reopened.goto('/hours?week=2026-W19')
+  await typeShootDay(reopened, '2026-05-04')
+  await saveButton(reopened).click()
+  await expect(button(reopened, /08:00–19:00.*Waiting/)).toBeVisible()
+  await reopened.goto('/')
+  await expect(button(reopened, '1 waiting to be sent')).toBeVisible()
+
+  await server.start()
+  await context.setOffline(false)
+  await expect(button(reopened, /waiting to be sent/)).toBeHidden()
+  expect(await server.days()).toMatchObject([{ date: '2026-05-04' }])
+})
+
+test('an upgrade of the server reaches the app by itself, after the open form, and costs no entry', async ({
+  page,
+  context,
+  server,
+  signIn,
+}) => {
+  const release = (tab: Page) => tab.locator('html[data-release=next]')
+  await signIn('crew')
+  await isInstalled(page)
+  await server.stop()
+  await page.reload()
+  await typeShootDay(page, '2026-05-04')
+  await saveButton(page).click()
+  await typeShootDay(page, '2026-05-05')
+
+  // The entries wait through the whole upgrade, as behind a weak signal.
+  await context.route('**/ops', (route) => route.abort())
+  await server.upgrade()
+  await server.start()
+  const otherTab = await context.newPage()
+  await otherTab.goto('/')
+  await expect(release(otherTab)).toBeAttached()
+  await expect(button(otherTab, '1 waiting to be sent')).toBeVisible()
+  await otherTab.close()
+  await expect(release(page)).not.toBeAttached()
+  await expect(timeBox(page, 'End')).toHaveValue('19:00')
+
+  await saveButton(page).click()
+  await expect(release(page)).toBeAttached()
+  await expect(button(page, '2 waiting to be sent')).toBeVisible()
+  const scripts = await page.evaluate(async () => {
+    const files = await (await caches.open((await caches.keys())[0]!)).keys()
+    return files.map(({ url }) => url).filter((url) => url.endsWith('.js'))
+  })
+  expect(scripts.length).toBeGreaterThan(2)
+  for (const script of scripts) expect(script).toMatch(/-0[\da-f]{32}\.js$/)
+
+  await context.unrouteAll()
+  await page.reload()
+  await expect
+    .poll(server.days)
+    .toMatchObject([{ date: '2026-05-04' }, { date: '2026-05-05' }])
+})

@@ -1,0 +1,5 @@
+export const routes = require.context(
+  '../../../app/(app)',
+  true,
+  /^\.\/admin\//,
+)

@@ -1,0 +1,2 @@
+/** Phones have every screen from the start. */
+export function useGearRoutes(): void {}

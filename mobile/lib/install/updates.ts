@@ -1,0 +1,2 @@
+/** A native build can't update itself. */
+export function demandUpdate(): void {}
