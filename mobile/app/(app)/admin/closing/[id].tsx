@@ -1,0 +1,1 @@
+export { PeriodScreen as default } from '@/features/closing/period-screen.tsx'
