@@ -76,7 +76,7 @@ export function useEntryForm({ dirty }: { dirty: boolean }): EntryForm {
       return false
     }
     if (!navigation.isFocused()) return true
-    // The router's own way back waits for a render; this one shares the entry's.
+    // The router's own way back waits for a render; this one leaves at once.
     if (navigation.canGoBack()) navigation.goBack()
     else leaveScreen()
     return true

@@ -40,6 +40,10 @@ export interface PageProps {
   children: ReactNode
 }
 
+function PageStatusBar({ blue }: Pick<PageProps, 'blue'>): ReactNode {
+  return useIsFocused() && <StatusBar style={blue ? 'light' : 'auto'} />
+}
+
 function PageHeader({
   title,
   subtitle,
@@ -53,7 +57,7 @@ function PageHeader({
       className={blue ? 'bg-primary' : 'bg-canvas'}
       style={{ paddingTop: useSafeAreaInsets().top }}
     >
-      {useIsFocused() && <StatusBar style={blue ? 'light' : 'auto'} />}
+      <PageStatusBar blue={blue} />
       <View
         className={clsx(
           'min-h-16 flex-row items-center gap-1 py-2 pr-2',
