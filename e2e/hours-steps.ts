@@ -1,8 +1,18 @@
 import { randomUUID } from 'node:crypto'
+import { TZDate } from '@date-fns/tz'
+import { formatISO } from 'date-fns'
 import type { Page } from '@playwright/test'
 
 import type { ServedCompany } from '../src/testing/served-company.ts'
 import { button } from './harness.ts'
+
+export function inMadrid(date: string, clock: string) {
+  const [year = 0, month = 0, day = 0, hour = 0, minute = 0] =
+    `${date}-${clock}`.split(/[-:]/).map(Number)
+  return formatISO(
+    new TZDate(year, month - 1, day, hour, minute, 'Europe/Madrid'),
+  )
+}
 
 /** The phone's clock: Thursday 7 May 2026 in Madrid, in week 2026-W19. It keeps running. */
 export function setPhoneClock(page: Page, clock = '21:00') {
@@ -18,11 +28,44 @@ export async function crewOnServer(company: ServedCompany) {
       crew.op('workday.save', {
         id: randomUUID(),
         shootName: 'Marea Baja',
-        startAt: `${date}T${start}:00+02:00`,
-        endAt: `${date}T${end}:00+02:00`,
+        startAt: inMadrid(date, start),
+        endAt: inMadrid(date, end),
         mealMinutes: 30,
         ...more,
       }),
+  }
+}
+
+export async function officeOnServer(company: ServedCompany) {
+  const office = await company.as('office')
+  const { shoots } = await office.get('/shoots')
+  const shoot = shoots.find(
+    ({ name }: { name: string }) => name === 'Spot Otoño',
+  )
+  return {
+    ...office,
+    close: (through: string) =>
+      office.op('period.close', { id: randomUUID(), through }),
+    requests: async () => (await office.get('/office/requests')).requests,
+    /** Resolves with the call's id. */
+    call: async (
+      userId: string,
+      date: string,
+      start: string,
+      end: string | null,
+      { id } = { id: randomUUID() },
+    ) => {
+      await office.op('call.save', {
+        id,
+        date,
+        shootId: shoot.id,
+        userIds: [userId],
+        mealMinutes: 45,
+        startAt: inMadrid(date, start),
+        endAt: end && inMadrid(date, end),
+      })
+      return id
+    },
   }
 }
 

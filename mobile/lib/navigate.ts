@@ -1,7 +1,11 @@
 import { router } from 'expo-router'
 
+import { PERIOD_CLOSED } from '@film-crew/domain/periods/period'
+
 import { mayHaveArrived } from './queue/queue-entry.ts'
 import type { QueueEntry } from './queue/queue-entry.ts'
+
+export const REQUEST_PATH = '/hours/request'
 
 /** A screen opened by a link may have nothing beneath it. */
 export function leaveScreen(): void {
@@ -17,6 +21,17 @@ export function retryPathOf(entry: QueueEntry): string | undefined {
   return `${formPath}${formPath.includes('?') ? '&' : '?'}retry=${slot}`
 }
 
+/** Where an entry that a closed period refused becomes a request to the office. */
+export function requestPathOf({
+  type,
+  slot,
+  failure,
+}: QueueEntry): string | undefined {
+  return failure?.code === PERIOD_CLOSED && type.startsWith('workday.')
+    ? `${REQUEST_PATH}?retry=${slot}`
+    : undefined
+}
+
 export function openForRetry(entry: QueueEntry): void {
-  router.push(retryPathOf(entry) ?? '/settings')
+  router.push(requestPathOf(entry) ?? retryPathOf(entry) ?? '/settings')
 }

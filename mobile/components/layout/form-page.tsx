@@ -1,3 +1,4 @@
+import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
 import { Button } from '@/components/ui/button.tsx'
@@ -27,11 +28,20 @@ export function FormPage({
       {...page}
       blue
       footer={
-        <>
-          {summary}
-          {problem ? <FieldError message={problem} /> : null}
-          <Button label={submitLabel} disabled={saving} onPress={onSubmit} />
-        </>
+        <View className={page.wide ? 'flex-row items-center gap-8' : 'gap-3'}>
+          {summary || problem ? (
+            <View className={page.wide ? 'flex-1 gap-3' : 'gap-3'}>
+              {summary}
+              {problem ? <FieldError message={problem} /> : null}
+            </View>
+          ) : null}
+          <Button
+            label={submitLabel}
+            disabled={saving}
+            className={page.wide ? 'ml-auto min-w-64' : undefined}
+            onPress={onSubmit}
+          />
+        </View>
       }
     />
   )

@@ -1,69 +1,22 @@
 import { useLocalSearchParams } from 'expo-router'
-import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { formatDay, formatMoment } from '@film-crew/domain/calendar'
-import { formatDuration, formatShift } from '@film-crew/domain/hours/figures'
-import type { Revision } from '@film-crew/domain/hours/hours-contract'
+import { formatDay } from '@film-crew/domain/calendar'
 
-import { FactRow } from '@/components/data/list-row.tsx'
-import { WhenRead } from '@/components/data/when-read.tsx'
 import { Page } from '@/components/layout/page.tsx'
-import { Section } from '@/components/layout/section.tsx'
-import { Text } from '@/components/ui/text.tsx'
-import { changesBetween } from '@/lib/hours/revision-changes.ts'
 import { useRead } from '@/hooks/use-read.ts'
-
-const KINDS = {
-  logged: { title: 'Logged', icon: 'add-circle-outline' },
-  corrected: { title: 'Corrected', icon: 'create-outline' },
-  recalculated: { title: 'Recalculated', icon: 'calculator-outline' },
-  deleted: { title: 'Deleted', icon: 'trash-outline' },
-} as const
-
-function factsOf({ before, after }: Revision): [string, string][] {
-  if (before && after)
-    return changesBetween(before, after).map(({ label, from, to }) => [
-      label,
-      `${from} → ${to}`,
-    ])
-  const day = after ?? before
-  if (!day) return []
-  return [
-    [day.shootName, `${formatDay(day.date)}, ${formatShift(day)}`],
-    ['Meal', `${day.mealMinutes} min`],
-    ['Worked', formatDuration(day.workedMinutes)],
-  ]
-}
+import { DayHistory } from './day-history.tsx'
 
 export function DayHistoryScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>()
-  const reading = useRead('workdayRevisions', { id })
-  const last = reading.data?.revisions.at(-1)
+  const last = useRead('workdayRevisions', { id }).data?.revisions.at(-1)
   const day = last?.after ?? last?.before
-
   return (
     <Page
       title="History"
       subtitle={day ? `${formatDay(day.date)} · ${day.shootName}` : undefined}
     >
-      <WhenRead reading={reading}>
-        {({ revisions }) =>
-          [...revisions].reverse().map((revision, index) => (
-            <Section key={index} {...KINDS[revision.kind]}>
-              <View>
-                <Text kind="small" ink="muted">
-                  {formatMoment(revision.at)} ·{' '}
-                  {revision.userName ?? 'The office'}
-                </Text>
-                {factsOf(revision).map(([label, value]) => (
-                  <FactRow key={label} label={label} value={value} />
-                ))}
-              </View>
-            </Section>
-          ))
-        }
-      </WhenRead>
+      <DayHistory id={id} />
     </Page>
   )
 }

@@ -17,6 +17,7 @@ import { StatusTag, WAITING_LOOK } from '@/components/ui/status-tag.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { barsOfDay, ticksOf } from '@/lib/hours/clock-axis.ts'
 import type { ClockSpan } from '@/lib/hours/clock-axis.ts'
+import { CLOSED_LOOK } from './closed-look.ts'
 import type { WeekDay } from './use-logged-days.ts'
 
 function shareOf(axis: ClockSpan, minutes: number): `${number}%` {
@@ -115,7 +116,20 @@ function DateMark({
   )
 }
 
-function DayTags({ day }: { day: WeekDay }): ReactNode {
+export function formatChangedBy(
+  verb: string,
+  { name, reason }: NonNullable<WeekDay['changedBy']>,
+): string {
+  return `${verb} by ${name}: ${reason}`
+}
+
+function DayTags({
+  day,
+  isClosed,
+}: {
+  day: WeekDay
+  isClosed: boolean
+}): ReactNode {
   const { overtimeMinutes, turnaroundMinutes, turnaroundShort } = day
   return (
     <View className="flex-row flex-wrap gap-1.5">
@@ -148,9 +162,21 @@ function DayTags({ day }: { day: WeekDay }): ReactNode {
           label={`${turnaroundShort ? 'Short turnaround' : 'Turnaround'} ${formatDuration(turnaroundMinutes)}`}
         />
       )}
-      {day.corrected && (
-        <StatusTag icon="create-outline" tone="neutral" label="Corrected" />
+      {day.changedBy ? (
+        <StatusTag
+          icon="briefcase-outline"
+          tone="accent"
+          label={formatChangedBy(
+            day.corrected ? 'Corrected' : 'Logged',
+            day.changedBy,
+          )}
+        />
+      ) : (
+        day.corrected && (
+          <StatusTag icon="create-outline" tone="neutral" label="Corrected" />
+        )
       )}
+      {isClosed && <StatusTag {...CLOSED_LOOK} />}
     </View>
   )
 }
@@ -159,10 +185,12 @@ function LoggedDayRow({
   day,
   axis,
   today,
+  isClosed,
 }: {
   day: WeekDay
   axis: ClockSpan
   today: string
+  isClosed: boolean
 }): ReactNode {
   return (
     <Pressable
@@ -185,7 +213,7 @@ function LoggedDayRow({
           </Text>
         </View>
         <ShiftBar day={day} axis={axis} />
-        <DayTags day={day} />
+        <DayTags day={day} isClosed={isClosed} />
       </View>
     </Pressable>
   )
@@ -194,21 +222,28 @@ function LoggedDayRow({
 function LogDayRow({
   date,
   today,
+  isClosed,
 }: {
   date: string
   today: string
+  isClosed: boolean
 }): ReactNode {
+  const ink = isClosed ? 'muted' : 'accent'
   return (
     <Pressable
       role="button"
-      aria-label={`Log ${formatDay(date)}`}
+      aria-label={
+        isClosed
+          ? `Closed. Ask to log ${formatDay(date)}`
+          : `Log ${formatDay(date)}`
+      }
       onPress={() => router.push(`/hours/day?date=${date}`)}
       className="min-h-11 flex-row items-center gap-2 border-b border-hairline active:opacity-60"
     >
       <DateMark date={date} isToday={date === today} inline />
-      <Icon name="add" ink="accent" size={18} />
-      <Text kind="label" ink="accent">
-        {date === today ? 'Log today' : 'Log'}
+      <Icon name={isClosed ? CLOSED_LOOK.icon : 'add'} ink={ink} size={18} />
+      <Text kind="label" ink={ink}>
+        {isClosed ? 'Closed' : date === today ? 'Log today' : 'Log'}
       </Text>
     </Pressable>
   )

@@ -15,6 +15,7 @@ import {
   weekRange,
   weeksOfRange,
 } from '@film-crew/domain/calendar'
+import type { DateRange } from '@film-crew/domain/calendar'
 
 import { Page } from '@/components/layout/page.tsx'
 import { Button, IconButton } from '@/components/ui/button.tsx'
@@ -50,11 +51,43 @@ function Preparing(): ReactNode {
   )
 }
 
+type Period = (typeof PERIODS)[number]['value']
+
+/** In a past period, it opens the first free date. */
+function LogDayButton({
+  period,
+  range,
+  today,
+}: {
+  period: Period
+  range: DateRange
+  today: string
+}): ReactNode {
+  const weekDays = useWeekDays(weekOf(range.from), period === 'week').days
+  const monthDates = useRead('workdayTotals', range, {
+    enabled: period === 'month',
+  }).data?.dates
+  const logged = period === 'month' ? (monthDates ?? []) : weekDays
+
+  function open(): void {
+    const isPast = period !== 'shoot' && range.to < today
+    const free = weeksOfRange(range)
+      .flatMap(datesOfWeek)
+      .find(
+        (date) =>
+          date >= range.from &&
+          date <= range.to &&
+          !logged.some((day) => day.date === date),
+      )
+    router.push(`/hours/day?${isPast && free ? `date=${free}` : 'another=1'}`)
+  }
+  return <Button icon="add" label="Log a day" onPress={open} />
+}
+
 export function HoursScreen(): ReactNode {
   const { queries } = useSignedIn()
   const today = localDateOf(useNow())
-  const [period, setPeriod] =
-    useState<(typeof PERIODS)[number]['value']>('week')
+  const [period, setPeriod] = useState<Period>('week')
   const [turnedTo, turnTo] = useState<string>()
   const { share, isPreparing } = useShareTimesheet()
 
@@ -74,23 +107,6 @@ export function HoursScreen(): ReactNode {
   const isPresent =
     period === 'shoot' || (today >= range.from && today <= range.to)
   const month = period === 'month' ? range : undefined
-  const weekDays = useWeekDays(week).days
-  const monthDates = useRead('workdayTotals', monthRange(date), {
-    enabled: month !== undefined,
-  }).data?.dates
-  const logged = month ? (monthDates ?? []) : weekDays
-  // In a past period, + opens its first free date.
-  const freeDate =
-    period !== 'shoot' && range.to < today
-      ? weeksOfRange(range)
-          .flatMap(datesOfWeek)
-          .find(
-            (one) =>
-              one >= range.from &&
-              one <= range.to &&
-              !logged.some((day) => day.date === one),
-          )
-      : undefined
   const refresh = (): Promise<void> => queries.invalidateQueries()
 
   function openWeek(dateInWeek: string): void {
@@ -103,13 +119,7 @@ export function HoursScreen(): ReactNode {
       title="Hours"
       scroll={period !== 'week'}
       onRefresh={refresh}
-      add={{
-        label: 'Log a day',
-        onPress: () =>
-          router.push(
-            freeDate ? `/hours/day?date=${freeDate}` : '/hours/day?another=1',
-          ),
-      }}
+      footer={<LogDayButton period={period} range={range} today={today} />}
       actions={
         <>
           {!isPresent && (

@@ -10,6 +10,7 @@ import {
   weeksOfRange,
 } from '@film-crew/domain/calendar'
 import { formatDuration } from '@film-crew/domain/hours/figures'
+import { isClosed } from '@film-crew/domain/periods/period'
 import type { DateRange } from '@film-crew/domain/calendar'
 import type { DateTotal } from '@film-crew/domain/hours/hours-contract'
 
@@ -18,6 +19,7 @@ import { Text } from '@/components/ui/text.tsx'
 import { datesOfEntry } from '@/lib/hours/unsent-days.ts'
 import { countsAsState } from '@/lib/queue/entry-states.ts'
 import type { DayEntry } from '@/lib/hours/logged-days.ts'
+import { CLOSED_LOOK } from './closed-look.ts'
 
 /** Seven columns leave no room for larger text; the week list has it. */
 const CELL_TEXT = {
@@ -29,13 +31,20 @@ const CELL_TEXT = {
 interface CellProps {
   date: string
   today: string
+  closedThrough: string | null | undefined
   total: DateTotal | undefined
   entry: DayEntry | undefined
   onOpenWeek: (date: string) => void
 }
 
-function describeCell({ date, total, entry }: CellProps): string {
-  if (!total && !entry) return `Log ${formatDay(date)}`
+function describeCell({
+  date,
+  total,
+  entry,
+  closedThrough,
+}: CellProps): string {
+  const closed = isClosed(date, closedThrough)
+  if (!total && !entry && !closed) return `Log ${formatDay(date)}`
   return [
     formatDay(date),
     total && `${formatDuration(total.workedMinutes)} worked`,
@@ -43,13 +52,14 @@ function describeCell({ date, total, entry }: CellProps): string {
       `${formatDuration(total.overtimeMinutes)} overtime`,
     entry &&
       (countsAsState(entry) ? 'an entry is waiting' : 'an entry has failed'),
+    closed && 'closed',
   ]
     .filter(Boolean)
     .join(', ')
 }
 
 function DateCell(props: CellProps): ReactNode {
-  const { date, today, total, entry, onOpenWeek } = props
+  const { date, today, total, entry, closedThrough, onOpenWeek } = props
   const isFree = !total && !entry
   const isAhead = isFree && date > today
   const hasOvertime = Boolean(total?.overtimeMinutes)
@@ -95,7 +105,13 @@ function DateCell(props: CellProps): ReactNode {
             {formatDuration(total.workedMinutes)}
           </Text>
         ) : (
-          !isAhead && <Icon name="add" ink="muted" size={16} />
+          !isAhead && (
+            <Icon
+              name={isClosed(date, closedThrough) ? CLOSED_LOOK.icon : 'add'}
+              ink="muted"
+              size={16}
+            />
+          )
         )}
       </View>
     </Pressable>
@@ -108,7 +124,7 @@ export function MonthGrid({
   dates,
   unsent,
   ...cell
-}: Pick<CellProps, 'today' | 'onOpenWeek'> & {
+}: Pick<CellProps, 'today' | 'closedThrough' | 'onOpenWeek'> & {
   range: DateRange
   dates: readonly DateTotal[]
   unsent: readonly DayEntry[]

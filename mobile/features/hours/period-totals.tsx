@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react'
 
+import { formatDay } from '@film-crew/domain/calendar'
+import { isClosed } from '@film-crew/domain/periods/period'
 import { counted } from '@film-crew/domain/text'
 import type { DateRange } from '@film-crew/domain/calendar'
 import type { ShootTotal } from '@film-crew/domain/hours/figures'
@@ -8,10 +10,11 @@ import { Notice } from '@/components/data/notice.tsx'
 import { QueuedRows } from '@/components/data/queued-rows.tsx'
 import { WhenRead } from '@/components/data/when-read.tsx'
 import { Card } from '@/components/layout/section.tsx'
-import { WAITING_LOOK } from '@/components/ui/status-tag.tsx'
+import { StatusTag, WAITING_LOOK } from '@/components/ui/status-tag.tsx'
 import { unsentWithin } from '@/lib/hours/unsent-days.ts'
 import { countsAsState } from '@/lib/queue/entry-states.ts'
 import { useRead } from '@/hooks/use-read.ts'
+import { CLOSED_LOOK } from './closed-look.ts'
 import { PeriodFigures } from './day-figures.tsx'
 import { MonthGrid } from './month-grid.tsx'
 import { NoDays } from './no-days.tsx'
@@ -29,6 +32,8 @@ interface Props {
 export function PeriodTotals({ month, onShare, ...grid }: Props): ReactNode {
   const reading = useRead('workdayTotals', month ?? {})
   const unsent = unsentWithin(useDayEntries(), month ?? {})
+  const closedThrough = useRead('recentWorkdays', {}, { forPicker: true }).data
+    ?.closedThrough
   const waiting = unsent.filter(countsAsState).length
   return (
     <>
@@ -49,11 +54,18 @@ export function PeriodTotals({ month, onShare, ...grid }: Props): ReactNode {
                 <PeriodFigures rows={totals} dayCount={dayCount} />
               </Card>
             )}
+            {month && closedThrough && isClosed(month.from, closedThrough) ? (
+              <StatusTag
+                {...CLOSED_LOOK}
+                label={`Closed through ${formatDay(closedThrough)}`}
+              />
+            ) : null}
             {month && (
               <MonthGrid
                 range={month}
                 dates={dates}
                 unsent={unsent}
+                closedThrough={closedThrough}
                 {...grid}
               />
             )}

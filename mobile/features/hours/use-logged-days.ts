@@ -1,11 +1,17 @@
-import { useMemo } from 'react'
+import { useCallback, useMemo } from 'react'
 
 import { weekRange } from '@film-crew/domain/calendar'
+import type { WorkDay } from '@film-crew/domain/hours/hours-contract'
 import type { ReadReply } from '@film-crew/domain/reads'
 import type { Shoot } from '@film-crew/domain/shoots/shoot-contract'
 
-import { figuresOf, overlayQueue } from '@/lib/hours/logged-days.ts'
-import { useQueued } from '@/hooks/use-queue.ts'
+import {
+  dayEntriesOf,
+  figuresOf,
+  overlayQueue,
+} from '@/lib/hours/logged-days.ts'
+import { useQueueContents } from '@/hooks/use-queue.ts'
+import { useSignedIn } from '@/hooks/use-session.ts'
 import { createSignal } from '@/lib/signal.ts'
 import { useRead } from '@/hooks/use-read.ts'
 import type {
@@ -20,34 +26,58 @@ export type WeekDay = LoggedDay & DayFigures
 /** Lets the week list turn to a day that was just saved. */
 export const justSavedDay = createSignal<{ date: string } | null>(null)
 
+/** The entries about the user's own days, and not those that they made for someone else. */
 export function useDayEntries(): DayEntry[] {
-  return useQueued('workday.save', 'workday.delete')
+  const { entries } = useQueueContents()
+  const { userId } = useSignedIn().stored
+  return useMemo(() => dayEntriesOf(entries, userId), [entries, userId])
 }
 
 function useShootList(): Reading<ReadReply<'shoots'>> {
   return useRead('shoots', {}, { forPicker: true })
 }
 
+/** Gives anyone's days as they will be once the user's waiting entries for them have arrived, by start. */
+export function useDayOverlay(): (
+  personId: string,
+  saved: readonly WorkDay[],
+) => LoggedDay[] {
+  const { entries } = useQueueContents()
+  const { userId } = useSignedIn().stored
+  const shoots = useShootList().remembered?.shoots
+  return useCallback(
+    (personId, saved) =>
+      overlayQueue(
+        saved,
+        dayEntriesOf(entries, userId, personId),
+        shoots ?? [],
+      ),
+    [entries, userId, shoots],
+  )
+}
+
 /** A week as screens show it: the server's days if it answers, and the queue's either way. */
-export function useWeekDays(week: string): {
+export function useWeekDays(
+  week: string,
+  enabled = true,
+): {
   reading: Reading<ReadReply<'workdays'>>
   days: WeekDay[]
 } {
-  const reading = useRead('workdays', { week })
-  const entries = useDayEntries()
-  const shoots = useShootList().remembered?.shoots
+  const reading = useRead('workdays', { week }, { enabled })
+  const overlay = useDayOverlay()
+  const { userId } = useSignedIn().stored
   const { data } = reading
   const days = useMemo(() => {
     const { from, to } = weekRange(week)
-    const all = overlayQueue(
-      [...(data?.previous ? [data.previous] : []), ...(data?.days ?? [])],
-      entries,
-      shoots ?? [],
-    )
+    const all = overlay(userId, [
+      ...(data?.previous ? [data.previous] : []),
+      ...(data?.days ?? []),
+    ])
     return all
       .filter(({ date }) => date >= from && date <= to)
       .map((day) => ({ ...day, ...figuresOf(day, data && all) }))
-  }, [data, entries, shoots, week])
+  }, [data, overlay, userId, week])
   return { reading, days }
 }
 
@@ -56,6 +86,7 @@ export interface KnownDays {
   shoots: Shoot[] | undefined
   /** Whether the days are enough to tell what came before the week. */
   complete: boolean
+  closedThrough: string | null
   loading: boolean
 }
 
@@ -63,9 +94,10 @@ export interface KnownDays {
 export function useKnownDays(
   week: string,
   entries: readonly DayEntry[],
+  userId?: string,
 ): KnownDays {
-  const recent = useRead('recentWorkdays', {}, { forPicker: true })
-  const ofWeek = useRead('workdays', { week })
+  const recent = useRead('recentWorkdays', { userId }, { forPicker: !userId })
+  const ofWeek = useRead('workdays', { week, userId })
   const shootList = useShootList()
   const [latest, inWeek, shoots] = [
     recent.remembered?.days,
@@ -96,6 +128,8 @@ export function useKnownDays(
     complete:
       inWeek !== undefined ||
       (latest?.some(({ date }) => date < from) ?? false),
+    closedThrough:
+      (weekIsFresher ? inWeek : recent.remembered)?.closedThrough ?? null,
     loading: recent.state === 'loading' || shootList.state === 'loading',
   }
 }

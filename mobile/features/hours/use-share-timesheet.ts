@@ -3,11 +3,11 @@ import { useState } from 'react'
 import { foldText } from '@film-crew/domain/text'
 import type { TimesheetQuery } from '@film-crew/domain/hours/hours-contract'
 
+import { dayEntriesOf } from '@/lib/hours/logged-days.ts'
 import { explainMissing, unsentWithin } from '@/lib/hours/unsent-days.ts'
 import { announceProblem, ask } from '@/lib/prompts.ts'
 import { useSignedIn } from '@/hooks/use-session.ts'
 import { shareFile } from '@/lib/share-file'
-import { useDayEntries } from './use-logged-days.ts'
 
 const FORMATS = {
   pdf: { mimeType: 'application/pdf', uti: 'com.adobe.pdf' },
@@ -20,12 +20,12 @@ interface TimesheetSharing {
 }
 
 export function useShareTimesheet(): TimesheetSharing {
-  const { api } = useSignedIn()
-  const entries = useDayEntries()
+  const { api, outbox, stored } = useSignedIn()
   const [isPreparing, setPreparing] = useState(false)
 
   const share: TimesheetSharing['share'] = async (query, title) => {
     if (isPreparing) return
+    const entries = dayEntriesOf(outbox.contents.get().entries, stored.userId)
     const missing = explainMissing(unsentWithin(entries, query))
     const format = await ask({
       title: missing ? 'Share an incomplete timesheet?' : 'Share timesheet',

@@ -3,12 +3,18 @@ import { Fragment } from 'react'
 import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { datesOfWeek, shiftDate, formatDay } from '@film-crew/domain/calendar'
+import {
+  datesOfWeek,
+  shiftDate,
+  formatDay,
+  weekRange,
+} from '@film-crew/domain/calendar'
 import {
   countDates,
   formatShift,
   totalsByShoot,
 } from '@film-crew/domain/hours/figures'
+import { isClosed } from '@film-crew/domain/periods/period'
 
 import { ListRow } from '@/components/data/list-row.tsx'
 import { QueuedRows } from '@/components/data/queued-rows.tsx'
@@ -17,10 +23,14 @@ import { PageScroll } from '@/components/layout/page.tsx'
 import { Card, Section } from '@/components/layout/section.tsx'
 import { axisFor } from '@/lib/hours/clock-axis.ts'
 import { shootKey } from '@/lib/hours/logged-days.ts'
+import { requestsToShow } from '@/lib/hours/shown-requests.ts'
+import { useQueued } from '@/hooks/use-queue.ts'
+import { useRead } from '@/hooks/use-read.ts'
 import { countsAsState } from '@/lib/queue/entry-states.ts'
 import { PeriodFigures } from './day-figures.tsx'
-import { ClockAxis, DayRow, FreeDayRow } from './day-row.tsx'
+import { ClockAxis, DayRow, FreeDayRow, formatChangedBy } from './day-row.tsx'
 import { NoDays } from './no-days.tsx'
+import { RequestRows } from './request-rows.tsx'
 import { ShootTotals } from './shoot-totals.tsx'
 import { useDayEntries, useWeekDays } from './use-logged-days.ts'
 
@@ -38,6 +48,8 @@ export function WeekView({
   const apart = useDayEntries().filter(
     (entry) => !countsAsState(entry) || entry.type === 'workday.delete',
   )
+  const asking = useQueued('request.create')
+  const requests = useRead('myRequests', {}).data?.requests ?? []
   const axis = axisFor(days)
   const deleted = reading.data?.deleted ?? []
   const totals = totalsByShoot(
@@ -64,7 +76,10 @@ export function WeekView({
             )
           }
         </WhenRead>
-        <QueuedRows entries={apart} />
+        <QueuedRows entries={[...apart, ...asking]} />
+        <RequestRows
+          requests={requestsToShow(requests, weekRange(week), today)}
+        />
       </View>
       <View>{days.length > 0 && <ClockAxis axis={axis} />}</View>
       <View className="-mt-6">
@@ -75,12 +90,16 @@ export function WeekView({
             logged.length === 0 &&
             reading.data !== undefined &&
             date <= shiftDate(today, 1)
+          const marks = {
+            today,
+            isClosed: isClosed(date, reading.data?.closedThrough),
+          }
           return (
             <Fragment key={date}>
               {logged.map((day) => (
-                <DayRow key={day.id} day={day} axis={axis} today={today} />
+                <DayRow key={day.id} day={day} axis={axis} {...marks} />
               ))}
-              {isFree && <FreeDayRow date={date} today={today} />}
+              {isFree && <FreeDayRow date={date} {...marks} />}
             </Fragment>
           )
         })}
@@ -93,7 +112,11 @@ export function WeekView({
               <ListRow
                 key={day.id}
                 title={`${formatDay(day.date)}, ${formatShift(day)}`}
-                detail={day.shootName}
+                detail={
+                  day.changedBy
+                    ? `${day.shootName} · ${formatChangedBy('Deleted', day.changedBy)}`
+                    : day.shootName
+                }
                 onPress={() => router.push(`/hours/history?id=${day.id}`)}
               />
             ))}

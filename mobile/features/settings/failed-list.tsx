@@ -1,10 +1,11 @@
+import { router } from 'expo-router'
 import { Fragment } from 'react'
 import type { ReactNode } from 'react'
 
 import { Card, Section } from '@/components/layout/section.tsx'
 import { Button } from '@/components/ui/button.tsx'
 import { Text } from '@/components/ui/text.tsx'
-import { openForRetry, retryPathOf } from '@/lib/navigate.ts'
+import { requestPathOf, retryPathOf } from '@/lib/navigate.ts'
 import { announceProblem } from '@/lib/prompts.ts'
 import { canRetryAsItIs } from '@/lib/queue/queue-entry.ts'
 import { useQueueContents } from '@/hooks/use-queue.ts'
@@ -12,6 +13,34 @@ import { useSignedIn } from '@/hooks/use-session.ts'
 import type { QueueEntry } from '@/lib/queue/queue-entry.ts'
 import type { UnreadableEntry } from '@/lib/queue/queue-store.ts'
 import { DiscardButton, EntryCard, confirmDiscard } from './entry-card.tsx'
+
+function FailedCard({
+  entry,
+  onRetry,
+}: {
+  entry: QueueEntry
+  onRetry: () => unknown
+}): ReactNode {
+  const [editPath, requestPath] = [retryPathOf(entry), requestPathOf(entry)]
+  return (
+    <EntryCard entry={entry}>
+      <DiscardButton entry={entry} />
+      <Button
+        label={editPath ? 'Edit and retry' : 'Retry'}
+        kind={requestPath ? 'secondary' : 'primary'}
+        className="grow"
+        onPress={() => (editPath ? router.push(editPath) : onRetry())}
+      />
+      {requestPath ? (
+        <Button
+          label="Ask the office"
+          className="w-full"
+          onPress={() => router.push(requestPath)}
+        />
+      ) : null}
+    </EntryCard>
+  )
+}
 
 /** Entries that failed for one cause. */
 function FailedGroup({ entries }: { entries: QueueEntry[] }): ReactNode {
@@ -29,16 +58,11 @@ function FailedGroup({ entries }: { entries: QueueEntry[] }): ReactNode {
         />
       )}
       {entries.map((entry) => (
-        <EntryCard key={entry.slot} entry={entry}>
-          <DiscardButton entry={entry} />
-          <Button
-            label={retryPathOf(entry) ? 'Edit and retry' : 'Retry'}
-            className="grow"
-            onPress={() =>
-              retryPathOf(entry) ? openForRetry(entry) : retry([entry])
-            }
-          />
-        </EntryCard>
+        <FailedCard
+          key={entry.slot}
+          entry={entry}
+          onRetry={() => retry([entry])}
+        />
       ))}
     </Fragment>
   )

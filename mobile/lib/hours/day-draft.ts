@@ -52,7 +52,7 @@ export interface ReadDraft {
   times: PlacedTime[]
   /** There as soon as the times and the meal make a valid shift. */
   shift?: Shift
-  errors: Partial<Record<'date' | 'meal' | 'shoot' | 'note', string>>
+  errors: Partial<Record<'date' | 'reason' | 'meal' | 'shoot' | 'note', string>>
 }
 
 export function stampsOf(times: ShiftTimes): string[] {
@@ -71,6 +71,10 @@ export function draftOfDay(day: LoggedDay): DayDraft {
     shoot: day.shoot,
     note: day.note,
   }
+}
+
+export function isSameDraft(one: DayDraft, other: DayDraft): boolean {
+  return JSON.stringify(one) === JSON.stringify(other)
 }
 
 export function minutesSince(stamp: string, now: Date): number {

@@ -44,7 +44,14 @@ export interface CheckedDay extends ReadDraft {
   twin?: LoggedDay
 }
 
-export const DAY_FIELDS = ['date', 'times', 'meal', 'shoot', 'note'] as const
+export const DAY_FIELDS = [
+  'date',
+  'reason',
+  'times',
+  'meal',
+  'shoot',
+  'note',
+] as const
 export type DayField = (typeof DAY_FIELDS)[number]
 
 export function correctionOfDay(day: LoggedDay): DayFormState {

@@ -44,6 +44,9 @@ export interface LoggedDay extends Shift {
   /** Null until the server has found the shoot. */
   terms: DayTerms | null
   corrected: boolean
+  changedBy?: WorkDay['changedBy']
+  /** Whether the server has some version of it. */
+  isOnServer?: boolean
   waiting?: boolean
 }
 
@@ -56,6 +59,19 @@ export interface DayFigures {
 }
 
 export type DayEntry = QueueEntry<'workday.save' | 'workday.delete'>
+
+/** The entries about one person's days: by default, those of the user whose queue it is. */
+export function dayEntriesOf(
+  entries: readonly QueueEntry[],
+  authorId: string,
+  personId = authorId,
+): DayEntry[] {
+  return entries.filter(
+    (entry): entry is DayEntry =>
+      (entry.type === 'workday.save' || entry.type === 'workday.delete') &&
+      (entry.payload.userId ?? authorId) === personId,
+  )
+}
 
 export function dayFromServer(day: WorkDay): LoggedDay {
   const { id, date, startAt, endAt, pauses, mealMinutes, note } = day
@@ -75,6 +91,8 @@ export function dayFromServer(day: WorkDay): LoggedDay {
     shoot,
     terms: day,
     corrected: day.correctedAt !== null,
+    changedBy: day.changedBy,
+    isOnServer: true,
   }
 }
 
@@ -110,6 +128,7 @@ export function baseOfDay(day: LoggedDay): Values {
 
 function shootOfEntry(
   { payload: { shootId, shootName }, about }: QueueEntry<'workday.save'>,
+  shoots: readonly Shoot[],
   earlier?: LoggedDay,
 ): ShootChoice {
   // A merge puts the earlier day's shoot in the entry, and `about` may then name another.
@@ -119,7 +138,8 @@ function shootOfEntry(
     (shootId === earlier.shoot.id || isPendingValue(shootId))
   )
     return earlier.shoot
-  if (shootId) return { kind: 'listed', id: shootId, name: about ?? 'Shoot' }
+  const name = shoots.find(({ id }) => id === shootId)?.name ?? about
+  if (shootId) return { kind: 'listed', id: shootId, name: name ?? 'Shoot' }
   return shootName ? { kind: 'typed', name: shootName } : SAME_AS_LAST
 }
 
@@ -129,7 +149,7 @@ export function dayFromEntry(
   earlier?: LoggedDay,
 ): LoggedDay {
   const { id, date, startAt, endAt, pauses, mealMinutes, note } = entry.payload
-  const shoot = shootOfEntry(entry, earlier)
+  const shoot = shootOfEntry(entry, shoots, earlier)
   return {
     id,
     date: date ?? dateOfStamp(startAt),
@@ -141,6 +161,7 @@ export function dayFromEntry(
     shoot,
     terms: termsFor(shoot, shoots, earlier),
     corrected: earlier?.corrected ?? false,
+    isOnServer: earlier?.isOnServer,
   }
 }
 
@@ -197,9 +218,9 @@ export function shootKey(choice: ShootChoice): string {
 
 const RECENT_DAYS = 45
 
-/** The shoots worked on around a date, latest first. */
+/** The shoots of the days and calls around a date, the last one given first. */
 export function recentShoots(
-  days: readonly LoggedDay[],
+  days: readonly Pick<LoggedDay, 'date' | 'shoot'>[],
   date: string,
 ): ShootChoice[] {
   const recent = days.filter((day) => daysFrom(day.date, date) <= RECENT_DAYS)

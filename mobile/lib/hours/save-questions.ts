@@ -25,6 +25,8 @@ import {
   isSameShoot,
   replaceTimes,
 } from './day-form.ts'
+import type { Answer, Question } from '../prompts.ts'
+import type { ChangeKind } from './day-entry.ts'
 import type { DayDraft } from './day-draft.ts'
 import type { CheckedDay, DayFormContext, DayFormState } from './day-form.ts'
 
@@ -225,4 +227,25 @@ export function nextQuestion(
   return [askAboutTwin, ...(areTimesAsSaved ? [] : ABOUT_TIMES)]
     .flatMap((asker) => asker(form, { ...checked, shift }, context) ?? [])
     .find(({ topic }) => !answered.includes(topic))
+}
+
+export function questionBeforeDelete(
+  day: string,
+  kind: ChangeKind,
+  isClosed: boolean,
+): Omit<Question, 'answers'> & Omit<Answer, 'value'> {
+  if (kind === 'request')
+    return {
+      title: 'Ask to delete this day?',
+      message: `${day} is closed, and counts until the office accepts.`,
+      label: 'Ask to delete it',
+    }
+  return {
+    title: 'Delete this day?',
+    message: isClosed
+      ? `${day} is closed, so it will be taken off the next period as an adjustment.`
+      : `${day} will no longer count. It stays on the record.`,
+    label: 'Delete',
+    kind: 'danger',
+  }
 }

@@ -1,1 +1,1 @@
-export { DayEditorScreen as default } from '@/features/hours/editor/day-editor-screen.tsx'
+export { OwnDayScreen as default } from '@/features/hours/editor/own-day-screen.tsx'

@@ -18,6 +18,7 @@ interface Props {
   error?: string
   onChange: (typed: string) => void
   onStep: (direction: -1 | 1) => void
+  onEnter?: () => void
   onTyping: (isTyping: boolean) => void
 }
 
@@ -50,6 +51,7 @@ export function ClockField({
   error,
   onChange,
   onStep,
+  onEnter,
   onTyping,
 }: Props): ReactNode {
   const minutes = readTypedTime(typed)
@@ -69,6 +71,8 @@ export function ClockField({
         maxFontSizeMultiplier={1.5}
         selectTextOnFocus
         onChangeText={onChange}
+        blurOnSubmit={!onEnter}
+        onSubmitEditing={onEnter}
         onFocus={() => onTyping(true)}
         onBlur={() => {
           onTyping(false)

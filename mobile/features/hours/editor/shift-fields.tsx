@@ -35,7 +35,9 @@ interface Props {
   draft: DayDraft
   read: ReadDraft
   showAllErrors: boolean
+  remark?: ReactNode
   onEdit: EditDraft
+  onEnter?: () => void
 }
 
 function WhichTime({
@@ -112,6 +114,7 @@ function PartFields({
   read,
   showAllErrors,
   onEdit,
+  onEnter,
 }: Props & { part: number }): ReactNode {
   const [typing, setTyping] = useState<number | null>(null)
   const indexes = [2 * part, 2 * part + 1]
@@ -148,6 +151,7 @@ function PartFields({
                 stepTime(current, index, direction, new Date()),
               )
             }
+            onEnter={onEnter}
             onTyping={(isTyping) => noteTyping(index, isTyping)}
           />
         ))}
@@ -203,6 +207,7 @@ export function ShiftFields(props: Props): ReactNode {
       {parts.map((part) => (
         <PartFields key={part} part={part} {...props} />
       ))}
+      {props.remark}
       {read.shift && <ShiftRemarks {...read.shift} />}
       {read.offersDayBefore && <ShootingDayField {...props} />}
       <View className="flex-row flex-wrap gap-2">

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react'
+import { useRef, useState } from 'react'
 
 import { formatDay, weekOf } from '@film-crew/domain/calendar'
 import {
@@ -6,56 +6,71 @@ import {
   formatShift,
   workedIn,
 } from '@film-crew/domain/hours/figures'
+import type { DayRequest } from '@film-crew/domain/closing/closing-contract'
 
-import { dateFromTimes, draftOfDay } from '@/lib/hours/day-draft.ts'
+import { dateFromTimes, isSameDraft } from '@/lib/hours/day-draft.ts'
 import {
-  checkDay,
-  firstFieldInError,
-  payloadOfDay,
-} from '@/lib/hours/day-form.ts'
-import { nextQuestion } from '@/lib/hours/save-questions.ts'
-import { leaveScreen } from '@/lib/navigate.ts'
+  entryFor,
+  judgeDay,
+  kindOfChange,
+  reasonError,
+  touchesClosed,
+} from '@/lib/hours/day-entry.ts'
+import { firstFieldInError, payloadOfDay } from '@/lib/hours/day-form.ts'
+import {
+  nextQuestion,
+  questionBeforeDelete,
+} from '@/lib/hours/save-questions.ts'
+import { REQUEST_PATH, leaveScreen } from '@/lib/navigate.ts'
 import { newId } from '@/lib/new-id.ts'
-import { announce, ask, askToConfirm } from '@/lib/prompts.ts'
+import { announce, announceProblem, ask, askToConfirm } from '@/lib/prompts.ts'
 import { useEntryForm, useRetriedEntry } from '@/hooks/use-entry-form.ts'
 import { useNow } from '@/hooks/use-now.ts'
+import { useMayAccess } from '@/hooks/use-session.ts'
+import type { DayCall } from '@/lib/hours/day-calls.ts'
 import type { DayDraft } from '@/lib/hours/day-draft.ts'
-import type {
-  CheckedDay,
-  DayField,
-  DayFormState,
-} from '@/lib/hours/day-form.ts'
+import type { ChangeKind, DayChange, JudgedDay } from '@/lib/hours/day-entry.ts'
+import type { DayField, DayFormState } from '@/lib/hours/day-form.ts'
 import type { DayOpening } from '@/lib/hours/day-opening.ts'
-import type { DayEntry, LoggedDay } from '@/lib/hours/logged-days.ts'
+import type { DayEntry } from '@/lib/hours/logged-days.ts'
 import type { SaveAnswer, SaveQuestion } from '@/lib/hours/save-questions.ts'
+import type { NewEntry } from '@/lib/queue/queue-entry.ts'
 import { justSavedDay, useKnownDays } from '../use-logged-days.ts'
+import { useFreshOpening } from './use-fresh-opening.ts'
 import type { KnownDays } from '../use-logged-days.ts'
 
 export interface DayFormProps {
   opening: DayOpening
   entries: readonly DayEntry[]
-  /** The day changed elsewhere before anything was typed. */
-  onOutdated: (day: LoggedDay) => void
+  /** Whose day it is, when the office has opened it. */
+  person?: { id: string; name: string }
+  /** Undefined with no signal. */
+  calls: readonly DayCall[] | undefined
+  /** The person's requests that the office has yet to decide. */
+  requests?: readonly DayRequest[]
+  /** What the editor would open with now. */
+  openAfresh: () => DayOpening | undefined
+  /** The day or its call changed elsewhere before anything was typed. */
+  onOutdated: (opening: DayOpening) => void
 }
 
 export type EditDraft = (change: (draft: DayDraft) => DayDraft) => void
 
 interface DayFormControls {
   form: DayFormState
-  day: CheckedDay
+  day: JudgedDay
   known: KnownDays
   now: Date
+  reason: string
+  setReason: (reason: string) => void
   triedSaving: boolean
   saving: boolean
   problem: string | undefined
   edit: EditDraft
-  /** Resolves with the field that stands in the way, if one does. */
+  /** Both resolve with the field that stands in the way, if one does. */
   save: () => Promise<DayField | undefined>
-  remove: () => Promise<void>
+  remove: () => Promise<DayField | undefined>
 }
-
-const isSameDraft = (one: DayDraft, other: DayDraft): boolean =>
-  JSON.stringify(one) === JSON.stringify(other)
 
 async function askFor({
   title,
@@ -75,13 +90,12 @@ async function askFor({
   return chosen === null ? undefined : answers[Number(chosen)]
 }
 
-export function useDayForm({
-  opening,
-  entries,
-  onOutdated,
-}: DayFormProps): DayFormControls {
+export function useDayForm(props: DayFormProps): DayFormControls {
+  const { opening, entries, person } = props
+  const author = { isOffice: useMayAccess(['office']), userId: person?.id }
   const now = useNow()
   const [form, setForm] = useState<DayFormState>(opening)
+  const [reason, setReason] = useState(opening.reason ?? '')
   const [triedSaving, setTriedSaving] = useState(false)
   // "Correct that day" has already turned down a second part.
   const settled = useRef<SaveQuestion['topic'][]>([])
@@ -89,23 +103,34 @@ export function useDayForm({
   const known = useKnownDays(
     weekOf(draft.date || dateFromTimes(draft.times, now)),
     entries,
+    person?.id,
   )
   const context = { now, days: known.days, newId }
-  const day = checkDay(form, context)
-  const dirty = id !== opening.id || !isSameDraft(draft, opening.draft)
+  const isEdited = id !== opening.id || !isSameDraft(draft, opening.draft)
+  const dirty = isEdited || reason !== (opening.reason ?? '')
   const { submit, saving, problem } = useEntryForm({ dirty })
   const refusal = useRetriedEntry()?.failure?.message
 
-  const isUntouchedCorrection = form.isCorrection && !dirty && !opening.isRetry
-  const stored = known.days.find((other) => other.id === id)
-  useEffect(() => {
-    if (
-      isUntouchedCorrection &&
-      stored &&
-      !isSameDraft(draftOfDay(stored), draft)
-    )
-      onOutdated(stored)
-  })
+  useFreshOpening(props, known, !dirty && !opening.isRetry)
+
+  const judge = (state: DayFormState): JudgedDay =>
+    judgeDay(state, context, {
+      ...author,
+      closedThrough: known.closedThrough,
+      reason,
+    })
+  const day = judge(form)
+
+  const send = (
+    change: DayChange,
+    kind: ChangeKind,
+    more: Pick<NewEntry, 'about' | 'formPath'>,
+  ): Promise<boolean> =>
+    submit({
+      ...entryFor(change, kind, { ...author, reason, newId }),
+      ...more,
+      about: [person?.name, more.about].filter(Boolean).join(' · '),
+    })
 
   /** The form as it is to be saved, or null when the user goes back to it. */
   async function askQuestions(
@@ -123,49 +148,55 @@ export function useDayForm({
   }
 
   async function save(): Promise<DayField | undefined> {
-    if (isUntouchedCorrection) return void leaveScreen()
+    if (form.isCorrection && !isEdited && !opening.isRetry) {
+      // Its author means to change something, and must not think that they have.
+      if (dirty) announceProblem('Nothing in the day has changed')
+      else leaveScreen()
+      return undefined
+    }
     const final = await askQuestions(form, settled.current)
     if (!final) return undefined
-    const checked = checkDay(final, context)
+    const checked = judge(final)
     const payload = payloadOfDay(final, checked)
     if (!payload) {
       setForm(final)
       setTriedSaving(true)
       return firstFieldInError(checked)
     }
-    if (
-      await submit({
-        type: 'workday.save',
-        payload,
-        about: final.draft.shoot?.name,
-      })
-    ) {
-      justSavedDay.set({ date: checked.date })
-      announce(
-        `Saved ${formatDay(checked.date)}, ${formatDuration(workedIn(payload))} worked`,
-      )
-    }
+    const { kind, date } = checked
+    const about = final.draft.shoot?.name
+    if (!(await send({ type: 'workday.save', payload }, kind, { about })))
+      return undefined
+    if (!person) justSavedDay.set({ date })
+    announce(
+      kind === 'request'
+        ? `Asked the office about ${formatDay(date)}`
+        : `Saved ${formatDay(date)}${person ? ` for ${person.name}` : ''}, ${formatDuration(workedIn(payload))} worked`,
+    )
     return undefined
   }
 
-  async function remove(): Promise<void> {
-    const logged = stored ?? form.saved
+  async function remove(): Promise<DayField | undefined> {
+    const isClosed = touchesClosed(form, undefined, known.closedThrough)
+    const kind = kindOfChange(author, isClosed)
+    if (reasonError(kind, reason)) {
+      setTriedSaving(true)
+      return 'reason'
+    }
+    const logged = known.days.find((other) => other.id === id) ?? form.saved
     const about = logged
       ? `${formatDay(logged.date)}, ${formatShift(logged)}`
       : formatDay(day.date)
-    const isWanted = await askToConfirm({
-      title: 'Delete this day?',
-      message: `${about} will no longer count. It stays on the record.`,
-      label: 'Delete',
-      kind: 'danger',
-    })
-    if (isWanted)
-      await submit({
-        type: 'workday.delete',
-        payload: { id, base: form.base },
-        about,
-        formPath: undefined,
-      })
+    if (await askToConfirm(questionBeforeDelete(about, kind, isClosed)))
+      await send(
+        { type: 'workday.delete', payload: { id, base: form.base } },
+        kind,
+        {
+          about,
+          formPath: kind === 'request' ? REQUEST_PATH : undefined,
+        },
+      )
+    return undefined
   }
 
   // The old refusal gives way once the form says the same, or the user has acted on it.
@@ -176,6 +207,8 @@ export function useDayForm({
     day,
     known,
     now,
+    reason,
+    setReason,
     triedSaving,
     saving,
     problem: isRefusalStale ? undefined : problem,

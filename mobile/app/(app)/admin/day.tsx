@@ -1,0 +1,1 @@
+export { OfficeDayScreen as default } from '@/features/hours/editor/office-day-screen.tsx'
