@@ -6,6 +6,7 @@ import {
   shown,
   test,
 } from './harness.ts'
+import { expectAccessibleAtBothWidths } from './people-steps.ts'
 
 test('sign-in shows its errors inline', async ({ page }) => {
   await page.goto('/settings')
@@ -15,12 +16,19 @@ test('sign-in shows its errors inline', async ({ page }) => {
   await page.getByLabel('Password').fill('not the password')
   await button(page, 'Sign in').click()
   await expect(shown(page, 'Wrong email or password')).toBeVisible()
+  await expectAccessibleAtBothWidths(page, 'sign-in')
+
+  await expect(page.getByLabel('Password')).toHaveJSProperty('type', 'password')
+  await button(page, 'Show').click()
+  await expect(page.getByLabel('Password')).toHaveJSProperty('type', 'text')
+  await button(page, 'Forgot your password?').click()
+  await expect(shown(page, 'Ask your production office')).toBeVisible()
 
   await cutOffApi(page)
   await button(page, 'Sign in').click()
   await expect(shown(page, 'No connection')).toBeVisible()
   await expect(page.getByLabel('Server address')).toHaveValue(/^http:/)
-  await expectAccessible(page, 'sign-in')
+  await expectAccessible(page, 'sign-in-offline')
 })
 
 test('Home follows a change of permissions', async ({

@@ -5,7 +5,7 @@ import { NoConnectionError } from '@film-crew/api-client'
 import { passwordChangeSchema } from '@film-crew/domain/accounts/account-contract'
 
 import { FormPage } from '@/components/layout/form-page.tsx'
-import { TextField } from '@/components/ui/text-field.tsx'
+import { PasswordField } from '@/components/ui/password-field.tsx'
 import { errorsByField } from '@/lib/field-errors.ts'
 import { leaveScreen } from '@/lib/navigate.ts'
 import { announce } from '@/lib/prompts.ts'
@@ -43,7 +43,7 @@ export function PasswordScreen(): ReactNode {
       ...errorsByField(change.error),
       repeated: matches ? undefined : 'The two don’t match',
     })
-    if (!change.success || !matches) return
+    if (busy || !change.success || !matches) return
     setBusy(true)
     try {
       await api.changePassword(change.data)
@@ -68,11 +68,10 @@ export function PasswordScreen(): ReactNode {
       onSubmit={submit}
     >
       {FIELDS.map(({ name, ...field }) => (
-        <TextField
+        <PasswordField
           key={name}
           {...field}
-          secureTextEntry
-          autoCapitalize="none"
+          onSubmitEditing={() => void submit()}
           value={typed[name]}
           error={errors[name]}
           onChangeText={(text) => setTyped({ ...typed, [name]: text })}

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react'
-import { Platform } from 'react-native'
+import { Platform, View } from 'react-native'
 import type { ReactNode } from 'react'
 import type { TextInput } from 'react-native'
 
@@ -7,20 +7,25 @@ import { NoConnectionError } from '@film-crew/api-client'
 import { credentialsSchema } from '@film-crew/domain/accounts/account-contract'
 
 import { Notice } from '@/components/data/notice.tsx'
-import { FormPage } from '@/components/layout/form-page.tsx'
 import { Button } from '@/components/ui/button.tsx'
+import { FieldError } from '@/components/ui/field.tsx'
+import { PasswordField } from '@/components/ui/password-field.tsx'
 import { TextField } from '@/components/ui/text-field.tsx'
 import { errorsByField } from '@/lib/field-errors.ts'
+import { defaultServer } from '@/lib/session/default-server.ts'
 import { watchOpenedLinks } from '@/lib/session/opened-link.ts'
-import { readServerAddress } from '@/lib/session/server-address.ts'
-import { sessionState, signInAt } from '@/lib/session/session.ts'
+import {
+  explainUnreachable,
+  readServerAddress,
+} from '@/lib/session/server-address.ts'
+import { sessionState, signInWith } from '@/lib/session/session.ts'
 import { useSignal } from '@/hooks/use-signal.ts'
+import { WelcomePage } from './welcome-page.tsx'
 
-function defaultServer(): string {
-  return (
-    process.env.EXPO_PUBLIC_API_URL ??
-    (Platform.OS === 'web' ? window.location.origin : '')
-  )
+// No names: anyone can open this page.
+const FORGOTTEN = {
+  label: 'Ask your production office',
+  detail: 'They can give you a link or a QR code to choose a new password.',
 }
 
 export function SignInScreen(): ReactNode {
@@ -31,9 +36,12 @@ export function SignInScreen(): ReactNode {
     () => session.stored?.serverUrl ?? defaultServer(),
   )
   const [showsServer, setShowsServer] = useState(server === '')
+  const [hasForgotten, setHasForgotten] = useState(false)
   const [errors, setErrors] = useState<Partial<Record<string, string>>>({})
   const [busy, setBusy] = useState(false)
   const passwordInput = useRef<TextInput>(null)
+  // A browser's address bar already names the server.
+  const isPageServer = Platform.OS === 'web' && server === defaultServer()
   useEffect(watchOpenedLinks, [])
 
   async function submit(): Promise<void> {
@@ -48,24 +56,23 @@ export function SignInScreen(): ReactNode {
     if (busy || !credentials.success || !serverUrl) return
     setBusy(true)
     try {
-      await signInAt(serverUrl, credentials.data)
+      await signInWith(serverUrl, (api) => api.signIn(credentials.data))
     } catch (error) {
-      setErrors({ form: (error as Error).message })
-      if (error instanceof NoConnectionError) setShowsServer(true)
+      const isUnreachable = error instanceof NoConnectionError
+      const phone = { os: Platform.OS, isRelease: !__DEV__ }
+      setErrors({
+        form: (error as Error).message,
+        server: isUnreachable
+          ? explainUnreachable(serverUrl, phone)
+          : undefined,
+      })
+      if (isUnreachable) setShowsServer(true)
       setBusy(false)
     }
   }
 
   return (
-    <FormPage
-      title="Film Crew"
-      subtitle="Hours, vans and gear"
-      back={false}
-      submitLabel={busy ? 'Signing in…' : 'Sign in'}
-      saving={busy}
-      problem={errors.form}
-      onSubmit={submit}
-    >
+    <WelcomePage title="Sign in">
       {session.phase === 'signed-out' && session.notice ? (
         <Notice
           icon="information-circle-outline"
@@ -85,19 +92,17 @@ export function SignInScreen(): ReactNode {
         enterKeyHint="next"
         onSubmitEditing={() => passwordInput.current?.focus()}
       />
-      <TextField
+      <PasswordField
         ref={passwordInput}
         label="Password"
         value={password}
         onChangeText={setPassword}
         error={errors.password}
-        secureTextEntry
         autoComplete="current-password"
-        autoCapitalize="none"
         enterKeyHint="go"
         onSubmitEditing={() => void submit()}
       />
-      {showsServer ? (
+      {showsServer && (
         <TextField
           label="Server address"
           placeholder="crew.example.com"
@@ -108,7 +113,25 @@ export function SignInScreen(): ReactNode {
           autoCapitalize="none"
           autoCorrect={false}
         />
+      )}
+      {errors.form ? <FieldError message={errors.form} /> : null}
+      <Button
+        label={busy ? 'Signing in…' : 'Sign in'}
+        disabled={busy}
+        onPress={submit}
+      />
+      {hasForgotten ? (
+        <View role="alert">
+          <Notice icon="key-outline" tone="accent" {...FORGOTTEN} />
+        </View>
       ) : (
+        <Button
+          kind="quiet"
+          label="Forgot your password?"
+          onPress={() => setHasForgotten(true)}
+        />
+      )}
+      {!showsServer && !isPageServer && (
         <Button
           kind="quiet"
           icon="server-outline"
@@ -117,6 +140,6 @@ export function SignInScreen(): ReactNode {
           onPress={() => setShowsServer(true)}
         />
       )}
-    </FormPage>
+    </WelcomePage>
   )
 }

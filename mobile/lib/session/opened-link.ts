@@ -22,5 +22,7 @@ export function takeOpenedLink(): string | null {
   // In the app's own scheme, the first part of the path reads as a host.
   const parts = [scheme?.startsWith('http') ? null : hostname, path]
   const route = parts.filter(Boolean).join('/')
-  return route && route !== 'sign-in' ? `/${route}${query}` : null
+  return route && !['sign-in', 'join'].includes(route)
+    ? `/${route}${query}`
+    : null
 }

@@ -1,6 +1,7 @@
 import { createApiClient } from '@film-crew/api-client'
 import { RefusalError } from '@film-crew/domain/refusal'
-import type { Credentials } from '@film-crew/domain/accounts/account-contract'
+import type { ApiClient } from '@film-crew/api-client'
+import type { SignedIn } from '@film-crew/domain/accounts/account-contract'
 
 import { announcement, openQuestion } from '../prompts.ts'
 import { createSignal } from '../signal.ts'
@@ -138,14 +139,17 @@ export function fallBackToPassword(notice?: string): void {
   })
 }
 
-export async function signInAt(
+/** Starts the session that `prove` gets from the server. Whoever is signed in here is then signed out. */
+export async function signInWith(
   serverUrl: string,
-  credentials: Credentials,
+  prove: (api: ApiClient) => Promise<SignedIn>,
 ): Promise<void> {
   const api = createApiClient({ baseUrl: serverUrl })
   // Asked first, so that the password goes only to a Film Crew server.
   const installationId = await api.installationId()
-  const { token, user } = await api.signIn(credentials)
+  const { token, user } = await prove(api)
+  const present = sessionState.get()
+  if (present.phase === 'signed-in') await leave(present.stored.token)
   const earlier = sessionState.get().stored
   const biometric = earlier?.userId === user.id && earlier.biometric
   const stored = {

@@ -1,0 +1,1 @@
+export { EditCompanyScreen as default } from '@/features/people/edit-company-screen.tsx'

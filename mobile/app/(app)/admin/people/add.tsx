@@ -1,0 +1,1 @@
+export { AddPersonScreen as default } from '@/features/people/add-person-screen.tsx'

@@ -1,0 +1,1 @@
+export { EditShootScreen as default } from '@/features/shoots/edit-shoot-screen.tsx'

@@ -1,0 +1,1 @@
+export { RecalculateScreen as default } from '@/features/shoots/recalculate-screen.tsx'

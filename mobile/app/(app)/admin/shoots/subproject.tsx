@@ -1,0 +1,1 @@
+export { SubprojectScreen as default } from '@/features/shoots/subproject-screen.tsx'
