@@ -40,3 +40,19 @@ test('a reply that can’t be used says to update the app, never “No connectio
   })
   await expect(api.read('vehicles', {})).rejects.toThrow(UpdateNeededError)
 })
+
+test('a timesheet that is cut short is no download', async () => {
+  const { token } = await server.addUser(['hours'])
+  const download = (lost: number) =>
+    createApiClient({
+      baseUrl: '',
+      token,
+      fetch: async (url, init) => {
+        const response = await server.fetch(url, init)
+        const bytes = await response.arrayBuffer()
+        return new Response(bytes.slice(0, bytes.byteLength - lost), response)
+      },
+    }).download('/timesheet', { from: '2027-01-01', to: '2027-01-31' })
+  expect((await download(0)).byteLength).toBeGreaterThan(100)
+  await expect(download(1)).rejects.toThrow('cut short')
+})

@@ -5,6 +5,7 @@ import {
   signedInSchema,
 } from '@film-crew/domain/accounts/account-contract'
 import { INSTALLATION_HEADER } from '@film-crew/domain/contract'
+import { LENGTH_HEADER } from '@film-crew/domain/download'
 import { opReceiptSchema } from '@film-crew/domain/ops'
 import { READS } from '@film-crew/domain/reads'
 import { RefusalError, refusalBodySchema } from '@film-crew/domain/refusal'
@@ -87,6 +88,14 @@ function jsonAs<TSchema extends z.ZodType>(
     if (!parsed.success) throw new UpdateNeededError()
     return parsed.data
   }
+}
+
+async function wholeFileOf(response: Response): Promise<ArrayBuffer> {
+  const bytes = await response.arrayBuffer()
+  const promised = response.headers.get(LENGTH_HEADER)
+  if (promised !== null && Number(promised) !== bytes.byteLength)
+    throw new NoConnectionError('The download was cut short. Try again.')
+  return bytes
 }
 
 export function createApiClient(target: ApiTarget): ApiClient {
@@ -196,7 +205,7 @@ export function createApiClient(target: ApiTarget): ApiClient {
       request(
         fillPath(path, query),
         { timeoutMs: FILE_TIMEOUT_MS },
-        (response) => response.arrayBuffer(),
+        wholeFileOf,
       ),
   }
 }
