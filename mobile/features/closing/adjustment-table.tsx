@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import type { ReactNode } from 'react'
 
 import { formatDifference } from '@film-crew/domain/hours/differences'
@@ -5,11 +6,15 @@ import { excerptOf } from '@film-crew/domain/text'
 import type { Adjustment } from '@film-crew/domain/periods/period'
 
 import { Table } from '@/components/data/table.tsx'
+import { Button } from '@/components/ui/button.tsx'
 import {
   formatClosedDay,
   formatDifferences,
 } from '@/lib/closing/request-lines.ts'
 import type { TableColumn } from '@/components/data/table.tsx'
+
+/** A recalculation can make thousands. */
+const ROWS_AT_ONCE = 50
 
 const authorOf = ({ byName }: Adjustment): string => byName ?? 'The office'
 
@@ -36,16 +41,27 @@ export function AdjustmentTable({
 }: {
   adjustments: Adjustment[]
 }): ReactNode {
+  const [shown, setShown] = useState(ROWS_AT_ONCE)
+  const hidden = adjustments.length - shown
   return (
-    <Table
-      label="Adjustments"
-      columns={COLUMNS}
-      rows={adjustments}
-      keyOf={({ id }) => String(id)}
-      asListRow={(one) => ({
-        title: `${one.userName}, ${formatClosedDay(one.date)}`,
-        detail: `${formatDifferences(one)}\n${authorOf(one)}: ${excerptOf(one.reason)}`,
-      })}
-    />
+    <>
+      <Table
+        label="Adjustments"
+        columns={COLUMNS}
+        rows={adjustments.slice(0, shown)}
+        keyOf={({ id }) => String(id)}
+        asListRow={(one) => ({
+          title: `${one.userName}, ${formatClosedDay(one.date)}`,
+          detail: `${formatDifferences(one)}\n${authorOf(one)}: ${excerptOf(one.reason)}`,
+        })}
+      />
+      {hidden > 0 && (
+        <Button
+          kind="quiet"
+          label={`Show more (${hidden} left)`}
+          onPress={() => setShown(shown + ROWS_AT_ONCE)}
+        />
+      )}
+    </>
   )
 }

@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { formatDate } from '@film-crew/domain/calendar'
+import { formatDate, weekOf } from '@film-crew/domain/calendar'
 import { counted, excerptOf } from '@film-crew/domain/text'
 import type { DateRange } from '@film-crew/domain/calendar'
 import type { MissingDay } from '@film-crew/domain/calls/call-contract'
@@ -40,7 +40,7 @@ function MissingNotice({
       <Notice
         icon="checkmark-circle-outline"
         tone="good"
-        label="No day is missing"
+        label="No called day is missing"
       />
     )
   return (
@@ -64,10 +64,13 @@ interface Props {
 function ClosingChecks({ dates, sending, onClose }: Props): ReactNode {
   const missingDays = useRead('missingDays', dates)
   const requests = useRead('requests', {})
+  const withoutDays = useRead('peopleWithoutDays', dates)
+  const idle = withoutDays.data?.people
   const missing = missingDays.data?.missing
   const waiting = requests.data?.requests
   if (!missing) return <WhenRead reading={missingDays} />
   if (!waiting) return <WhenRead reading={requests} />
+  if (!idle) return <WhenRead reading={withoutDays} />
   const question = closingQuestion(dates.to, {
     missing: missing.length,
     waiting: waiting.length,
@@ -75,6 +78,15 @@ function ClosingChecks({ dates, sending, onClose }: Props): ReactNode {
   return (
     <>
       <MissingNotice missing={missing} dates={dates} />
+      {idle.length > 0 && (
+        <Notice
+          icon="people-outline"
+          tone="neutral"
+          label={`${counted(idle.length, 'person has', 'people have')} logged nothing`}
+          detail={namesOf(idle)}
+          onPress={() => router.push(`/admin/week?week=${weekOf(dates.to)}`)}
+        />
+      )}
       {waiting.length > 0 && (
         <Notice
           icon="chatbox-outline"

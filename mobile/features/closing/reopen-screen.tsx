@@ -53,7 +53,10 @@ export function ReopenScreen(): ReactNode {
         autoFocus
         value={reason}
         error={error}
-        onChangeText={setReason}
+        onChangeText={(text) => {
+          setReason(text)
+          setError(undefined)
+        }}
         onSubmitEditing={() => void reopen()}
       />
     </FormPage>

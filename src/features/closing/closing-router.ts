@@ -1,3 +1,4 @@
+import { readPeopleWithoutDays } from '#/features/hours/logbook-service.ts'
 import {
   closePeriod,
   readPeriod,
@@ -24,6 +25,7 @@ export const closingOpHandlers = {
 export function addClosingRoutes(api: Api): void {
   serveRead(api, 'myRequests', readOwnRequests)
   serveRead(api, 'requests', readRequests)
+  serveRead(api, 'peopleWithoutDays', readPeopleWithoutDays)
   serveRead(api, 'periods', readPeriods)
   serveRead(api, 'period', readPeriod)
 }

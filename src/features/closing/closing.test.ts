@@ -45,6 +45,23 @@ test('a night from 28 February into March counts once, in February', async () =>
   expect((await figures(march)).totals).toEqual([])
 })
 
+test('before closing, the office sees who may log hours and has logged none', async () => {
+  const { office, crew, log } = await startOffice(server)
+  const idle = async () => {
+    const { body } = await office.get(
+      '/office/people-without-days?from=2026-02-01&to=2026-02-28',
+    )
+    return [crew, office].map(({ id }) =>
+      body.people.some(({ userId }: any) => userId === id),
+    )
+  }
+  await log('2026-01-31')
+  await crew.op('workday.delete', { id: (await log('2026-02-02')).id })
+  expect(await idle()).toEqual([true, false])
+  await log('2026-02-28')
+  expect(await idle()).toEqual([false, false])
+})
+
 test('only past dates are closed, in order, and only the latest period reopens', async () => {
   const { office, crew, entry, close, reopen, periods } =
     await startOffice(server)
@@ -230,7 +247,11 @@ describe('a request', () => {
     expect(await decide(stale, true)).toBe('409 changed_meanwhile')
     expect(await day()).toMatchObject({ mealMinutes: 30, workedMinutes: 690 })
     expect(await waiting()).toMatchObject([
-      { id: stale, problem: { code: 'changed_meanwhile' } },
+      {
+        id: stale,
+        before: { workedMinutes: 690 },
+        problem: { code: 'changed_meanwhile' },
+      },
       { id: gone, problem: { code: 'changed_meanwhile' } },
     ])
   })

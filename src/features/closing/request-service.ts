@@ -14,11 +14,7 @@ import type {
 import type { OpPayload } from '@film-crew/domain/ops'
 import type { ReadReply } from '@film-crew/domain/reads'
 
-import {
-  factsOf,
-  liveFactsOf,
-  lockDay,
-} from '#/features/hours/day-change-service.ts'
+import { liveFactsOf, lockDay } from '#/features/hours/day-change-service.ts'
 import {
   applyDayEntry,
   factsOfEntry,
@@ -93,7 +89,7 @@ async function applyRequest(
   const type = after ? 'workday.save' : 'workday.delete'
   await applyDayEntry(scope, type, { ...entry, userId, reason })
   return {
-    before: stored ? factsOf(stored) : null,
+    before: liveFactsOf(stored),
     after: liveFactsOf(await lockDay(scope, userId, workdayId)),
   }
 }
@@ -109,8 +105,12 @@ export async function decideRequest(
       'already_decided',
       `${request.decision.byName} has already ${request.state} this request`,
     )
+  const effect = accept ? await applyRequest(scope, request) : request
+  // Deleting a day that was gone already has no effect to record.
+  const { before, after } = (effect.before ?? effect.after) ? effect : request
   await updateRequest(scope.db, id, {
-    ...(accept && (await applyRequest(scope, request))),
+    before,
+    after,
     accepted: accept,
     decidedAt: scope.now,
     decidedBy: scope.user.id,
@@ -120,8 +120,24 @@ export async function decideRequest(
 
 class UndoError extends Error {
   override name = 'UndoError'
-  constructor(readonly effect: Effect) {
+  constructor(readonly preview: WaitingRequest) {
     super()
+  }
+}
+
+async function tryRequest(
+  scope: UserScope,
+  request: StoredRequest,
+): Promise<WaitingRequest> {
+  const shown = withoutEntry(request)
+  try {
+    shown.before = liveFactsOf(
+      await lockDay(scope, request.userId, request.workdayId),
+    )
+    return { ...shown, ...(await applyRequest(scope, request)), problem: null }
+  } catch (error) {
+    if (!(error instanceof RefusalError)) throw error
+    return { ...shown, problem: error.body }
   }
 }
 
@@ -131,12 +147,9 @@ function previewRequest(
   request: StoredRequest,
 ): Promise<WaitingRequest> {
   return inTransaction(scope, async (transaction) => {
-    throw new UndoError(await applyRequest(transaction, request))
+    throw new UndoError(await tryRequest(transaction, request))
   }).catch((error: unknown) => {
-    if (error instanceof UndoError)
-      return { ...withoutEntry({ ...request, ...error.effect }), problem: null }
-    if (error instanceof RefusalError)
-      return { ...withoutEntry(request), problem: error.body }
+    if (error instanceof UndoError) return error.preview
     throw error
   })
 }

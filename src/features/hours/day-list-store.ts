@@ -1,9 +1,10 @@
-import { and, asc, eq, gte, or, sql } from 'drizzle-orm'
+import { and, arrayContains, asc, eq, gte, isNull, or, sql } from 'drizzle-orm'
 import type { SQL } from 'drizzle-orm'
 
 import type { DateRange } from '@film-crew/domain/calendar'
 import type { WorkDay } from '@film-crew/domain/hours/hours-contract'
 
+import { person } from '#/db/schema/accounts.ts'
 import { isLiveDay, workday, workdayRevision } from '#/db/schema/hours.ts'
 import type { Db } from '#/db/database.ts'
 import { selectDaysWhere, withinDates } from './workday-store.ts'
@@ -60,6 +61,30 @@ export function selectDaysOfPeople(
 ): Promise<WorkDay[]> {
   const theirs = sql`${workday.userId} = any(${sql.param(userIds)})`
   return selectInPages(db, and(theirs, withinDates(range)))
+}
+
+export function selectPeopleWithoutDays(
+  db: Db,
+  range: DateRange,
+): Promise<{ userId: string; userName: string }[]> {
+  // With its limit, this is one look in the index for each person, however many days there are.
+  const anyDay = db
+    .select({ id: workday.id })
+    .from(workday)
+    .where(and(eq(workday.userId, person.id), isLiveDay, withinDates(range)))
+    .orderBy(asc(workday.date))
+    .limit(1)
+  return db
+    .select({ userId: person.id, userName: person.name })
+    .from(person)
+    .where(
+      and(
+        eq(person.disabled, false),
+        arrayContains(person.permissions, ['hours']),
+        isNull(anyDay),
+      ),
+    )
+    .orderBy(asc(person.name))
 }
 
 async function selectInPages(

@@ -8,7 +8,11 @@ import type { ReadQuery, ReadReply } from '@film-crew/domain/reads'
 import { findClosedThrough } from '#/features/periods/period-service.ts'
 import { companyDate } from '#/lib/company.ts'
 import type { Scope, UserScope } from '#/lib/company.ts'
-import { selectDaysFiltered, selectDaysOfPeople } from './day-list-store.ts'
+import {
+  selectDaysFiltered,
+  selectDaysOfPeople,
+  selectPeopleWithoutDays,
+} from './day-list-store.ts'
 import { selectCorrections, selectRevisions } from './revision-store.ts'
 import { ownerIdOf } from './workday-service.ts'
 import {
@@ -90,6 +94,13 @@ export async function readRevisions(
 ): Promise<ReadReply<'workdayRevisions'>> {
   const { day } = await readDay(scope, query)
   return { revisions: await selectRevisions(scope.db, day.id) }
+}
+
+export async function readPeopleWithoutDays(
+  { db }: Scope,
+  range: DateRange,
+): Promise<ReadReply<'peopleWithoutDays'>> {
+  return { people: await selectPeopleWithoutDays(db, range) }
 }
 
 /** Every change to these days but a person's own first logging, oldest first. */

@@ -59,6 +59,15 @@ export const closingReads = {
       decided: z.array(dayRequestSchema),
     }),
   },
+  peopleWithoutDays: {
+    path: '/office/people-without-days',
+    summary: 'Who may log hours, and has no day between two dates',
+    access: office,
+    input: z.object({ from: dateField, to: dateField }),
+    reply: z.object({
+      people: z.array(z.object({ userId: z.string(), userName: z.string() })),
+    }),
+  },
   periods: {
     path: '/office/periods',
     summary: 'Every closing, newest first, and the open period’s adjustments',

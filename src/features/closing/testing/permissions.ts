@@ -1,6 +1,7 @@
 export const ROUTES = {
   'GET /requests': 'hours',
   'GET /office/requests': 'office',
+  'GET /office/people-without-days': 'office',
   'GET /office/periods': 'office',
   'GET /office/periods/:id': 'office',
 }
