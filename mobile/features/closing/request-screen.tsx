@@ -26,6 +26,12 @@ import { announce } from '@/lib/prompts.ts'
 import { BLOCKED_LOOK, REQUEST_LOOKS } from './closing-looks.ts'
 import { DayComparison } from './day-comparison.tsx'
 
+/** The office's editor, where it can make the change by hand. */
+function dayPathOf({ userId, workdayId, date, before }: DayRequest): string {
+  const day = before ? `id=${workdayId}&date=${before.date}` : `date=${date}`
+  return `/admin/day?userId=${userId}&${day}`
+}
+
 function RequestFacts({
   request,
 }: {
@@ -35,7 +41,13 @@ function RequestFacts({
   const look = REQUEST_LOOKS[state]
   return (
     <>
-      {problem && <Notice {...BLOCKED_LOOK} detail={problem.message} />}
+      {problem && (
+        <Notice
+          {...BLOCKED_LOOK}
+          detail={problem.message}
+          onPress={() => router.push(dayPathOf(request))}
+        />
+      )}
       {decision && (
         <Notice
           {...look}
