@@ -162,6 +162,7 @@ function DayTags({
           label={`${turnaroundShort ? 'Short turnaround' : 'Turnaround'} ${formatDuration(turnaroundMinutes)}`}
         />
       )}
+      {isClosed && <StatusTag {...CLOSED_LOOK} />}
       {day.changedBy ? (
         <StatusTag
           icon="briefcase-outline"
@@ -176,7 +177,6 @@ function DayTags({
           <StatusTag icon="create-outline" tone="neutral" label="Corrected" />
         )
       )}
-      {isClosed && <StatusTag {...CLOSED_LOOK} />}
     </View>
   )
 }

@@ -12,6 +12,8 @@ import {
   MINUTE_MS,
   clockOfStamp,
   dateOfStamp,
+  deviceStamp,
+  minutesIntoDayOf,
   offsetOf,
   formatClock,
 } from '@film-crew/domain/hours/stamp'
@@ -253,7 +255,7 @@ export function stepTime(
 ): DayDraft {
   const typed = readTypedTime(draft.times[index]?.text ?? '')
   const quarters =
-    (typed ?? now.getHours() * 60 + now.getMinutes()) / STEP_MINUTES
+    (typed ?? minutesIntoDayOf(deviceStamp(now.getTime()))) / STEP_MINUTES
   const minutes =
     STEP_MINUTES *
     (direction > 0 ? Math.floor(quarters) + 1 : Math.ceil(quarters) - 1)
