@@ -107,6 +107,11 @@ export function HomeScreenSteps(): ReactNode {
           }
         />
       </View>
+      {isInvited && (
+        <Text kind="small" ink="muted">
+          Already have the app? Continue in the browser to choose your password, then sign in to the app with it.
+        </Text>
+      )}
     </Page>
   )
 }

@@ -32,5 +32,7 @@ addEventListener('beforeinstallprompt', (event) => {
 
 /** Otherwise a browser that is short of space may delete waiting entries. */
 export function askForLastingStorage(): void {
-  if (isSecureContext) void navigator.storage.persist()
+  // Missing on plain http, and in some builds of WebKit.
+  const { storage } = navigator as { storage?: Partial<StorageManager> }
+  void storage?.persist?.()
 }
