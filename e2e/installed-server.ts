@@ -9,9 +9,9 @@ import { scratchFolder } from '../src/testing/film-crew-process.ts'
 export const CREW = { email: 'crew@example.com', password: 'a test password' }
 
 /** Turns a web build into a later release: each script has a new name, and the page says so. */
-async function makeNextRelease(web: string) {
+async function makeRelease(web: string, number: number) {
   const renamed = (text: string) =>
-    text.replaceAll(/-[\da-f]{32}\.js\b/g, (end) => `-0${end.slice(1)}`)
+    text.replaceAll(/(-[\da-f]{32})\w*\.js\b/g, `$1r${number}.js`)
   for (const file of fs.readdirSync(web, { recursive: true }) as string[]) {
     const path = join(web, file)
     if (!/\.(js|html|gz|br)$/.test(file)) continue
@@ -20,7 +20,7 @@ async function makeNextRelease(web: string) {
     if (/\.(gz|br)$|page-|service-worker/.test(file)) continue
     fs.writeFileSync(
       renamed(path),
-      text.replace('<html', '<html data-release="next"'),
+      text.replace('<html', `<html data-release="${number}"`),
     )
   }
   await writeServiceWorker(web)
@@ -50,6 +50,7 @@ export async function installServer(preparedFolder: string) {
     return { child, exited, url: /http:\S+/.exec(String(banner))![0] }
   }
   let running = await launch('0')
+  let release = 1
   const { url } = running
 
   async function stop() {
@@ -68,8 +69,8 @@ export async function installServer(preparedFolder: string) {
     url,
     stop,
     start,
-    credentials: () => CREW,
-    upgrade: () => makeNextRelease(join(home, 'dist/web')),
+    credentials: (role: string) => ({ ...CREW, email: `${role}@example.com` }),
+    upgrade: () => makeRelease(join(home, 'dist/web'), ++release),
     days: () =>
       fetch(`${url}/workdays?week=2026-W19`, {
         headers: { Authorization: `Bearer ${token}` },

@@ -26,9 +26,8 @@ execFileSync(
 
 const page = join(draft, 'index.html')
 const html = await readFile(page, 'utf8')
-const fonts = await writeFonts(draft)
-await writeFile(page, html.replace('</head>', `${fonts}</head>`))
-await writeManifest(draft)
+const tags = (await writeFonts(draft)) + (await writeManifest(draft))
+await writeFile(page, html.replace('</head>', `${tags}</head>`))
 await writeServiceWorker(draft)
 await compressFiles(draft)
 

@@ -17,9 +17,6 @@
       content="#0b1220"
       media="(prefers-color-scheme: dark)"
     />
-    <link rel="manifest" href="/manifest.webmanifest" />
-    <link rel="icon" href="/icons/192.png" />
-    <link rel="apple-touch-icon" href="/icons/180.png" />
     <title>%WEB_TITLE%</title>
     <style id="expo-reset">
       html,

@@ -2,6 +2,8 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import sharp from 'sharp'
 
+import { writeDigestFile } from './digest-file.js'
+
 const { expo } = JSON.parse(await readFile('mobile/app.json', 'utf8'))
 const { light } = JSON.parse(
   await readFile('mobile/theme/palette.json', 'utf8'),
@@ -26,6 +28,12 @@ const MANIFEST = {
   icons: [icon(192, 'any'), icon(512, 'any'), icon(512, 'maskable')],
 }
 
+// With no start_url, an iPhone's app starts at the address that it was added from, so an invitation
+// follows it to the Home Screen. Safari keeps the first manifest that it reads, so this can't wait for the app.
+const CHOOSE_MANIFEST = `if (location.pathname === '/join' && /iPhone|iPad|Macintosh/.test(navigator.userAgent))
+  document.querySelector('link[rel=manifest]').href = '/join.webmanifest'`
+
+/** Writes the manifest and its icons into a build, and returns the tags for its page. */
 export async function writeManifest(folder) {
   await mkdir(join(folder, 'icons'))
   for (const size of [180, 192, 512])
@@ -37,6 +45,12 @@ export async function writeManifest(folder) {
     join(folder, 'manifest.webmanifest'),
     JSON.stringify({ ...MANIFEST, start_url: '/' }),
   )
-  // See mobile/lib/install/home-screen.ts.
   await writeFile(join(folder, 'join.webmanifest'), JSON.stringify(MANIFEST))
+  const chooser = await writeDigestFile(folder, 'manifest.js', CHOOSE_MANIFEST)
+  return [
+    '<link rel="icon" href="/icons/192.png">',
+    '<link rel="apple-touch-icon" href="/icons/180.png">',
+    '<link rel="manifest" href="/manifest.webmanifest">',
+    `<script src="${chooser}"></script>`,
+  ].join('')
 }

@@ -1,1 +1,1 @@
-export { JoinScreen as default } from '@/features/sign-in/join-screen.tsx'
+export { JoinRoute as default } from '@/features/install/join-route'

@@ -1,17 +1,17 @@
 import { useState } from 'react'
-import { Image, View } from 'react-native'
+import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
 import { counted } from '@film-crew/domain/text'
 
 import { Notice } from '@/components/data/notice.tsx'
-import { Page } from '@/components/layout/page.tsx'
 import { Button } from '@/components/ui/button.tsx'
 import { Icon } from '@/components/ui/icon.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { useSignal } from '@/hooks/use-signal.ts'
 import { needsHomeScreen } from '@/lib/install/home-screen.ts'
 import { sessionState } from '@/lib/session/session.ts'
+import { WelcomePage } from '../sign-in/welcome-page.tsx'
 import type { IconName } from '@/components/ui/icon.tsx'
 import type { Outbox } from '@/lib/queue/outbox.ts'
 
@@ -60,31 +60,10 @@ export function HomeScreenSteps(): ReactNode {
   const session = useSignal(sessionState)
   const [isInvited] = useState(location.pathname === '/join')
   return (
-    <Page
-      title="Film Crew"
-      back={false}
-      footer={
-        <Button
-          label="Continue in the browser"
-          kind="quiet"
-          onPress={() => needsHomeScreen.set(false)}
-        />
-      }
+    <WelcomePage
+      title="Add it to your Home Screen"
+      subtitle="There, hours logged with no signal are safe. The browser can delete them after a week."
     >
-      <View className="items-center gap-3">
-        <Image
-          aria-hidden
-          source={{ uri: '/icons/192.png' }}
-          style={{ width: 80, height: 80, borderRadius: 18 }}
-        />
-        <Text role="heading" kind="title" className="text-center">
-          Add it to your Home Screen
-        </Text>
-        <Text ink="muted" className="text-center">
-          There, hours logged with no signal are safe. The browser can delete
-          them after a week.
-        </Text>
-      </View>
       {session.phase === 'signed-in' && (
         <EntriesLeftHere outbox={session.outbox} />
       )}
@@ -109,9 +88,15 @@ export function HomeScreenSteps(): ReactNode {
       </View>
       {isInvited && (
         <Text kind="small" ink="muted">
-          Already have the app? Continue in the browser to choose your password, then sign in to the app with it.
+          Already have the app? Continue in the browser to choose your password,
+          then sign in to the app with it.
         </Text>
       )}
-    </Page>
+      <Button
+        label="Continue in the browser"
+        kind="quiet"
+        onPress={() => needsHomeScreen.set(false)}
+      />
+    </WelcomePage>
   )
 }

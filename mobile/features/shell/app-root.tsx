@@ -17,12 +17,14 @@ import {
 } from '@/lib/session/session.ts'
 import { forgetSharedFiles } from '@/lib/share-file'
 import { useSignal } from '@/hooks/use-signal.ts'
+import { followSystemZone } from '@/lib/system-zone'
 import { secondTapGuard } from '@/lib/taps/second-tap-guard'
 import { FONTS } from '@/theme/fonts.ts'
 import { InstallFrame } from '../install/install-frame'
 import { LockScreen } from '../sign-in/lock-screen.tsx'
 
 void SplashScreen.preventAutoHideAsync()
+followSystemZone()
 
 export function AppRoot(): ReactNode {
   const { phase } = useSignal(sessionState)

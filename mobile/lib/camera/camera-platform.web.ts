@@ -5,7 +5,10 @@ const overrides = { locateFile: (): string => decoderUrl }
 
 /** expo-camera would fetch its decoder from a CDN; this points it at the copy that our server holds. */
 export async function prepareDecoder(): Promise<void> {
-  const { prepareZXingModule } = await import('barcode-detector')
+  const { prepareZXingModule, purgeZXingModule } =
+    await import('barcode-detector')
+  // It would remember a download that failed for want of signal.
+  purgeZXingModule()
   prepareZXingModule({ overrides })
 }
 

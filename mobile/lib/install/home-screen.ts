@@ -18,12 +18,6 @@ export const isOnAppleHomeScreen = isApple && isInstalled
 /** Shows Android's own dialog. Null until the browser allows it. */
 export const installPrompt = createSignal<(() => Promise<unknown>) | null>(null)
 
-// With no start_url the app starts at this address, so the invitation follows it to the Home Screen.
-if (needsHomeScreen.get() && location.pathname === '/join')
-  document
-    .querySelector('link[rel=manifest]')
-    ?.setAttribute('href', '/join.webmanifest')
-
 addEventListener('beforeinstallprompt', (event) => {
   if (!navigator.userAgent.includes('Android')) return
   const offer = event as Event & { prompt: () => Promise<unknown> }

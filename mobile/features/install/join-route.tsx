@@ -1,0 +1,1 @@
+export { JoinScreen as JoinRoute } from '../sign-in/join-screen.tsx'
