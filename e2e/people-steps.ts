@@ -12,6 +12,7 @@ export async function choosePassword(page: Page, submitLabel: string) {
   await button(page, submitLabel).click()
 }
 
+/** For a page whose layout changes with the width. */
 export async function expectAccessibleAtBothWidths(page: Page, name: string) {
   const size = page.viewportSize()!
   await page.setViewportSize({ width: 390, height: 844 })

@@ -1,4 +1,5 @@
 import { once } from 'node:events'
+import { networkInterfaces } from 'node:os'
 import { createAdaptorServer } from '@hono/node-server'
 import { InvalidArgumentError } from 'commander'
 import type { Server } from 'node:http'
@@ -7,7 +8,7 @@ import type { Command } from 'commander'
 
 import { invitationLink } from '@film-crew/domain/accounts/invitation'
 
-import { inviteFirstOffice } from '#/features/accounts/invitation-service.ts'
+import { inviteFirstOffice } from '#/features/accounts/link-service.ts'
 import { startUpkeep } from '#/features/upkeep/upkeep-service.ts'
 import { openCompany, scopeOf } from '#/lib/company.ts'
 import type { Company } from '#/lib/company.ts'
@@ -31,18 +32,28 @@ async function drain(server: Server): Promise<void> {
   clearTimeout(deadline)
 }
 
+/** "Every address" is not one that a browser can open, so this names them, the network's first. */
+function openableAddresses(address: string): string[] {
+  const { hostname, port } = new URL(address)
+  if (!['0.0.0.0', '[::]'].includes(hostname)) return [address]
+  return Object.values(networkInterfaces())
+    .flatMap((found = []) => found.filter(({ family }) => family === 'IPv4'))
+    .sort((one, other) => Number(one.internal) - Number(other.internal))
+    .map((found) => `http://${found.address}:${port || 80}`)
+}
+
 async function firstRunLines(
   company: Company,
   address: string,
 ): Promise<string[]> {
   const invitation = await inviteFirstOffice(scopeOf(company))
   if (!invitation) return []
-  // "Every address" is not one that a browser can open.
-  const reachable = address.replace(/\/\/(0\.0\.0\.0|\[::\]):/, '//localhost:')
   return [
     '',
-    'Open this link to set up the company and its first office account:',
-    `  ${invitationLink(reachable, invitation.token)}`,
+    'To set up the company and its first office account, open:',
+    ...openableAddresses(address).map(
+      (one) => `  ${invitationLink(one, invitation.token)}`,
+    ),
   ]
 }
 

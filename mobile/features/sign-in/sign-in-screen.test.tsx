@@ -53,7 +53,8 @@ test('errors show inline, then Home has only the permitted section and the token
   expect(screen.getAllByRole('link')).toHaveLength(1)
   expect(screen.queryByText(/face or fingerprint/)).toBeNull()
   expect((await loadStoredSession())?.token).toBeTruthy()
-  expect(await AsyncStorage.getAllKeys()).toEqual([])
+  const kept = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())
+  expect(kept).toEqual([['session', 'in the keychain']])
 })
 
 test('biometric sign-in is offered once, and can be turned on later in Settings', async () => {

@@ -27,7 +27,7 @@ import {
   readCompany,
   saveCompany,
 } from './company-service.ts'
-import { addInvitationRoutes } from './invitation-router.ts'
+import { addLinkRoutes } from './link-router.ts'
 import {
   listAccounts,
   listPeople,
@@ -141,7 +141,7 @@ export function addAccountRoutes(
     },
   )
 
-  addInvitationRoutes(api, company)
+  addLinkRoutes(api, company)
 
   serveRead(api, 'accounts', async (scope) => ({
     people: await listAccounts(scope),

@@ -10,7 +10,7 @@ import {
   selectCompany,
   selectCompanyLocked,
   updateInstallation,
-} from './company-store.ts'
+} from './installation-store.ts'
 
 export function readCompany({ db }: Scope): Promise<CompanyDetails> {
   return selectCompany(db)

@@ -26,7 +26,7 @@ import { inTransaction } from '#/lib/company.ts'
 import type { ActorScope, Scope, UserScope } from '#/lib/company.ts'
 import { describeChanges, recordActions } from './action-service.ts'
 import { clearAttempts } from './attempt-store.ts'
-import { deleteInvitation } from './invitation-store.ts'
+import { deleteInvitation } from './link-store.ts'
 import {
   lockPeople,
   lockPerson,

@@ -25,7 +25,7 @@ import {
   deleteInvitation,
   selectInvitation,
   upsertInvitation,
-} from './invitation-store.ts'
+} from './link-store.ts'
 import {
   hashNewPassword,
   listPeople,
@@ -41,7 +41,7 @@ import {
 } from './person-store.ts'
 import { digestOf, startSession } from './session-service.ts'
 import { takeHashingTurn } from './sign-in-service.ts'
-import type { StoredInvitation } from './invitation-store.ts'
+import type { StoredInvitation } from './link-store.ts'
 
 const INVITATION_MS = INVITATION_DAYS * 24 * 60 * 60_000
 

@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest'
 import { invitation } from '#/db/schema/accounts.ts'
 import { TEST_PASSWORD, serverForFile } from '#/testing/test-server.ts'
 import type { TestServer } from '#/testing/test-server.ts'
-import { inviteFirstOffice } from './invitation-service.ts'
+import { inviteFirstOffice } from './link-service.ts'
 import { replacePassword, setPersonDisabled } from './person-service.ts'
 
 const password = 'my own password'

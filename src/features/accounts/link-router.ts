@@ -24,10 +24,10 @@ import {
   finishFirstRun,
   invitePerson,
   openLink,
-} from './invitation-service.ts'
+} from './link-service.ts'
 
 // None of these is an op, since an op's payload waits on the phone and its result is stored.
-export function addInvitationRoutes(api: Api, company: Company): void {
+export function addLinkRoutes(api: Api, company: Company): void {
   function serveLinkHolder<TSchema extends z.ZodType>(
     route: Pick<RouteDescription, 'path' | 'summary' | 'reply'>,
     body: TSchema,
