@@ -15,9 +15,12 @@ test('a dry run where there is no company checks the file and makes none', async
     DATABASE_URL: await createTestDatabase(),
   }
   const file = join(scratch, 'shoots.csv')
-  fs.writeFileSync(file, 'name\nFaro\n')
+  fs.writeFileSync(file, 'Film title\nFaro\n')
   expect(
-    await runFilmCrew(['import', 'shoots', file, '--dry-run'], env),
+    await runFilmCrew(
+      ['import', 'shoots', file, '--dry-run', '--column', 'name=Film title'],
+      env,
+    ),
   ).toMatchObject({
     code: 0,
     stdout: expect.stringContaining('1 added'),

@@ -3,27 +3,31 @@ import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { buffer } from 'node:stream/consumers'
-import { Option } from 'commander'
+import { InvalidArgumentError, Option } from 'commander'
 import type { Command } from 'commander'
 
+import { bareWord } from '@film-crew/domain/imports/columns'
 import { IMPORT_BYTE_LIMIT } from '@film-crew/domain/imports/import-schemas'
 import { RefusalError } from '@film-crew/domain/refusal'
+import type { Match } from '@film-crew/domain/imports/import-contract'
 import type { ImportKind } from '@film-crew/domain/imports/import-schemas'
 import type { DateOrder } from '@film-crew/domain/imports/typed-date'
 
 import { NO_COMPANY } from '#/db/folder-record.ts'
 import { tidyDatabase } from '#/db/upkeep.ts'
-import { openCompany } from '#/lib/company.ts'
+import { openCompany, scopeOf } from '#/lib/company.ts'
 import type { Company } from '#/lib/company.ts'
+import { addJobCommand } from './import-command-job.ts'
 import { formatImport } from './import-command-report.ts'
-import { createProgressLine } from './progress-line.ts'
 import { print } from './output.ts'
+import { createProgressLine } from './progress-line.ts'
 import { withCompany } from './with-company.ts'
 
 const DECIMAL_MARKS = { point: '.', comma: ',' } as const
 
 const COLUMNS_OF: Record<ImportKind, string> = {
-  people: 'email, name, permissions, password',
+  people:
+    'email, name (or first_name and last_name), permissions, department, payroll_number, password',
   shoots: 'name, standard_day_hours, min_turnaround_hours, active, subprojects',
   vehicles:
     'plate, model, type, code, odometer_km, inspection, insurance, transport_card, and the other identity fields',
@@ -33,6 +37,7 @@ const COLUMNS_OF: Record<ImportKind, string> = {
 
 interface ImportFlags {
   dryRun?: boolean
+  column?: Match[]
   encoding?: string
   dateOrder?: DateOrder
   decimalMark?: keyof typeof DECIMAL_MARKS
@@ -49,6 +54,18 @@ async function withEmptyCompany(
   } finally {
     await rm(dataFolder, { recursive: true })
   }
+}
+
+function addMatch(typed: string, earlier: Match[] = []): Match[] {
+  const [, name, header] = /^([^=]+)=(.*\S.*)$/.exec(typed) ?? []
+  if (!name || !header)
+    throw new InvalidArgumentError('Use NAME=HEADER, such as "code=Asset Tag".')
+  const column = name.trim().toLowerCase().replace(/[ -]/g, '_')
+  if (earlier.some((match) => bareWord(match.header) === bareWord(header)))
+    throw new InvalidArgumentError(
+      'A header can be matched to only one column.',
+    )
+  return [...earlier, { column, header }]
 }
 
 /** Stops one byte past the limit, which is enough to refuse the file. */
@@ -68,7 +85,7 @@ function readBytes(path: string): Promise<Buffer> {
 
 async function importFile(
   path: string,
-  { decimalMark, dryRun, ...flags }: ImportFlags,
+  { decimalMark, dryRun, column: matches, ...flags }: ImportFlags,
   command: Command,
 ): Promise<void> {
   const { readImport, runImport } =
@@ -77,7 +94,11 @@ async function importFile(
   const file = await readImport(
     kind,
     { name: path, bytes: await readBytes(path) },
-    { ...flags, decimalMark: decimalMark && DECIMAL_MARKS[decimalMark] },
+    {
+      ...flags,
+      matches,
+      decimalMark: decimalMark && DECIMAL_MARKS[decimalMark],
+    },
   )
   const progress = createProgressLine()
   const options = {
@@ -91,9 +112,12 @@ async function importFile(
     },
   }
   async function storeIn(company: Company): Promise<void> {
-    const result = await runImport(company, file, options).finally(
-      progress.clear,
-    )
+    const result = await runImport(
+      company,
+      scopeOf(company),
+      file,
+      options,
+    ).finally(progress.clear)
     print(formatImport(kind, result))
     await tidyDatabase(company)
   }
@@ -110,6 +134,7 @@ async function importFile(
 }
 
 export function addImportCommand(program: Command): void {
+  addJobCommand(program)
   const imports = program
     .command('import')
     .description('add or update records from a CSV or .xlsx file, all or none')
@@ -118,6 +143,11 @@ export function addImportCommand(program: Command): void {
       .command(`${kind} <file>`)
       .description(`columns: ${columns}`)
       .option('--dry-run', 'check the file and say what it would change')
+      .option(
+        '--column <name=header>',
+        'read a header of the file as this column; can be repeated',
+        addMatch,
+      )
       .option('--encoding <name>', 'of a CSV file that is not UTF-8')
       .addOption(
         new Option(

@@ -35,7 +35,10 @@ export function importerFor(server: TestServer, kind: ImportKind) {
       { name: options.name ?? name, bytes },
       options,
     )
-    return formatImport(kind, await runImport(server.company, file, options))
+    return formatImport(
+      kind,
+      await runImport(server.company, server.scope(), file, options),
+    )
   }
 }
 

@@ -1,9 +1,12 @@
 import type { BulkWrite, Slice } from '#/db/long-write.ts'
 import type { ActorScope } from '#/lib/company.ts'
-import type { Columns, Sheet, SheetLayout } from './sheet.ts'
+import type { ChangeList } from './change-list.ts'
+import type { Columns, SheetLayout } from './sheet-header.ts'
+import type { Sheet } from './sheet.ts'
 
 const SLICE_RECORDS = 400
 
+/** `total` is 0 for a stage whose length is not known. */
 export type Progress = (stage: string, done: number, total: number) => void
 
 export interface GeneratedPassword {
@@ -13,8 +16,7 @@ export interface GeneratedPassword {
 
 /** What a file would change, worked out with nothing stored yet. */
 export interface ImportPlan {
-  added: number
-  changed: number
+  list: ChangeList
   /** Called only for a file with no problems, and never in a dry run. */
   prepare: (progress: Progress) => Promise<Slice[]> | Slice[]
   claims?: BulkWrite['claims']

@@ -1,12 +1,13 @@
 import { brokenRule } from '@film-crew/domain/refusal'
+import type { FilePreview } from '@film-crew/domain/imports/import-contract'
 import type {
   ImportCheck,
   ImportKind,
 } from '@film-crew/domain/imports/import-schemas'
 
 import { nextTurn, writeSlices } from '#/db/long-write.ts'
-import { scopeOf } from '#/lib/company.ts'
-import type { ActorScope, Company } from '#/lib/company.ts'
+import type { OpenDatabase } from '#/db/database.ts'
+import type { ActorScope } from '#/lib/company.ts'
 import { itemImporter } from './item-import.ts'
 import { peopleImporter } from './people-import.ts'
 import { readSheetFile } from './sheet.ts'
@@ -18,15 +19,18 @@ import type {
   Importer,
   Progress,
 } from './import-plan.ts'
-import type { Columns, SheetOptions } from './sheet.ts'
+import type { Columns, SheetOptions } from './sheet-header.ts'
 import type { ImportFile } from './table-file.ts'
 
 export type { ImportFile, SheetOptions }
 
 /** A file that has been read, and can be compared with what is stored. */
-export type ReadImport = (
-  scope: ActorScope,
-) => Promise<{ plan: ImportPlan; check: ImportCheck }>
+export interface ReadImport {
+  preview?: FilePreview
+  compare: (
+    scope: ActorScope,
+  ) => Promise<{ plan: ImportPlan; check: ImportCheck }>
+}
 
 export interface ImportOptions {
   /** Only check the file. */
@@ -54,20 +58,23 @@ function readerFor<TColumns extends Columns>({
     options: SheetOptions,
   ): Promise<ReadImport> => {
     const sheet = await readSheetFile(file, layout, options)
-    return async (scope) => {
+    const { rows, problems, specHeaders, unreadHeaders, preview } = sheet
+    const compare: ReadImport['compare'] = async (scope) => {
       const plan = await makePlan(scope, sheet)
-      const { added, changed, notes = [] } = plan
+      const { added, changed, rows: changes } = plan.list
       const check = {
         added,
         changed,
-        unchanged: sheet.rows.length - added - changed,
-        ...sheet.problems.list(),
-        notes,
-        specHeaders: layout.keepsOthers ? sheet.otherHeaders : [],
-        unreadHeaders: layout.keepsOthers ? [] : sheet.otherHeaders,
+        unchanged: rows.length - added - changed,
+        changes: changes.sort((one, other) => one.row - other.row),
+        ...problems.list(),
+        notes: plan.notes ?? [],
+        specHeaders,
+        unreadHeaders,
       }
       return { plan, check }
     }
+    return { preview, compare }
   }
 }
 
@@ -89,15 +96,16 @@ export function readImport(
 
 /** Checks a file, and stores all of it if it has no problem. */
 export async function runImport(
-  company: Company,
-  compare: ReadImport,
+  database: OpenDatabase,
+  scope: ActorScope,
+  { compare }: ReadImport,
   { dryRun, onAccepted, progress = () => undefined }: ImportOptions,
 ): Promise<ImportResult> {
   // When someone else writes first, the file is checked again against what they stored.
   for (let tries = 0; tries < RACE_TRIES; tries++) {
-    progress('Checking', 0, 1)
-    const turn = await nextTurn(company)
-    const { plan, check } = await compare(scopeOf(company))
+    progress('Checking', 0, 0)
+    const turn = await nextTurn(database)
+    const { plan, check } = await compare(scope)
     if (dryRun || check.problemCount > 0)
       return { check, stored: false, passwords: [] }
 
@@ -106,7 +114,7 @@ export async function runImport(
     const afterSlice = (): void =>
       progress('Storing', Math.min(++done, slices.length), slices.length)
     const write = { slices, claims: plan.claims }
-    if (await writeSlices(company, turn, write, { onAccepted, afterSlice }))
+    if (await writeSlices(database, turn, write, { onAccepted, afterSlice }))
       return { check, stored: true, passwords: plan.passwords ?? [] }
   }
   throw brokenRule(

@@ -1,12 +1,5 @@
-import { nameField } from '@film-crew/domain/fields'
-import {
-  ITEM_KINDS,
-  ITEM_STATUSES,
-  dimensionField,
-  weightField,
-} from '@film-crew/domain/warehouse/item-schemas'
 import { labelCodeField } from '@film-crew/domain/codes/label-codes'
-
+import { nameField } from '@film-crew/domain/fields'
 import {
   choiceColumn,
   codeColumn,
@@ -14,6 +7,13 @@ import {
   lineColumn,
   listColumn,
 } from '@film-crew/domain/imports/columns'
+import {
+  ITEM_KINDS,
+  ITEM_STATUSES,
+  dimensionField,
+  weightField,
+} from '@film-crew/domain/warehouse/item-schemas'
+
 import type { SheetRow } from './sheet.ts'
 
 const code = codeColumn(labelCodeField)

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 
 import { foldCode } from '@film-crew/domain/codes/label-codes'
+import type { RowChange } from '@film-crew/domain/imports/import-schemas'
 
 import { findRival, loadCodeOwners } from '#/features/codes/code-service.ts'
 import {
@@ -15,6 +16,8 @@ import type {
   ItemRecord,
 } from '#/features/warehouse/bulk-service.ts'
 import type { Scope } from '#/lib/company.ts'
+import { ChangeList, fieldChange, fieldChanges } from './change-list.ts'
+import { HEADER_GUESSES } from './header-guesses.ts'
 import { differences, hasFields, inSlices } from './import-plan.ts'
 import { itemColumns } from './item-columns.ts'
 import { loadItemReferences } from './item-references.ts'
@@ -178,9 +181,26 @@ function changeOf(
   return hasFields(changes) ? { changed: { id, ...changes } } : null
 }
 
+function describeChange(
+  row: ItemRow,
+  stored: ItemRecord,
+  { specs = stored.specs, ...fields }: Partial<ItemRecord>,
+): RowChange['fields'] {
+  const changedSpecs = Object.keys({ ...stored.specs, ...specs }).filter(
+    (name) => stored.specs[name] !== specs[name],
+  )
+  return [
+    ...fieldChanges(row, stored, fields),
+    ...changedSpecs.map((name) =>
+      fieldChange(name, stored.specs[name], specs[name]),
+    ),
+  ]
+}
+
 export const itemImporter: Importer<typeof itemColumns> = {
   layout: {
     columns: itemColumns,
+    guesses: HEADER_GUESSES.items,
     key: 'code',
     identify: (code) => code,
     keepsOthers: true,
@@ -194,6 +214,7 @@ export const itemImporter: Importer<typeof itemColumns> = {
     items.sort((one, other) => (one.depth ?? 0) - (other.depth ?? 0))
 
     const changes: ItemChange[] = []
+    const list = new ChangeList()
     for (const placed of items) {
       const { id, row, stored, code } = placed
       if (!row) continue
@@ -208,14 +229,19 @@ export const itemImporter: Importer<typeof itemColumns> = {
           `${quoted(code)} is already on a ${owner.targetType}`,
         )
       const change = changeOf(placed, row, references)
-      if (change) changes.push(change)
+      if (!change) continue
+      changes.push(change)
+      if (stored)
+        list.noteChanged(row, stored.name, () =>
+          describeChange(row, stored, change.changed ?? {}),
+        )
+      else list.noteAdded(row, change.added?.name)
     }
     const newCodes = new Set(
       changes.flatMap(({ added }) => (added ? foldCode(added.code) : [])),
     )
     return {
-      added: newCodes.size,
-      changed: changes.length - newCodes.size,
+      list,
       claims: {
         keys: [...newCodes],
         areFree: async (db) =>

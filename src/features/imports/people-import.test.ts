@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest'
 
+import { listActions } from '#/features/accounts/action-service.ts'
 import { listPeople } from '#/features/accounts/person-service.ts'
 import { listShoots, listSubprojects } from '#/features/shoots/shoot-service.ts'
 import { importerFor, problemsOf } from '#/testing/import-file.ts'
@@ -93,4 +94,42 @@ test('shoots get the default figures, keep what is left out, and only gain subpr
     'Row 2, column standard_day_hours: "25": Must be 1 to 24 hours',
     'Row 3, column name: "otono" is also in row 2',
   ])
+})
+
+test('a name may come in parts, of which one alone renames nobody', async () => {
+  await importPeople('First Name,Last Name,Email\nAna,Ruiz,parts@example.com\n')
+  expect(
+    await importPeople('First Name,Email\nAnita,parts@example.com\n'),
+  ).toContain('1 unchanged')
+  expect(await listPeople(server.scope())).toContainEqual(
+    expect.objectContaining({ name: 'Ana Ruiz' }),
+  )
+})
+
+test('office, department and payroll number are imported and recorded, and the last office account stays', async () => {
+  const header = 'email,name,permissions,department,payroll number\n'
+  await importPeople(`${header}olga@example.com,Olga,office,Production,007\n`)
+  await importPeople(`${header}olga@example.com,Olga,office,Camera,\n`)
+  const olga = (await listPeople(server.scope())).find(
+    ({ name }) => name === 'Olga',
+  )!
+  expect(olga).toMatchObject({
+    permissions: ['office'],
+    department: 'Camera',
+    payrollNumber: '007',
+  })
+  expect(await listActions(server.scope(), olga.id)).toMatchObject([
+    { text: 'Department: Production → Camera' },
+    { text: 'Imported, with permissions: Office' },
+  ])
+
+  const leaving = `${header}olga@example.com,Olga,hours,,\n`
+  expect(await problemsOf(importPeople(leaving))).toEqual([
+    expect.stringContaining(
+      'Row 2, column permissions: This is the last office account',
+    ),
+  ])
+  expect(
+    await importPeople(`${leaving}omar@example.com,Omar,office,,`),
+  ).toContain('1 added, 1 changed')
 })

@@ -7,10 +7,12 @@ import type {
 const LISTED_LIMIT = 1000
 const QUOTED_LIMIT = 60
 
+export function shortened(text: string): string {
+  return text.length > QUOTED_LIMIT ? `${text.slice(0, QUOTED_LIMIT)}…` : text
+}
+
 export function quoted(text: string): string {
-  return JSON.stringify(
-    text.length > QUOTED_LIMIT ? `${text.slice(0, QUOTED_LIMIT)}…` : text,
-  )
+  return JSON.stringify(shortened(text))
 }
 
 /** Everything that is wrong with one file, so that it can be mended in one go. */

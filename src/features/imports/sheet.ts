@@ -1,35 +1,25 @@
-import { nameField, textField } from '@film-crew/domain/fields'
-
-import {
-  BadCell,
-  bareWord,
-  cellText,
-  lineColumn,
-  textColumn,
-} from '@film-crew/domain/imports/columns'
+import { BadCell, bareWord, cellText } from '@film-crew/domain/imports/columns'
+import { AS_SPEC, UNREAD } from '@film-crew/domain/imports/import-contract'
+import type { Cell, Column, Notation } from '@film-crew/domain/imports/columns'
+import type { FilePreview } from '@film-crew/domain/imports/import-contract'
 import type { ProblemCode } from '@film-crew/domain/imports/import-schemas'
 
+import { previewSheet } from './file-preview.ts'
 import { Problems, quoted } from './problems.ts'
-import { readTableFile } from './table-file.ts'
-import type { Cell, Column, Notation } from '@film-crew/domain/imports/columns'
+import { readMatchedTable } from './sheet-header.ts'
+import type {
+  Columns,
+  Field,
+  SheetLayout,
+  SheetOptions,
+} from './sheet-header.ts'
 import type { ImportFile, Table, TableRow } from './table-file.ts'
-
-export type Columns = Record<string, Column<unknown>>
 
 /** A value is null for an empty cell, and undefined where the column is left out or the cell is wrong. */
 export type Values<TColumns extends Columns> = {
   [TName in keyof TColumns]?: TColumns[TName] extends Column<infer TValue>
     ? TValue | null
     : never
-}
-
-export interface SheetLayout<TColumns extends Columns> {
-  columns: TColumns
-  key: keyof TColumns & string
-  /** The form in which two keys are the same record. */
-  identify: (key: string) => string
-  /** Whether columns that are not listed are read, as text. */
-  keepsOthers?: boolean
 }
 
 export interface SheetRow<TColumns extends Columns> {
@@ -42,58 +32,16 @@ export interface SheetRow<TColumns extends Columns> {
 export interface Sheet<TColumns extends Columns> {
   /** Each has a key that no other has. */
   rows: SheetRow<TColumns>[]
-  otherHeaders: string[]
+  specHeaders: string[]
+  unreadHeaders: string[]
   problems: Problems
-}
-
-export interface SheetOptions extends Notation {
-  encoding?: string
-}
-
-interface Field {
-  index: number
-  name: string
-  column: Column<unknown>
-  listed: boolean
+  /** Only for a screen. */
+  preview?: FilePreview
 }
 
 const NOTHING = /^(|[-–—]+|n\/a)$/i
 const FORMULA_ERROR = /^#(N\/[AD]|[¡¿]?[A-Z/0]{3,7}[!?])$/
 const TOTALS = /^(grand|sub)?total(s|es|general)?$/
-
-function namesByHeader(columns: Columns): Map<string, string> {
-  return new Map(
-    Object.entries(columns).flatMap(([name, { aliases = [] }]) =>
-      [name, ...aliases].map((header) => [bareWord(header), name] as const),
-    ),
-  )
-}
-
-function readHeader(
-  { number, cells, columnNumbers }: Table['header'],
-  columns: Columns,
-  problems: Problems,
-): Field[] {
-  const names = namesByHeader(columns)
-  const fields = new Map<string, Field>()
-  cells.forEach((cell, index) => {
-    if (cellText(cell) === '') return
-    const header = lineColumn(nameField).read(cell, {})
-    if (header instanceof BadCell)
-      return problems.add(
-        number,
-        String(columnNumbers?.[index] ?? index + 1),
-        header.cause,
-      )
-    const name = names.get(bareWord(header)) ?? header
-    const listed = names.has(bareWord(header))
-    const column = (listed && columns[name]) || textColumn(textField)
-    if (fields.has(name.toLowerCase()))
-      problems.add(number, name, 'Is in the header twice')
-    fields.set(name.toLowerCase(), { index, name, column, listed })
-  })
-  return [...fields.values()]
-}
 
 /** A date order or decimal mark is taken from the file only when no cell contradicts it. */
 function inferNotation(rows: TableRow[], fields: Field[]): Notation {
@@ -171,30 +119,41 @@ function readCell(
 /** Reads a file into typed rows. What is wrong with it is gathered in `problems`, for the caller to add to. */
 export async function readSheetFile<TColumns extends Columns>(
   file: ImportFile,
-  { columns, key: keyName, identify, keepsOthers }: SheetLayout<TColumns>,
+  layout: SheetLayout<TColumns>,
   options: SheetOptions,
 ): Promise<Sheet<TColumns>> {
-  const names = namesByHeader(columns)
-  const table = await readTableFile(file, {
-    encoding: options.encoding,
-    keyName,
-    scoreHeader: (cells) => {
-      const found = new Set(
-        cells.map((cell) => names.get(bareWord(cellText(cell)))),
-      )
-      found.delete(undefined)
-      return found.has(keyName) ? found.size : 0
-    },
-  })
+  const { key: keyName, identify } = layout
   const problems = new Problems()
-  const allFields = readHeader(table.header, columns, problems)
-  if (problems.count > 0) return { rows: [], otherHeaders: [], problems }
+  const { table, fields: allFields } = await readMatchedTable(
+    file,
+    layout,
+    options,
+    problems,
+  )
+  const headersAs = (matched: string): string[] =>
+    allFields.flatMap((field) =>
+      field.matched === matched ? field.header : [],
+    )
+  const fields = allFields.filter(({ matched }) => matched !== UNREAD)
+  const inferred = inferNotation(table.rows, fields)
+  const sheet = {
+    problems,
+    specHeaders: headersAs(AS_SPEC),
+    unreadHeaders: headersAs(UNREAD),
+    preview: options.onScreen
+      ? previewSheet(layout, allFields, table.rows, inferred)
+      : undefined,
+  }
+  if (problems.count > 0 || sheet.preview?.missingKey)
+    return { ...sheet, rows: [] }
   checkShape(table, problems)
-  const fields = allFields.filter(({ listed }) => listed || keepsOthers)
-  const learned = inferNotation(table.rows, fields)
+  // A screen's answer may be left from an earlier file, so it counts only where the file itself doesn't say.
+  const [first, second] = options.onScreen
+    ? [inferred, options]
+    : [options, inferred]
   const notation = {
-    dateOrder: options.dateOrder ?? learned.dateOrder,
-    decimalMark: options.decimalMark ?? learned.decimalMark,
+    dateOrder: first.dateOrder ?? second.dateOrder,
+    decimalMark: first.decimalMark ?? second.decimalMark,
   }
 
   const rows: SheetRow<TColumns>[] = []
@@ -210,7 +169,7 @@ export async function readSheetFile<TColumns extends Columns>(
       const cell = cells[field.index]
       if (cell === undefined) continue
       const value = readCell(field, cell, notation, complain)
-      if (field.listed) values[field.name] = value
+      if (field.matched !== AS_SPEC) values[field.name] = value
       else if (value !== undefined)
         others.push([field.name, value as string | null])
     }
@@ -228,8 +187,5 @@ export async function readSheetFile<TColumns extends Columns>(
       rows.push({ number, key, values: values as Values<TColumns>, others })
     }
   }
-  const otherHeaders = allFields
-    .filter(({ listed }) => !listed)
-    .map(({ name }) => name)
-  return { rows, otherHeaders, problems }
+  return { ...sheet, rows }
 }

@@ -2,23 +2,29 @@ import { randomUUID } from 'node:crypto'
 
 import { nameField } from '@film-crew/domain/fields'
 import {
-  minTurnaroundField,
-  standardDayField,
-} from '@film-crew/domain/shoots/shoot-contract'
-import { foldText } from '@film-crew/domain/text'
-
-import {
-  listShoots,
-  listSubprojects,
-  shootStatements,
-} from '#/features/shoots/shoot-service.ts'
-import type { ShootChange } from '#/features/shoots/shoot-service.ts'
-import {
   hoursColumn,
   lineColumn,
   listColumn,
   yesNoColumn,
 } from '@film-crew/domain/imports/columns'
+import {
+  SHOOT_RECORD,
+  minTurnaroundField,
+  standardDayField,
+} from '@film-crew/domain/shoots/shoot-contract'
+import { foldText } from '@film-crew/domain/text'
+
+import { describeChanges } from '#/features/accounts/action-service.ts'
+import { actionStatements } from '#/features/accounts/bulk-service.ts'
+import {
+  listShoots,
+  listSubprojects,
+  shootStatements,
+} from '#/features/shoots/shoot-service.ts'
+import type { RecordActions } from '#/features/accounts/bulk-service.ts'
+import type { ShootChange } from '#/features/shoots/shoot-service.ts'
+import { ChangeList, fieldChange, fieldChanges } from './change-list.ts'
+import { HEADER_GUESSES } from './header-guesses.ts'
 import { differences, hasFields, inSlices } from './import-plan.ts'
 import type { Importer } from './import-plan.ts'
 
@@ -39,7 +45,12 @@ const columns = {
 }
 
 export const shootImporter: Importer<typeof columns> = {
-  layout: { columns, key: 'name', identify: foldText },
+  layout: {
+    columns,
+    guesses: HEADER_GUESSES.shoots,
+    key: 'name',
+    identify: foldText,
+  },
   plan: async (scope, { rows }) => {
     const shoots = new Map(
       (await listShoots(scope)).map((one) => [foldText(one.name), one]),
@@ -50,7 +61,10 @@ export const shootImporter: Importer<typeof columns> = {
       ),
     )
     const changes: ShootChange[] = []
-    for (const { key: name, values } of rows) {
+    const actions: RecordActions[] = []
+    const list = new ChangeList()
+    for (const row of rows) {
+      const { key: name, values } = row
       const stored = shoots.get(foldText(name))
       const id = stored?.id ?? randomUUID()
       const subprojects: ShootChange['subprojects'] = []
@@ -66,16 +80,31 @@ export const shootImporter: Importer<typeof columns> = {
         minTurnaroundHours: values.min_turnaround_hours ?? undefined,
         active: values.active ?? undefined,
       }
-      const fields = stored && differences(stored, given)
-      if (!fields) changes.push({ added: { id, ...given }, subprojects })
-      else if (hasFields(fields) || subprojects.length > 0)
-        changes.push({ changed: { id, ...fields }, subprojects })
+      if (!stored) {
+        changes.push({ added: { id, ...given }, subprojects })
+        actions.push({ recordId: id, texts: ['Imported'] })
+        list.noteAdded(row)
+        continue
+      }
+      const fields = differences(stored, given)
+      if (!hasFields(fields) && subprojects.length === 0) continue
+      changes.push({ changed: { id, ...fields }, subprojects })
+      const texts = [
+        ...describeChanges(SHOOT_RECORD, stored, { ...stored, ...fields }),
+        ...subprojects.map((one) => `Imported the subproject ${one.name}`),
+      ]
+      actions.push({ recordId: id, texts })
+      list.noteChanged(row, '', () => [
+        ...fieldChanges(row, stored, fields),
+        ...subprojects.map((one) => fieldChange('Subproject', null, one.name)),
+      ])
     }
-    const added = changes.filter((change) => change.added).length
     return {
-      added,
-      changed: changes.length - added,
-      prepare: () => inSlices(changes, shootStatements),
+      list,
+      prepare: () => [
+        ...inSlices(changes, shootStatements),
+        ...inSlices(actions, (some) => actionStatements(scope, some)),
+      ],
     }
   },
 }

@@ -169,3 +169,40 @@ test('a formula’s error in a workbook is not taken for an empty cell', async (
     'not an .xlsx workbook',
   )
 })
+
+test.each([
+  ['items', 'Stock\nAsset Tag,Name\nT-1,Lamp', { code: 'Asset Tag' }],
+  [
+    'people',
+    'Nombre;Correo\nRuiz, Ana;ana@example.com',
+    { name: 'Nombre', email: 'Correo' },
+  ],
+  [
+    'vehicles',
+    'Matrícula;Modelo;Tipo\n1 AAA;Vito;van',
+    { plate: 'Matrícula', model: 'Modelo', type: 'Tipo' },
+  ],
+  ['shoots', 'Film\nFaro', { name: 'Film' }],
+] as const)(
+  '%s under other headers are refused with those listed, and imported once matched',
+  async (kind, file, columns) => {
+    const importFile = importerFor(server, kind)
+    const matches = Object.entries(columns).map(([column, header]) => ({
+      column,
+      header,
+    }))
+    await expect(importFile(file)).rejects.toThrow(
+      `The headers found are "${matches[0]!.header}"`,
+    )
+    expect(await importFile(file, { matches })).toContain('1 added')
+  },
+)
+
+test('a match that names no column or no header is refused', async () => {
+  const matching = (column: string, header: string) =>
+    importItems(CLEAN, { matches: [{ column, header }] })
+  await expect(matching('cod', 'code')).rejects.toThrow(
+    'There is no column "cod"',
+  )
+  await expect(matching('serial', 'S/N')).rejects.toThrow('no header "S/N"')
+})

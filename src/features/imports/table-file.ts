@@ -3,9 +3,11 @@ import { CsvError, parse } from 'csv-parse/sync'
 import iconv from 'iconv-lite'
 import type { InfoRecord } from 'csv-parse/sync'
 
-import { IMPORT_BYTE_LIMIT } from '@film-crew/domain/imports/import-schemas'
+import { refuseIfTooLarge } from '@film-crew/domain/imports/import-schemas'
 import { RefusalError } from '@film-crew/domain/refusal'
 import type { Cell } from '@film-crew/domain/imports/columns'
+
+import type { WorkbookSheet } from './workbook.ts'
 
 export const IMPORT_ROW_LIMIT = 200_000
 /** Rows times the header's columns. */
@@ -34,10 +36,12 @@ export interface Table {
 
 export interface TableRequest {
   encoding?: string
-  /** The column that every such table has. */
-  keyName: string
   /** How much a row looks like the header; 0 when it can't be. */
   scoreHeader: (cells: Cell[]) => number
+  /** How many of a row's cells might be headers that we know. */
+  countKnown: (cells: Cell[]) => number
+  /** Told of the likeliest header when no row scores; of none in an empty file. Throw to refuse the file. */
+  onKeyMissing: (cells: Cell[]) => void
 }
 
 const CSV_DIALECT = {
@@ -53,8 +57,8 @@ const badFile = (code: string, message: string): RefusalError =>
 const tooLarge = (code: string, message: string): RefusalError =>
   new RefusalError(413, code, message)
 
-const isFilled = (cells: Cell[]): boolean =>
-  cells.some((cell) => typeof cell !== 'string' || cell.trim() !== '')
+const countFilled = (cells: Cell[]): number =>
+  cells.filter((cell) => typeof cell !== 'string' || cell.trim() !== '').length
 
 function checkRowCount(count: number): void {
   if (count > IMPORT_ROW_LIMIT)
@@ -64,25 +68,42 @@ function checkRowCount(count: number): void {
     )
 }
 
-function noHeader({ keyName }: TableRequest): RefusalError {
-  return badFile(
-    'no_header',
-    `Found no header row with the column "${keyName}" in the first ${HEADER_SEARCH_ROWS} rows.`,
-  )
+/** The first of the rows with the highest score, if any has one. */
+function bestOf<TRow extends TableRow>(
+  rows: TRow[],
+  score: (cells: Cell[]) => number,
+): TRow | undefined {
+  const scores = rows.map(({ cells }) => score(cells))
+  return rows[scores.indexOf(Math.max(1, ...scores))]
 }
 
-/** The first of the rows that look most like the header. */
-function bestHeader<TCandidate extends { cells: Cell[] }>(
-  candidates: TCandidate[],
-  { scoreHeader }: TableRequest,
-): TCandidate | undefined {
-  let best: TCandidate | undefined
-  let bestScore = 0
-  for (const candidate of candidates) {
-    const score = scoreHeader(candidate.cells)
-    if (score > bestScore) [best, bestScore] = [candidate, score]
-  }
-  return best
+/** With no key among them: the row with the most known headers, or else the first that is about as full as any. */
+function likeliestHeader<TRow extends TableRow>(
+  rows: TRow[],
+  { countKnown, onKeyMissing }: TableRequest,
+): TRow {
+  const fullest = Math.max(1, ...rows.map(({ cells }) => countFilled(cells)))
+  const full = rows.filter(({ cells }) => countFilled(cells) > fullest / 2)
+  const likeliest =
+    bestOf(full, countKnown) ??
+    full.sort((one, other) => one.number - other.number)[0]
+  onKeyMissing(likeliest?.cells ?? [])
+  if (!likeliest) throw new Error('An empty file was not refused')
+  return likeliest
+}
+
+export function isWorkbook(name: string): boolean {
+  return /\.(xls[xmb]?|ods|numbers)$/i.test(name)
+}
+
+/** Null when the bytes are not text in that encoding. */
+export function decodeText(bytes: Buffer, encoding: string): string | null {
+  const text = iconv.decode(bytes, encoding)
+  const garbled = /^utf-?8$/i.test(encoding)
+    ? !isUtf8(bytes)
+    : text.includes('\ufffd') ||
+      (!/^(utf|ucs)/i.test(encoding) && isUtf8(bytes) && !isAscii(bytes))
+  return garbled || text.includes('\0') ? null : text
 }
 
 function decode(bytes: Buffer, encoding = 'utf-8'): string {
@@ -91,12 +112,8 @@ function decode(bytes: Buffer, encoding = 'utf-8'): string {
       'unknown_encoding',
       `--encoding ${String(encoding)} is not known. Try windows-1252 or utf-16.`,
     )
-  const text = iconv.decode(bytes, encoding)
-  const garbled = /^utf-?8$/i.test(encoding)
-    ? !isUtf8(bytes)
-    : text.includes('\ufffd') ||
-      (!/^(utf|ucs)/i.test(encoding) && isUtf8(bytes) && !isAscii(bytes))
-  if (garbled || text.includes('\0'))
+  const text = decodeText(bytes, encoding)
+  if (text === null)
     throw badFile(
       'wrong_encoding',
       `The file is not ${encoding} text. Name its encoding, such as --encoding windows-1252, utf-16 or utf-8, or save it as "CSV UTF-8" or .xlsx.`,
@@ -139,8 +156,10 @@ function swallowsRows(
 
 function readCsv(bytes: Buffer, request: TableRequest): Table {
   const csv = Buffer.from(decode(bytes, request.encoding))
-  const header = bestHeader(headerCandidates(csv), request)
-  if (!header) throw noHeader(request)
+  const candidates = headerCandidates(csv)
+  const header =
+    bestOf(candidates, request.scoreHeader) ??
+    likeliestHeader(candidates, request)
   const rows: TableRow[] = []
   let number = header.number - 1
   try {
@@ -155,7 +174,7 @@ function readCsv(bytes: Buffer, request: TableRequest): Table {
             'unclosed_quote',
             `Row ${number}: a quote (") is not closed until a later row.`,
           )
-        if (records > 1 && isFilled(cells))
+        if (records > 1 && countFilled(cells) > 0)
           checkRowCount(rows.push({ number, cells }))
         return null
       },
@@ -175,29 +194,30 @@ async function readWorkbook(
   request: TableRequest,
 ): Promise<Table> {
   const { readWorkbookSheets } = await import('./workbook.ts')
-  const candidates = []
-  for (const sheet of await readWorkbookSheets(bytes)) {
-    const firstRows: Required<Omit<Table['header'], 'strayColumn'>>[] = []
+  const firstRows: (Required<Omit<Table['header'], 'strayColumn'>> & {
+    sheet: WorkbookSheet
+  })[] = []
+  for (const sheet of await readWorkbookSheets(bytes))
     await sheet.readRows(
       ({ number, cells }) =>
         firstRows.push({
+          sheet,
           number,
           cells: [...cells.values()],
           columnNumbers: [...cells.keys()],
         }),
       HEADER_SEARCH_ROWS,
     )
-    const best = bestHeader(firstRows, request)
-    if (best) candidates.push({ ...best, sheet })
-  }
-  const chosen = bestHeader(candidates, request)
-  if (!chosen) throw noHeader(request)
+  const chosen =
+    bestOf(firstRows, request.scoreHeader) ??
+    likeliestHeader(firstRows, request)
   const { sheet, ...header } = chosen
-  const twin = candidates.find(
+  const score = request.scoreHeader(header.cells)
+  const twin = firstRows.find(
     (other) =>
-      other !== chosen &&
-      request.scoreHeader(other.cells) >=
-        Math.min(2, request.scoreHeader(header.cells)),
+      score > 0 &&
+      other.sheet !== sheet &&
+      request.scoreHeader(other.cells) >= Math.min(2, score),
   )
   if (twin)
     throw badFile(
@@ -229,12 +249,8 @@ export async function readTableFile(
   { name, bytes }: ImportFile,
   request: TableRequest,
 ): Promise<Table> {
-  if (bytes.length > IMPORT_BYTE_LIMIT)
-    throw tooLarge(
-      'file_too_large',
-      'An import can be at most 50 MB. Split the file.',
-    )
-  return /\.(xls[xmb]?|ods|numbers)$/i.test(name)
+  refuseIfTooLarge(bytes.length)
+  return isWorkbook(name)
     ? readWorkbook(bytes, request)
     : readCsv(bytes, request)
 }

@@ -1,10 +1,9 @@
-import { nameField, textField } from '@film-crew/domain/fields'
-import { kmField } from '@film-crew/domain/fleet/odometer'
-import { plateField } from '@film-crew/domain/codes/plate'
-import { vehicleEntrySchema } from '@film-crew/domain/fleet/vehicle'
-import type { VehicleEntry } from '@film-crew/domain/fleet/vehicle'
 import type { z } from 'zod'
 
+import { plateField } from '@film-crew/domain/codes/plate'
+import { nameField, textField } from '@film-crew/domain/fields'
+import { kmField } from '@film-crew/domain/fleet/odometer'
+import { vehicleEntrySchema } from '@film-crew/domain/fleet/vehicle'
 import {
   codeColumn,
   dateColumn,
@@ -12,7 +11,9 @@ import {
   textColumn,
   wholeColumn,
 } from '@film-crew/domain/imports/columns'
+import type { VehicleEntry } from '@film-crew/domain/fleet/vehicle'
 import type { Column } from '@film-crew/domain/imports/columns'
+
 import type { SheetRow } from './sheet.ts'
 
 const fields = vehicleEntrySchema.shape

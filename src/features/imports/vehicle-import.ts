@@ -3,6 +3,7 @@ import { createHash, randomUUID } from 'node:crypto'
 import { foldCode } from '@film-crew/domain/codes/label-codes'
 import { foldPlate } from '@film-crew/domain/codes/plate'
 import { DOCUMENT_KINDS } from '@film-crew/domain/fleet/documents'
+import { columnLabel } from '@film-crew/domain/imports/column-labels'
 import { RefusalError } from '@film-crew/domain/refusal'
 import type { DocumentKind } from '@film-crew/domain/fleet/documents'
 import type { OpPayload } from '@film-crew/domain/ops'
@@ -23,6 +24,8 @@ import type {
   VehicleRow as VehicleRecord,
 } from '#/features/fleet/bulk-service.ts'
 import type { ActorScope } from '#/lib/company.ts'
+import { ChangeList, fieldChange, fieldChanges } from './change-list.ts'
+import { HEADER_GUESSES } from './header-guesses.ts'
 import { differences, hasFields, inSlices } from './import-plan.ts'
 import { quoted } from './problems.ts'
 import { identityIn, vehicleColumns } from './vehicle-columns.ts'
@@ -40,6 +43,17 @@ function importedDocumentId(...parts: [string, DocumentKind, string]): string {
     .replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5')
 }
 
+function latestExpiry(
+  filed: DocumentRow[],
+  kind: DocumentKind,
+): string | undefined {
+  return filed
+    .filter((document) => document.kind === kind && !document.removedAt)
+    .map((document) => document.expiresOn)
+    .sort()
+    .at(-1)
+}
+
 /** The row's expiries that are later than those on record. An old sheet must not undo a renewal. */
 function newDocumentsIn(
   row: VehicleRow,
@@ -51,11 +65,7 @@ function newDocumentsIn(
     const expiresOn = row.values[kind]
     if (!expiresOn) return []
     const id = importedDocumentId(vehicleId, kind, expiresOn)
-    const latest = filed
-      .filter((document) => document.kind === kind && !document.removedAt)
-      .map((document) => document.expiresOn)
-      .sort()
-      .at(-1)
+    const latest = latestExpiry(filed, kind)
     if (latest === expiresOn) return []
     if ((latest && latest > expiresOn) || filed.some((one) => one.id === id)) {
       notes.push(
@@ -128,7 +138,12 @@ async function loadCodeCheck(
 }
 
 export const vehicleImporter: Importer<typeof vehicleColumns> = {
-  layout: { columns: vehicleColumns, key: 'plate', identify: foldPlate },
+  layout: {
+    columns: vehicleColumns,
+    guesses: HEADER_GUESSES.vehicles,
+    key: 'plate',
+    identify: foldPlate,
+  },
   plan: async (scope, { rows, problems }) => {
     const fleet = new Map(
       (await listWholeFleet(scope)).map((one) => [
@@ -138,6 +153,7 @@ export const vehicleImporter: Importer<typeof vehicleColumns> = {
     )
     const checkCode = await loadCodeCheck(scope, rows, problems)
     const changesOfRows: FleetChange[][] = []
+    const list = new ChangeList()
     const notes: string[] = []
     for (const row of rows) {
       const { vehicle: stored, documents = [] } =
@@ -145,15 +161,27 @@ export const vehicleImporter: Importer<typeof vehicleColumns> = {
       const vehicle = stored ?? { id: randomUUID(), notRequired: [] }
       checkCode(row, vehicle.id, stored)
       const changes = identityChanges(scope, row, vehicle.id, stored, problems)
+      const identity = changes[0]?.changed ?? {}
       const entries = newDocumentsIn(row, vehicle.id, documents, notes)
       if (entries.length > 0)
         changes.push(fileDocuments(scope, vehicle, documents, entries))
-      if (changes.length > 0) changesOfRows.push(changes)
+      if (changes.length === 0) continue
+      changesOfRows.push(changes)
+      if (stored)
+        list.noteChanged(row, stored.model, () => [
+          ...fieldChanges(row, stored, identity),
+          ...entries.map(({ kind, expiresOn }) =>
+            fieldChange(
+              columnLabel(kind),
+              latestExpiry(documents, kind),
+              expiresOn,
+            ),
+          ),
+        ])
+      else list.noteAdded(row, row.values.model ?? '')
     }
-    const added = changesOfRows.filter(([first]) => first?.added).length
     return {
-      added,
-      changed: changesOfRows.length - added,
+      list,
       notes,
       prepare: () =>
         inSlices(

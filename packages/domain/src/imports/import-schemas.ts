@@ -1,5 +1,7 @@
 import { z } from 'zod'
 
+import { RefusalError } from '../refusal.ts'
+
 export const IMPORT_KINDS = ['people', 'shoots', 'vehicles', 'items'] as const
 export type ImportKind = (typeof IMPORT_KINDS)[number]
 
@@ -11,6 +13,15 @@ export const IMPORT_NOUNS: Record<ImportKind, [one: string, many: string]> = {
 }
 
 export const IMPORT_BYTE_LIMIT = 50 * 1024 * 1024
+
+export function refuseIfTooLarge(byteCount: number): void {
+  if (byteCount > IMPORT_BYTE_LIMIT)
+    throw new RefusalError(
+      413,
+      'file_too_large',
+      'An import can be at most 50 MB. Split the file.',
+    )
+}
 
 /** What would settle a problem without changing the file. */
 export const PROBLEM_CODES = [
@@ -29,11 +40,29 @@ export const problemSchema = z.object({
 })
 export type Problem = z.infer<typeof problemSchema>
 
+const rowChangeSchema = z.object({
+  row: z.int(),
+  key: z.string(),
+  name: z.string(),
+  isNew: z.boolean(),
+  /** `from` is null where the old value is not shown. */
+  fields: z.array(
+    z.object({
+      label: z.string(),
+      from: z.string().nullable(),
+      to: z.string(),
+    }),
+  ),
+})
+export type RowChange = z.infer<typeof rowChangeSchema>
+
 /** What a file would change, and what stands in its way. */
 export const importCheckSchema = z.object({
   added: z.int(),
   changed: z.int(),
   unchanged: z.int(),
+  /** The first hundred that add a record, and the first hundred that change one. */
+  changes: z.array(rowChangeSchema),
   problemCount: z.int(),
   /** The first thousand, by row. */
   problems: z.array(problemSchema),
