@@ -9,6 +9,8 @@ import {
   saveCall,
 } from './call-service.ts'
 import { readMissingDays, readOwnCalls } from './missing-service.ts'
+import { readCalls, readPlanning, readWorkAround } from './planning-service.ts'
+import { readCrewWeek } from './week-service.ts'
 
 export const callOpHandlers = {
   'call.save': { lock: lockCall, apply: saveCall },
@@ -18,8 +20,12 @@ export const callOpHandlers = {
 
 export function addCallRoutes(api: Api): void {
   serveRead(api, 'myCalls', readOwnCalls)
+  serveRead(api, 'calls', readCalls)
+  serveRead(api, 'callPlanning', readPlanning)
+  serveRead(api, 'workAround', readWorkAround)
   serveRead(api, 'call', async (scope, { id }) => ({
     call: await requireCall(scope, id),
   }))
   serveRead(api, 'missingDays', readMissingDays)
+  serveRead(api, 'crewWeek', readCrewWeek)
 }

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { beforeEach, expect, test } from 'vitest'
 
+import { listActions } from '#/features/accounts/action-service.ts'
+import { setPersonDisabled } from '#/features/accounts/person-service.ts'
 import { serverForFile } from '#/testing/test-server.ts'
 import type { TestPerson } from '#/testing/test-server.ts'
 
@@ -108,6 +110,12 @@ test('two coordinators’ changes merge, unless they change the same thing', asy
     const { body } = await office.op(type, { ...late, endAt: null })
     expect(body.code).toBe('changed_meanwhile')
   }
+  const history = await listActions(server.scope(), base.id)
+  expect(history.map(({ by, text }) => `${by}: ${text}`).sort()).toEqual([
+    'Olga: Called 2 people for Mon 4 Jan, 08:00–19:00',
+    'Olga: Removed Ben',
+    'Olga: Times: Mon 4 Jan, 08:00–19:00 → Mon 4 Jan, 08:00–21:00',
+  ])
 })
 
 test('a cancelled call is gone for its crew, and a late change does not bring it back', async () => {
@@ -142,4 +150,69 @@ test('a call must be one that can be logged', async () => {
     expect(
       (await office.op('call.save', callOn(TUESDAY, more))).body.code,
     ).toBe(code)
+})
+
+const weekOfTwo = async () =>
+  (await office.get('/office/week?week=2027-W01')).body.people.filter(
+    ({ id }: any) => id === ana.id || id === ben.id,
+  )
+
+test('everyone’s week has the days as their owner reads them, and the same missing days as the list', async () => {
+  const split = {
+    ...callOn(MONDAY),
+    note: 'Rain',
+    pauses: [{ startAt: at(MONDAY, '12:00'), endAt: at(MONDAY, '13:00') }],
+  }
+  const early = { ...callOn(TUESDAY), startAt: `${TUESDAY}T03:00:00-02:00` }
+  const deleted = callOn('2027-01-06')
+  for (const day of [early, split, deleted]) await ana.op('workday.save', day)
+  await ana.op('workday.delete', { id: deleted.id })
+  await office.op('workday.save', {
+    ...split,
+    mealMinutes: 0,
+    userId: ana.id,
+    reason: 'No lunch',
+  })
+  await save(callOn(MONDAY))
+  await save(callOn(TUESDAY))
+
+  const { days } = (await ana.get('/workdays?week=2027-W01')).body
+  expect(days).toMatchObject([
+    { changedBy: { name: 'Olga' } },
+    { turnaroundShort: true },
+  ])
+  const week = await weekOfTwo()
+  expect(week[0].days).toEqual(days)
+  expect(week.map((one: any) => one.missing)).toEqual([[], [MONDAY]])
+  expect(await missing()).toEqual([`Ben ${MONDAY}`])
+})
+
+test('with no calls, the week has all who may log hours, and a leaver only with days', async () => {
+  await ana.op('workday.save', callOn(MONDAY))
+  expect(await weekOfTwo()).toMatchObject([
+    { name: 'Ana' },
+    { name: 'Ben', days: [], missing: [] },
+  ])
+  for (const { id } of [ana, ben])
+    await setPersonDisabled(server.scope(), id, true)
+  expect(await weekOfTwo()).toMatchObject([{ name: 'Ana', logsHours: false }])
+})
+
+test('planning has a shoot’s last call, however old, and its coming ones', async () => {
+  const calls = []
+  for (const date of ['2026-02-02', '2026-02-03', '2026-02-04', '2027-01-08'])
+    calls.push(await save(callOn(date)))
+  await office.op('call.cancel', { id: calls[2].id })
+  const datesAt = async (path: string) =>
+    (await office.get(path)).body.calls
+      .filter((call: any) => call.shootId === shootId)
+      .map(({ date }: any) => date)
+  expect(await datesAt('/office/calls/planning')).toEqual([
+    '2026-02-03',
+    '2027-01-08',
+  ])
+  expect(await datesAt('/office/calls')).toEqual(['2027-01-08'])
+  expect(await datesAt('/office/calls/around?date=2026-02-08')).toEqual([
+    '2026-02-03',
+  ])
 })

@@ -1,14 +1,21 @@
 import { formatDay } from '@film-crew/domain/calendar'
 import {
+  CALL_RECORD,
   findCallProblem,
+  findDoubleCall,
   formatCall,
+  isSameShootingDay,
   settleCall,
 } from '@film-crew/domain/calls/call-rules'
 import { RefusalError, brokenRule, noSuch } from '@film-crew/domain/refusal'
-import { excerptOf } from '@film-crew/domain/text'
+import { counted } from '@film-crew/domain/text'
 import type { Call } from '@film-crew/domain/calls/call-contract'
 import type { OpPayload } from '@film-crew/domain/ops'
 
+import {
+  describeChanges,
+  recordActions,
+} from '#/features/accounts/action-service.ts'
 import { requireShoot } from '#/features/shoots/shoot-service.ts'
 import type { Scope, UserScope } from '#/lib/company.ts'
 import {
@@ -17,8 +24,8 @@ import {
   markCancelled,
   markDeclined,
   selectCall,
+  selectCallsDated,
   selectNames,
-  selectOtherCallsOfDate,
   upsertCall,
 } from './call-store.ts'
 import type { EnteredCall } from './call-store.ts'
@@ -37,21 +44,34 @@ export async function lockCall(
   return selectCall(db, id)
 }
 
-/** A shoot can have several calls on a date, as for a second unit. A person has one day there, so one call. */
 async function checkCrew({ db }: Scope, call: EnteredCall): Promise<void> {
   const people = await selectNames(db, call.userIds)
   if (people.length < call.userIds.length) throw noSuch('Person')
-  for (const other of await selectOtherCallsOfDate(db, call)) {
-    const names = people
-      .filter(({ id }) => other.userIds.includes(id))
-      .map(({ name }) => name)
-    if (names.length > 0)
-      throw brokenRule(
-        'already_called',
-        `Already called for ${other.shootName} on ${formatCall(other)}: ${excerptOf(names.join(', '))}`,
-        other.id,
-      )
+  const others = await selectCallsDated(db, { from: call.date, to: call.date })
+  const double = findDoubleCall(call, others, people)
+  if (double) throw brokenRule('already_called', double.message, double.id)
+}
+
+/** The crew's changes go by name, since a count would hide a swap. */
+async function describeCallChanges(
+  { db }: Scope,
+  before: Call,
+  after: Call,
+): Promise<string[]> {
+  const groups = CALL_RECORD.groups.filter(
+    ({ fields }) => !fields.includes('userIds'),
+  )
+  const lines = describeChanges({ ...CALL_RECORD, groups }, before, after)
+  for (const [verb, has, lacks] of [
+    ['Added', after, before],
+    ['Removed', before, after],
+  ] as const) {
+    const ids = has.userIds.filter((id) => !lacks.userIds.includes(id))
+    if (ids.length === 0) continue
+    const people = await selectNames(db, ids)
+    lines.push(`${verb} ${people.map(({ name }) => name).join(', ')}`)
   }
+  return lines
 }
 
 export async function saveCall(
@@ -71,9 +91,22 @@ export async function saveCall(
   await requireShoot(scope, call.shootId)
   await checkCrew(scope, call)
   await upsertCall(db, call, { createdBy: user.id, createdAt: now })
+  if (!stored) {
+    const crew = counted(call.userIds.length, 'person', 'people')
+    return recordActions(
+      scope,
+      call.id,
+      `Called ${crew} for ${formatCall(call)}`,
+    )
+  }
   // "I didn't work" was said of one date and shoot.
-  if (stored && (stored.date !== call.date || stored.shootId !== call.shootId))
-    await clearDeclines(db, call.id)
+  if (!isSameShootingDay(stored, call)) await clearDeclines(db, call.id)
+  const saved = await requireCall(scope, call.id)
+  await recordActions(
+    scope,
+    call.id,
+    ...(await describeCallChanges(scope, stored, saved)),
+  )
 }
 
 export async function cancelCall(

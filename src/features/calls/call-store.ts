@@ -1,4 +1,5 @@
-import { and, eq, ne, sql } from 'drizzle-orm'
+import { and, desc, eq, gte, isNull, lt, lte, sql } from 'drizzle-orm'
+import { alias } from 'drizzle-orm/pg-core'
 import type { SQL } from 'drizzle-orm'
 
 import { offsetOf, stampAt } from '@film-crew/domain/hours/stamp'
@@ -11,7 +12,7 @@ import type { Db } from '#/db/database.ts'
 
 export type EnteredCall = Omit<
   Call,
-  'shootName' | 'minTurnaroundMinutes' | 'cancelledAt'
+  'shootName' | 'minTurnaroundMinutes' | 'declinedIds' | 'cancelledAt'
 >
 
 /** For a query that joins a call with its shoot. */
@@ -53,14 +54,16 @@ export async function lockCalls(db: Db): Promise<void> {
   )
 }
 
+const crewWhere = (where: SQL): SQL<string[]> =>
+  sql`to_json(array(select ${calledPerson.userId} from ${calledPerson} where ${calledPerson.callId} = ${call.id} and ${where}))`
+
 /** Earliest first. */
 async function selectCalls(db: Db, where: SQL | undefined): Promise<Call[]> {
   const rows = await db
     .select({
       ...callColumns,
-      userIds: sql<
-        string[]
-      >`array(select ${calledPerson.userId}::text from ${calledPerson} where ${calledPerson.callId} = ${call.id})`,
+      userIds: crewWhere(sql`true`),
+      declinedIds: crewWhere(sql`${calledPerson.declinedAt} is not null`),
     })
     .from(call)
     .innerJoin(shoot, eq(shoot.id, call.shootId))
@@ -69,6 +72,7 @@ async function selectCalls(db: Db, where: SQL | undefined): Promise<Call[]> {
   return rows.map((one) => ({
     ...toCallFacts(one),
     userIds: one.userIds.sort(),
+    declinedIds: one.declinedIds,
     cancelledAt: one.row.cancelledAt?.toISOString() ?? null,
   }))
 }
@@ -80,19 +84,42 @@ export async function selectCall(
   return (await selectCalls(db, eq(call.id, id)))[0]
 }
 
-export function selectOtherCallsOfDate(
+export function selectCallsDated(
   db: Db,
-  { id, shootId, date }: EnteredCall,
+  { from, to }: { from: string; to?: string },
 ): Promise<Call[]> {
+  const upTo = to ? lte(call.date, to) : undefined
+  return selectCalls(db, and(gte(call.date, from), upTo, isLiveCall))
+}
+
+/** The calls of each open shoot's last date before the one given. */
+export function selectLastCalls(db: Db, before: string): Promise<Call[]> {
+  const earlier = alias(call, 'earlier')
+  const lastDate = db
+    .select({ date: earlier.date })
+    .from(earlier)
+    .where(
+      and(
+        eq(earlier.shootId, shoot.id),
+        lt(earlier.date, before),
+        isNull(earlier.cancelledAt),
+      ),
+    )
+    .orderBy(desc(earlier.date))
+    .limit(1)
   return selectCalls(
     db,
-    and(
-      eq(call.shootId, shootId),
-      eq(call.date, date),
-      ne(call.id, id),
-      isLiveCall,
-    ),
+    and(eq(shoot.active, true), eq(call.date, lastDate), isLiveCall),
   )
+}
+
+export async function hasCallBefore(db: Db, date: string): Promise<boolean> {
+  const rows = await db
+    .select({ id: call.id })
+    .from(call)
+    .where(and(lt(call.date, date), isLiveCall))
+    .limit(1)
+  return rows.length > 0
 }
 
 export function selectNames(

@@ -62,8 +62,10 @@ const callsWithMissing = prepared(
     db
       .select({
         ...callColumns,
-        people: sql<Pick<MissingDay, 'userId' | 'userName'>[] | null>`(
-          select json_agg(json_build_object('userId', ${person.id}, 'userName', ${person.name}) order by ${person.name})
+        people: sql<
+          Pick<MissingDay, 'userId' | 'userName' | 'department'>[] | null
+        >`(
+          select json_agg(json_build_object('userId', ${person.id}, 'userName', ${person.name}, 'department', ${person.department}) order by ${person.name})
           from ${calledPerson} join ${person} on ${eq(person.id, calledPerson.userId)}
           where ${eq(calledPerson.callId, call.id)} and ${stateAt({ now })} = 'missing')`,
       })

@@ -6,7 +6,7 @@ import {
   settleShift,
 } from '../hours/shift-rules.ts'
 import { DAY_MINUTES, clockOfStamp, laterBy } from '../hours/stamp.ts'
-import { counted } from '../text.ts'
+import { counted, excerptOf } from '../text.ts'
 import type { RecordKind, Values } from '../corrections.ts'
 import type { ShiftProblem } from '../hours/shift-rules.ts'
 
@@ -58,6 +58,47 @@ export function findCallProblem(
     { startAt, endAt: callOverAt(call), mealMinutes: mealMinutes ?? 0 },
     new Date(startAt),
   )
+}
+
+export function isCallOver(call: CallTimes, now: Date): boolean {
+  return Date.parse(callOverAt(call)) <= now.getTime()
+}
+
+export interface ShootingDay {
+  shootId: string
+  date: string
+}
+
+/** A day answers the call of its shoot and date. */
+export function isSameShootingDay(
+  one: ShootingDay,
+  other: ShootingDay,
+): boolean {
+  return one.date === other.date && one.shootId === other.shootId
+}
+
+type CrewCall = CallTimes & ShootingDay & { id: string; userIds: string[] }
+
+/** A shoot can have several calls on a date, as for a second unit. A person has one day there, so one call. */
+export function findDoubleCall(
+  call: ShootingDay & { id: string; userIds: string[] },
+  others: readonly CrewCall[],
+  people: readonly { id: string; name: string }[],
+): { id: string; message: string } | undefined {
+  for (const other of others) {
+    if (other.id === call.id || !isSameShootingDay(call, other)) continue
+    const names = people
+      .filter(
+        ({ id }) => call.userIds.includes(id) && other.userIds.includes(id),
+      )
+      .map(({ name }) => name)
+    if (names.length > 0)
+      return {
+        id: other.id,
+        message: `Already called for ${formatCall(other)}: ${excerptOf(names.join(', '))}`,
+      }
+  }
+  return undefined
 }
 
 /** "08:00–20:30", or "08:00" while there is no wrap. */

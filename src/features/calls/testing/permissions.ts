@@ -1,5 +1,9 @@
 export const ROUTES = {
   'GET /calls': 'hours',
+  'GET /office/week': 'office',
+  'GET /office/calls': 'office',
+  'GET /office/calls/planning': 'office',
+  'GET /office/calls/around': 'office',
   'GET /office/calls/:id': 'office',
   'GET /office/missing-days': 'office',
 }
