@@ -1,0 +1,1 @@
+export { CrewWeekScreen as default } from '@/features/calls/week/crew-week-screen.tsx'
