@@ -35,37 +35,42 @@ test('the sample company has something to show in every section', async ({
   await expectAccessible(page, 'sample-documents')
 })
 
-for (const [size, viewport] of Object.entries({
-  wide: { width: 1440, height: 900 },
-  phone: { width: 390, height: 844 },
-})) {
-  test(`the sample’s office sees what needs it, and exports (${size})`, async ({
-    page,
-    signIn,
-  }) => {
-    await page.setViewportSize(viewport)
-    await signIn('office')
-    await page.getByRole('link', { name: 'Office' }).click()
-    await expect(button(page, /3 days missing/)).toBeVisible()
-    await expect(button(page, /1 request waiting/)).toBeVisible()
-    await expectAccessible(page, `overview-${size}`)
+test('the sample’s office sees what needs it, and exports', async ({
+  page,
+  signIn,
+}) => {
+  async function checkBothSizes(name: string) {
+    await page.setViewportSize({ width: 390, height: 844 })
+    await expectAccessible(page, `${name}-phone`)
+    await page.setViewportSize({ width: 1440, height: 900 })
+    await expectAccessible(page, `${name}-wide`)
+  }
+  await signIn('office')
+  await page.getByRole('link', { name: 'Office' }).click()
+  await expect(button(page, /3 days missing/)).toBeVisible()
+  await checkBothSizes('overview')
+  await button(page, /No backup on record/).click()
+  await expect(shown(page, /film-crew backup/)).toBeVisible()
+  await button(page, 'Close').click()
+  await button(page, /1 request waiting/).click()
+  await expect(shown(page, /I loaded the truck/)).toBeVisible()
 
-    await page
-      .getByRole(size === 'wide' ? 'link' : 'button', { name: 'Exports' })
-      .click()
-    await expect(shown(page, 'As closed')).toBeVisible()
-    await expect(shown(page, 'None logged')).toHaveCount(1)
-    await expectAccessible(page, `exports-${size}`)
+  await page.getByRole('link', { name: 'Exports' }).click()
+  await expect(shown(page, 'As closed')).toBeVisible()
+  await page.getByRole('radio', { name: 'Not yet closed' }).click()
+  await expect(page.getByRole('row', { name: /Gaffer.*\+1:30/ })).toBeVisible()
+  await expect(
+    page.getByRole('row', { name: /Storekeeper.*None logged/ }),
+  ).toBeVisible()
+  await checkBothSizes('exports')
 
-    const reconnect = await cutOffApi(page)
-    await button(page, 'Download PDF').click()
-    await expect(shown(page, 'Not downloaded')).toBeVisible()
-    await reconnect()
-    await page.getByRole('radio', { name: 'This month' }).click()
-    const download = page.waitForEvent('download')
-    await button(page, 'Download Excel').click()
-    expect((await download).suggestedFilename()).toMatch(
-      /^timesheet-[\d-]{21}\.xlsx$/,
-    )
-  })
-}
+  const reconnect = await cutOffApi(page)
+  await button(page, 'Download PDF').click()
+  await expect(shown(page, 'Not downloaded')).toBeVisible()
+  await reconnect()
+  const download = page.waitForEvent('download')
+  await button(page, 'Download Excel').click()
+  expect((await download).suggestedFilename()).toMatch(
+    /^timesheet-[\d-]{21}\.xlsx$/,
+  )
+})

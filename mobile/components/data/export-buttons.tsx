@@ -67,7 +67,7 @@ export function ExportButtons({
               label={isPreparing ? 'Preparing…' : LABELS[format]}
               spokenLabel={`${isPreparing ? 'Preparing' : 'Download'} ${LABELS[format]}`}
               disabled={isPending}
-              className="min-w-36 grow"
+              className="grow basis-36"
               onPress={() => mutate(format)}
             />
           )

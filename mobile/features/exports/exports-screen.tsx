@@ -22,7 +22,7 @@ import {
 import { TotalsPreview } from './totals-preview.tsx'
 
 const ALL = 'all'
-const FIELD = 'grow basis-40'
+const DATE_FIELD = 'grow basis-56'
 
 interface Named {
   id: string
@@ -43,7 +43,7 @@ function FilterField({
   onChange: (record?: Named) => void
 }): ReactNode {
   return (
-    <View className={FIELD}>
+    <View className="grow basis-40">
       <SelectField
         label={label}
         choices={[{ id: ALL, name: allLabel }, ...records].map(
@@ -56,9 +56,14 @@ function FilterField({
   )
 }
 
-function ExportForm({ periods, today }: ReadReply<'periods'>): ReactNode {
+function ExportForm({
+  periods,
+  today,
+  closedThrough,
+}: ReadReply<'periods'>): ReactNode {
   const closed = periods.filter(({ reopened }) => !reopened)
-  const [dates, setDates] = useState(() => firstDates(closed, today))
+  const [latest] = closed
+  const [dates, setDates] = useState(() => firstDates(latest, today))
   const [shoot, setShoot] = useState<Named>()
   const [person, setPerson] = useState<Named>()
   const shoots = useRead('shoots', {}).remembered?.shoots
@@ -71,29 +76,19 @@ function ExportForm({ periods, today }: ReadReply<'periods'>): ReactNode {
   return (
     <>
       <View className="gap-4">
-        {closed.length > 0 && (
-          <SelectField
-            label="Closed period"
-            placeholder="Other dates"
-            choices={closed.map((one) => ({
-              value: one.id,
-              label: formatPeriod(one),
-            }))}
-            value={periodId}
-            onChange={(id) =>
-              setDates(
-                closed.map(datesOfPeriod).find((one) => one.periodId === id) ??
-                  dates,
-              )
-            }
-          />
-        )}
         <View
           role="radiogroup"
           aria-label="Dates"
           className="flex-row flex-wrap gap-2"
         >
-          {quickDates(today).map(({ label, ...range }) => (
+          {latest && (
+            <Chip
+              label="Closed period"
+              selected={Boolean(periodId)}
+              onPress={() => setDates(datesOfPeriod(latest))}
+            />
+          )}
+          {quickDates(today, closedThrough).map(({ label, ...range }) => (
             <Chip
               key={label}
               label={label}
@@ -103,22 +98,36 @@ function ExportForm({ periods, today }: ReadReply<'periods'>): ReactNode {
           ))}
         </View>
         <View className="flex-row flex-wrap gap-4">
-          <View className="grow basis-52">
-            <CalendarField
-              label="From"
-              value={from}
-              error={errors.from}
-              onChange={(date) => setDates({ from: date, to })}
-            />
-          </View>
-          <View className="grow basis-52">
-            <CalendarField
-              label="To"
-              value={to}
-              error={errors.to}
-              onChange={(date) => setDates({ from, to: date })}
-            />
-          </View>
+          {periodId ? (
+            <View className={DATE_FIELD}>
+              <SelectField
+                label="Period"
+                choices={closed.map((one) => ({
+                  value: one.id,
+                  label: formatPeriod(one),
+                }))}
+                value={periodId}
+                onChange={(id) =>
+                  setDates(
+                    closed
+                      .map(datesOfPeriod)
+                      .find((one) => one.periodId === id) ?? dates,
+                  )
+                }
+              />
+            </View>
+          ) : (
+            (['from', 'to'] as const).map((edge) => (
+              <View key={edge} className={DATE_FIELD}>
+                <CalendarField
+                  label={edge === 'from' ? 'From' : 'To'}
+                  value={dates[edge]}
+                  error={errors[edge]}
+                  onChange={(date) => setDates({ ...dates, [edge]: date })}
+                />
+              </View>
+            ))
+          )}
           <FilterField
             label="Shoot"
             allLabel="All shoots"

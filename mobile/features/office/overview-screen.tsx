@@ -1,3 +1,4 @@
+import { clsx } from 'clsx'
 import { router } from 'expo-router'
 import { View } from 'react-native'
 import type { ReactNode } from 'react'
@@ -6,12 +7,12 @@ import { isNewCompany, overviewLines } from '@film-crew/domain/office/overview'
 import type { Overview, OverviewLine } from '@film-crew/domain/office/overview'
 
 import { ListRow } from '@/components/data/list-row.tsx'
-import { Notice } from '@/components/data/notice.tsx'
 import { WhenRead } from '@/components/data/when-read.tsx'
 import { OfficePage } from '@/components/layout/office-page.tsx'
 import { Section } from '@/components/layout/section.tsx'
 import { Icon } from '@/components/ui/icon.tsx'
 import { StatusTag } from '@/components/ui/status-tag.tsx'
+import { TONES } from '@/components/ui/tones.ts'
 import { useIsWide } from '@/hooks/use-is-wide.ts'
 import { useRead } from '@/hooks/use-read.ts'
 import { OFFICE_PAGES } from '@/lib/office-pages.ts'
@@ -101,6 +102,47 @@ function NextSteps({ has }: Overview): ReactNode {
   )
 }
 
+function LineList({
+  title,
+  lines,
+  overview,
+}: {
+  title: string
+  lines: OverviewLine[]
+  overview: Overview
+}): ReactNode {
+  if (lines.length === 0) return null
+  return (
+    <Section title={title}>
+      <View>
+        {lines.map(({ topic, needsAction, ...texts }) => {
+          const { ground, ink } = TONES[needsAction ? 'warn' : 'good']
+          return (
+            <ListRow
+              key={topic}
+              {...texts}
+              leading={
+                <View
+                  className={clsx(
+                    'size-11 items-center justify-center rounded-control',
+                    ground,
+                  )}
+                >
+                  <Icon
+                    name={needsAction ? TOPICS[topic].icon : 'checkmark'}
+                    ink={ink}
+                  />
+                </View>
+              }
+              onPress={() => TOPICS[topic].open(overview)}
+            />
+          )
+        })}
+      </View>
+    </Section>
+  )
+}
+
 function Lines({
   overview,
   readAt,
@@ -108,41 +150,22 @@ function Lines({
   overview: Overview
   readAt: number
 }): ReactNode {
-  const isNew = isNewCompany(overview)
   const lines = overviewLines(overview, readAt)
-  const toDo = lines.filter(({ needsAction }) => needsAction)
-  const inOrder = isNew ? [] : lines.filter(({ needsAction }) => !needsAction)
+  const isNew = isNewCompany(overview)
   return (
     <>
       {isNew && <NextSteps {...overview} />}
-      {toDo.length > 0 && (
-        <Section title="Needs you">
-          {toDo.map(({ topic, title, detail }) => (
-            <Notice
-              key={topic}
-              icon={TOPICS[topic].icon}
-              tone="warn"
-              label={title}
-              detail={detail}
-              onPress={() => TOPICS[topic].open(overview)}
-            />
-          ))}
-        </Section>
-      )}
-      {inOrder.length > 0 && (
-        <Section title="In order">
-          <View>
-            {inOrder.map(({ topic, title, detail }) => (
-              <ListRow
-                key={topic}
-                title={title}
-                detail={detail}
-                leading={<Icon name="checkmark-circle-outline" ink="good" />}
-                onPress={() => TOPICS[topic].open(overview)}
-              />
-            ))}
-          </View>
-        </Section>
+      <LineList
+        title="Needs you"
+        lines={lines.filter(({ needsAction }) => needsAction)}
+        overview={overview}
+      />
+      {!isNew && (
+        <LineList
+          title="In order"
+          lines={lines.filter(({ needsAction }) => !needsAction)}
+          overview={overview}
+        />
       )}
     </>
   )
@@ -150,7 +173,7 @@ function Lines({
 
 function PageList(): ReactNode {
   return (
-    <View className="border-t border-hairline">
+    <View>
       {OFFICE_PAGES.slice(1).map(({ path, label, icon }) => (
         <ListRow
           key={path}
@@ -180,12 +203,14 @@ export function OverviewScreen(): ReactNode {
             }
       }
     >
-      <View className="max-w-200 gap-6">
-        <WhenRead reading={reading}>
-          {(overview) => <Lines overview={overview} readAt={reading.readAt} />}
-        </WhenRead>
-      </View>
-      {!useIsWide() && <PageList />}
+      <WhenRead reading={reading}>
+        {(overview) => <Lines overview={overview} readAt={reading.readAt} />}
+      </WhenRead>
+      {!useIsWide() && (
+        <Section title="Pages">
+          <PageList />
+        </Section>
+      )}
     </OfficePage>
   )
 }

@@ -4,12 +4,13 @@ import { exportFile } from './export-file.ts'
 import { dateErrors, firstDates, quickDates } from './export-form.ts'
 
 test('quick dates reach back over the new year', () => {
-  expect(quickDates('2027-01-06')).toEqual([
+  expect(quickDates('2027-01-06', '2026-12-31')).toEqual([
+    { label: 'Not yet closed', from: '2027-01-01', to: '2027-01-06' },
     { label: 'This month', from: '2027-01-01', to: '2027-01-31' },
     { label: 'Last month', from: '2026-12-01', to: '2026-12-31' },
     { label: 'Last week', from: '2026-12-28', to: '2027-01-03' },
   ])
-  expect(firstDates([], '2027-03-31')).toEqual({
+  expect(firstDates(undefined, '2027-03-31')).toEqual({
     from: '2027-02-01',
     to: '2027-02-28',
   })

@@ -17,9 +17,21 @@ export interface ExportDates extends DateRange {
   periodId?: string
 }
 
-export function quickDates(today: string): (DateRange & { label: string })[] {
+export function quickDates(
+  today: string,
+  closedThrough: string | null,
+): (DateRange & { label: string })[] {
   const month = monthRange(today)
   return [
+    ...(closedThrough
+      ? [
+          {
+            label: 'Not yet closed',
+            from: shiftDate(closedThrough, 1),
+            to: today,
+          },
+        ]
+      : []),
     { label: 'This month', ...month },
     { label: 'Last month', ...monthRange(shiftDate(month.from, -1)) },
     { label: 'Last week', ...weekRange(shiftWeek(weekOf(today), -1)) },
@@ -35,8 +47,10 @@ export function datesOfPeriod({
 }
 
 /** Payroll wants what was closed last, or else the month that has ended. */
-export function firstDates(closed: Period[], today: string): ExportDates {
-  const [latest] = closed
+export function firstDates(
+  latest: Period | undefined,
+  today: string,
+): ExportDates {
   return latest
     ? datesOfPeriod(latest)
     : monthRange(shiftDate(monthRange(today).from, -1))
