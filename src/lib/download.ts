@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto'
 import { open, unlink, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
-import { Readable, addAbortSignal } from 'node:stream'
+import { addAbortSignal } from 'node:stream'
+import { ReadableStream as WebStream } from 'node:stream/web'
 import type { Context } from 'hono'
 
 import { LENGTH_HEADER } from '@film-crew/domain/download'
@@ -28,7 +29,8 @@ export async function sendDownload(
     const length = String((await file.stat()).size)
     const body = addAbortSignal(signal, file.createReadStream({ start: 0 }))
     if (method === 'HEAD') body.destroy()
-    return request.body(Readable.toWeb(body) as ReadableStream, 200, {
+    // Not Readable.toWeb, which in Node 20 reads the whole file ahead of a slow reader.
+    return request.body(WebStream.from(body) as ReadableStream, 200, {
       'Content-Type': mediaType,
       'Content-Disposition': `attachment; filename="${name}"`,
       'Content-Length': length,
