@@ -73,7 +73,7 @@ const STEPS = [
   {
     has: 'calls',
     title: 'Set the first call',
-    path: '/admin/calls',
+    path: '/admin/calls/edit',
     icon: 'megaphone-outline',
   },
 ] as const
