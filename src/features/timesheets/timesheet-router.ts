@@ -12,8 +12,9 @@ import { sendDownload } from '#/lib/download.ts'
 import { serveGuarded, serveRead } from '#/lib/http.ts'
 import { createTurns } from '#/lib/turns.ts'
 import type { Api } from '#/lib/http.ts'
-// Loaded at the start, since loading pdfkit for the first PDF would hold up every request.
+// Loaded at the start, since loading them for the first file would hold up every request.
 import './timesheet-pdf.ts'
+import './timesheet-workbook.ts'
 import {
   openExport,
   openOwnTimesheet,
