@@ -70,7 +70,7 @@ async function restore(
   print(`Restored ${formatContents(manifest)}, as of ${manifest.madeAt}.
 The backup was made on ${formatInstant(manifest.madeAt)}. Entries that reached the server later are not in it.
 Later account changes are undone: a person disabled since can sign in again, and old passwords and permissions are back. Check "film-crew person list", and make those changes again.
-Everyone signs in again; entries that wait on phones are then sent.`)
+Everyone signs in again, and invitation links must be made anew; entries that wait on phones are then sent.`)
   if (missingPhotoCount > 0)
     console.error(
       `The backup was made without ${counted(missingPhotoCount, 'photo')}. Copy the old photos folder into the data folder.`,

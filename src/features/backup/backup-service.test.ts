@@ -38,6 +38,7 @@ const dayOn = (date: string, note = '') => ({
   endAt: `${date}T18:00+01:00`,
   mealMinutes: 30,
   note,
+  reason: 'The sample’s old dates are closed',
 })
 
 /** The backup with its files changed. */

@@ -36,7 +36,12 @@ import { recordBackup } from './last-backup-service.ts'
 import type { Manifest, SavedTable } from './backup-format.ts'
 
 /** Saved empty, so that a stolen or restored backup signs nobody in. */
-export const SIGN_IN_TABLES = ['session', 'verification', 'password_attempt']
+export const SIGN_IN_TABLES = [
+  'session',
+  'verification',
+  'password_attempt',
+  'invitation',
+]
 
 type Snapshot = Pick<Manifest, 'migration' | 'tables'>
 
