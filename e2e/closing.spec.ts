@@ -49,7 +49,7 @@ test('a complete month is closed and downloaded in 5 taps', async ({
   await signIn('office')
   const download = page.waitForEvent('download', { timeout: 0 })
   const taps: Locator[] = [
-    button(page, 'Office'),
+    page.getByRole('link', { name: 'Office' }),
     button(page, /^Closing/),
     button(page, `Close through ${formatDate(end)}`),
     button(page, 'Close'),

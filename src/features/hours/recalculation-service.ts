@@ -6,14 +6,15 @@ import type { DayFacts, WorkDay } from '@film-crew/domain/hours/hours-contract'
 import type { OpPayload } from '@film-crew/domain/ops'
 import type { Shoot } from '@film-crew/domain/shoots/shoot-contract'
 
+import { listPeople } from '#/features/accounts/person-service.ts'
 import { requireShoot } from '#/features/shoots/shoot-service.ts'
 import { inTransaction } from '#/lib/company.ts'
+import { createPacer } from '#/lib/pacer.ts'
 import type { ActorScope, UserScope } from '#/lib/company.ts'
 import { changeDay, factsOf, lockDay } from './day-change-service.ts'
 import { selectDaysFiltered } from './day-list-store.ts'
-import { selectCrewOfShoot } from './workday-store.ts'
 
-const DAYS_AT_ONCE = 10
+const DAYS_AT_ONCE = 5
 
 function factsUnder(day: WorkDay, terms: DayTerms): DayFacts {
   return { ...factsOf(day), ...figuresUnder(day, terms) }
@@ -51,16 +52,21 @@ export async function recalculateShoot(
 ): Promise<number> {
   const terms = termsOfShoot(shoot)
   const filter = { shootId: shoot.id, from }
+  const pace = createPacer()
   let changed = 0
-  for (const userId of await selectCrewOfShoot(scope.db, shoot.id)) {
+  // Days are indexed by person, so one search for the shoot's would read them all.
+  for (const { id: userId } of await listPeople(scope)) {
     const days = (await selectDaysFiltered(scope.db, userId, filter)).filter(
       (day) => !isDeepStrictEqual(factsOf(day), factsUnder(day, terms)),
     )
-    while (days.length > 0)
+    await pace()
+    while (days.length > 0) {
       await inTransaction(scope, async (transaction) => {
         for (const day of days.splice(0, DAYS_AT_ONCE))
           if (await recalculateDay(transaction, day, shoot, from)) changed += 1
       })
+      await pace()
+    }
   }
   return changed
 }

@@ -142,17 +142,6 @@ export async function selectLatestDays(
   return rows.map(toWorkDay)
 }
 
-export async function selectCrewOfShoot(
-  db: Db,
-  shootId: string,
-): Promise<string[]> {
-  const rows = await db
-    .selectDistinct({ userId: workday.userId })
-    .from(workday)
-    .where(eq(workday.shootId, shootId))
-  return rows.map(({ userId }) => userId)
-}
-
 export function selectTotals(
   db: Db,
   userId: string,

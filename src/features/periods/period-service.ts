@@ -15,6 +15,7 @@ import { readCompany } from '#/features/accounts/company-service.ts'
 import { listPeople } from '#/features/accounts/person-service.ts'
 import { listShoots } from '#/features/shoots/shoot-service.ts'
 import { companyDate } from '#/lib/company.ts'
+import { createPacer } from '#/lib/pacer.ts'
 import type { Scope, UserScope } from '#/lib/company.ts'
 import {
   deleteOpenAdjustments,
@@ -188,9 +189,12 @@ export async function readPeriod(
   const period = await requireClosedPeriod(scope, id)
   const nameOf = nameIn(period.names)
   const totals: PersonTotal[] = []
-  for (const userIds of groupPeople(period, DAYS_SUMMED_AT_ONCE))
+  const pace = createPacer()
+  for (const userIds of groupPeople(period, DAYS_SUMMED_AT_ONCE)) {
     for (const total of await selectClosedTotals(scope.db, period, userIds))
       totals.push({ ...total, userName: nameOf(total.userId) ?? '' })
+    await pace()
+  }
   const adjustments = await listAdjustments(scope, period)
   // A reopening meanwhile would have mixed two states.
   await requireClosedPeriod(scope, id)
