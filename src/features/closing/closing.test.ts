@@ -285,7 +285,7 @@ describe.runIf(process.env.TEST_DATABASE_URL)('a save racing a close', () => {
         return [pending]
       },
     )
-    return answer!
+    return answer
   }
 
   test('is in the period when it comes first', async () => {

@@ -47,7 +47,7 @@ export function runHandler<TType extends OpType>(
   type: TType,
   payload: OpPayload<TType>,
 ): Promise<unknown> {
-  const handler = handlers[type as OpType]
+  const handler = handlers[type]
   if (typeof handler === 'function') return handler(scope, payload as never)
   if ('inSteps' in handler) return handler.inSteps(scope, payload as never)
   return applyCorrection(scope, correctionOf(type), handler, payload as HasBase)
