@@ -58,6 +58,12 @@ test('closed and reopened with no network, the app logs a day that arrives once'
   const reopened = await context.newPage()
   await reopened.goto('/fleet/calendar')
   await expect(shown(reopened, 'Not allowed')).toBeVisible()
+  const fontsFor = (text: string) =>
+    document.fonts
+      .load('16px IBMPlexSans_400Regular', text)
+      .then(({ length }) => length)
+  for (const name of ['Łukasz', 'Ελένη', 'Жанна'])
+    expect(await reopened.evaluate(fontsFor, name)).toBeGreaterThan(0)
   await reopened.goto('/hours?week=2026-W19')
   await typeShootDay(reopened, '2026-05-04')
   await saveButton(reopened).click()

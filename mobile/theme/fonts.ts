@@ -7,3 +7,9 @@ export const FONTS: Record<string, number> =
         IBMPlexSans_600SemiBold: require('@expo-google-fonts/ibm-plex-sans/600SemiBold/IBMPlexSans_600SemiBold.ttf'),
         ionicons: require('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf'),
       }
+
+/** Each icon's character. The web build's page has those that it needs, as styles. */
+export const GLYPHS: Record<string, number> =
+  process.env.EXPO_OS === 'web' && !__DEV__
+    ? {}
+    : require('@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json')

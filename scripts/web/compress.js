@@ -1,10 +1,7 @@
 import { readFile, readdir, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
-import { brotliCompress, constants, gzip } from 'node:zlib'
-
-// Quality 11 takes three times as long, for 2% less.
-const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }
+import { brotliCompress, gzip } from 'node:zlib'
 
 /** Browsers ask for Brotli over https, and for gzip over plain http. */
 export async function compressFiles(folder) {
@@ -17,10 +14,7 @@ export async function compressFiles(folder) {
         const content = await readFile(path)
         await writeFile(`${path}.gz`, await promisify(gzip)(content))
         if (file.endsWith('.wasm')) return
-        await writeFile(
-          `${path}.br`,
-          await promisify(brotliCompress)(content, BROTLI),
-        )
+        await writeFile(`${path}.br`, await promisify(brotliCompress)(content))
       }),
   )
 }

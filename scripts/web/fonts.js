@@ -1,4 +1,4 @@
-// The fonts of mobile/theme/fonts.ts, cut so that a browser downloads only the parts that a page uses.
+// The fonts of mobile/theme/fonts.ts, each cut in two: what the first screens need, and the rest.
 import { readFile, readdir } from 'node:fs/promises'
 import { createRequire } from 'node:module'
 import { join } from 'node:path'
@@ -8,10 +8,10 @@ import { writeDigestFile } from './digest-file.js'
 
 const require = createRequire(import.meta.url)
 const ICONS = '@expo/vector-icons/build/vendor/react-native-vector-icons'
-const SOURCES = ['app', 'components', 'features', 'hooks', 'lib']
+const GLYPHS = require(`${ICONS}/glyphmaps/Ionicons.json`)
 
 /** Western European letters, punctuation, the euro, arrows and the minus sign. */
-const FIRST_RANGES = [
+const FIRST_LETTERS = [
   [0x20, 0xff],
   [0x2010, 0x2026],
   [0x20ac, 0x20ac],
@@ -19,7 +19,7 @@ const FIRST_RANGES = [
   [0x2212, 0x2212],
 ]
 /** The other Latin letters, Greek, Cyrillic, and whatever else the font has. */
-const LATER_RANGES = [[0x100, 0xffff]]
+const LATER_LETTERS = [[0x100, 0xffff]]
 
 const charactersIn = (ranges) =>
   ranges
@@ -30,57 +30,68 @@ const charactersIn = (ranges) =>
     )
     .join('')
 
-async function iconsNamedInSource() {
-  const glyphs = require(`${ICONS}/glyphmaps/Ionicons.json`)
-  let icons = ''
-  for (const folder of SOURCES.map((name) => join('mobile', name))) {
-    for (const file of await readdir(folder, { recursive: true })) {
-      if (!/(?<!\.test)\.tsx?$/.test(file)) continue
-      const source = await readFile(join(folder, file), 'utf8')
-      for (const [name] of source.matchAll(/(?<=['"])[a-z-]+(?=['"])/g))
-        if (Object.hasOwn(glyphs, name))
-          icons += String.fromCodePoint(glyphs[name])
-    }
+const rangesOfIcons = (names) =>
+  names.map((name) => [GLYPHS[name], GLYPHS[name]])
+
+/** Any string in the built code that is an icon's name. */
+async function iconsNamedIn(folder, scriptName) {
+  const scripts = join(folder, '_expo/static/js/web')
+  const names = new Set()
+  for (const file of (await readdir(scripts)).sort()) {
+    if (!scriptName.test(file)) continue
+    const code = await readFile(join(scripts, file), 'utf8')
+    for (const [name] of code.matchAll(/(?<=['"`])[a-z-]+(?=['"`])/g))
+      if (Object.hasOwn(GLYPHS, name)) names.add(name)
   }
-  return icons
+  return [...names]
+}
+
+async function writeCut(folder, { family, file }, ranges) {
+  const whole = await readFile(require.resolve(file))
+  const cut = await subsetFont(whole, charactersIn(ranges), {
+    targetFormat: 'woff2',
+    noHinting: true,
+    keepFeatures: ['kern', 'liga', 'ccmp', 'locl', 'mark', 'mkmk'],
+  })
+  const url = await writeDigestFile(folder, `${family}.woff2`, cut)
+  const range = ranges.map(
+    ([from, to]) => `U+${from.toString(16)}-${to.toString(16)}`,
+  )
+  const rule = `@font-face{font-family:${family};src:url(${url});font-display:block;unicode-range:${range}}`
+  return { url, rule }
 }
 
 /** Writes the fonts into a build, and returns the tags for its page. */
 export async function writeFonts(folder) {
-  async function cut(family, file, text, ranges = [[0, 0xffff]]) {
-    const font = await subsetFont(await readFile(require.resolve(file)), text, {
-      targetFormat: 'woff2',
-      noHinting: true,
-      keepFeatures: ['kern', 'liga', 'ccmp', 'locl', 'mark', 'mkmk'],
-    })
-    const url = await writeDigestFile(folder, `${family}.woff2`, font)
-    const range = ranges.map(
-      ([from, to]) => `U+${from.toString(16)}-${to.toString(16)}`,
-    )
-    const rule = `@font-face{font-family:${family};src:url(${url});font-display:block;unicode-range:${range}}`
-    return { url, rule }
-  }
-
-  const later = []
-  const first = [
-    await cut(
-      'ionicons',
-      `${ICONS}/Fonts/Ionicons.ttf`,
-      await iconsNamedInSource(),
-    ),
+  const icons = await iconsNamedIn(folder, /\.js$/)
+  const firstIcons = await iconsNamedIn(folder, /^entry-/)
+  const fonts = [
+    {
+      family: 'ionicons',
+      file: `${ICONS}/Fonts/Ionicons.ttf`,
+      // The space makes this cut set the line's height.
+      first: [[0x20, 0x20], ...rangesOfIcons(firstIcons)],
+      later: rangesOfIcons(icons.filter((name) => !firstIcons.includes(name))),
+    },
+    ...['400Regular', '600SemiBold'].map((weight) => ({
+      family: `IBMPlexSans_${weight}`,
+      file: `@expo-google-fonts/ibm-plex-sans/${weight}/IBMPlexSans_${weight}.ttf`,
+      first: FIRST_LETTERS,
+      later: LATER_LETTERS,
+    })),
   ]
-  for (const weight of ['400Regular', '600SemiBold']) {
-    const family = `IBMPlexSans_${weight}`
-    const file = `@expo-google-fonts/ibm-plex-sans/${weight}/${family}.ttf`
-    const cutTo = (ranges) => cut(family, file, charactersIn(ranges), ranges)
-    first.push(await cutTo(FIRST_RANGES))
-    later.push(await cutTo(LATER_RANGES))
-  }
-  return [
-    ...first.map(
-      ({ url }) => `<link rel="preload" as="font" href="${url}" crossorigin>`,
-    ),
+
+  const links = []
+  const rules = icons.map(
+    (name) =>
+      `[data-icon=${name}]::before{content:"${String.fromCharCode(GLYPHS[name])}"}`,
+  )
+  for (const font of fonts) {
+    const later = await writeCut(folder, font, font.later)
+    const first = await writeCut(folder, font, font.first)
     // Where ranges overlap, the last rule wins.
-    `<style>${[...later, ...first].map(({ rule }) => rule).join('')}</style>`,
-  ].join('')
+    rules.push(later.rule, first.rule)
+    links.push(`<link rel="preload" as="font" href="${first.url}" crossorigin>`)
+  }
+  return `${links.join('')}<style>${rules.join('')}</style>`
 }
