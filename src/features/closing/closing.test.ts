@@ -256,6 +256,21 @@ describe('a request', () => {
     ])
   })
 
+  test('on another shoot makes the next “same shoot” ask', async () => {
+    const { crew, entry, ask } = await startRequests()
+    const sameShoot = async (date: string) => {
+      const more = { shootId: null, sameShootAsLast: true }
+      return outcomeOf(
+        await crew.op('workday.save', entry(date, '08:00', '18:00', more)),
+      )
+    }
+    const { id: shootId } = await server.addShoot()
+    await ask({ save: entry('2026-01-30', '08:00', '18:00', { shootId }) })
+    expect(await sameShoot('2026-02-02')).toBe('409 no_earlier_day')
+    await mustOp(crew, 'workday.save', entry('2026-02-02'))
+    expect(await sameShoot('2026-02-03')).toBe('done')
+  })
+
   test('still works once its day is open again, with no adjustment', async () => {
     const { save, periodId, ask, decide, reopen, day, owed } =
       await startRequests()

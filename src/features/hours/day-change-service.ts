@@ -26,6 +26,7 @@ import {
 import type { ActorScope, Scope } from '#/lib/company.ts'
 import {
   lockDaysOf,
+  selectRequestedDays,
   selectSurroundings,
   updateTurnaround,
   writeDay,
@@ -74,12 +75,21 @@ function lastBefore(days: Neighbour[], startAt: string): Neighbour | undefined {
   return days.findLast((day) => minutesBetween(day.startAt, startAt) > 0)
 }
 
-export async function findDayBefore(
+/** The shoot of the day before. There is no telling when a day that waits for the office, on another shoot, may be the one meant. */
+export async function findLastShootId(
   { db }: Scope,
   day: DayPlace,
-): Promise<Neighbour | undefined> {
+): Promise<string | undefined> {
   const { neighbours } = await selectSurroundings(db, day)
-  return lastBefore(byStart(neighbours), day.startAt)
+  const last = lastBefore(byStart(neighbours), day.startAt)
+  if (!last) return undefined
+  const isInDoubt = (await selectRequestedDays(db, day)).some(
+    ({ shootId, startAt }) =>
+      shootId !== last.shootId &&
+      minutesBetween(last.startAt, startAt) >= 0 &&
+      minutesBetween(startAt, day.startAt) > 0,
+  )
+  return isInDoubt ? undefined : last.shootId
 }
 
 async function refuseClashes(

@@ -19,7 +19,7 @@ import {
   requireShoot,
 } from '#/features/shoots/shoot-service.ts'
 import type { Scope, UserScope } from '#/lib/company.ts'
-import { changeDay, findDayBefore, lockDay } from './day-change-service.ts'
+import { changeDay, findLastShootId, lockDay } from './day-change-service.ts'
 import type { DayChange } from './day-change-service.ts'
 import type { DayPlace } from './day-change-store.ts'
 
@@ -73,7 +73,7 @@ async function resolveShoot(
       )
     return named
   }
-  const shootId = entry.shootId ?? (await findDayBefore(scope, place))?.shootId
+  const shootId = entry.shootId ?? (await findLastShootId(scope, place))
   if (!shootId)
     throw brokenRule(
       'no_earlier_day',
