@@ -1,11 +1,8 @@
 import { Pressable, View } from 'react-native'
 import type { ReactNode } from 'react'
 
-import {
-  clockOfStamp,
-  deviceStamp,
-  formatClock,
-} from '@film-crew/domain/hours/stamp'
+import { localClockOf } from '@film-crew/domain/calendar'
+import { formatClock } from '@film-crew/domain/hours/stamp'
 import { readTypedTime } from '@film-crew/domain/hours/typed-time'
 
 import { Field } from '@/components/ui/field.tsx'
@@ -16,6 +13,8 @@ interface Props {
   label: string
   typed: string
   error?: string
+  /** Whose clock "Now" reads; by default, the device's. */
+  timeZone?: string
   onChange: (typed: string) => void
   onStep: (direction: -1 | 1) => void
   onEnter?: () => void
@@ -49,6 +48,7 @@ export function ClockField({
   label,
   typed,
   error,
+  timeZone,
   onChange,
   onStep,
   onEnter,
@@ -88,7 +88,7 @@ export function ClockField({
         <ClockKey
           text="Now"
           label={`${label} now`}
-          onPress={() => onChange(clockOfStamp(deviceStamp(Date.now())))}
+          onPress={() => onChange(localClockOf(new Date(), timeZone))}
         />
         <ClockKey
           text="+15"
