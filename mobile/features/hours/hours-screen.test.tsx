@@ -48,9 +48,9 @@ test('a day is logged from the empty week, with live figures, and then corrected
 })
 
 test('with no signal a day is kept through a restart, and sent once', async () => {
-  const onServer = await rememberSession(company, 'crew')
+  const onServer = await rememberSession(company, 'warehouse')
   setSignal(false)
-  launchApp(`/hours/day?date=${daysAgo(60)}`)
+  launchApp(`/hours/day?date=${daysAgo(20)}`)
   await typeInto('Start', '9')
   await typeInto('End', '17')
   await tap('Type its name', 'radio')
@@ -65,9 +65,9 @@ test('with no signal a day is kept through a restart, and sent once', async () =
   launchApp()
   await screen.findByText(/was logged to Faro Norte/)
   expect(
-    (await onServer.get(`/workdays/totals?to=${daysAgo(50)}`)).totals,
+    (await onServer.get(`/workdays/totals?to=${daysAgo(15)}`)).totals,
   ).toMatchObject([{ dayCount: 1, workedMinutes: 480 }])
-  expect(await AsyncStorage.getAllKeys()).toEqual([])
+  expect(await AsyncStorage.getAllKeys()).toEqual(['session'])
 })
 
 test('a timesheet goes to the share sheet, and no file stays', async () => {
