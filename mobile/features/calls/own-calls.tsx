@@ -115,7 +115,7 @@ function MissingRow({ call }: { call: OwnCall }): ReactNode {
           label="Log it"
           spokenLabel={`Log it: ${day}`}
           className="grow"
-          onPress={() => router.push(`/hours/day?call=${id}`)}
+          onPress={() => router.push(`/hours/day?call=${id}&date=${date}`)}
         />
       </View>
     </View>
