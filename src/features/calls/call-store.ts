@@ -1,14 +1,17 @@
-import { and, desc, eq, gte, isNull, lt, lte, sql } from 'drizzle-orm'
+import { and, between, desc, eq, isNull, lt, sql } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 import type { SQL } from 'drizzle-orm'
 
 import { offsetOf, stampAt } from '@film-crew/domain/hours/stamp'
+import type { DateRange } from '@film-crew/domain/calendar'
 import type { Call, CallFacts } from '@film-crew/domain/calls/call-contract'
 
+import { prepared } from '#/db/prepared.ts'
 import { person } from '#/db/schema/accounts.ts'
 import { call, calledPerson, isLiveCall } from '#/db/schema/calls.ts'
 import { shoot } from '#/db/schema/shoots.ts'
 import type { Db } from '#/db/database.ts'
+import type { Given } from '#/db/prepared.ts'
 
 export type EnteredCall = Omit<
   Call,
@@ -58,8 +61,8 @@ const crewWhere = (where: SQL): SQL<string[]> =>
   sql`to_json(array(select ${calledPerson.userId} from ${calledPerson} where ${calledPerson.callId} = ${call.id} and ${where}))`
 
 /** Earliest first. */
-async function selectCalls(db: Db, where: SQL | undefined): Promise<Call[]> {
-  const rows = await db
+const callsWhere = (db: Db, where: SQL | undefined) =>
+  db
     .select({
       ...callColumns,
       userIds: crewWhere(sql`true`),
@@ -69,31 +72,35 @@ async function selectCalls(db: Db, where: SQL | undefined): Promise<Call[]> {
     .innerJoin(shoot, eq(shoot.id, call.shootId))
     .where(where)
     .orderBy(call.startAt, call.id)
-  return rows.map((one) => ({
-    ...toCallFacts(one),
+
+function toCall(one: CallRow & Pick<Call, 'userIds' | 'declinedIds'>): Call {
+  return Object.assign(toCallFacts(one), {
     userIds: one.userIds.sort(),
     declinedIds: one.declinedIds,
     cancelledAt: one.row.cancelledAt?.toISOString() ?? null,
-  }))
+  })
 }
 
 export async function selectCall(
   db: Db,
   id: string,
 ): Promise<Call | undefined> {
-  return (await selectCalls(db, eq(call.id, id)))[0]
+  return (await callsWhere(db, eq(call.id, id))).map(toCall)[0]
 }
 
-export function selectCallsDated(
+const callsDated = prepared((db, { from, to }: Given<DateRange>) =>
+  callsWhere(db, and(between(call.date, from, to), isLiveCall)),
+)
+
+export async function selectCallsDated(
   db: Db,
-  { from, to }: { from: string; to?: string },
+  { from, to = 'infinity' }: { from: string; to?: string },
 ): Promise<Call[]> {
-  const upTo = to ? lte(call.date, to) : undefined
-  return selectCalls(db, and(gte(call.date, from), upTo, isLiveCall))
+  return (await callsDated(db, { from, to })).map(toCall)
 }
 
 /** The calls of each open shoot's last date before the one given. */
-export function selectLastCalls(db: Db, before: string): Promise<Call[]> {
+export async function selectLastCalls(db: Db, before: string): Promise<Call[]> {
   const earlier = alias(call, 'earlier')
   const lastDate = db
     .select({ date: earlier.date })
@@ -107,10 +114,11 @@ export function selectLastCalls(db: Db, before: string): Promise<Call[]> {
     )
     .orderBy(desc(earlier.date))
     .limit(1)
-  return selectCalls(
+  const rows = await callsWhere(
     db,
     and(eq(shoot.active, true), eq(call.date, lastDate), isLiveCall),
   )
+  return rows.map(toCall)
 }
 
 export async function hasCallBefore(db: Db, date: string): Promise<boolean> {

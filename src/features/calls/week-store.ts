@@ -65,9 +65,22 @@ type DayValues = [
   changedBy: WorkDay['changedBy'],
 ]
 
+/** A crew shares most of its times, so each is written out once. */
+function stampWriter(): typeof stampAt {
+  const stamps = new Map<number, string>()
+  return (epochMs, offset) => {
+    // Stored times are whole minutes, so the sum is distinct for each pair.
+    const key = epochMs + offset
+    const stamp = stamps.get(key) ?? stampAt(epochMs, offset)
+    stamps.set(key, stamp)
+    return stamp
+  }
+}
+
 function toWorkDay(
   userId: string,
   shootNames: Map<string, string>,
+  stamp: typeof stampAt,
   values: DayValues,
 ): WorkDay {
   const [
@@ -96,8 +109,8 @@ function toWorkDay(
     shootId,
     shootName: shootNames.get(shootId) ?? '',
     date,
-    startAt: stampAt(startSeconds * 1000, startOffset),
-    endAt: stampAt(endSeconds * 1000, endOffset),
+    startAt: stamp(startSeconds * 1000, startOffset),
+    endAt: stamp(endSeconds * 1000, endOffset),
     mealMinutes,
     pauses,
     note,
@@ -145,10 +158,11 @@ export async function selectCrewWithDays(
   const names = new Map(
     (await shootNames(db, {})).map(({ id, name }) => [id, name]),
   )
+  const stamp = stampWriter()
   return rows.map(({ member, days }) => ({
     ...member,
     days: (days ?? [])
       .sort((one, other) => one[3] - other[3])
-      .map((values) => toWorkDay(member.id, names, values)),
+      .map((values) => toWorkDay(member.id, names, stamp, values)),
   }))
 }
