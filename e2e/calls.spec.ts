@@ -90,6 +90,14 @@ async function setUp(company: ServedCompany) {
   }
 }
 
+/** Returns how to let them through. */
+async function holdReads(page: Page, url: RegExp) {
+  let answer = () => {}
+  const held = new Promise<void>((resolve) => (answer = resolve))
+  await page.route(url, (route) => held.then(() => route.continue()))
+  return answer
+}
+
 async function checkBothSizes(page: Page, name: string) {
   await page.setViewportSize(WIDE)
   await expectAccessible(page, `${name}-wide`)
@@ -259,11 +267,7 @@ test('Home shows the next call and the missing days, and Log today stays put', a
   await log(me, inDays(-1), '08:00', '18:00')
   await log(me, today, '10:00', '23:00')
   await page.clock.setSystemTime(new Date(at(today, '23:15')))
-  let answer = () => {}
-  const held = new Promise<void>((resolve) => (answer = resolve))
-  await page.route(/\/(calls|workdays)/, (route) =>
-    held.then(() => route.continue()),
-  )
+  const answer = await holdReads(page, /\/(calls|workdays)/)
   await signIn('crew')
   const before = await button(page, 'Log today').boundingBox()
   answer()
@@ -293,4 +297,23 @@ test('Home shows the next call and the missing days, and Log today stays put', a
   await expect(button(page, 'Log today')).toBeVisible()
   await expect(shown(page, /not logged/)).toBeHidden()
   await expectAccessible(page, 'home-week')
+})
+
+test('the Fleet tile counts what is due, and its banner does not move Log today', async ({
+  page,
+  company,
+  signIn,
+}) => {
+  await company.importCsv(
+    'vehicles',
+    `plate,model,type,inspection,insurance\n1234 BCD,Transit,van,${inDays(10)},${inDays(-1)}`,
+  )
+  const answer = await holdReads(page, /\/vehicles/)
+  await signIn('fleet')
+  const before = await button(page, 'Log today').boundingBox()
+  answer()
+  await expect(page.getByRole('link', { name: 'Fleet, 1 due' })).toBeVisible()
+  await expect(shown(page, '1 vehicle document expired')).toBeVisible()
+  expect(await button(page, 'Log today').boundingBox()).toEqual(before)
+  await expectAccessible(page, 'home-fleet')
 })

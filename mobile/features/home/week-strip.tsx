@@ -31,7 +31,9 @@ function pathOf({ date, today, days, call }: DateProps): string | undefined {
   const [day, another] = days
   if (day) return another ? '/hours' : `/hours/day?id=${day.id}&date=${date}`
   if (date > today) return undefined
-  return call ? `/hours/day?call=${call.id}&date=${date}` : `/hours/day?date=${date}`
+  return call
+    ? `/hours/day?call=${call.id}&date=${date}`
+    : `/hours/day?date=${date}`
 }
 
 function stateOf({ date, today, days, call, isMissing }: DateProps): string {
