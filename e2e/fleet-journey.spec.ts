@@ -149,6 +149,10 @@ test('a van is added, insured, taken, reported on with no signal and returned, a
   ).toHaveJSProperty('naturalHeight', 480)
   await expectAccessible(page, 'record-history-journey')
   expect(await heldPhotoCount(page)).toBe(0)
+  await button(page, 'Open photo 1: Cracked mirror').click()
+  await answer(page, 'Remove this photo')
+  await answer(page, 'Remove photo')
+  await expect(shown(page, 'Photo removed')).toBeVisible()
 
   const [van] = (await office.get('/vehicles')).vehicles
   expect(van).toMatchObject({

@@ -80,7 +80,7 @@ test('acceptance check 12: the fleet deep link sends a user without the permissi
   }
 })
 
-test('a forgotten trip is closed, a wrong reading voided, a fault closed and the van retired', async ({
+test('a forgotten trip is closed, a wrong reading voided, a fault closed, reopened and closed, and the van retired', async ({
   page,
   company,
   signIn,
@@ -125,6 +125,12 @@ test('a forgotten trip is closed, a wrong reading voided, a fault closed and the
   await button(page, 'Close fault').click()
   await button(page, 'Close it').click()
   await expect(shown(page, 'Closed: Wiper squeaks')).toBeVisible()
+
+  await button(page, /^Closed: Wiper squeaks/).click()
+  await button(page, 'Reopen').click()
+  await button(page, /^Reopened: Wiper squeaks/).click()
+  await button(page, 'Close fault').click()
+  await button(page, 'Close it').click()
 
   await tab(page, 'Identity').click()
   await button(page, 'Retire vehicle').click()

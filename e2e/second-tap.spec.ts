@@ -27,7 +27,9 @@ test('two taps on Take, Send report, Close fault or Discard are one action', asy
   await expectOn(`/fleet/${vehicleId}/history`)
 
   await expect(shown(page, 'Waiting')).toHaveCount(0)
-  await button(page, /^Wiper squeaks/).click()
+  await button(page, /^Wiper squeaks/)
+    .first()
+    .click()
   await tapTwice(button(page, 'Close fault'))
   await page.waitForTimeout(400)
   await expect(page.getByRole('dialog')).toBeVisible()

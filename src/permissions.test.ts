@@ -148,6 +148,7 @@ async function callAbout(row: string, type: TargetType) {
   const form = photoForm(type, row === 'photo.add')
   const { id } = (await owner.post('/photos', form)).body
   if (row === 'GET /photos/:id') return { path: `/photos/${id}` }
+  if (row === 'photo.remove') return opCall(row, { id })
   if (row !== 'photo.add') throw new Error(`Add a call for ${row}`)
   const ownerId = targetIds[type]
   return opCall(row, { ownerType: type, ownerId, photoIds: [id] })

@@ -1,19 +1,20 @@
 import { useEffect, useRef, useState } from 'react'
 
 import { PHOTOS_PER_ENTRY } from '@film-crew/domain/photos/photo-contract'
-import type { OwnerType } from '@film-crew/domain/photos/photo-contract'
+import type {
+  OwnerType,
+  PdfNames,
+} from '@film-crew/domain/photos/photo-contract'
 
 import {
   deleteHeldPhoto,
   sweepAbandonedPhotos,
 } from '@/lib/photos/held-photos.ts'
 import { useSignedIn } from './use-session.ts'
-import {
-  CameraDeniedError,
-  holdPhoto,
-  pickPhotos,
-} from '@/lib/photos/pick-photos.ts'
+import { holdPhoto, pickPhotos } from '@/lib/photos/pick-photos.ts'
 import type { QueuedPhoto } from '@/lib/queue/queue-entry.ts'
+import { pickAndHoldPdf } from '@/lib/photos/pdfs.ts'
+import type { PdfProblem } from '@/lib/photos/pdfs.ts'
 import type { PhotoSource } from '@/lib/photos/pick-photos.ts'
 
 export interface DraftPhoto {
@@ -25,12 +26,16 @@ export interface DraftPhoto {
 export interface DraftPhotos {
   photos: DraftPhoto[]
   ids: string[]
+  pdfNames: PdfNames
   room: number
   changed: boolean
   /** A photo is being shrunk; a save now would leave it out. */
   busy: boolean
-  problem: 'camera_denied' | 'unusable' | 'too_many' | null
+  problem: PdfProblem | 'unusable' | 'too_many' | null
   add: (source: PhotoSource) => Promise<void>
+  /** Takes the file that the app's own camera has written. */
+  addShot: (uri: string) => Promise<void>
+  addPdf: () => Promise<void>
   remove: (id: string) => void
   /** For the entry's `photos`. */
   queuedFor: (ownerType: OwnerType, ownerIdOrPlate: string) => QueuedPhoto[]
@@ -38,6 +43,7 @@ export interface DraftPhotos {
 
 interface Start {
   ids?: string[] | null
+  pdfNames?: PdfNames | null
   /** Those of the ids that a failed entry still holds. */
   held?: QueuedPhoto[]
   limit?: number
@@ -46,6 +52,7 @@ interface Start {
 /** A form's photos. Those that no entry has taken are deleted when the form closes. */
 export function useDraftPhotos({
   ids,
+  pdfNames: firstNames,
   held = [],
   limit = PHOTOS_PER_ENTRY,
 }: Start = {}): DraftPhotos {
@@ -54,6 +61,7 @@ export function useDraftPhotos({
     (ids ?? []).map((id) => ({ id, held: held.some((one) => one.id === id) })),
   )
   const [photos, setPhotos] = useState(first)
+  const [pdfNames, setPdfNames] = useState(firstNames ?? {})
   const [busy, setBusy] = useState(false)
   const [problem, setProblem] = useState<DraftPhotos['problem']>(null)
   const taken = useRef<string[]>([])
@@ -71,34 +79,43 @@ export function useDraftPhotos({
     }
   }, [outbox])
 
-  async function add(source: PhotoSource): Promise<void> {
+  async function attempt(work: () => Promise<void>): Promise<void> {
     setProblem(null)
-    try {
-      const picked = await pickPhotos(source, room)
-      if (picked.length > room) setProblem('too_many')
-      setBusy(true)
-      for (const uri of picked.slice(0, room)) {
-        const id = await holdPhoto(uri)
-        taken.current.push(id)
-        setPhotos((before) => [...before, { id, held: true }])
-      }
-    } catch (error) {
-      setProblem(
-        error instanceof CameraDeniedError ? 'camera_denied' : 'unusable',
-      )
-    } finally {
-      setBusy(false)
-    }
+    await work().catch(() => setProblem('unusable'))
+    setBusy(false)
+  }
+
+  function keep(id: string): void {
+    taken.current.push(id)
+    setPhotos((before) => [...before, { id, held: true }])
+  }
+
+  async function holdAll(uris: string[]): Promise<void> {
+    if (uris.length > room) setProblem('too_many')
+    setBusy(true)
+    for (const uri of uris.slice(0, room)) keep(await holdPhoto(uri))
+  }
+
+  async function holdPdf(): Promise<void> {
+    const pdf = await pickAndHoldPdf()
+    if (!pdf) return
+    if ('problem' in pdf) return setProblem(pdf.problem)
+    setPdfNames((before) => ({ ...before, [pdf.id]: pdf.name }))
+    keep(pdf.id)
   }
 
   return {
     photos,
     ids: photos.map(({ id }) => id),
+    pdfNames,
     room,
     changed: photos !== first,
     busy,
     problem,
-    add,
+    add: (source) =>
+      attempt(async () => holdAll(await pickPhotos(source, room))),
+    addShot: (uri) => attempt(() => holdAll([uri])),
+    addPdf: () => attempt(holdPdf),
     remove: (id) =>
       setPhotos((before) => before.filter((photo) => photo.id !== id)),
     queuedFor: (ownerType, ownerId) =>

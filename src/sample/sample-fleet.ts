@@ -6,18 +6,19 @@ import type { User } from '@film-crew/domain/accounts/account-contract'
 import type { Severity } from '@film-crew/domain/faults/fault-contract'
 
 import { TARGETS } from '#/app.ts'
-import { bookDay } from '#/features/fleet/booking-service.ts'
+import { bookDays } from '#/features/fleet/booking-service.ts'
 import {
   saveDocument,
   setDocumentRequired,
 } from '#/features/fleet/document-service.ts'
 import { saveVehicle } from '#/features/fleet/identity-service.ts'
-import { logMileage, voidReading } from '#/features/fleet/reading-service.ts'
+import { logMileage } from '#/features/fleet/reading-service.ts'
 import { returnVehicle, takeVehicle } from '#/features/fleet/trip-service.ts'
 import { storePhoto } from '#/features/photos/upload-service.ts'
 import { companyDate } from '#/lib/company.ts'
 import type { Scope, UserScope } from '#/lib/company.ts'
 import { applyOp, sampleStamp } from './sample-basics.ts'
+import { addSampleEvents, addSampleTrailer } from './sample-fleet-events.ts'
 import { drawVan } from './sample-van-picture.ts'
 import { SAMPLE_VANS } from './sample-vans.ts'
 import type { SampleBasics } from './sample-basics.ts'
@@ -161,25 +162,30 @@ export async function addSampleFleet(
 
   const typo = { id: randomUUID(), ...camera, km: camera.km * 10 }
   await logMileage(driver(3, '09:02'), typo)
-  await voidReading(driver(3, '09:04'), {
+  await applyOp(driver(3, '09:04'), 'mileage.void', {
     id: typo.id,
     reason: 'One digit too many',
   })
   await logMileage(driver(3, '09:05'), { id: randomUUID(), ...camera })
 
-  const diary: [AddedVan, number, string?][] = [
-    [grip, 0],
-    [grip, 1],
-    [lighting, 0, shoots.feature.id],
-    [lighting, 1, shoots.feature.id],
-    [runner, 0, shoots.spot.id],
-    [camera, 2, shoots.feature.id],
-    [camera, 3, shoots.feature.id],
+  const dayAhead = (days: number): string => shiftDate(companyDate(scope), days)
+  const diary: [AddedVan, number, number, string?][] = [
+    [grip, 0, 1],
+    [lighting, 0, 1, shoots.feature.id],
+    [runner, 0, 0, shoots.spot.id],
+    [camera, 2, 3, shoots.feature.id],
   ]
-  for (const [{ vehicleId }, daysAhead, shootId] of diary) {
-    const date = shiftDate(companyDate(scope), daysAhead)
-    await bookDay(office(2), { id: randomUUID(), vehicleId, date, shootId })
+  for (const [{ vehicleId }, first, last, shootId] of diary) {
+    const dates = { date: dayAhead(first), until: dayAhead(last) }
+    await bookDays(office(2), {
+      id: randomUUID(),
+      vehicleId,
+      ...dates,
+      shootId,
+    })
   }
+  await addSampleEvents(office(5), camera)
+  await addSampleTrailer(office(90))
   await takeVehicle(driver(1, '18:30'), {
     ...lighting,
     shootId: shoots.feature.id,

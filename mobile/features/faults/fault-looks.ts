@@ -24,3 +24,9 @@ export function nameOfOpenFault({
 }: Pick<Fault, 'severity' | 'text'>): string {
   return `${severity === 'urgent' ? 'Urgent' : 'Open'} fault: ${text}`
 }
+
+export const REOPENED_LOOK: StatusLook = {
+  icon: 'arrow-undo-outline',
+  label: 'Reopened',
+  tone: 'neutral',
+}

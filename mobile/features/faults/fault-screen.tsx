@@ -32,7 +32,7 @@ import {
 import { statusEntry } from '@/lib/warehouse/item-entries.ts'
 import { saveOrAnnounce } from '@/lib/queue/save-entry.ts'
 import { useItem } from '@/hooks/use-items.ts'
-import { FAULT_STATE_LOOKS } from './fault-looks.ts'
+import { FAULT_STATE_LOOKS, REOPENED_LOOK } from './fault-looks.ts'
 import { FaultTags } from './fault-rows.tsx'
 
 function FaultDetails({ fault }: { fault: Fault }): ReactNode {
@@ -56,7 +56,11 @@ function FaultDetails({ fault }: { fault: Fault }): ReactNode {
       <PhotoStrip photos={fault.photoIds} title="Fault" />
       <View>
         {steps.map(({ state, note, at, userName }, index) => {
-          const { icon, label } = FAULT_STATE_LOOKS[state]
+          const isReopened =
+            state === 'open' && steps[index - 1]?.state === 'closed'
+          const { icon, label } = isReopened
+            ? REOPENED_LOOK
+            : FAULT_STATE_LOOKS[state]
           return (
             <ListRow
               key={index}
@@ -130,7 +134,15 @@ export function FaultScreen(): ReactNode {
                 disabled={form.saving || (state !== 'open' && !note.trim())}
                 onPress={() => moveTo(state === 'open' ? 'fixing' : state)}
               />
-              {state !== 'closed' && (
+              {state === 'closed' ? (
+                <Button
+                  label="Reopen"
+                  kind="secondary"
+                  className="grow"
+                  disabled={form.saving}
+                  onPress={() => moveTo('open')}
+                />
+              ) : (
                 <Button
                   label="Close fault"
                   className="grow"

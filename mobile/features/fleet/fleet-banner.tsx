@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 
-import { DOCUMENT_NAMES, warningsOn } from '@film-crew/domain/fleet/documents'
+import { documentName, warningsOn } from '@film-crew/domain/fleet/documents'
 import { counted } from '@film-crew/domain/text'
 
 import { Notice } from '@/components/data/notice.tsx'
@@ -20,7 +20,7 @@ export function FleetBanner(): ReactNode {
     .flatMap((vehicle) =>
       warningsOn(fleet?.today ?? '', vehicle)
         .filter(({ state }) => state === 'expired')
-        .map(({ kind }) => ({ vehicle, kind })),
+        .map((status) => ({ vehicle, status })),
     )
   const [onlyId, anotherId] = new Set(expired.map(({ vehicle }) => vehicle.id))
   if (!onlyId) return null
@@ -28,8 +28,8 @@ export function FleetBanner(): ReactNode {
   const named = expired
     .slice(0, NAMED_DOCUMENTS)
     .map(
-      ({ vehicle, kind }) =>
-        `${vehicle.plate} ${DOCUMENT_NAMES[kind].toLowerCase()}`,
+      ({ vehicle, status }) =>
+        `${vehicle.plate} ${documentName(status).toLowerCase()}`,
     )
   const more = expired.length - named.length
   return (

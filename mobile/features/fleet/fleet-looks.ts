@@ -1,10 +1,12 @@
 import { formatDay } from '@film-crew/domain/calendar'
-import { DOCUMENT_NAMES } from '@film-crew/domain/fleet/documents'
+import { documentName } from '@film-crew/domain/fleet/documents'
 import { bookingToday } from '@film-crew/domain/fleet/vehicle'
+import { excerptOf } from '@film-crew/domain/text'
 import type {
-  DocumentKind,
   DocumentStatus,
+  FiledKind,
 } from '@film-crew/domain/fleet/documents'
+import type { EventKind, Service } from '@film-crew/domain/fleet/events'
 import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
 
 import type { IconName } from '@/components/ui/icon.tsx'
@@ -36,10 +38,11 @@ export function formatAvailability(today: string, vehicle: Vehicle): string {
   return `Next: ${formatDay(nextBooking.date)}, ${nextBooking.shootName ?? 'workshop'}`
 }
 
-export const DOCUMENT_ICONS: Record<DocumentKind, IconName> = {
+export const DOCUMENT_ICONS: Record<FiledKind, IconName> = {
   inspection: 'clipboard-outline',
   insurance: 'shield-checkmark-outline',
   transport_card: 'card-outline',
+  other: 'document-text-outline',
 }
 
 export const DOCUMENT_STATE_LOOKS: Record<DocumentStatus['state'], StatusLook> =
@@ -56,11 +59,11 @@ export const DOCUMENT_STATE_LOOKS: Record<DocumentStatus['state'], StatusLook> =
   }
 
 /** Names the document too: "Insurance expires soon". */
-export function warningLook({ kind, state }: DocumentStatus): StatusLook {
-  const look = DOCUMENT_STATE_LOOKS[state]
+export function warningLook(status: DocumentStatus): StatusLook {
+  const look = DOCUMENT_STATE_LOOKS[status.state]
   return {
     ...look,
-    label: `${DOCUMENT_NAMES[kind]} ${look.label.toLowerCase()}`,
+    label: `${documentName(status)} ${look.label.toLowerCase()}`,
   }
 }
 
@@ -80,4 +83,24 @@ export const URGENT_FAULT_LOOK: StatusLook = {
   icon: 'warning-outline',
   label: 'Urgent fault',
   tone: 'urgent',
+}
+
+export const EVENT_ICONS: Record<EventKind, IconName> = {
+  service: 'construct-outline',
+  fine: 'receipt-outline',
+  other: 'bookmark-outline',
+}
+
+const SERVICE_WORDS: Record<Service['state'], string> = {
+  valid: 'not due yet',
+  soon: 'due soon',
+  due: 'is due',
+}
+
+export function serviceLook({ text, state }: Service): StatusLook {
+  return {
+    icon: EVENT_ICONS.service,
+    label: `${excerptOf(text)} ${SERVICE_WORDS[state]}`,
+    tone: state === 'valid' ? 'neutral' : 'warn',
+  }
 }

@@ -1,7 +1,15 @@
 import { router } from 'expo-router'
 
 type FleetForm =
-  'edit' | 'take' | 'return' | 'mileage' | 'void' | 'document' | 'book'
+  | 'edit'
+  | 'take'
+  | 'return'
+  | 'mileage'
+  | 'void'
+  | 'correct'
+  | 'event'
+  | 'document'
+  | 'book'
 
 export function openFleetForm(
   form: FleetForm,

@@ -61,6 +61,7 @@ function OfflineActions(): ReactNode {
   const actions = [
     ['Report fault', 'warning-outline', () => openVehicleReport('/report')],
     ['Log mileage', 'speedometer-outline', () => openFleetForm('mileage')],
+    ['Add event', 'construct-outline', () => openFleetForm('event')],
     ['Take vehicle', 'key-outline', () => openFleetForm('take')],
     ['Return vehicle', 'flag-outline', () => openFleetForm('return')],
   ] as const

@@ -23,8 +23,8 @@ export function useReminders(vehicles: readonly Vehicle[] | undefined): void {
       'change',
       (state) => state === 'active' && void refreshPermission(),
     )
-    const stopListening = onNotificationTap((vehicleId) =>
-      router.push(vehicleId ? `/fleet/${vehicleId}/documents` : '/fleet'),
+    const stopListening = onNotificationTap((vehicleId, tab) =>
+      router.push(vehicleId ? `/fleet/${vehicleId}/${tab}` : '/fleet'),
     )
     return () => {
       foreground.remove()

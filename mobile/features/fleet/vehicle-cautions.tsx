@@ -4,7 +4,11 @@ import type { ReactNode } from 'react'
 
 import { formatDate } from '@film-crew/domain/calendar'
 import { excerptOf } from '@film-crew/domain/text'
-import { DOCUMENT_NAMES, warningsOn } from '@film-crew/domain/fleet/documents'
+import {
+  documentKey,
+  documentName,
+  warningsOn,
+} from '@film-crew/domain/fleet/documents'
 import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
 
 import { Notice } from '@/components/data/notice.tsx'
@@ -32,13 +36,13 @@ export function VehicleCautions({
   return (
     <View className="gap-2">
       {expired.map((status) => {
-        const { kind, expiresOn = today } = status
+        const expiresOn = status.expiresOn ?? today
         const hasExpired = expiresOn < today
         return (
           <Notice
-            key={kind}
+            key={documentKey(status)}
             {...warningLook(status)}
-            label={`${DOCUMENT_NAMES[kind]} ${hasExpired ? 'expired' : 'will have expired'}`}
+            label={`${documentName(status)} ${hasExpired ? 'expired' : 'will have expired'}`}
             detail={`${hasExpired ? 'Was valid' : 'Valid'} until ${formatDate(expiresOn)}`}
             onPress={() => router.navigate(`/fleet/${vehicle.id}/documents`)}
           />

@@ -17,6 +17,7 @@ import {
   URGENT_FAULT_LOOK,
   missingLook,
   formatAvailability,
+  serviceLook,
   statusLook,
   warningLook,
 } from './fleet-looks.ts'
@@ -37,6 +38,9 @@ function alertLooks(today: string, vehicle: Vehicle): StatusLook[] {
   const looks: (StatusLook | undefined)[] = [
     hasUrgentFault ? URGENT_FAULT_LOOK : undefined,
     ...warnings.filter(({ state }) => state !== 'missing').map(warningLook),
+    ...vehicle.services
+      .filter(({ state }) => state !== 'valid')
+      .map(serviceLook),
     missingLook(warnings),
     openFaultCount > 0 && !hasUrgentFault
       ? { icon: 'warning-outline', label: faults, tone: 'neutral' }

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process'
 import { screen, waitFor } from '@testing-library/react-native'
+import { Camera } from 'expo-camera'
 import { File, Paths } from 'expo-file-system'
-import * as ImagePicker from 'expo-image-picker'
 import { convertFormDataAsync } from 'expo/src/winter/fetch/convertFormData'
 import { installFormDataPatch } from 'expo/src/winter/FormData'
 import NativeFormData from 'react-native/Libraries/Network/FormData'
@@ -27,17 +27,30 @@ const mockJpeg = new Uint8Array(
 )
 const mockResize = jest.fn()
 
-function mockCachedPhoto() {
+const mockPdf = new TextEncoder().encode('%PDF-1.7 A fine')
+
+function mockCachedPhoto(bytes: Uint8Array = mockJpeg) {
   const file = new File(Paths.cache, `${Math.random()}.jpg`)
   file.create()
-  file.write(mockJpeg)
+  file.write(bytes)
   return { uri: file.uri }
 }
 
 jest.unmock('expo/src/winter/FormData')
-jest.mock('expo-image-picker', () => ({
-  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  launchCameraAsync: async () => ({ assets: [mockCachedPhoto()] }),
+jest.mock('expo-camera', () => ({
+  Camera: {
+    requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  },
+  CameraView: ({ ref, onCameraReady }: any) => {
+    ref.current = { takePictureAsync: async () => mockCachedPhoto() }
+    jest.requireActual('react').useEffect(onCameraReady, [])
+    return null
+  },
+}))
+jest.mock('expo-document-picker', () => ({
+  getDocumentAsync: async () => ({
+    assets: [{ ...mockCachedPhoto(mockPdf), name: 'Notice.pdf' }],
+  }),
 }))
 jest.mock('expo-image-manipulator', () => {
   const release = () => undefined
@@ -90,6 +103,8 @@ async function photographFault() {
   await typeInto('Plate', '1906-mbf')
   await typeInto('Description', 'Dented door')
   await tap('Take photo')
+  await screen.findByRole('button', { name: 'Take it', disabled: false })
+  await tap('Take it')
   await screen.findByRole('button', { name: 'Remove photo 1' })
   return driver
 }
@@ -118,6 +133,38 @@ test('a photo is shrunk, held through a restart and a lost reply, stored once, t
   expect(uploads).toHaveLength(2)
 })
 
+test('a fine’s PDF is held with no signal, sent under its name, then deleted', async () => {
+  const driver = await rememberSession(company, 'fleet')
+  setSignal(false)
+  launchApp('/fleet/event')
+  await typeInto('Plate', '1906-mbf')
+  await tap('Fine', 'radio')
+  await typeInto('Description', 'Bus lane')
+  await tap('Add PDF')
+  await screen.findByText('Notice.pdf')
+  await tap('Save')
+  await waitFor(() =>
+    expect(screen.queryAllByLabelText('Description').length).toBe(0),
+  )
+  await killApp()
+  const [id = ''] = await heldIds()
+  expect(Paths.cache.list()).toEqual([])
+
+  connectAsPhone()
+  launchApp()
+  await waitFor(async () => expect(await heldIds()).toEqual([]))
+  const [van] = (await driver.get('/vehicles')).vehicles
+  expect(
+    (await driver.get(`/vehicles/${van.id}?kind=fine`)).history,
+  ).toMatchObject([
+    {
+      text: 'Bus lane',
+      driverName: expect.any(String),
+      pdfNames: { [id]: 'Notice.pdf' },
+    },
+  ])
+})
+
 test('leaving the form deletes its photo', async () => {
   await photographFault()
   expect(await heldIds()).toHaveLength(1)
@@ -144,7 +191,7 @@ test('discarding a failed entry deletes its photo', async () => {
 
 test('a denied camera says so and offers the phone’s settings', async () => {
   jest
-    .mocked(ImagePicker.requestCameraPermissionsAsync)
+    .mocked(Camera.requestCameraPermissionsAsync)
     .mockResolvedValueOnce({ granted: false } as never)
   await rememberSession(company, 'fleet')
   launchApp('/report?targetType=vehicle')

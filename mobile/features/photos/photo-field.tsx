@@ -1,16 +1,18 @@
-import { openSettings } from 'expo-linking'
-import { View } from 'react-native'
+import { useState } from 'react'
+import { Platform, View } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { Button, IconButton } from '@/components/ui/button.tsx'
+import { Button } from '@/components/ui/button.tsx'
 import { Field } from '@/components/ui/field.tsx'
 import type { DraftPhotos } from '@/hooks/use-draft-photos.ts'
-import { PhotoStrip } from './photo-strip.tsx'
+import { PhotoCamera } from './photo-camera.tsx'
+import { FileStrip } from './photo-strip.tsx'
 
 const PROBLEMS = {
-  camera_denied: 'Film Crew is not allowed to use the camera.',
+  not_a_pdf: 'That file is not a PDF.',
+  pdf_too_large: 'A PDF can be at most 20 MB.',
   unusable:
-    'That photo could not be added. Try another, or free some space on the phone.',
+    'That could not be added. It may not be a photo, or the phone may be full.',
   too_many: 'There was no room for all of them.',
 }
 
@@ -18,31 +20,29 @@ interface Props {
   draft: DraftPhotos
   label?: string
   error?: string
+  takesPdfs?: boolean
 }
 
 export function PhotoField({
   draft,
   label = 'Photos',
   error,
+  takesPdfs,
 }: Props): ReactNode {
-  const { photos, room, busy, problem, add, remove } = draft
+  const { photos, pdfNames, room, busy, problem, add, remove } = draft
+  const [isShooting, setIsShooting] = useState(false)
   return (
     <Field
       label={label}
       error={problem ? PROBLEMS[problem] : error}
       hint={busy ? 'Preparing the photo…' : undefined}
     >
-      <PhotoStrip
+      <FileStrip
+        inForm
         photos={photos}
+        pdfNames={pdfNames}
         title={label}
-        beneath={(id, index) => (
-          <IconButton
-            icon="trash-outline"
-            ink="muted"
-            label={`Remove photo ${index + 1}`}
-            onPress={() => remove(id)}
-          />
-        )}
+        onRemove={remove}
       />
       {room > 0 && (
         <View className="flex-row flex-wrap gap-2">
@@ -52,7 +52,9 @@ export function PhotoField({
             kind="secondary"
             className="grow"
             disabled={busy}
-            onPress={() => add('camera')}
+            onPress={() =>
+              Platform.OS === 'web' ? add('camera') : setIsShooting(true)
+            }
           />
           <Button
             label="Choose"
@@ -63,10 +65,23 @@ export function PhotoField({
             disabled={busy}
             onPress={() => add('library')}
           />
+          {takesPdfs && (
+            <Button
+              label="Add PDF"
+              icon="document-text-outline"
+              kind="secondary"
+              className="grow"
+              disabled={busy}
+              onPress={draft.addPdf}
+            />
+          )}
         </View>
       )}
-      {problem === 'camera_denied' && (
-        <Button label="Open settings" kind="quiet" onPress={openSettings} />
+      {isShooting && (
+        <PhotoCamera
+          onShot={draft.addShot}
+          onClose={() => setIsShooting(false)}
+        />
       )}
     </Field>
   )

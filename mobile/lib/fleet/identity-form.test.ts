@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 
-import { readIdentityForm, textsOf } from './identity-form.ts'
+import {
+  findIdentityProblems,
+  readIdentityForm,
+  textsOf,
+} from './identity-form.ts'
 
 const id = randomUUID()
 const required = { plate: '1234 BCD', model: 'Transit', type: 'Van' }
@@ -39,4 +43,30 @@ test('each wrong field has its own message', () => {
       assistancePhone: 'Must be a phone number, such as +34 900 123 456',
     },
   })
+})
+
+test('impossible values, and another van’s VIN or code, are said in the form', () => {
+  const other = {
+    id: 'b',
+    plate: '5678 FGH',
+    vin: 'WF0123',
+    code: 'VAN-01',
+    retired: false,
+  }
+  const entry = {
+    id,
+    firstRegistration: '2091-01-01',
+    payloadKg: 4000,
+    maxMassKg: 3500,
+    vin: 'wf0 123',
+    code: 'van-01',
+  }
+  expect(findIdentityProblems('2027-01-06', entry, undefined, [other])).toEqual(
+    {
+      firstRegistration: 'Can’t be in the future',
+      payloadKg: 'Can’t be above the maximum mass, 3500 kg',
+      vin: '5678 FGH already has this VIN',
+      code: '5678 FGH already has this code',
+    },
+  )
 })

@@ -1,9 +1,16 @@
 import { formatDate } from '@film-crew/domain/calendar'
-import { vehicleChangesSchema } from '@film-crew/domain/fleet/vehicle'
+import { foldCode } from '@film-crew/domain/codes/label-codes'
+import { foldPlate } from '@film-crew/domain/codes/plate'
+import {
+  findImpossibleValues,
+  foldVin,
+  vehicleChangesSchema,
+} from '@film-crew/domain/fleet/vehicle'
 import { readTypedWhole } from '@film-crew/domain/typed-number'
 import { formatWhole } from '@film-crew/domain/text'
 import type {
   IdentityName,
+  Vehicle,
   VehicleEntry,
 } from '@film-crew/domain/fleet/vehicle'
 
@@ -28,7 +35,7 @@ export const IDENTITY_GROUPS: { title: string; fields: IdentityField[] }[] = [
       { name: 'model' },
       {
         name: 'type',
-        suggestions: ['Van', 'Box truck', 'Car', 'Minibus'],
+        suggestions: ['Van', 'Box truck', 'Car', 'Minibus', 'Trailer'],
       },
       { name: 'odometerKm', input: 'whole', unit: 'km' },
       {
@@ -106,6 +113,35 @@ export function readIdentityForm(
     id,
   })
   return { entry: data, errors: errorsByField(error) }
+}
+
+const UNIQUE_FIELDS = [
+  ['plate', foldPlate, 'is already in the fleet'],
+  ['vin', foldVin, 'already has this VIN'],
+  ['code', foldCode, 'already has this code'],
+] as const
+
+/** By field: what the server would refuse, judged against the vehicle as stored and the rest of the fleet. */
+export function findIdentityProblems(
+  today: string,
+  entry: VehicleEntry,
+  stored: Vehicle | undefined,
+  fleet: readonly Pick<Vehicle, 'id' | 'plate' | 'vin' | 'code' | 'retired'>[],
+): Partial<Record<IdentityName, string>> {
+  const problems = findImpossibleValues(today, entry, stored)
+  for (const [name, fold, words] of UNIQUE_FIELDS) {
+    const value = entry[name]
+    const twin = fleet.find(
+      (other) =>
+        value &&
+        other.id !== entry.id &&
+        fold(other[name] ?? '') === fold(value),
+    )
+    if (twin)
+      problems[name] =
+        `${twin.plate} ${words}${twin.retired ? ', retired' : ''}`
+  }
+  return problems
 }
 
 export function formatIdentity(

@@ -1,5 +1,7 @@
 import * as Notifications from 'expo-notifications'
 
+import type { Reminder } from '@film-crew/domain/fleet/reminders'
+
 export type NotifyPermission = 'granted' | 'askable' | 'refused' | 'unsupported'
 
 export interface Notification {
@@ -7,6 +9,7 @@ export interface Notification {
   title: string
   body: string
   vehicleId: string | null
+  tab: Reminder['tab']
 }
 
 const CHANNEL = 'documents'
@@ -24,7 +27,7 @@ Notifications.setNotificationHandler({
 function openChannel(): Promise<unknown> {
   if (process.env.EXPO_OS !== 'android') return Promise.resolve()
   return Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: 'Vehicle documents',
+    name: 'Vehicle documents and services',
     importance: Notifications.AndroidImportance.DEFAULT,
   })
 }
@@ -45,9 +48,9 @@ export async function replaceNotifications(
 ): Promise<void> {
   await Notifications.cancelAllScheduledNotificationsAsync()
   if (notifications.length > 0) await openChannel()
-  for (const { at, title, body, vehicleId } of notifications) {
+  for (const { at, title, body, vehicleId, tab } of notifications) {
     await Notifications.scheduleNotificationAsync({
-      content: { title, body, data: vehicleId ? { vehicleId } : {} },
+      content: { title, body, data: vehicleId ? { vehicleId, tab } : {} },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         date: at,
@@ -63,13 +66,16 @@ export function dismissShownNotifications(): Promise<void> {
 
 /** Also reports the tap that launched the app. Returns how to stop. */
 export function onNotificationTap(
-  open: (vehicleId: string | null) => void,
+  open: (vehicleId: string | null, tab: Reminder['tab']) => void,
 ): () => void {
   function answer(response: Notifications.NotificationResponse | null): void {
     if (!response) return
     Notifications.clearLastNotificationResponse()
-    const vehicleId = response.notification.request.content.data?.vehicleId
-    open(typeof vehicleId === 'string' ? vehicleId : null)
+    const { vehicleId, tab } = response.notification.request.content.data ?? {}
+    open(
+      typeof vehicleId === 'string' ? vehicleId : null,
+      tab === 'history' ? tab : 'documents',
+    )
   }
   answer(Notifications.getLastNotificationResponse())
   const taps = Notifications.addNotificationResponseReceivedListener(answer)

@@ -10,9 +10,10 @@ import {
   readNotifyPermission,
   replaceNotifications,
 } from './notifier'
+import { momentOn } from './phone-clock.ts'
 import type { NotifyPermission } from './notifier.ts'
 
-const REMINDER_CLOCK = 'T09:00:00'
+const REMINDER_CLOCK = '09:00'
 /** iOS throws for a time that has passed by when it is scheduled. */
 const SCHEDULING_MARGIN_MS = 10_000
 
@@ -32,13 +33,13 @@ function inTurn(change: () => Promise<void>): void {
 async function schedule(vehicles: readonly Vehicle[]): Promise<void> {
   const soonest = new Date(Date.now() + SCHEDULING_MARGIN_MS)
   const today = localDateOf(soonest)
-  const isTooLateToday = new Date(today + REMINDER_CLOCK) < soonest
+  const isTooLateToday = momentOn(today, REMINDER_CLOCK) < soonest
   const plan = planReminders(
     vehicles,
     isTooLateToday ? shiftDate(today, 1) : today,
   ).map(({ date, ...said }) => ({
     ...said,
-    at: new Date(date + REMINDER_CLOCK),
+    at: momentOn(date, REMINDER_CLOCK),
   }))
   if (JSON.stringify(plan) === scheduledPlan) return
   await replaceNotifications(plan)

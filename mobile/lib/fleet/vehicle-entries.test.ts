@@ -53,3 +53,10 @@ test('a return held behind a refused take frees nothing', () => {
     lastKm: 100,
   })
 })
+
+test('a waiting service moves the last reading, unless it is from the past', () => {
+  const van = { currentDriverId: null, odometerKm: 100 }
+  const lastKmAfter = (km: number) =>
+    vehicleUseAfter([queued('event.save', { km })], van, 'me').lastKm
+  expect([160, 40].map(lastKmAfter)).toEqual([160, 100])
+})

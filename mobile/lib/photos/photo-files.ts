@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system'
 
 // In the documents folder, since the system may empty the cache while an entry waits.
 const folder = (): Directory => new Directory(Paths.document, 'held-photos')
+// A held PDF has this ending too: the server goes by content.
 const fileOf = (id: string): File => new File(folder(), `${id}.jpg`)
 
 export async function savePhotoFile(id: string, uri: string): Promise<void> {

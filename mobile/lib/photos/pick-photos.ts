@@ -1,9 +1,5 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
-import {
-  launchCameraAsync,
-  launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
-} from 'expo-image-picker'
+import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker'
 
 import { PHOTO_SIDE_PIXELS } from '@film-crew/domain/photos/photo-contract'
 
@@ -12,17 +8,14 @@ import { savePhotoFile, releasePicked } from './photo-files'
 
 export type PhotoSource = 'camera' | 'library'
 
-export class CameraDeniedError extends Error {
-  override name = 'CameraDeniedError'
-}
-
-/** Returns the chosen files, none if the user backed out. The system's library picker needs no permission. */
+/**
+ * Returns the chosen files, none if the user backed out. Neither picker needs a permission. Only browsers use
+ * `camera`: Android may kill an app behind the system's camera, so phones shoot inside the app.
+ */
 export async function pickPhotos(
   source: PhotoSource,
   limit: number,
 ): Promise<string[]> {
-  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted)
-    throw new CameraDeniedError()
   const { assets } = await (source === 'camera'
     ? launchCameraAsync({ mediaTypes: ['images'] })
     : launchImageLibraryAsync({

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm'
 import {
   bigint,
+  boolean,
   check,
   date,
   index,
@@ -12,12 +13,14 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core'
 
-import type { DocumentKind } from '@film-crew/domain/fleet/documents'
+import type { DocumentKind, FiledKind } from '@film-crew/domain/fleet/documents'
+import type { NextService } from '@film-crew/domain/fleet/events'
 import type {
   HistoryDetails,
   HistoryTopic,
 } from '@film-crew/domain/fleet/history'
 import type { Booking } from '@film-crew/domain/fleet/vehicle'
+import type { PdfNames } from '@film-crew/domain/photos/photo-contract'
 
 import { person } from './accounts.ts'
 import { instant } from './columns.ts'
@@ -48,6 +51,11 @@ export const vehicle = pgTable('vehicle', {
   retiredAt: instant(),
   /** The latest reading that stands, kept here so that the list need not look for it. */
   odometerKm: integer().notNull().default(0),
+  /** That reading's series. */
+  odometerSeries: integer().notNull().default(0),
+  hasOdometer: boolean().notNull().default(true),
+  /** Worked out from its services whenever they change, also for the list's sake. */
+  nextServices: jsonb().$type<NextService[]>().notNull().default([]),
 })
 
 const ofVehicle = {
@@ -61,11 +69,13 @@ export const vehicleDocument = pgTable(
   'vehicle_document',
   {
     ...ofVehicle,
-    kind: text().$type<DocumentKind>().notNull(),
-    expiresOn: date().notNull(),
+    kind: text().$type<FiledKind>().notNull(),
+    title: text().notNull().default(''),
+    expiresOn: date(),
     number: text().notNull(),
     issuer: text().notNull(),
     photoIds: uuid().array().notNull(),
+    pdfNames: jsonb().$type<PdfNames>().notNull().default({}),
     filedAt: instant().notNull(),
     removedAt: instant(),
   },
@@ -81,15 +91,17 @@ export const odometerReading = pgTable(
   {
     ...ofVehicle,
     km: integer().notNull(),
+    /** Counts the replaced odometers before it. Readings compare only within one series. */
+    series: integer().notNull().default(0),
     at: instant().notNull(),
     userId: uuid().references(() => person.id),
-    /** The history entry that shows it: its own, or its trip's. */
+    /** The history entry that shows it: its own, or its trip's. An event's reading has the event's id. */
     entryId: uuid().notNull(),
     voidedAt: instant(),
   },
   (table) => [
     index('odometer_reading_by_time')
-      .on(table.vehicleId, table.at, table.km)
+      .on(table.vehicleId, table.at, table.series, table.km)
       .where(sql`${table.voidedAt} is null`),
     check('odometer_reading_km', sql`${table.km} >= 0`),
   ],
@@ -127,6 +139,8 @@ export const booking = pgTable(
     createdBy: uuid()
       .notNull()
       .references(() => person.id),
+    /** The history entry of a booking over several dates. One of a single day is its own. */
+    entryId: uuid(),
     cancelledAt: instant(),
   },
   (table) => [
@@ -141,8 +155,8 @@ export const booking = pgTable(
   ],
 )
 
-/** The timeline, written with each change, so that a page of it is one walk along an index. */
-export const vehicleEvent = pgTable(
+/** The timeline, written with each change, so that a page of it is one walk along an index. An event is its entry here. */
+export const historyEntry = pgTable(
   'vehicle_event',
   {
     ...ofVehicle,
@@ -151,7 +165,7 @@ export const vehicleEvent = pgTable(
     at: instant().notNull(),
     userId: uuid().references(() => person.id),
     topic: text().$type<HistoryTopic>(),
-    happening: jsonb().$type<HistoryDetails>().notNull(),
+    details: jsonb('happening').$type<HistoryDetails>().notNull(),
   },
   (table) => [
     index('vehicle_event_by_time').on(

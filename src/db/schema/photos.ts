@@ -12,8 +12,10 @@ export const photo = pgTable(
     id: uuid().primaryKey(),
     ownerType: text().$type<OwnerType>().notNull(),
     ownerId: uuid().notNull(),
-    /** Held for an op that has yet to come, attached to a fault or document, or shown on the owner itself. */
-    place: text().$type<'held' | 'attached' | 'shown'>().notNull(),
+    /** Held for an op that has yet to come, attached to a fault, document or event, shown on the owner itself, or removed. */
+    place: text().$type<'held' | 'attached' | 'shown' | 'removed'>().notNull(),
+    /** Null for an image. */
+    pdfName: text(),
     userId: uuid()
       .notNull()
       .references(() => person.id),

@@ -2,19 +2,24 @@ import { serveRead } from '#/lib/http.ts'
 import type { Api } from '#/lib/http.ts'
 import type { OpHandlers } from '#/lib/op-handlers.ts'
 import { requireFault } from './fault-service.ts'
-import { advanceFault, reportFault } from './report-service.ts'
+import {
+  moveFault,
+  removePhotoEverywhere,
+  reportFault,
+} from './report-service.ts'
 import type { FaultTargets } from './report-service.ts'
 
 export function faultOpHandlers(
   targets: FaultTargets,
-): Pick<OpHandlers, 'fault.create' | 'fault.update'> {
+): Pick<OpHandlers, 'fault.create' | 'fault.update' | 'photo.remove'> {
   return {
     'fault.create': (scope, entry) => reportFault(scope, targets, entry),
     'fault.update': {
       lock: (scope, { id }) => requireFault(scope, id, { lock: true }),
-      apply: (scope, entry, stored) =>
-        advanceFault(scope, targets, entry, stored),
+      apply: (scope, entry, stored) => moveFault(scope, targets, entry, stored),
     },
+    'photo.remove': (scope, { id }) =>
+      removePhotoEverywhere(scope, targets, id),
   }
 }
 

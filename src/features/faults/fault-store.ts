@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm'
+import { and, arrayContains, desc, eq, getTableColumns, sql } from 'drizzle-orm'
 import type { SQL } from 'drizzle-orm'
 
 import type { Fault } from '@film-crew/domain/faults/fault-contract'
@@ -92,4 +92,15 @@ export async function updateFault(
   changes: Pick<FaultRow, 'state' | 'changes'>,
 ): Promise<void> {
   await db.update(fault).set(changes).where(eq(fault.id, id))
+}
+
+export async function removeFaultPhoto(
+  db: Db,
+  target: Owner,
+  photoId: string,
+): Promise<void> {
+  await db
+    .update(fault)
+    .set({ photoIds: sql`array_remove(${fault.photoIds}, ${photoId}::uuid)` })
+    .where(and(isAbout(target), arrayContains(fault.photoIds, [photoId])))
 }

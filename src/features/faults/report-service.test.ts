@@ -18,7 +18,7 @@ const faultOn = (targetType: string, more: object) => ({
   ...more,
 })
 
-test('a fault moves forward only, each step in the history with its note', async () => {
+test('a fault moves forward, each step in the history with its note', async () => {
   const { driver, van } = await driverWithVan(server)
   const urgent = faultOn('vehicle', { targetId: van.id, severity: 'urgent' })
   await driver.op('fault.create', urgent)
@@ -82,4 +82,26 @@ test('an item’s fault sets its status, and needs the warehouse permission', as
   expect(
     (await driver.op('fault.update', { id: fault.id, state: 'closed' })).status,
   ).toBe(403)
+})
+
+test('a fault closed by accident is reopened, but not by a note that was written while it was open', async () => {
+  const { driver, van } = await driverWithVan(server)
+  const fault = faultOn('vehicle', { targetId: van.id })
+  const move = (state: string, seen: string) =>
+    driver.op('fault.update', {
+      id: fault.id,
+      state,
+      note: 'So',
+      base: { state: seen },
+    })
+  await driver.op('fault.create', fault)
+  await move('closed', 'open')
+  await move('open', 'open')
+  expect((await van.record()).openFaults).toEqual([])
+
+  await move('open', 'closed')
+  expect(await van.record()).toMatchObject({
+    openFaults: [{ state: 'open' }],
+    history: [{ reopened: true }, {}, { state: 'closed' }, { state: 'open' }],
+  })
 })

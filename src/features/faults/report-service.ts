@@ -10,10 +10,16 @@ import type { OwnerType } from '@film-crew/domain/photos/photo-contract'
 
 import { requireOwner } from '#/features/photos/owner-service.ts'
 import { claimPhotos } from '#/features/photos/photo-service.ts'
+import { removePhoto } from '#/features/photos/upload-service.ts'
 import { happenedAt } from '#/lib/company.ts'
 import type { PhotoOwner } from '#/features/photos/owner-service.ts'
 import type { UserScope } from '#/lib/company.ts'
-import { insertFault, selectFault, updateFault } from './fault-store.ts'
+import {
+  insertFault,
+  removeFaultPhoto,
+  selectFault,
+  updateFault,
+} from './fault-store.ts'
 
 /** What a feature provides so that its records can have faults. */
 export interface FaultTarget extends PhotoOwner {
@@ -51,12 +57,14 @@ export async function reportFault(
   if (stored) throw alreadySaved('fault')
 
   const at = happenedAt(scope, entry.at)
-  const photoIds = await claimPhotos(
+  const { photoIds, pdfNames } = await claimPhotos(
     scope,
     target,
-    entry.photoIds ?? [],
+    entry,
     'attached',
   )
+  if (Object.keys(pdfNames).length > 0)
+    throw brokenRule('pdf_on_fault', 'A fault takes photos, not PDFs')
   await insertFault(db, {
     id,
     severity,
@@ -75,8 +83,8 @@ export async function reportFault(
   })
 }
 
-/** A fault only moves forward. Naming its present state again adds a note. */
-export async function advanceFault(
+/** A fault moves forward, or from closed back to open. Naming its present state again adds a note. */
+export async function moveFault(
   scope: UserScope,
   targets: FaultTargets,
   entry: OpPayload<'fault.update'>,
@@ -85,7 +93,11 @@ export async function advanceFault(
   const { db, user } = scope
   const { id, state } = entry
   const note = entry.note ?? ''
-  if (FAULT_STATES.indexOf(state) < FAULT_STATES.indexOf(stored.state)) {
+  const reopens = stored.state === 'closed' && state === 'open'
+  if (
+    !reopens &&
+    FAULT_STATES.indexOf(state) < FAULT_STATES.indexOf(stored.state)
+  ) {
     throw brokenRule(
       'fault_moved_on',
       `This fault is already ${stored.state === 'fixing' ? 'being fixed' : 'closed'}`,
@@ -97,4 +109,13 @@ export async function advanceFault(
   const change = { userId: user.id, userName: user.name, state, note, at }
   await updateFault(db, id, { state, changes: [...stored.changes, change] })
   await targets[stored.targetType].onFaultChanged?.(scope, stored, change)
+}
+
+/** From its owner, and from any fault that shows it. */
+export async function removePhotoEverywhere(
+  scope: UserScope,
+  targets: FaultTargets,
+  id: string,
+): Promise<void> {
+  await removeFaultPhoto(scope.db, await removePhoto(scope, targets, id), id)
 }

@@ -1,16 +1,17 @@
-import { and, asc, between, eq, gte, isNull } from 'drizzle-orm'
+import { and, asc, eq, gte, inArray, isNull, lte, sql } from 'drizzle-orm'
 import type { SQL } from 'drizzle-orm'
 
-import type { DateRange } from '@film-crew/domain/calendar'
 import type { Booking } from '@film-crew/domain/fleet/vehicle'
 
 import { booking } from '#/db/schema/fleet.ts'
 import { shoot } from '#/db/schema/shoots.ts'
 import type { Db } from '#/db/database.ts'
 
+export type StoredBooking = Booking & { entryId: string }
+
 const stands = isNull(booking.cancelledAt)
 
-function selectWhere(db: Db, where: SQL | undefined): Promise<Booking[]> {
+function selectWhere(db: Db, where: SQL | undefined): Promise<StoredBooking[]> {
   return db
     .select({
       id: booking.id,
@@ -20,6 +21,7 @@ function selectWhere(db: Db, where: SQL | undefined): Promise<Booking[]> {
       date: booking.date,
       kind: booking.kind,
       createdBy: booking.createdBy,
+      entryId: sql<string>`coalesce(${booking.entryId}, ${booking.id})`,
     })
     .from(booking)
     .leftJoin(shoot, eq(shoot.id, booking.shootId))
@@ -31,7 +33,7 @@ function selectWhere(db: Db, where: SQL | undefined): Promise<Booking[]> {
 export async function selectBooking(
   db: Db,
   id: string,
-): Promise<Booking | undefined> {
+): Promise<StoredBooking | undefined> {
   return (await selectWhere(db, eq(booking.id, id)))[0]
 }
 
@@ -39,42 +41,38 @@ export async function selectBookingOn(
   db: Db,
   vehicleId: string,
   date: string,
-): Promise<Booking | undefined> {
+): Promise<StoredBooking | undefined> {
   const onDay = and(eq(booking.vehicleId, vehicleId), eq(booking.date, date))
   return (await selectWhere(db, and(stands, onDay)))[0]
 }
 
+/** Those that stand, by date. */
 export function selectBookingsWithin(
   db: Db,
-  { from, to }: DateRange,
-): Promise<Booking[]> {
-  return selectWhere(db, and(stands, between(booking.date, from, to)))
+  { from, to, vehicleId }: { from: string; to?: string; vehicleId?: string },
+): Promise<StoredBooking[]> {
+  return selectWhere(
+    db,
+    and(
+      stands,
+      gte(booking.date, from),
+      to ? lte(booking.date, to) : undefined,
+      vehicleId ? eq(booking.vehicleId, vehicleId) : undefined,
+    ),
+  )
 }
 
-export async function insertBooking(
+export async function insertBookings(
   db: Db,
-  row: typeof booking.$inferInsert,
+  rows: (typeof booking.$inferInsert)[],
 ): Promise<void> {
-  await db.insert(booking).values(row)
+  await db.insert(booking).values(rows)
 }
 
-/** Returns the ids of those that stood until now. */
 export async function cancelBookings(
   db: Db,
-  which: { id: string } | { vehicleId: string; from: string },
+  ids: string[],
   cancelledAt: Date,
-): Promise<string[]> {
-  const chosen =
-    'id' in which
-      ? eq(booking.id, which.id)
-      : and(
-          eq(booking.vehicleId, which.vehicleId),
-          gte(booking.date, which.from),
-        )
-  const cancelled = await db
-    .update(booking)
-    .set({ cancelledAt })
-    .where(and(stands, chosen))
-    .returning({ id: booking.id })
-  return cancelled.map(({ id }) => id)
+): Promise<void> {
+  await db.update(booking).set({ cancelledAt }).where(inArray(booking.id, ids))
 }

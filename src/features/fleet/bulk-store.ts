@@ -6,12 +6,12 @@ import {
   odometerReading,
   vehicle,
   vehicleDocument,
-  vehicleEvent,
+  historyEntry,
 } from '#/db/schema/fleet.ts'
 import type { BulkStatement, Changes } from '#/db/bulk-write.ts'
 import type { Db } from '#/db/database.ts'
 import type { DocumentRow } from './document-store.ts'
-import type { NewEvent } from './history-store.ts'
+import type { NewHistoryEntry } from './history-store.ts'
 import type { VehicleRow } from './vehicle-store.ts'
 
 /** Rows that a rule has worked out and not yet stored, so that an entry and an import can share the rule. */
@@ -20,7 +20,7 @@ export interface FleetChange {
   changed?: Changes<Omit<VehicleRow, 'plate' | 'foldedPlate'>>
   readings?: (typeof odometerReading.$inferInsert)[]
   documents?: DocumentRow[]
-  events?: NewEvent[]
+  history?: NewHistoryEntry[]
 }
 
 /** Retired vehicles and removed documents too. */
@@ -35,7 +35,7 @@ export async function selectWholeFleet(
 
 export function fleetRowStatements(changes: FleetChange[]): BulkStatement[] {
   const added = changes.flatMap((change) => change.added ?? [])
-  const events = changes.flatMap((change) => change.events ?? [])
+  const history = changes.flatMap((change) => change.history ?? [])
   return [
     ...bulkInsert(
       vehicle,
@@ -54,10 +54,10 @@ export function fleetRowStatements(changes: FleetChange[]): BulkStatement[] {
       changes.flatMap(({ documents }) => documents ?? []),
     ),
     ...bulkInsert(
-      vehicleEvent,
-      events.map((event) => ({
-        ...event,
-        topic: TOPIC_OF[event.happening.kind],
+      historyEntry,
+      history.map((entry) => ({
+        ...entry,
+        topic: TOPIC_OF[entry.details.kind],
       })),
     ),
   ]

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { isDeepStrictEqual } from 'node:util'
 
-import { stateOn } from '@film-crew/domain/fleet/documents'
+import { documentKey, stateOn } from '@film-crew/domain/fleet/documents'
 import { alreadySaved, brokenRule, noSuch } from '@film-crew/domain/refusal'
 import type { VehicleDocument } from '@film-crew/domain/fleet/documents'
 import type { OpPayload } from '@film-crew/domain/ops'
@@ -21,7 +21,7 @@ import { lockVehicle } from './vehicle-service.ts'
 import { updateVehicle } from './vehicle-store.ts'
 import type { FleetChange } from './bulk-store.ts'
 import type { DocumentRow } from './document-store.ts'
-import type { NewEvent } from './history-store.ts'
+import type { NewHistoryEntry } from './history-store.ts'
 import type { VehicleRow } from './vehicle-store.ts'
 
 type DocumentEntry = OpPayload<'document.save'>
@@ -55,18 +55,28 @@ function rowOf(
   now: Date,
   stored?: DocumentRow,
 ): DocumentRow {
-  const { id, vehicleId, kind, expiresOn } = entry
+  const { id, vehicleId, kind, expiresOn = stored?.expiresOn ?? null } = entry
   return {
     id,
     vehicleId,
     kind,
+    title: kind === 'other' ? (entry.title ?? '') : '',
     expiresOn,
     number: entry.number ?? stored?.number ?? '',
     issuer: entry.issuer ?? stored?.issuer ?? '',
     photoIds: entry.photoIds ?? stored?.photoIds ?? [],
+    pdfNames: { ...stored?.pdfNames, ...entry.pdfNames },
     filedAt: stored?.filedAt ?? now,
     removedAt: null,
   }
+}
+
+function aboutDocument({ kind, title }: DocumentRow): {
+  kind: 'document'
+  documentKind: DocumentRow['kind']
+  title?: string
+} {
+  return { kind: 'document', documentKind: kind, title: title || undefined }
 }
 
 /** Files new documents, each of another kind. One that outlasts a filed one renews it, and its kind is required again. */
@@ -76,18 +86,20 @@ export function fileDocuments(
   filed: DocumentRow[],
   entries: DocumentEntry[],
 ): FleetChange {
-  const events: NewEvent[] = []
-  const record = (happening: NewEvent['happening']): number =>
-    events.push({
+  const history: NewHistoryEntry[] = []
+  const record = (details: NewHistoryEntry['details']): number =>
+    history.push({
       id: randomUUID(),
       vehicleId,
       at: now,
       userId: user?.id ?? null,
-      happening,
+      details,
     })
-  for (const { kind, expiresOn } of entries) {
-    const about = { kind: 'document', documentKind: kind } as const
-    if (notRequired.includes(kind))
+  const documents = entries.map((entry) => rowOf(entry, now))
+  for (const document of documents) {
+    const { kind, expiresOn } = document
+    const about = aboutDocument(document)
+    if (notRequired.some((waived) => waived === kind))
       record({
         ...about,
         action: 'required',
@@ -97,10 +109,10 @@ export function fileDocuments(
     const previousExpiry =
       filed
         .filter(
-          (one) =>
-            one.kind === kind && !one.removedAt && one.expiresOn < expiresOn,
+          (one) => documentKey(one) === documentKey(document) && !one.removedAt,
         )
-        .map((one) => one.expiresOn)
+        .flatMap((one) => one.expiresOn ?? [])
+        .filter((earlier) => !expiresOn || earlier < expiresOn)
         .sort()
         .at(-1) ?? null
     const action = previousExpiry ? 'renewed' : 'filed'
@@ -114,8 +126,8 @@ export function fileDocuments(
       stillWaived.length < notRequired.length
         ? { id: vehicleId, notRequired: stillWaived }
         : undefined,
-    documents: entries.map((entry) => rowOf(entry, now)),
-    events,
+    documents,
+    history,
   }
 }
 
@@ -125,28 +137,30 @@ export async function saveDocument(
   entry: DocumentEntry,
 ): Promise<void> {
   const { db, now } = scope
-  const { vehicleId, kind, expiresOn } = entry
+  const { vehicleId } = entry
   const stored = await lockDocument(scope, entry)
   if (stored && stored.vehicleId !== vehicleId) throw alreadySaved('document')
   if (stored?.removedAt)
     throw brokenRule('document_removed', 'This document was removed')
 
-  const row = rowOf(entry, now, stored)
-  if (isDeepStrictEqual(row, stored)) return
+  const asked = rowOf(entry, now, stored)
   const owner = { type: 'vehicle', id: vehicleId } as const
-  await claimPhotos(scope, owner, row.photoIds, 'attached')
+  const row = {
+    ...asked,
+    ...(await claimPhotos(scope, owner, asked, 'attached')),
+  }
+  if (isDeepStrictEqual(row, stored)) return
   if (!stored) {
     const vehicle = await lockVehicle(scope, { vehicleId })
     const filed = await selectDocuments(db, vehicleId)
-    const change = fileDocuments(scope, vehicle, filed, [entry])
+    const change = fileDocuments(scope, vehicle, filed, [row])
     return runStatements(db, fleetRowStatements([change]))
   }
   await upsertDocument(db, row)
   await addToHistory(scope, vehicleId, {
-    kind: 'document',
-    documentKind: kind,
+    ...aboutDocument(row),
     action: 'corrected',
-    expiresOn,
+    expiresOn: row.expiresOn,
     previousExpiry: stored.expiresOn,
   })
 }
@@ -161,8 +175,7 @@ export async function removeDocument(
   if (stored.removedAt) return
   await upsertDocument(db, { ...stored, removedAt: now })
   await addToHistory(scope, stored.vehicleId, {
-    kind: 'document',
-    documentKind: stored.kind,
+    ...aboutDocument(stored),
     action: 'removed',
     expiresOn: stored.expiresOn,
     previousExpiry: null,

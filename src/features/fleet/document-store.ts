@@ -1,4 +1,4 @@
-import { and, desc, eq, isNull } from 'drizzle-orm'
+import { and, arrayContains, desc, eq, isNull, sql } from 'drizzle-orm'
 
 import { vehicleDocument } from '#/db/schema/fleet.ts'
 import type { Db } from '#/db/database.ts'
@@ -38,4 +38,24 @@ export async function upsertDocument(db: Db, row: DocumentRow): Promise<void> {
     .insert(vehicleDocument)
     .values(row)
     .onConflictDoUpdate({ target: vehicleDocument.id, set: row })
+}
+
+/** Returns what each document that had it called it, if it is a PDF. */
+export async function removeDocumentPhoto(
+  db: Db,
+  vehicleId: string,
+  photoId: string,
+): Promise<(string | undefined)[]> {
+  const { photoIds, pdfNames } = vehicleDocument
+  const changed = await db
+    .update(vehicleDocument)
+    .set({ photoIds: sql`array_remove(${photoIds}, ${photoId}::uuid)` })
+    .where(
+      and(
+        eq(vehicleDocument.vehicleId, vehicleId),
+        arrayContains(photoIds, [photoId]),
+      ),
+    )
+    .returning({ pdfNames })
+  return changed.map((row) => row.pdfNames[photoId])
 }

@@ -3,7 +3,8 @@ import { serveRead } from '#/lib/http.ts'
 import type { Scope } from '#/lib/company.ts'
 import type { Api } from '#/lib/http.ts'
 import type { OpHandlers } from '#/lib/op-handlers.ts'
-import { bookDay, cancelBooking, listBookings } from './booking-service.ts'
+import { bookDays, cancelBooking, listBookings } from './booking-service.ts'
+import { readDistanceAndCost } from './distance-service.ts'
 import {
   listDocuments,
   lockDocument,
@@ -11,15 +12,19 @@ import {
   setDocumentRequired,
   saveDocument,
 } from './document-service.ts'
+import {
+  lockEvent,
+  lockEventToSave,
+  readEvent,
+  removeEvent,
+  saveEvent,
+} from './event-service.ts'
 import { readHistoryPage, readTripsOn } from './history-service.ts'
 import { lockIdentity, retireVehicle, saveVehicle } from './identity-service.ts'
-import {
-  logMileage,
-  readDistancePerMonth,
-  voidReading,
-} from './reading-service.ts'
+import { correctReading, lockReading, logMileage } from './reading-service.ts'
 import { readVehicleRecord } from './record-service.ts'
 import { returnVehicle, takeVehicle } from './trip-service.ts'
+import { lockTrip, undoTrip, voidMileage } from './undo-service.ts'
 import { listVehicles, requireVehicle } from './vehicle-service.ts'
 
 export const fleetOpHandlers = {
@@ -31,9 +36,13 @@ export const fleetOpHandlers = {
   'document.remove': { lock: lockDocument, apply: removeDocument },
   'document.require': setDocumentRequired,
   'mileage.log': logMileage,
-  'mileage.void': voidReading,
-  'booking.create': bookDay,
-  'booking.workshop': bookDay,
+  'mileage.correct': { lock: lockReading, apply: correctReading },
+  'mileage.void': voidMileage,
+  'trip.undo': { lock: lockTrip, apply: undoTrip },
+  'event.save': { lock: lockEventToSave, apply: saveEvent },
+  'event.remove': { lock: lockEvent, apply: removeEvent },
+  'booking.create': bookDays,
+  'booking.workshop': bookDays,
   'booking.cancel': cancelBooking,
 } satisfies Partial<OpHandlers>
 
@@ -64,18 +73,15 @@ export function addFleetRoutes(api: Api): void {
   serveRead(
     api,
     'vehicleTrips',
-    ofKnownVehicle(async (scope, { id, date }) => ({
-      trips: await readTripsOn(scope, id, date),
+    ofKnownVehicle(async (scope, query) => ({
+      trips: await readTripsOn(scope, query),
     })),
   )
-  serveRead(
-    api,
-    'vehicleDistance',
-    ofKnownVehicle(async (scope, { id }) => ({
-      months: await readDistancePerMonth(scope, id),
-    })),
-  )
-  serveRead(api, 'bookings', async (scope, { week }) => ({
-    bookings: await listBookings(scope, week),
+  serveRead(api, 'vehicleDistance', ofKnownVehicle(readDistanceAndCost))
+  serveRead(api, 'vehicleEvent', async (scope, { id }) => ({
+    event: await readEvent(scope, id),
+  }))
+  serveRead(api, 'bookings', async (scope, query) => ({
+    bookings: await listBookings(scope, query),
   }))
 }

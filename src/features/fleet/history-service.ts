@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 
 import { shiftDate } from '@film-crew/domain/calendar'
 import { HISTORY_PAGE_SIZE } from '@film-crew/domain/fleet/history'
+import type { Values } from '@film-crew/domain/corrections'
 import type {
   HistoryPage,
   HistoryQuery,
@@ -10,11 +11,19 @@ import type {
   HistoryDetails,
   HistoryEntry,
   Cancellation,
+  Revision,
 } from '@film-crew/domain/fleet/history'
+import type { ReadQuery } from '@film-crew/domain/reads'
 
 import { companyMidnight } from '#/lib/company.ts'
 import type { ActorScope, Scope, UserScope } from '#/lib/company.ts'
-import { insertEvent, patchEvent, selectEntries } from './history-store.ts'
+import {
+  insertEntry,
+  patchEntry,
+  selectEntries,
+  selectEntry,
+} from './history-store.ts'
+import { lockVehicle } from './vehicle-service.ts'
 import type { TimelinePlace } from './history-store.ts'
 
 export function cancellationBy(
@@ -24,14 +33,29 @@ export function cancellationBy(
   return { userName: user.name, at: now.toISOString(), reason }
 }
 
+export function revisionBy({ user, now }: UserScope, was: Values): Revision {
+  return { userName: user.name, at: now.toISOString(), was }
+}
+
+/** An entry changes under its vehicle's lock. */
+export async function lockEntry(
+  scope: Scope,
+  id: string,
+): ReturnType<typeof selectEntry> {
+  const found = await selectEntry(scope.db, id)
+  if (!found) return undefined
+  await lockVehicle(scope, { vehicleId: found.vehicleId })
+  return selectEntry(scope.db, id)
+}
+
 export function addToHistory(
   { db, now, user }: ActorScope,
   vehicleId: string,
-  happening: HistoryDetails,
+  details: HistoryDetails,
   { id = randomUUID(), at = now }: { id?: string; at?: Date } = {},
 ): Promise<void> {
   const userId = user?.id ?? null
-  return insertEvent(db, { id, vehicleId, at, userId, happening })
+  return insertEntry(db, { id, vehicleId, at, userId, details })
 }
 
 export function amendHistoryEntry(
@@ -39,7 +63,7 @@ export function amendHistoryEntry(
   id: string,
   changes: Partial<HistoryDetails>,
 ): Promise<void> {
-  return patchEvent(db, id, changes)
+  return patchEntry(db, id, changes)
 }
 
 function placeOf(cursor: string): TimelinePlace {
@@ -49,11 +73,14 @@ function placeOf(cursor: string): TimelinePlace {
 
 export async function readHistoryPage(
   scope: Scope,
-  { id, kind, date, cursor }: HistoryQuery,
+  { id, kind, date, dayEndsAt, cursor }: HistoryQuery,
 ): Promise<HistoryPage> {
+  const companyDayEnds = date
+    ? companyMidnight(scope, shiftDate(date, 1))
+    : undefined
   const found = await selectEntries(scope.db, id, {
     topic: kind,
-    before: date ? companyMidnight(scope, shiftDate(date, 1)) : undefined,
+    before: dayEndsAt ? new Date(dayEndsAt) : companyDayEnds,
     after: cursor ? placeOf(cursor) : undefined,
   })
   const page = found.slice(0, HISTORY_PAGE_SIZE)
@@ -67,19 +94,17 @@ export async function readHistoryPage(
 /** Trips never overlap, so those that touch a day are among the latest that began by its end. */
 export async function readTripsOn(
   scope: Scope,
-  vehicleId: string,
-  date: string,
+  query: ReadQuery<'vehicleTrips'>,
 ): Promise<HistoryEntry[]> {
-  const dayBegins = companyMidnight(scope, date)
+  const { date, dayBeginsAt } = query
+  const dayBegins = dayBeginsAt
+    ? new Date(dayBeginsAt)
+    : companyMidnight(scope, date)
   if (dayBegins > scope.now) return []
-  const { history } = await readHistoryPage(scope, {
-    id: vehicleId,
-    kind: 'trip',
-    date,
-  })
+  const { history } = await readHistoryPage(scope, { ...query, kind: 'trip' })
   return history.filter((entry) => {
-    const endsAt =
-      entry.kind === 'trip' ? (entry.returnedAt ?? entry.overtakenAt) : null
+    if (entry.kind !== 'trip' || entry.undone) return false
+    const endsAt = entry.returnedAt ?? entry.overtakenAt
     return !endsAt || new Date(endsAt) >= dayBegins
   })
 }

@@ -76,7 +76,7 @@ test('a retired van keeps its record, loses its bookings ahead, and can be resto
   const { van } = await driverWithVan(server)
   await van.op('booking.workshop', { date: '2027-01-15' })
   await van.op('vehicle.take', { km: 10 })
-  expect((await van.op('vehicle.retire', {})).body.code).toBe('in_use')
+  expect((await van.op('vehicle.retire', {})).body.code).toBe('not_returned')
   await van.op('vehicle.return', { km: 20 })
   await van.op('vehicle.retire', {})
 
@@ -91,6 +91,21 @@ test('a retired van keeps its record, loses its bookings ahead, and can be resto
   expect(
     (await van.op('booking.workshop', { date: '2027-01-16' })).body.code,
   ).toBe('retired')
+  expect((await van.op('mileage.log', { km: 30 })).body.code).toBe('retired')
   await van.op('vehicle.retire', { retired: false })
   expect((await van.op('vehicle.take', { km: 20 })).status).toBe(200)
+})
+
+test('impossible values and another van’s VIN are refused', async () => {
+  const { driver } = await driverWithVan(server, { vin: 'WF0 123' })
+  const van = await addVan(driver, { maxMassKg: 3500 })
+  const codeFor = async (changes: object) =>
+    (await driver.op('vehicle.save', { id: van.id, ...changes })).body.code
+
+  expect(await codeFor({ firstRegistration: '2091-01-01' })).toBe(
+    'impossible_value',
+  )
+  expect(await codeFor({ payloadKg: 3501 })).toBe('impossible_value')
+  expect(await codeFor({ vin: 'wf0-123' })).toBe('duplicate_vin')
+  expect(await codeFor({ payloadKg: 3501, maxMassKg: null })).toBeUndefined()
 })

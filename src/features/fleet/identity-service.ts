@@ -1,13 +1,21 @@
 import { randomUUID } from 'node:crypto'
 import type { z } from 'zod'
 
+import { localDateOf } from '@film-crew/domain/calendar'
 import { OPENING_READING_AT } from '@film-crew/domain/fleet/odometer'
-import { vehicleEntrySchema } from '@film-crew/domain/fleet/vehicle'
+import {
+  IDENTITY_LABELS,
+  findImpossibleValues,
+  foldVin,
+  vehicleEntrySchema,
+} from '@film-crew/domain/fleet/vehicle'
 import { brokenRule, parseOrRefuse } from '@film-crew/domain/refusal'
+import type { IdentityName } from '@film-crew/domain/fleet/vehicle'
 import type { OpInput, OpPayload } from '@film-crew/domain/ops'
 
 import { runStatements } from '#/db/bulk-write.ts'
 import { assignLabelCodes } from '#/features/codes/code-service.ts'
+import { companyDate } from '#/lib/company.ts'
 import type { ActorScope, Scope, UserScope } from '#/lib/company.ts'
 import { cancelBookingsAhead } from './booking-service.ts'
 import { fleetRowStatements } from './bulk-store.ts'
@@ -15,6 +23,7 @@ import { addToHistory } from './history-service.ts'
 import { lockVehicle, readVehicle } from './vehicle-service.ts'
 import {
   selectVehicleRow,
+  selectVins,
   updateVehicle,
   upsertVehicle,
 } from './vehicle-store.ts'
@@ -43,8 +52,9 @@ export function lockIdentity(
 export function checkVehicleEntry(
   input: OpInput<'vehicle.save'>,
   stored: VehicleRow | undefined,
+  today = localDateOf(new Date()),
 ): z.output<typeof vehicleEntrySchema> {
-  return withBlanksAsNull(
+  const entry = withBlanksAsNull(
     parseOrRefuse(vehicleEntrySchema, {
       ...input,
       plate: input.plate ?? stored?.plate,
@@ -52,6 +62,31 @@ export function checkVehicleEntry(
       type: input.type ?? stored?.type,
     }),
   )
+  const [impossible] = Object.entries(
+    findImpossibleValues(today, entry, stored),
+  )
+  if (!impossible) return entry
+  const [name, problem] = impossible
+  throw brokenRule(
+    'impossible_value',
+    `${IDENTITY_LABELS[name as IdentityName]}: ${problem}`,
+  )
+}
+
+async function refuseTwinVin(
+  { db }: Scope,
+  id: string,
+  vin: string,
+): Promise<void> {
+  const twin = (await selectVins(db)).find(
+    (other) => other.id !== id && foldVin(other.vin ?? '') === foldVin(vin),
+  )
+  if (twin)
+    throw brokenRule(
+      'duplicate_vin',
+      `${twin.plate} already has this VIN`,
+      twin.id,
+    )
 }
 
 /** A new vehicle's first reading. It has no date, so any entry that waits on a phone comes after it. */
@@ -64,11 +99,11 @@ export function openingReading(
   return {
     changed: { id: vehicleId, odometerKm: km },
     readings: [{ ...entry, entryId: entry.id, km, at: OPENING_READING_AT }],
-    events: [
+    history: [
       {
         ...entry,
         at: now,
-        happening: { kind: 'reading', km, voided: null, opening: true },
+        details: { kind: 'reading', km, voided: null, opening: true },
       },
     ],
   }
@@ -81,8 +116,12 @@ export async function saveVehicle(
 ): Promise<void> {
   const { db } = scope
   const stored = await lockIdentity(scope, input)
-  const { odometerKm, ...details } = checkVehicleEntry(input, stored)
-  const { id, plate, code } = details
+  const { odometerKm, ...details } = checkVehicleEntry(
+    input,
+    stored,
+    companyDate(scope),
+  )
+  const { id, plate, code, vin, hasOdometer = true } = details
   const twin = await selectVehicleRow(db, { plate }, { lock: false })
   if (twin && twin.id !== id) {
     throw brokenRule(
@@ -91,6 +130,7 @@ export async function saveVehicle(
       twin.id,
     )
   }
+  if (vin && vin !== stored?.vin) await refuseTwinVin(scope, id, vin)
   await upsertVehicle(db, details)
   if (code !== undefined && code !== (stored?.code ?? null)) {
     await assignLabelCodes(
@@ -99,7 +139,7 @@ export async function saveVehicle(
       { code },
     )
   }
-  if (!stored && typeof odometerKm === 'number')
+  if (!stored && hasOdometer && typeof odometerKm === 'number')
     await runStatements(
       db,
       fleetRowStatements([openingReading(scope, id, odometerKm)]),
@@ -115,7 +155,10 @@ export async function retireVehicle(
   if (retired) {
     const { trip } = await readVehicle(scope, vehicleId)
     if (trip)
-      throw brokenRule('in_use', `${trip.driverName} has not returned it yet`)
+      throw brokenRule(
+        'not_returned',
+        `${trip.driverName} has not returned it yet`,
+      )
     await cancelBookingsAhead(scope, vehicleId)
   }
   await updateVehicle(scope.db, vehicleId, {

@@ -108,3 +108,14 @@ test('whatever arrives, even at once, the readings that stand never fall', async
     { seed: 4, numRuns: 15 },
   )
 })
+
+test('a van added at 50,000 km and read at 50,500 and 50,600 that day has done 600 km this month', async () => {
+  const { driver, van } = await driverWithVan(server, { odometerKm: 50_000 })
+  await van.op('mileage.log', { km: 50_500 })
+  await van.op('mileage.log', { km: 50_600 })
+
+  const { months } = (await driver.get(`/vehicles/${van.id}/distance`)).body
+  expect(months.filter(({ km }: { km: number }) => km !== 0)).toEqual([
+    { month: '2027-01', km: 600 },
+  ])
+})

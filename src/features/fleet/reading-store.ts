@@ -1,8 +1,8 @@
-import { and, asc, desc, eq, gt, isNull, lte, sql } from 'drizzle-orm'
+import { and, asc, desc, eq, isNull, max, min, ne, sql } from 'drizzle-orm'
 import { unionAll } from 'drizzle-orm/pg-core'
 import type { SQL } from 'drizzle-orm'
 
-import { OPENING_READING_AT } from '@film-crew/domain/fleet/odometer'
+import type { OdometerSeries } from '@film-crew/domain/fleet/odometer'
 
 import { columnsOf, prepared } from '#/db/prepared.ts'
 import { odometerReading, vehicle } from '#/db/schema/fleet.ts'
@@ -22,49 +22,69 @@ export async function selectReading(
   return found
 }
 
-type ReadingPlace = Pick<ReadingRow, 'id' | 'vehicleId' | 'at'>
-type NearReading = ReadingPlace & Pick<ReadingRow, 'km'>
+/** Readings are ordered by time, then series, then kilometres. */
+export type ReadingPlace = Pick<
+  ReadingRow,
+  'id' | 'vehicleId' | 'at' | 'series' | 'km'
+>
+type Side = 'stored' | 'before' | 'after'
+export type ReadingsAround = Partial<Record<Side, ReadingPlace>>
 
 const readingsAround = prepared((db, given: Given<ReadingPlace>) => {
-  const { id, km, at, vehicleId, voidedAt } = odometerReading
-  const readings = () =>
-    db.select({ id, vehicleId, km, at }).from(odometerReading)
-  const nearest = (side: SQL, order: typeof asc) =>
-    readings()
-      .where(and(eq(vehicleId, given.vehicleId), isNull(voidedAt), side))
-      .orderBy(order(at), order(km))
+  const { id, km, at, series, vehicleId, voidedAt } = odometerReading
+  const readings = (side: Side) =>
+    db
+      .select({
+        id,
+        vehicleId,
+        km,
+        at,
+        series,
+        side: sql<Side>`${sql.raw(`'${side}'`)}`,
+      })
+      .from(odometerReading)
+  const nearest = (side: Side, comparison: '<=' | '>', order: typeof asc) =>
+    readings(side)
+      .where(
+        and(
+          eq(vehicleId, given.vehicleId),
+          isNull(voidedAt),
+          ne(id, given.id),
+          sql`(${at}, ${series}, ${km}) ${sql.raw(comparison)} (${given.at}, ${given.series}, ${given.km})`,
+        ),
+      )
+      .orderBy(order(at), order(series), order(km))
       .limit(1)
   return unionAll(
-    readings().where(eq(id, given.id)),
-    nearest(lte(at, given.at), desc),
-    nearest(gt(at, given.at), asc),
+    readings('stored').where(eq(id, given.id)),
+    nearest('before', '<=', desc),
+    nearest('after', '>', asc),
   )
 })
 
-/** What is stored under a new reading's id, and the readings that stand nearest to it. One at that very instant counts as before. */
+/** What is stored under a reading's id, and the other readings that stand nearest to its place. */
 export async function selectReadingsAround(
   db: Db,
   place: ReadingPlace,
-): Promise<Record<'stored' | 'before' | 'after', NearReading | undefined>> {
+): Promise<ReadingsAround> {
   const found = await readingsAround(db, place)
-  const others = found.filter(({ id }) => id !== place.id)
-  return {
-    stored: found.find(({ id }) => id === place.id),
-    before: others.find(({ at }) => at <= place.at),
-    after: others.find(({ at }) => at > place.at),
-  }
+  return Object.fromEntries(found.map((one) => [one.side, one]))
 }
 
 /** Sets the odometer to the latest reading that stands. A statement can't see its own new row, so that is passed as `added`. */
-function odometerFrom(added?: SQL): { odometerKm: SQL } {
-  const standing = sql`(select at, km from odometer_reading
-    where vehicle_id = vehicle.id and voided_at is null order by at desc, km desc limit 1)`
+function odometerFrom(
+  added?: SQL,
+): Record<'odometerKm' | 'odometerSeries', SQL> {
+  const latest = sql`order by at desc, series desc, km desc limit 1`
+  const standing = sql`(select at, series, km from odometer_reading
+    where vehicle_id = vehicle.id and voided_at is null ${latest})`
   const readings = sql.join(
     [standing, ...(added ? [added] : [])],
     sql` union all `,
   )
   return {
-    odometerKm: sql`coalesce((select km from (${readings}) as reading order by at desc, km desc limit 1), 0)`,
+    odometerKm: sql`coalesce((select km from (${readings}) as reading ${latest}), 0)`,
+    odometerSeries: sql`coalesce((select series from (${readings}) as reading ${latest}), 0)`,
   }
 }
 
@@ -76,7 +96,7 @@ const insertRow = prepared((db, { row }: Given<{ row: ReadingRow }>) => {
   return db
     .with(added)
     .update(vehicle)
-    .set(odometerFrom(sql`select at, km from added`))
+    .set(odometerFrom(sql`select at, series, km from added`))
     .where(eq(vehicle.id, values.vehicleId))
 })
 
@@ -87,44 +107,47 @@ export async function insertReading(
   await insertRow(db, { row: { ...reading, voidedAt: null } })
 }
 
+type ReadingKey = Pick<ReadingRow, 'id' | 'vehicleId'>
+
+async function resetOdometer(db: Db, vehicleId: string): Promise<void> {
+  await db.update(vehicle).set(odometerFrom()).where(eq(vehicle.id, vehicleId))
+}
+
 export async function updateReading(
   db: Db,
-  { id, vehicleId }: Pick<ReadingRow, 'id' | 'vehicleId'>,
-  changes: Partial<Pick<ReadingRow, 'voidedAt' | 'entryId'>>,
+  { id, vehicleId }: ReadingKey,
+  changes: Partial<Pick<ReadingRow, 'km' | 'voidedAt' | 'entryId'>>,
 ): Promise<void> {
   await db
     .update(odometerReading)
     .set(changes)
     .where(eq(odometerReading.id, id))
-  await db.update(vehicle).set(odometerFrom()).where(eq(vehicle.id, vehicleId))
+  await resetOdometer(db, vehicleId)
 }
 
-const odometerAt = prepared(
-  (
-    db,
-    { vehicleId, instants }: Given<{ vehicleId: string; instants: Date[] }>,
-  ) => {
-    const dated = sql`select km from odometer_reading
-      where vehicle_id = ${vehicleId} and voided_at is null and at > ${OPENING_READING_AT}`
-    const km = sql<number>`coalesce(
-      (${dated} and at < instant order by at desc, km desc limit 1),
-      (${dated} order by at, km limit 1), 0)`
-    // As a subquery the list has no known length, so PostgreSQL keeps one plan.
-    return db
-      .select({ km })
-      .from(sql`unnest((select ${instants}::timestamptz[])) as instant`)
-      .orderBy(sql`instant`)
-  },
-)
+export async function deleteReading(
+  db: Db,
+  { id, vehicleId }: ReadingKey,
+): Promise<void> {
+  await db.delete(odometerReading).where(eq(odometerReading.id, id))
+  await resetOdometer(db, vehicleId)
+}
 
-/**
- * The odometer just before each instant, or the first dated reading where none is that early.
- * An opening reading has no date, so it belongs to no month.
- */
-export async function selectOdometerAt(
+/** In order. It reads all of a vehicle's readings, so ask only when its odometer was replaced. */
+export function selectSeries(
   db: Db,
   vehicleId: string,
-  instants: Date[],
-): Promise<number[]> {
-  return (await odometerAt(db, { vehicleId, instants })).map(({ km }) => km)
+): Promise<OdometerSeries[]> {
+  const { series, km, at } = odometerReading
+  return db
+    .select({ series, firstKm: min(km), lastKm: max(km), firstAt: min(at) })
+    .from(odometerReading)
+    .where(
+      and(
+        eq(odometerReading.vehicleId, vehicleId),
+        isNull(odometerReading.voidedAt),
+      ),
+    )
+    .groupBy(series)
+    .orderBy(series) as Promise<OdometerSeries[]>
 }

@@ -22,6 +22,7 @@ export async function readVehicleRecord(
   return {
     vehicle: { ...vehicle, photoIds },
     documents: vehicle.documents,
+    services: vehicle.services,
     openFaults,
     today: companyDate(scope),
     ...page,

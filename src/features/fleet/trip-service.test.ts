@@ -165,3 +165,23 @@ test('a queued take is refused only by a booking that had been entered by then',
     expect((await take('09:00')).status).toBe(200)
   }
 })
+
+test('a generator trailer is taken and returned with no reading, which a van needs', async () => {
+  const { driver, van: trailer } = await driverWithVan(server, {
+    hasOdometer: false,
+  })
+  await trailer.op('vehicle.take', {})
+  expect((await trailer.record()).vehicle.status).toBe('in_use')
+  await trailer.op('vehicle.return', { km: 0 })
+
+  expect(await trailer.record()).toMatchObject({
+    vehicle: { status: 'available' },
+    history: [{ start: null, end: null }],
+  })
+  expect((await trailer.op('mileage.log', { km: 1 })).body.code).toBe(
+    'no_odometer',
+  )
+  expect((await (await addVan(driver)).op('vehicle.take', {})).body.code).toBe(
+    'km_required',
+  )
+})

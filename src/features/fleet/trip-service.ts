@@ -1,17 +1,16 @@
 import { randomUUID } from 'node:crypto'
 
 import { formatDay } from '@film-crew/domain/calendar'
-import { brokenRule, noSuch } from '@film-crew/domain/refusal'
-import type { Booking } from '@film-crew/domain/fleet/vehicle'
+import { RefusalError, brokenRule, noSuch } from '@film-crew/domain/refusal'
+import type { Reading } from '@film-crew/domain/fleet/history'
 import type { OpPayload } from '@film-crew/domain/ops'
-import type { RefusalError } from '@film-crew/domain/refusal'
 
 import { requireShoot } from '#/features/shoots/shoot-service.ts'
 import { companyDate, happenedAt } from '#/lib/company.ts'
 import type { Scope, UserScope } from '#/lib/company.ts'
 import { selectBookingOn } from './booking-store.ts'
 import { amendHistoryEntry, addToHistory } from './history-service.ts'
-import { insertEvent, selectEntry } from './history-store.ts'
+import { insertEntry, selectEntry } from './history-store.ts'
 import { addReading } from './reading-service.ts'
 import { updateReading } from './reading-store.ts'
 import {
@@ -22,7 +21,9 @@ import {
   selectTripBegunBy,
 } from './trip-store.ts'
 import { lockVehicle, refuseIfRetired } from './vehicle-service.ts'
+import type { StoredBooking } from './booking-store.ts'
 import type { DrivenTrip } from './trip-store.ts'
+import type { VehicleRow } from './vehicle-store.ts'
 
 /** A take this shortly before an open trip, a booking or a retirement lost the race for the vehicle. */
 const SAME_MOMENT_MS = 5 * 60_000
@@ -37,13 +38,13 @@ function inUse(scope: Scope, trip: DrivenTrip): RefusalError {
 
 async function refuseIfBooked(
   scope: Scope,
-  booking: Booking,
+  booking: StoredBooking,
   shootId: string | null,
   at: Date,
 ): Promise<void> {
   const { date } = booking
   // One entered only afterwards, as when the van broke down on this very trip, did not stand in its way.
-  const entered = await selectEntry(scope.db, booking.id)
+  const entered = await selectEntry(scope.db, booking.entryId)
   if (entered && Date.parse(entered.at) - at.getTime() > SAME_MOMENT_MS) return
   if (booking.kind === 'workshop')
     throw brokenRule('in_workshop', `In the workshop on ${formatDay(date)}`)
@@ -53,6 +54,24 @@ async function refuseIfBooked(
       `Booked for ${booking.shootName} on ${formatDay(date)}`,
     )
   }
+}
+
+/** Null for a vehicle with no odometer, whatever a phone that didn't know that has sent. */
+async function addTripReading(
+  scope: UserScope,
+  { id: vehicleId, hasOdometer }: VehicleRow,
+  { km, ...place }: { km?: number | null; entryId: string; at: Date },
+): Promise<Reading | null> {
+  if (!hasOdometer) return null
+  if (typeof km !== 'number')
+    throw new RefusalError(
+      400,
+      'km_required',
+      'km: This vehicle needs its odometer reading',
+    )
+  const reading = { id: randomUUID(), km }
+  await addReading(scope, { ...reading, ...place, vehicleId })
+  return { ...reading, voided: null }
 }
 
 export async function takeVehicle(
@@ -82,8 +101,7 @@ export async function takeVehicle(
   if (booking) await refuseIfBooked(scope, booking, shootId, at)
 
   const id = randomUUID()
-  const start = { id: randomUUID(), km }
-  await addReading(scope, { ...start, entryId: id, vehicleId, at })
+  const start = await addTripReading(scope, vehicle, { km, entryId: id, at })
   await insertTrip(db, {
     id,
     vehicleId,
@@ -99,7 +117,7 @@ export async function takeVehicle(
       kind: 'trip',
       shootId,
       shootName: shoot?.name ?? null,
-      start: { ...start, voided: null },
+      start,
       end: null,
       returnedAt: null,
       overtakenAt: after?.takenAt.toISOString() ?? null,
@@ -148,14 +166,14 @@ async function detachClosingReading(
 ): Promise<void> {
   const entry = await selectEntry(db, id)
   if (entry?.kind !== 'trip' || !entry.end || !endsAt) return
-  const { id: readingId, km, voided } = entry.end
+  const { id: readingId, ...reading } = entry.end
   await updateReading(db, { id: readingId, vehicleId }, { entryId: readingId })
-  await insertEvent(db, {
+  await insertEntry(db, {
     id: readingId,
     vehicleId,
     at: endsAt,
     userId: returnedBy,
-    happening: { kind: 'reading', km, voided, opening: false },
+    details: { kind: 'reading', ...reading, opening: false },
   })
 }
 
@@ -166,15 +184,14 @@ export async function returnVehicle(
   const { db, user } = scope
   const { km, tripId = null } = entry
   const at = happenedAt(scope, entry.at)
-  const { id: vehicleId } = await lockVehicle(scope, entry)
-  const trip = await findTripToClose(scope, vehicleId, tripId, at)
+  const vehicle = await lockVehicle(scope, entry)
+  const trip = await findTripToClose(scope, vehicle.id, tripId, at)
   if (trip.returnedBy) await detachClosingReading(scope, trip)
 
-  const end = { id: randomUUID(), km }
-  await addReading(scope, { ...end, entryId: trip.id, vehicleId, at })
+  const end = await addTripReading(scope, vehicle, { km, entryId: trip.id, at })
   await endTrip(db, trip.id, { endsAt: at, returnedBy: user.id })
   await amendHistoryEntry(scope, trip.id, {
-    end: { ...end, voided: null },
+    end,
     returnedAt: at.toISOString(),
     overtakenAt: null,
     closedByName: trip.driverId === user.id ? null : user.name,

@@ -64,3 +64,7 @@ export async function endTrip(
 ): Promise<void> {
   await db.update(trip).set(ending).where(eq(trip.id, id))
 }
+
+export async function deleteTrip(db: Db, id: string): Promise<void> {
+  await db.delete(trip).where(eq(trip.id, id))
+}

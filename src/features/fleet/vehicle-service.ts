@@ -50,3 +50,7 @@ export function refuseIfRetired(row: VehicleRow, at?: Date): void {
   if (row.retiredAt && (!at || row.retiredAt <= at))
     throw brokenRule('retired', `${row.plate} is retired`)
 }
+
+export function refuseIfNoOdometer({ plate, hasOdometer }: VehicleRow): void {
+  if (!hasOdometer) throw brokenRule('no_odometer', `${plate} has no odometer`)
+}

@@ -1,7 +1,12 @@
-import { asc, eq, getTableColumns, sql } from 'drizzle-orm'
+import { asc, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm'
 import type { Placeholder } from 'drizzle-orm'
 
-import { DOCUMENT_KINDS, stateOn } from '@film-crew/domain/fleet/documents'
+import {
+  FILED_KINDS,
+  currentOf,
+  stateOn,
+} from '@film-crew/domain/fleet/documents'
+import { serviceStateOn } from '@film-crew/domain/fleet/events'
 import { foldPlate } from '@film-crew/domain/codes/plate'
 import { FAULT_COUNT_LIMIT, statusOn } from '@film-crew/domain/fleet/vehicle'
 import type { VehicleDocument } from '@film-crew/domain/fleet/documents'
@@ -19,7 +24,11 @@ import type { Given } from '#/db/prepared.ts'
 export type VehicleRow = typeof vehicle.$inferSelect
 export type VehicleKey = { id: string } | { plate: string }
 
-const { foldedPlate: _foldedPlate, ...storedColumns } = getTableColumns(vehicle)
+const {
+  foldedPlate: _foldedPlate,
+  odometerSeries: _odometerSeries,
+  ...storedColumns
+} = getTableColumns(vehicle)
 
 // Each part is a short walk along an index, so one query reads the fleet however long its history is.
 
@@ -39,14 +48,16 @@ const bookingFrom = (today: Placeholder) => sql<Booking | null>`(
   where vehicle_id = vehicle.id and date >= ${today} and cancelled_at is null
   order by date limit 1)`
 
+// The latest of each kind, and all that have a title.
 const currentDocuments = sql<Omit<VehicleDocument, 'state'>[] | null>`(
   select json_agg(latest)
-  from unnest(${sql.raw(`'{${DOCUMENT_KINDS.join()}}'`)}::text[]) as wanted, lateral (
-    select id, vehicle_id as "vehicleId", kind, expires_on as "expiresOn",
-      number, issuer, photo_ids as "photoIds"
+  from unnest(${sql.raw(`'{${FILED_KINDS.join()}}'`)}::text[]) as wanted, lateral (
+    select id, vehicle_id as "vehicleId", kind, title, expires_on as "expiresOn",
+      number, issuer, photo_ids as "photoIds", pdf_names as "pdfNames"
     from vehicle_document
     where vehicle_id = vehicle.id and kind = wanted and removed_at is null
-    order by expires_on desc, filed_at desc limit 1) as latest)`
+    order by expires_on desc, filed_at desc
+    limit case when wanted <> 'other' then 1 end) as latest)`
 
 const urgencyOfOpenFaults = sql<boolean[]>`array(
   select severity = 'urgent' from fault
@@ -81,19 +92,27 @@ export async function selectVehicles(
     ? oneVehicle(db, { today, id })
     : allVehicles(db, { today }))
   // Spreading each row into a new object took a tenth of the fleet list's time.
-  return rows.map(({ retiredAt, urgencies, documents, ...row }) => {
-    if (row.trip) row.trip.takenAt = new Date(row.trip.takenAt).toISOString()
-    return Object.assign(row, {
-      retired: retiredAt !== null,
-      status: statusOn(today, row),
-      currentDriverId: row.trip?.driverId ?? null,
-      documents: (documents ?? []).map((document) =>
-        Object.assign(document, { state: stateOn(today, document.expiresOn) }),
-      ),
-      openFaultCount: urgencies.length,
-      hasUrgentFault: urgencies.includes(true),
-    })
-  })
+  return rows.map(
+    ({ retiredAt, urgencies, documents, nextServices, ...row }) => {
+      if (row.trip) row.trip.takenAt = new Date(row.trip.takenAt).toISOString()
+      return Object.assign(row, {
+        retired: retiredAt !== null,
+        status: statusOn(today, row),
+        currentDriverId: row.trip?.driverId ?? null,
+        services: nextServices.map((service) => ({
+          ...service,
+          state: serviceStateOn(today, row.odometerKm, service),
+        })),
+        documents: currentOf(documents ?? []).map((document) =>
+          Object.assign(document, {
+            state: stateOn(today, document.expiresOn),
+          }),
+        ),
+        openFaultCount: urgencies.length,
+        hasUrgentFault: urgencies.includes(true),
+      })
+    },
+  )
 }
 
 const lockedById = prepared((db, { id }: Given<{ id: string }>) =>
@@ -118,6 +137,13 @@ export async function selectVehicleRow(
   return (await (lock ? query.for('no key update') : query))[0]
 }
 
+export function selectVins(
+  db: Db,
+): Promise<Pick<VehicleRow, 'id' | 'plate' | 'vin'>[]> {
+  const { id, plate, vin } = vehicle
+  return db.select({ id, plate, vin }).from(vehicle).where(isNotNull(vin))
+}
+
 export async function upsertVehicle(
   db: Db,
   details: Omit<typeof vehicle.$inferInsert, 'foldedPlate'>,
@@ -132,7 +158,9 @@ export async function upsertVehicle(
 export async function updateVehicle(
   db: Db,
   id: string,
-  changes: Partial<Pick<VehicleRow, 'photoId' | 'notRequired' | 'retiredAt'>>,
+  changes: Partial<
+    Pick<VehicleRow, 'photoId' | 'notRequired' | 'retiredAt' | 'nextServices'>
+  >,
 ): Promise<void> {
   await db.update(vehicle).set(changes).where(eq(vehicle.id, id))
 }

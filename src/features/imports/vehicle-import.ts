@@ -49,7 +49,7 @@ function latestExpiry(
 ): string | undefined {
   return filed
     .filter((document) => document.kind === kind && !document.removedAt)
-    .map((document) => document.expiresOn)
+    .flatMap((document) => document.expiresOn ?? [])
     .sort()
     .at(-1)
 }
@@ -60,7 +60,7 @@ function newDocumentsIn(
   vehicleId: string,
   filed: DocumentRow[],
   notes: string[],
-): OpPayload<'document.save'>[] {
+): (OpPayload<'document.save'> & { kind: DocumentKind })[] {
   return DOCUMENT_KINDS.flatMap((kind) => {
     const expiresOn = row.values[kind]
     if (!expiresOn) return []

@@ -3,6 +3,7 @@ import type { Owner, OwnerType } from '@film-crew/domain/photos/photo-contract'
 
 import type { UserScope } from '#/lib/company.ts'
 import { requireOwnerPermission } from './photo-service.ts'
+import type { Files } from './photo-service.ts'
 
 export interface OwnerReference {
   id?: string | null
@@ -10,8 +11,7 @@ export interface OwnerReference {
   plate?: string | null
 }
 
-export interface AddedPhotos {
-  photoIds: string[]
+export interface AddedPhotos extends Files {
   caption?: string | null
   asPortrait?: boolean | null
   at?: string | null
@@ -27,6 +27,14 @@ export interface PhotoOwner {
     id: string,
     added: AddedPhotos,
   ) => Promise<void>
+  /** Takes it off the records that name it. */
+  onPhotoRemoved?: (
+    scope: UserScope,
+    id: string,
+    photo: { id: string; pdfName: string | null },
+  ) => Promise<void>
+  /** Only a record that can show PDFs takes them. */
+  takesPdfs?: true
 }
 export type PhotoOwners = Record<OwnerType, PhotoOwner>
 

@@ -2,9 +2,16 @@ import { randomUUID } from 'node:crypto'
 import { createReadStream } from 'node:fs'
 import { mkdir, open, rename, rm, stat, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
+import { buffer } from 'node:stream/consumers'
 
-import { PHOTO_SIZES } from '@film-crew/domain/photos/photo-contract'
+import {
+  PDF_HEAD_BYTES,
+  PHOTO_SIZES,
+  isPdf,
+} from '@film-crew/domain/photos/photo-contract'
 import type { PhotoSize } from '@film-crew/domain/photos/photo-contract'
+
+import type { ImageSource } from './resize-process.ts'
 
 export interface PhotoFile {
   byteCount: number
@@ -12,9 +19,19 @@ export interface PhotoFile {
   chunks: AsyncIterable<Uint8Array>
 }
 
-function pathOf(dataFolder: string, id: string, size: PhotoSize): string {
-  const suffix = size === 'thumb' ? '.thumb.jpg' : '.jpg'
-  return join(dataFolder, 'photos', id + suffix)
+const SUFFIXES = { full: '.jpg', thumb: '.thumb.jpg', pdf: '.pdf' }
+export type StoredForm = PhotoSize | 'pdf'
+
+function pathOf(dataFolder: string, id: string, form: StoredForm): string {
+  return join(dataFolder, 'photos', id + SUFFIXES[form])
+}
+
+export async function holdsPdf(source: ImageSource): Promise<boolean> {
+  return isPdf(
+    typeof source === 'string'
+      ? await buffer(createReadStream(source, { end: PDF_HEAD_BYTES }))
+      : source,
+  )
 }
 
 async function syncFolder(folder: string): Promise<void> {
@@ -42,7 +59,10 @@ export async function withUploadPath<TResult>(
 }
 
 /** A reader, on this server or another, sees the whole file or none. */
-async function replaceFile(path: string, bytes: Buffer): Promise<void> {
+async function replaceFile(
+  path: string,
+  bytes: Uint8Array | AsyncIterable<Uint8Array>,
+): Promise<void> {
   const draft = `${path}.${randomUUID()}.tmp`
   try {
     await writeFile(draft, bytes, { flush: true })
@@ -67,13 +87,27 @@ export async function writePhotoFiles(
   await syncFolder(folder)
 }
 
+/** Kept unchanged, and on disk when this returns. */
+export async function writePdfFile(
+  dataFolder: string,
+  id: string,
+  source: ImageSource,
+): Promise<void> {
+  const folder = await ensurePhotoFolder(dataFolder)
+  await replaceFile(
+    pathOf(dataFolder, id, 'pdf'),
+    typeof source === 'string' ? createReadStream(source) : source,
+  )
+  await syncFolder(folder)
+}
+
 /** Null when the file is gone, as after moving a database without its folder. */
 export async function findPhotoFile(
   dataFolder: string,
   id: string,
-  size: PhotoSize,
+  form: StoredForm,
 ): Promise<PhotoFile | null> {
-  const path = pathOf(dataFolder, id, size)
+  const path = pathOf(dataFolder, id, form)
   const found = await stat(path).catch((error: NodeJS.ErrnoException) => {
     if (error.code === 'ENOENT') return null
     throw error

@@ -17,7 +17,7 @@ function refuseAsUnreadable(): never {
   throw new RefusalError(
     400,
     'not_an_image',
-    'The file is not a whole JPEG, PNG or WebP image',
+    'The file is not a whole JPEG, PNG or WebP image, or a PDF',
   )
 }
 

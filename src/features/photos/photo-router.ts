@@ -1,9 +1,11 @@
 import { ReadableStream as NodeReadableStream } from 'node:stream/web'
 import { z } from 'zod'
 
+import { LENGTH_HEADER } from '@film-crew/domain/download'
 import { idField } from '@film-crew/domain/fields'
 import {
   ANY_OWNER_ACCESS,
+  PDF_TYPE,
   PHOTO_SIZES,
   photoUploadSchema,
 } from '@film-crew/domain/photos/photo-contract'
@@ -25,6 +27,13 @@ const takeUploadTurn = createTurns({ atOnce: 50, mayWait: 0 })
 const params = z.object({ id: idField })
 const query = z.object({ size: z.enum(PHOTO_SIZES).default('full') })
 
+/** A PDF is stored as it came and can hold scripts, so it is a download, and never a page of this origin. */
+const PDF_HEADERS = {
+  'Content-Type': PDF_TYPE,
+  'Content-Disposition': 'attachment; filename="document.pdf"',
+  'Content-Security-Policy': "sandbox; default-src 'none'",
+}
+
 export function photoOpHandlers(
   owners: PhotoOwners,
 ): Pick<OpHandlers, 'photo.add'> {
@@ -37,7 +46,8 @@ export function addPhotoRoutes(api: Api, owners: PhotoOwners): void {
     {
       method: 'post',
       path: '/photos',
-      summary: 'Store a photo, once however often it is sent',
+      summary:
+        'Store a photo or a vehicle’s PDF, once however often it is sent',
       access: ANY_OWNER_ACCESS,
       request: {
         body: {
@@ -57,7 +67,9 @@ export function addPhotoRoutes(api: Api, owners: PhotoOwners): void {
         withUploadPath(scope.dataFolder, async (path) => {
           const fields = await receivePhotoForm(request, path)
           const upload = parseOrRefuse(photoUploadSchema, fields)
-          return request.json(await storePhoto(scope, owners, upload, path))
+          return request.json(
+            await storePhoto(scope, owners, upload, path, fields.fileName),
+          )
         }),
       ),
   )
@@ -66,20 +78,21 @@ export function addPhotoRoutes(api: Api, owners: PhotoOwners): void {
     {
       method: 'get',
       path: '/photos/{id}',
-      summary: 'A photo, or its thumbnail',
+      summary: 'A photo, its thumbnail, or a PDF',
       access: ANY_OWNER_ACCESS,
       request: { params, query },
-      reply: ['image/jpeg'],
+      reply: ['image/jpeg', PDF_TYPE],
     },
     async (scope, request) => {
       const { id } = parseOrRefuse(params, request.req.param())
       const { size } = parseOrRefuse(query, request.req.query())
-      const { chunks, byteCount } = await readPhoto(scope, id, size)
+      const { chunks, byteCount, isPdf } = await readPhoto(scope, id, size)
       return request.body(
         NodeReadableStream.from(chunks) as ReadableStream,
         200,
         {
-          'Content-Type': 'image/jpeg',
+          ...(isPdf ? PDF_HEADERS : { 'Content-Type': 'image/jpeg' }),
+          [LENGTH_HEADER]: String(byteCount),
           'Content-Length': String(byteCount),
         },
       )

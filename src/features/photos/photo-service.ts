@@ -3,6 +3,7 @@ import { brokenRule, noSuch, notAllowed } from '@film-crew/domain/refusal'
 import type {
   Owner,
   OwnerType,
+  PdfNames,
   PhotoSize,
 } from '@film-crew/domain/photos/photo-contract'
 
@@ -39,15 +40,20 @@ export async function listPhotoIds(
   return (await listPhotoIdsOfEach(scope, type, [id])).get(id) ?? []
 }
 
-/** Ties uploaded photos to the entry that names them, and returns their ids, each once. */
+export interface Files {
+  photoIds: string[]
+  pdfNames: PdfNames
+}
+
+/** Ties uploaded files to the entry that names them. Returns each once, without any that was removed meanwhile. */
 export async function claimPhotos(
   { db }: Scope,
   owner: Owner,
-  photoIds: string[],
+  given: { photoIds?: string[] | null; pdfNames?: PdfNames | null },
   place: 'attached' | 'shown',
-): Promise<string[]> {
-  const ids = [...new Set(photoIds)]
-  if (ids.length === 0) return ids
+): Promise<Files> {
+  const ids = [...new Set(given.photoIds)]
+  if (ids.length === 0) return { photoIds: [], pdfNames: {} }
   // First, so that upkeep can't clear one between the check and the claim. A refusal undoes it.
   await updateHeldPhotos(db, ids, { place })
   const owned = (await selectPhotos(db, ids)).filter(
@@ -60,18 +66,28 @@ export async function claimPhotos(
       `A photo has not been uploaded for this ${owner.type}`,
     )
   }
-  return ids
+  const kept = owned.filter((one) => one.place !== 'removed')
+  return {
+    photoIds: ids.filter((id) => kept.some((one) => one.id === id)),
+    pdfNames: Object.fromEntries(
+      kept.flatMap(({ id, pdfName }) =>
+        pdfName ? [[id, given.pdfNames?.[id] ?? pdfName]] : [],
+      ),
+    ),
+  }
 }
 
+/** A PDF has one size. */
 export async function readPhoto(
   scope: UserScope,
   id: string,
   size: PhotoSize,
-): Promise<PhotoFile> {
+): Promise<PhotoFile & { isPdf: boolean }> {
   const [found] = await selectPhotos(scope.db, [id])
-  if (!found) throw noSuch('Photo')
+  if (!found || found.place === 'removed') throw noSuch('Photo')
   requireOwnerPermission(scope, found.ownerType)
-  const file = await findPhotoFile(scope.dataFolder, id, size)
+  const isPdf = found.pdfName !== null
+  const file = await findPhotoFile(scope.dataFolder, id, isPdf ? 'pdf' : size)
   if (!file) throw noSuch('The photo’s file')
-  return file
+  return { ...file, isPdf }
 }

@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql } from 'drizzle-orm'
+import { and, eq, inArray, ne, sql } from 'drizzle-orm'
 
 import type { OwnerType } from '@film-crew/domain/photos/photo-contract'
 
@@ -28,7 +28,7 @@ const shownPhotoIds = prepared(
         owner: sql<string>`owner`,
         ids: sql<string[]>`array(
           select id from photo
-          where owner_id = owner and owner_type = ${ownerType} and place = 'shown'
+          where owner_id = owner and owner_type = ${ownerType} and place = 'shown' and pdf_name is null
           order by taken_at desc limit ${sql.raw(String(PHOTOS_SHOWN))})`,
       })
       // As a subquery the list has no known length, so PostgreSQL keeps one plan.
@@ -60,4 +60,13 @@ export async function updateHeldPhotos(
     .update(photo)
     .set(changes)
     .where(and(inArray(photo.id, ids), eq(photo.place, 'held')))
+}
+
+/** False when it was removed already. */
+export async function markPhotoRemoved(db: Db, id: string): Promise<boolean> {
+  const { rowCount } = await db
+    .update(photo)
+    .set({ place: 'removed' })
+    .where(and(eq(photo.id, id), ne(photo.place, 'removed')))
+  return rowCount === 1
 }

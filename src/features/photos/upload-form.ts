@@ -11,7 +11,7 @@ import { bodyStreamOf } from '#/lib/request-body.ts'
 const FORM_BYTE_LIMIT = PHOTO_BYTE_LIMIT + 16 * 1024
 
 const tooLarge = (): RefusalError =>
-  new RefusalError(413, 'too_large', 'A photo can be at most 20 MB')
+  new RefusalError(413, 'too_large', 'A photo or PDF can be at most 20 MB')
 const notAForm = (): RefusalError =>
   new RefusalError(
     400,
@@ -23,6 +23,7 @@ function parserFor(request: Context): busboy.Busboy {
   try {
     return busboy({
       headers: { 'content-type': request.req.header('Content-Type') },
+      defParamCharset: 'utf8',
       limits: { fileSize: PHOTO_BYTE_LIMIT + 1, fields: 50, fieldSize: 1024 },
     })
   } catch {
@@ -30,7 +31,7 @@ function parserFor(request: Context): busboy.Busboy {
   }
 }
 
-/** Writes the form's file to `path` as it arrives, and returns the other fields. */
+/** Writes the form's file to `path` as it arrives, and returns the other fields, with the file's own name as `fileName`. */
 export async function receivePhotoForm(
   request: Context,
   path: string,
@@ -46,9 +47,10 @@ export async function receivePhotoForm(
     await new Promise((resolve, reject) => {
       form
         .on('field', (name, value) => (fields[name] = value))
-        .on('file', (name, file) => {
+        .on('file', (name, file, { filename }) => {
           file.on('error', () => reject(notAForm()))
           if (name !== 'file' || written) return void file.resume()
+          fields.fileName = filename ?? ''
           file.on('limit', () => reject(tooLarge()))
           written = writeFile(path, file).catch(reject)
         })

@@ -104,7 +104,7 @@ test('past a limit, the refusal names it', async () => {
 
   expect(await upload(Buffer.alloc(20 * 1024 * 1024 + 1))).toMatchObject({
     status: 413,
-    body: { message: 'A photo can be at most 20 MB' },
+    body: { message: 'A photo or PDF can be at most 20 MB' },
   })
   expect(await upload(vast)).toMatchObject({
     status: 413,

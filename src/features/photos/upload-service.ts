@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 
-import { brokenRule } from '@film-crew/domain/refusal'
+import { nameField } from '@film-crew/domain/fields'
+import { RefusalError, brokenRule, noSuch } from '@film-crew/domain/refusal'
 import type { OpPayload } from '@film-crew/domain/ops'
 import type {
   Owner,
@@ -10,10 +11,15 @@ import type {
 import { inTransaction } from '#/lib/company.ts'
 import type { UserScope } from '#/lib/company.ts'
 import { requireOwner } from './owner-service.ts'
-import { writePhotoFiles } from './photo-files.ts'
+import { holdsPdf, writePdfFile, writePhotoFiles } from './photo-files.ts'
 import { resizePhoto } from './photo-image.ts'
-import { claimPhotos } from './photo-service.ts'
-import { insertPhoto, selectPhotos, updateHeldPhotos } from './photo-store.ts'
+import { claimPhotos, requireOwnerPermission } from './photo-service.ts'
+import {
+  insertPhoto,
+  markPhotoRemoved,
+  selectPhotos,
+  updateHeldPhotos,
+} from './photo-store.ts'
 import type { PhotoOwners } from './owner-service.ts'
 import type { ImageSource } from './resize-process.ts'
 import type { PhotoRow } from './photo-store.ts'
@@ -38,7 +44,8 @@ export async function storePhoto(
   scope: UserScope,
   owners: PhotoOwners,
   { id = randomUUID(), ownerType, ownerId, plate, forEntry }: PhotoUpload,
-  image: ImageSource,
+  source: ImageSource,
+  fileName?: string,
 ): Promise<{ id: string }> {
   const owner = await requireOwner(scope, owners, ownerType, {
     id: ownerId,
@@ -49,19 +56,31 @@ export async function storePhoto(
     await acceptRepeat(scope, stored, owner)
     return { id }
   }
-  await writePhotoFiles(scope.dataFolder, id, await resizePhoto(image))
+  const pdfName = (await holdsPdf(source))
+    ? (nameField.safeParse(fileName).data ?? 'Document.pdf')
+    : null
+  if (pdfName && !owners[ownerType].takesPdfs)
+    throw new RefusalError(
+      400,
+      'pdf_not_for_gear',
+      'Gear takes photos, not PDFs',
+    )
+  if (pdfName) await writePdfFile(scope.dataFolder, id, source)
+  else await writePhotoFiles(scope.dataFolder, id, await resizePhoto(source))
   await inTransaction(scope, async (transaction) => {
     const isNew = await insertPhoto(transaction.db, {
       id,
       ownerType,
       ownerId: owner.id,
       place: forEntry ? 'held' : 'shown',
+      pdfName,
       userId: scope.user.id,
       takenAt: scope.now,
     })
     if (!isNew || forEntry) return
     await owners[ownerType].onPhotosAdded?.(transaction, owner.id, {
       photoIds: [id],
+      pdfNames: pdfName ? { [id]: pdfName } : {},
     })
   })
   return { id }
@@ -73,9 +92,24 @@ export async function addPhotos(
   { ownerType, ownerId, ...added }: OpPayload<'photo.add'>,
 ): Promise<void> {
   const owner = await requireOwner(scope, owners, ownerType, { id: ownerId })
-  const photoIds = await claimPhotos(scope, owner, added.photoIds, 'shown')
+  const files = await claimPhotos(scope, owner, added, 'shown')
   await owners[ownerType].onPhotosAdded?.(scope, owner.id, {
     ...added,
-    photoIds,
+    ...files,
   })
+}
+
+/** It is no longer shown or served. Returns its owner. */
+export async function removePhoto(
+  scope: UserScope,
+  owners: PhotoOwners,
+  id: string,
+): Promise<Owner> {
+  const [stored] = await selectPhotos(scope.db, [id])
+  if (!stored) throw noSuch('Photo')
+  const { ownerType, ownerId, place } = stored
+  requireOwnerPermission(scope, ownerType)
+  if ((await markPhotoRemoved(scope.db, id)) && place !== 'held')
+    await owners[ownerType].onPhotoRemoved?.(scope, ownerId, stored)
+  return { type: ownerType, id: ownerId }
 }

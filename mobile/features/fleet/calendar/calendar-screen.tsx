@@ -18,14 +18,16 @@ import { QueuedRows } from '@/components/data/queued-rows.tsx'
 import { WhenRead } from '@/components/data/when-read.tsx'
 import { Page } from '@/components/layout/page.tsx'
 import { Button } from '@/components/ui/button.tsx'
+import { StatusTag } from '@/components/ui/status-tag.tsx'
 import { PeriodStepper } from '@/components/ui/stepper.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { useBookings } from './use-bookings.ts'
 import { useKnownFleet } from '@/hooks/use-fleet.ts'
 import { useQueued } from '@/hooks/use-queue.ts'
+import { statusLook } from '../fleet-looks.ts'
 import { openFleetForm } from '../fleet-routes.ts'
 import { usePullToRefresh } from '../use-pull-to-refresh.ts'
-import { DayCell } from './day-cell.tsx'
+import { WeekRow } from './week-row.tsx'
 
 /** Narrow, so that seven cells stay wide enough for a thumb on a small phone. */
 const SIDE_PADDING = 8
@@ -76,7 +78,7 @@ export function CalendarScreen(): ReactNode {
   const [weeksAhead, setWeeksAhead] = useState(0)
   const week = shiftWeek(weekOf(today), weeksAhead)
   const dates = datesOfWeek(week)
-  const { reading, bookingOn } = useBookings(week)
+  const { reading, bookingsOf } = useBookings({ week })
   const entries = useQueued(
     'booking.create',
     'booking.workshop',
@@ -136,16 +138,20 @@ export function CalendarScreen(): ReactNode {
                 {`  ${vehicle.model}`}
               </Text>
             </Text>
-            <View className="flex-row gap-0.5">
-              {dates.map((date) => (
-                <DayCell
-                  key={date}
-                  vehicle={vehicle}
-                  date={date}
-                  booking={bookingOn(vehicle.id, date)}
+            {vehicle.trip && (
+              <View className="px-2">
+                <StatusTag
+                  {...statusLook(vehicle)}
+                  label={`In use: ${vehicle.trip.driverName}`}
                 />
-              ))}
-            </View>
+              </View>
+            )}
+            <WeekRow
+              vehicle={vehicle}
+              dates={dates}
+              today={today}
+              bookings={bookingsOf(vehicle.id)}
+            />
           </View>
         )}
         ListEmptyComponent={

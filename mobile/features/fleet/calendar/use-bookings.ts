@@ -1,51 +1,33 @@
-import type { Booking } from '@film-crew/domain/fleet/vehicle'
+import type { ReadInput } from '@film-crew/domain/reads'
 
-import { applyEntries } from '@/lib/queue/apply-entries.ts'
-import { useQueueContents } from '@/hooks/use-queue.ts'
+import { bookingsAfter } from '@/lib/fleet/booking-runs.ts'
+import { useQueued } from '@/hooks/use-queue.ts'
 import { useRead } from '@/hooks/use-read.ts'
-import type { Shown } from '@/lib/queue/apply-entries.ts'
+import type { ShownBooking } from '@/lib/fleet/booking-runs.ts'
 import type { Reading } from '@/hooks/use-read.ts'
 
-export type ShownBooking = Shown<Omit<Booking, 'createdBy'>>
-
-export interface WeekBookings {
+export interface Bookings {
   reading: Reading<unknown>
-  bookingOn: (vehicleId: string, date: string) => ShownBooking | undefined
+  /** With the user's own waiting entries, whatever their dates. */
+  bookingsOf: (vehicleId: string | undefined) => ShownBooking[]
 }
 
-/** A week's bookings as they will stand once the user's own entries have arrived. */
-export function useBookings(week: string): WeekBookings {
-  const reading = useRead('bookings', { week })
+export function useBookings(query: ReadInput<'bookings'>): Bookings {
+  const reading = useRead('bookings', query)
   const shoots = useRead('shoots', {}, { forPicker: true }).remembered?.shoots
-  const idOf = ({ id }: { id: string }): string => id
-  const bookings = applyEntries<ShownBooking>(
+  const entries = useQueued(
+    'booking.create',
+    'booking.workshop',
+    'booking.cancel',
+  )
+  const bookings = bookingsAfter(
+    entries,
     reading.data?.bookings ?? [],
-    useQueueContents().entries,
-    {
-      'booking.create': {
-        idOf,
-        apply: (_before, { payload }) => ({
-          ...payload,
-          kind: 'shoot',
-          shootName:
-            shoots?.find(({ id }) => id === payload.shootId)?.name ?? null,
-        }),
-      },
-      'booking.workshop': {
-        idOf,
-        apply: (_before, { payload }) => ({
-          ...payload,
-          kind: 'workshop',
-          shootId: null,
-          shootName: null,
-        }),
-      },
-      'booking.cancel': { idOf, apply: () => undefined },
-    },
+    shoots ?? [],
   )
   return {
     reading,
-    bookingOn: (vehicleId, date) =>
-      bookings.find((one) => one.vehicleId === vehicleId && one.date === date),
+    bookingsOf: (vehicleId) =>
+      bookings.filter((one) => one.vehicleId === vehicleId),
   }
 }

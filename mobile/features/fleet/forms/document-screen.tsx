@@ -6,14 +6,15 @@ import { formatDate } from '@film-crew/domain/calendar'
 import { baseOf } from '@film-crew/domain/corrections'
 import { NAME_LIMIT } from '@film-crew/domain/fields'
 import {
-  DOCUMENT_KINDS,
-  DOCUMENT_NAMES,
   DOCUMENT_RECORD,
+  FILED_KINDS,
+  documentKey,
+  documentName,
   proposeRenewal,
   formatDaysLeft,
 } from '@film-crew/domain/fleet/documents'
 import type {
-  DocumentKind,
+  FiledKind,
   VehicleDocument,
 } from '@film-crew/domain/fleet/documents'
 
@@ -31,16 +32,25 @@ import { useDraftPhotos } from '@/hooks/use-draft-photos.ts'
 import { useEntryForm, useRetriedEntry } from '@/hooks/use-entry-form.ts'
 import { useQueueContents } from '@/hooks/use-queue.ts'
 import { useRead } from '@/hooks/use-read.ts'
+import { SuggestedField } from './suggested-field.tsx'
 
 interface Props {
   vehicleId: string
-  kind: DocumentKind
-  /** Those of this kind, latest expiry first. */
+  kind: FiledKind
+  /** Of the other document that it renews. */
+  title: string | undefined
+  /** Those of this kind or title, latest expiry first. */
   filed: VehicleDocument[]
   corrected: VehicleDocument | undefined
 }
 
-function DocumentForm({ vehicleId, kind, filed, corrected }: Props): ReactNode {
+function DocumentForm({
+  vehicleId,
+  kind,
+  title,
+  filed,
+  corrected,
+}: Props): ReactNode {
   const { vehicles, today } = useKnownFleet()
   const retried = useRetriedEntry('document.save')
   const source = retried?.payload ?? corrected
@@ -52,10 +62,15 @@ function DocumentForm({ vehicleId, kind, filed, corrected }: Props): ReactNode {
   const [[last, beforeLast]] = useState(corrected ? [] : filed)
   const [first] = useState(() => ({
     id: source?.id ?? newId(),
+    title: source?.title ?? title ?? '',
     expiresOn:
       source?.expiresOn ??
-      (last
-        ? proposeRenewal(today, last.expiresOn, beforeLast?.expiresOn)
+      (!source && last?.expiresOn
+        ? proposeRenewal(
+            today,
+            last.expiresOn,
+            beforeLast?.expiresOn ?? undefined,
+          )
         : ''),
     number: (source ?? last)?.number ?? '',
     issuer: (source ?? last)?.issuer ?? '',
@@ -64,46 +79,72 @@ function DocumentForm({ vehicleId, kind, filed, corrected }: Props): ReactNode {
   const [tried, setTried] = useState(false)
   const photos = useDraftPhotos({
     ids: source?.photoIds,
+    pdfNames: source?.pdfNames,
     held: retried?.photos,
   })
   const form = useEntryForm({ dirty: typed !== first || photos.changed })
   const plate = vehicles?.find(({ id }) => id === vehicleId)?.plate
   const { expiresOn } = typed
+  const isOther = kind === 'other'
+  const isComplete = isOther ? typed.title.trim() : expiresOn
   const change = (name: keyof typeof typed) => (value: string) =>
     setTyped((before) => ({ ...before, [name]: value }))
 
   async function save(): Promise<void> {
     setTried(true)
-    if (!expiresOn) return
+    if (!isComplete) return
     await form.submit({
       type: 'document.save',
-      payload: { ...typed, vehicleId, kind, photoIds: photos.ids, base },
+      payload: {
+        ...typed,
+        vehicleId,
+        kind,
+        expiresOn: expiresOn || null,
+        photoIds: photos.ids,
+        pdfNames: photos.pdfNames,
+        base,
+      },
       about: plate,
       photos: photos.queuedFor('vehicle', vehicleId),
     })
   }
 
   const hint = [
-    expiresOn && formatDaysLeft(today, expiresOn),
-    last &&
+    expiresOn
+      ? formatDaysLeft(today, expiresOn)
+      : isOther && 'Leave it empty if it does not expire',
+    last?.expiresOn &&
       (expiresOn && expiresOn < last.expiresOn
         ? `The one until ${formatDate(last.expiresOn)} will still count`
         : `Follows the one until ${formatDate(last.expiresOn)}`),
   ]
   return (
     <FormPage
-      title={`${corrected ? 'Correct' : last ? 'Renew' : 'Add'} ${DOCUMENT_NAMES[kind].toLowerCase()}`}
+      title={`${corrected ? 'Correct' : last ? 'Renew' : 'Add'} ${documentName({ kind, title: 'document' }).toLowerCase()}`}
       subtitle={plate}
       onSubmit={save}
       saving={form.saving || photos.busy}
       problem={form.problem}
     >
+      {isOther && (
+        <SuggestedField
+          label="Title"
+          suggestions={['Registration', 'Lease', 'Road tax']}
+          maxLength={NAME_LIMIT}
+          value={typed.title}
+          onChangeText={change('title')}
+          error={tried && !isComplete ? 'Say what it is' : undefined}
+        />
+      )}
       <CalendarField
+        optional={isOther}
         label="Valid until"
         value={expiresOn}
         onChange={change('expiresOn')}
         hint={hint.filter(Boolean).join(' · ')}
-        error={tried && !expiresOn ? 'Choose the expiry date' : undefined}
+        error={
+          tried && !isOther && !expiresOn ? 'Choose the expiry date' : undefined
+        }
       />
       <TextField
         label="Number"
@@ -120,7 +161,7 @@ function DocumentForm({ vehicleId, kind, filed, corrected }: Props): ReactNode {
         value={typed.issuer}
         onChangeText={change('issuer')}
       />
-      <PhotoField draft={photos} label="Photos of the document" />
+      <PhotoField takesPdfs draft={photos} label="Photos or PDFs" />
     </FormPage>
   )
 }
@@ -129,29 +170,31 @@ export function DocumentScreen(): ReactNode {
   const params = useLocalSearchParams<{
     vehicleId: string
     kind: string
+    title?: string
     documentId?: string
   }>()
-  const { vehicleId, documentId } = params
-  const kind = DOCUMENT_KINDS.find((one) => one === params.kind) ?? 'insurance'
+  const { vehicleId, documentId, title } = params
+  const kind = FILED_KINDS.find((one) => one === params.kind) ?? 'insurance'
   const reading = useRead('vehicleDocuments', { id: vehicleId })
   const isRetry = useRetriedEntry('document.save') !== undefined
-  const filed = documentsAfter(
+  const documents = documentsAfter(
     useQueueContents().entries,
     reading.remembered?.documents ?? [],
     useKnownFleet().today,
+  ).filter((one) => one.vehicleId === vehicleId)
+  const filed = documents.filter(
+    (one) => documentKey(one) === documentKey({ kind, title }),
   )
-    .filter((one) => one.vehicleId === vehicleId && one.kind === kind)
-    .sort((one, other) => other.expiresOn.localeCompare(one.expiresOn))
-  const corrected = filed.find(({ id }) => id === documentId)
+  const corrected = documents.find(({ id }) => id === documentId)
   // Once open, the form stays, whatever becomes of the read.
   const [isOpen, setIsOpen] = useState(isRetry)
   if (!isOpen && (documentId ? corrected : reading.state !== 'loading'))
     setIsOpen(true)
 
   return isOpen ? (
-    <DocumentForm {...{ vehicleId, kind, filed, corrected }} />
+    <DocumentForm {...{ vehicleId, kind, title, filed, corrected }} />
   ) : (
-    <Page blue title={DOCUMENT_NAMES[kind]}>
+    <Page blue title={documentName({ kind, title: title ?? 'Document' })}>
       <WhenRead reading={reading}>
         {() => (
           <NothingHere

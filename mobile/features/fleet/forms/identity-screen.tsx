@@ -1,10 +1,9 @@
 import { useLocalSearchParams } from 'expo-router'
-import { useState } from 'react'
+import { Fragment, useState } from 'react'
 import { View } from 'react-native'
 import type { TextInputProps } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { foldPlate } from '@film-crew/domain/codes/plate'
 import { IDENTITY_LABELS } from '@film-crew/domain/fleet/vehicle'
 import type { Values } from '@film-crew/domain/corrections'
 import type { IdentityName, Vehicle } from '@film-crew/domain/fleet/vehicle'
@@ -13,10 +12,12 @@ import { WhenRead } from '@/components/data/when-read.tsx'
 import { FormPage } from '@/components/layout/form-page.tsx'
 import { Page } from '@/components/layout/page.tsx'
 import { Section } from '@/components/layout/section.tsx'
-import { Chip } from '@/components/ui/chip.tsx'
+import { ChipGroup } from '@/components/ui/chip.tsx'
 import { CalendarField } from '@/components/ui/calendar-field.tsx'
+import { Field } from '@/components/ui/field.tsx'
 import {
   IDENTITY_GROUPS,
+  findIdentityProblems,
   readIdentityForm,
   textsOf,
 } from '@/lib/fleet/identity-form.ts'
@@ -36,6 +37,11 @@ const KEYBOARDS: Partial<Record<string, TextInputProps>> = {
   long: { multiline: true },
 }
 
+const ODOMETER_CHOICES = [
+  { value: 'has', label: 'Has an odometer' },
+  { value: 'none', label: 'No odometer' },
+] as const
+
 interface InputProps {
   field: IdentityField
   value: string
@@ -53,7 +59,7 @@ function IdentityInput({ field, onChange, ...shown }: InputProps): ReactNode {
       }
     >
       {input === 'date' ? (
-        <CalendarField {...shown} label={label} onChange={onChange} />
+        <CalendarField optional {...shown} label={label} onChange={onChange} />
       ) : (
         <SuggestedField
           {...shown}
@@ -63,18 +69,13 @@ function IdentityInput({ field, onChange, ...shown }: InputProps): ReactNode {
           onChangeText={onChange}
         />
       )}
-      {input === 'date' && shown.value ? (
-        <View className="items-start">
-          <Chip icon="close" label="Clear date" onPress={() => onChange('')} />
-        </View>
-      ) : null}
     </View>
   )
 }
 
 function IdentityForm({ vehicle }: { vehicle?: Vehicle }): ReactNode {
   const earlier = useRetriedEntry('vehicle.save')?.payload
-  const { vehicles, live } = useKnownFleet()
+  const { vehicles = [], live, today } = useKnownFleet()
   const [id] = useState(vehicle?.id ?? earlier?.id ?? newId)
   const { entries } = useQueueContents()
   const shown = vehicle && identityAfter(entries, vehicle)
@@ -83,22 +84,29 @@ function IdentityForm({ vehicle }: { vehicle?: Vehicle }): ReactNode {
   const [edits, setEdits] = useState<Partial<IdentityTexts>>({})
   // Each field as it read when its edit began.
   const [base, setBase] = useState<Values>(earlier?.base ?? {})
+  const [pickedOdometer, setPickedOdometer] = useState(earlier?.hasOdometer)
   const [tried, setTried] = useState(false)
-  const form = useEntryForm({ dirty: Object.keys(edits).length > 0 })
+  const form = useEntryForm({
+    dirty:
+      Object.keys(edits).length > 0 || pickedOdometer !== earlier?.hasOdometer,
+  })
 
   const typed = {
     ...(earlier ? textsOf({ ...stored, ...earlier }) : stored),
     ...edits,
   }
-  const { entry, errors } = readIdentityForm(id, typed, stored)
-  const twin = vehicles?.find(
-    (other) =>
-      live &&
-      other.id !== id &&
-      foldPlate(other.plate) === foldPlate(typed.plate),
+  const hasOdometer = pickedOdometer ?? shown?.hasOdometer ?? true
+  const { entry, errors } = readIdentityForm(
+    id,
+    hasOdometer ? typed : { ...typed, odometerKm: stored.odometerKm },
+    stored,
   )
-  if (twin)
-    errors.plate = `${twin.plate} is already in the fleet${twin.retired ? ', retired' : ''}`
+  // With no signal the list may be out of date, so the server judges twins.
+  if (entry)
+    Object.assign(
+      errors,
+      findIdentityProblems(today, entry, shown, live ? vehicles : []),
+    )
   const toCheck = IDENTITY_GROUPS.flatMap(({ fields }) => fields)
     .filter(({ name }) => tried && errors[name])
     .map(({ name }) => IDENTITY_LABELS[name])
@@ -108,12 +116,17 @@ function IdentityForm({ vehicle }: { vehicle?: Vehicle }): ReactNode {
     setBase((before) => ({ [name]: shown?.[name], ...before }))
   }
 
+  function pickOdometer(choice: 'has' | 'none'): void {
+    setPickedOdometer(choice === 'has')
+    setBase((before) => ({ hasOdometer: shown?.hasOdometer, ...before }))
+  }
+
   async function save(): Promise<void> {
     setTried(true)
-    if (entry && !twin)
+    if (entry && Object.keys(errors).length === 0)
       await form.submit({
         type: 'vehicle.save',
-        payload: { ...entry, base: shown && base },
+        payload: { ...entry, hasOdometer: pickedOdometer, base: shown && base },
         about: entry.plate ? undefined : typed.plate,
       })
   }
@@ -131,17 +144,33 @@ function IdentityForm({ vehicle }: { vehicle?: Vehicle }): ReactNode {
       {IDENTITY_GROUPS.map(({ title, fields }) => (
         <Section key={title} title={title}>
           <View className="flex-row flex-wrap gap-x-3 gap-y-4">
-            {fields
-              .filter(({ name }) => !vehicle || name !== 'odometerKm')
-              .map((field) => (
-                <IdentityInput
-                  key={field.name}
-                  field={field}
-                  value={typed[field.name]}
-                  error={tried ? errors[field.name] : undefined}
-                  onChange={(value) => edit(field.name, value)}
-                />
-              ))}
+            {fields.map((field) => {
+              const isOdometer = field.name === 'odometerKm'
+              return (
+                <Fragment key={field.name}>
+                  {isOdometer && (
+                    <View className="w-full">
+                      <Field label="Mileage">
+                        <ChipGroup
+                          label="Mileage"
+                          choices={ODOMETER_CHOICES}
+                          value={hasOdometer ? 'has' : 'none'}
+                          onChange={pickOdometer}
+                        />
+                      </Field>
+                    </View>
+                  )}
+                  {(!isOdometer || (!vehicle && hasOdometer)) && (
+                    <IdentityInput
+                      field={field}
+                      value={typed[field.name]}
+                      error={tried ? errors[field.name] : undefined}
+                      onChange={(value) => edit(field.name, value)}
+                    />
+                  )}
+                </Fragment>
+              )
+            })}
           </View>
         </Section>
       ))}

@@ -6,6 +6,7 @@ import { formatKm } from '@film-crew/domain/fleet/odometer'
 
 import { Chip } from '@/components/ui/chip.tsx'
 import { TextField } from '@/components/ui/text-field.tsx'
+import { openFleetForm } from '../fleet-routes.ts'
 import type { Odometer } from './use-odometer.ts'
 
 interface Props {
@@ -14,6 +15,8 @@ interface Props {
   showError: boolean
   /** A van that has stood still shows its last reading, so taking it needs no typing. */
   offerLast?: boolean
+  /** A reading that is too low leads to Log mileage, where a new odometer is entered. */
+  offerReplacement?: boolean
 }
 
 export function OdometerField({
@@ -21,6 +24,7 @@ export function OdometerField({
   vehicleId,
   showError,
   offerLast,
+  offerReplacement,
 }: Props): ReactNode {
   const { typed, setTyped, km = 0, lastKm, error, isTooLow } = odometer
   const hint =
@@ -52,11 +56,22 @@ export function OdometerField({
         />
       )}
       {showError && isTooLow && (
-        <Chip
-          icon="time-outline"
-          label="Void a wrong reading in History"
-          onPress={() => router.push(`/fleet/${vehicleId}/history`)}
-        />
+        <>
+          <Chip
+            icon="time-outline"
+            label="Correct a wrong reading in History"
+            onPress={() => router.push(`/fleet/${vehicleId}/history`)}
+          />
+          {offerReplacement && (
+            <Chip
+              icon="swap-horizontal-outline"
+              label="The odometer was replaced"
+              onPress={() =>
+                openFleetForm('mileage', { vehicleId, replaced: 'yes' })
+              }
+            />
+          )}
+        </>
       )}
     </View>
   )

@@ -25,24 +25,47 @@ export interface Odometer {
   confirm: () => Promise<number | null>
 }
 
-/** A retried reading keeps its own time, so the latest one says nothing about it. */
-export function useOdometer(
-  { vehicle, vehicleId, plate, fleet }: VehicleChoice,
-  retriedKm?: number,
-): Odometer {
-  const first = retriedKm?.toString() ?? ''
-  const [typed, setTyped] = useState(first)
+/** True unless it is lower than the last reading or far above it, and the user would rather correct it. */
+export async function confirmReading(
+  km: number,
+  lastKm = km,
+): Promise<boolean> {
+  const gain = km - lastKm
+  if (gain >= 0 && gain <= ODOMETER_JUMP_KM) return true
+  return askToConfirm({
+    title: `Is ${formatKm(km)} right?`,
+    message: `That is ${formatKm(Math.abs(gain))} ${gain < 0 ? 'less' : 'more'} than the last reading, ${formatKm(lastKm)}.`,
+    label: 'Yes, it is right',
+    cancelLabel: 'Correct it',
+  })
+}
+
+/** The latest reading, with the user's waiting entries. */
+export function useLastKm({
+  vehicle,
+  vehicleId,
+  plate,
+}: VehicleChoice): number | undefined {
   const entries = entriesAbout(useQueueContents().entries, {
     id: vehicleId ?? '',
     plate: vehicle?.plate ?? plate,
   })
-  const use = vehicleUseAfter(entries, vehicle, useSignedIn().stored.userId)
-  const lastKm = retriedKm === undefined ? use.lastKm : undefined
+  return vehicleUseAfter(entries, vehicle, useSignedIn().stored.userId).lastKm
+}
+
+/** With no `lastKm`, any reading passes. `isLive` says that the server has just confirmed that one. */
+export function useOdometer(
+  lastKm: number | undefined,
+  isLive: boolean,
+  firstKm?: number | null,
+): Odometer {
+  const first = firstKm?.toString() ?? ''
+  const [typed, setTyped] = useState(first)
   const parsed = kmField.safeParse(readTypedWhole(typed))
   const km = parsed.data
   const gain = km === undefined || lastKm === undefined ? 0 : km - lastKm
   // With no signal the last reading may since have been voided, so it only raises a question.
-  const isTooLow = gain < 0 && fleet.live
+  const isTooLow = gain < 0 && isLive
   const last = `the last reading, ${formatKm(lastKm ?? 0)}`
   const error = !typed.trim()
     ? 'Enter the odometer reading'
@@ -52,14 +75,7 @@ export function useOdometer(
 
   async function confirm(): Promise<number | null> {
     if (error || km === undefined) return null
-    if (gain >= 0 && gain <= ODOMETER_JUMP_KM) return km
-    const isRight = await askToConfirm({
-      title: `Is ${formatKm(km)} right?`,
-      message: `That is ${formatKm(Math.abs(gain))} ${gain < 0 ? 'less' : 'more'} than ${last}.`,
-      label: 'Yes, it is right',
-      cancelLabel: 'Correct it',
-    })
-    return isRight ? km : null
+    return (await confirmReading(km, lastKm)) ? km : null
   }
 
   const changed = typed !== first

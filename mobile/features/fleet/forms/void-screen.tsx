@@ -2,44 +2,63 @@ import { useLocalSearchParams } from 'expo-router'
 import { useState } from 'react'
 import type { ReactNode } from 'react'
 
-import { voidReasonField } from '@film-crew/domain/fleet/fleet-contract'
+import {
+  WRONG_VEHICLE,
+  reasonField,
+} from '@film-crew/domain/fleet/history-contract'
 import { formatKm } from '@film-crew/domain/fleet/odometer'
 
 import { FormPage } from '@/components/layout/form-page.tsx'
 import { useEntryForm, useRetriedEntry } from '@/hooks/use-entry-form.ts'
 import { SuggestedField } from './suggested-field.tsx'
 
+/** Asks why a reading is voided or, given a trip, why its take is undone. */
 export function VoidScreen(): ReactNode {
-  const { readingId, km, plate } = useLocalSearchParams<{
+  const { readingId, km, tripId, returnedAt, plate } = useLocalSearchParams<{
     readingId: string
     km: string
+    tripId?: string
+    returnedAt?: string
     plate?: string
   }>()
-  const earlier = useRetriedEntry('mileage.void')?.payload.reason ?? ''
+  const earlier =
+    useRetriedEntry('mileage.void', 'trip.undo')?.payload.reason ?? ''
   const [reason, setReason] = useState(earlier)
   const [tried, setTried] = useState(false)
   const form = useEntryForm({ dirty: reason !== earlier })
-  const error = voidReasonField.safeParse(reason).error?.issues[0]?.message
+  const error = reasonField.safeParse(reason).error?.issues[0]?.message
 
   async function save(): Promise<void> {
     setTried(true)
     if (error) return
-    const payload = { id: readingId, reason }
-    await form.submit({ type: 'mileage.void', payload, about: plate })
+    const base = { returnedAt: returnedAt ?? null }
+    await form.submit(
+      tripId
+        ? {
+            type: 'trip.undo',
+            payload: { id: tripId, reason, base },
+            about: plate,
+          }
+        : {
+            type: 'mileage.void',
+            payload: { id: readingId, reason },
+            about: plate,
+          },
+    )
   }
 
   return (
     <FormPage
-      title={`Void ${formatKm(Number(km))}`}
+      title={tripId ? 'Undo this take' : `Void ${formatKm(Number(km))}`}
       subtitle={plate}
-      submitLabel="Void reading"
+      submitLabel={tripId ? 'Undo take' : 'Void reading'}
       onSubmit={save}
       saving={form.saving}
       problem={form.problem}
     >
       <SuggestedField
         label="Reason"
-        suggestions={['Typing mistake', 'Wrong vehicle']}
+        suggestions={[tripId ? 'Never left' : 'Typing mistake', WRONG_VEHICLE]}
         value={reason}
         onChangeText={setReason}
         error={tried ? error : undefined}

@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
 import { formatDate } from '@film-crew/domain/calendar'
+import { formatCost } from '@film-crew/domain/fleet/events'
 import { formatKm } from '@film-crew/domain/fleet/odometer'
 
 import { Figure, FigureRow } from '@/components/data/figure.tsx'
@@ -13,10 +14,14 @@ import { useRead } from '@/hooks/use-read.ts'
 const TALLEST_BAR = 56
 
 export function DistanceChart({ id }: { id: string }): ReactNode {
-  const months = useRead('vehicleDistance', { id }).data?.months ?? []
+  const { months = [], costCents = 0 } =
+    useRead('vehicleDistance', { id }).data ?? {}
   const distances = months.map(({ km }) => km)
   const most = Math.max(0, ...distances)
-  if (most === 0) return null
+  const cost = costCents > 0 && (
+    <Figure label="Cost in 12 months" value={formatCost(costCents)} />
+  )
+  if (most === 0) return cost && <Card>{cost}</Card>
   const spoken = months.map(
     ({ month, km }) => `${formatDate(`${month}-01`, 'MMMM')} ${formatKm(km)}`,
   )
@@ -28,6 +33,7 @@ export function DistanceChart({ id }: { id: string }): ReactNode {
           label="Last 12 months"
           value={formatKm(distances.reduce((sum, km) => sum + km))}
         />
+        {cost}
       </FigureRow>
       <View
         accessible

@@ -4,11 +4,11 @@ import type { ReactNode } from 'react'
 
 import { formatDate } from '@film-crew/domain/calendar'
 import {
-  DOCUMENT_NAMES,
+  documentName,
   formatDaysLeft,
+  formatDocument,
 } from '@film-crew/domain/fleet/documents'
 import type {
-  DocumentKind,
   DocumentStatus,
   VehicleDocument,
 } from '@film-crew/domain/fleet/documents'
@@ -17,19 +17,19 @@ import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
 import { Card } from '@/components/layout/section.tsx'
 import { Button, IconButton } from '@/components/ui/button.tsx'
 import { Icon } from '@/components/ui/icon.tsx'
-import { StatusTag } from '@/components/ui/status-tag.tsx'
+import { StatusTag, WAITING_LOOK } from '@/components/ui/status-tag.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { TONES } from '@/components/ui/tones.ts'
 import { PhotoStrip } from '@/features/photos/photo-strip.tsx'
+import type { Shown } from '@/lib/queue/apply-entries.ts'
 import { DOCUMENT_ICONS, DOCUMENT_STATE_LOOKS } from '../fleet-looks.ts'
 import { useDocumentActions } from './use-document-actions.ts'
 
 interface Props {
   vehicle: Vehicle
   today: string
-  kind: DocumentKind
-  state: DocumentStatus['state']
-  current: VehicleDocument | undefined
+  status: DocumentStatus
+  current: Shown<VehicleDocument> | undefined
   earlier: VehicleDocument[]
 }
 
@@ -58,24 +58,32 @@ function CurrentDocument({
   today: string
   document: VehicleDocument
 }): ReactNode {
-  const { kind, state, expiresOn, number, issuer, photoIds } = document
+  const { state, expiresOn, number, issuer, photoIds, pdfNames } = document
   const { ink } =
     TONES[state === 'valid' ? 'neutral' : DOCUMENT_STATE_LOOKS[state].tone]
   return (
     <>
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-        <Text kind="title">{formatDate(expiresOn)}</Text>
-        <Text kind="label" ink={ink}>
-          {formatDaysLeft(today, expiresOn)}
-        </Text>
-      </View>
+      {expiresOn ? (
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          <Text kind="title">{formatDate(expiresOn)}</Text>
+          <Text kind="label" ink={ink}>
+            {formatDaysLeft(today, expiresOn)}
+          </Text>
+        </View>
+      ) : (
+        <Text ink="muted">Does not expire</Text>
+      )}
       {number || issuer ? (
         <View className="flex-row flex-wrap gap-x-4 gap-y-2">
           <Particular label="Number" value={number} />
           <Particular label="Issuer" value={issuer} />
         </View>
       ) : null}
-      <PhotoStrip photos={photoIds} title={DOCUMENT_NAMES[kind]} />
+      <PhotoStrip
+        photos={photoIds}
+        pdfNames={pdfNames}
+        title={documentName(document)}
+      />
     </>
   )
 }
@@ -87,8 +95,8 @@ function EarlierDocument({
   document: VehicleDocument
   onChange: () => Promise<void>
 }): ReactNode {
-  const { kind, expiresOn, number, issuer, photoIds } = document
-  const until = `until ${formatDate(expiresOn)}`
+  const { expiresOn, number, issuer, photoIds, pdfNames } = document
+  const until = expiresOn ? `until ${formatDate(expiresOn)}` : 'with no expiry'
   return (
     <View className="gap-2 border-t border-hairline pt-2">
       <View className="flex-row items-center">
@@ -108,21 +116,22 @@ function EarlierDocument({
       </View>
       <PhotoStrip
         photos={photoIds}
-        title={`${DOCUMENT_NAMES[kind]} ${until}`}
+        pdfNames={pdfNames}
+        title={formatDocument(document)}
       />
     </View>
   )
 }
 
 export function DocumentCard(props: Props): ReactNode {
-  const { vehicle, today, kind, state, current, earlier } = props
+  const { vehicle, today, status, current, earlier } = props
+  const { kind, state } = status
   const { file, setRequired, offerChanges } = useDocumentActions(
     vehicle,
-    kind,
-    today,
+    status,
   )
   const [showsEarlier, setShowsEarlier] = useState(false)
-  const name = DOCUMENT_NAMES[kind].toLowerCase()
+  const name = documentName(status).toLowerCase()
   const isWaived = state === 'not_required'
   const verb = current ? 'Renew' : 'Add'
   const isDue = state === 'soon' || state === 'expired'
@@ -131,14 +140,21 @@ export function DocumentCard(props: Props): ReactNode {
     <Card>
       <View className="flex-row flex-wrap items-center gap-2">
         <Icon name={DOCUMENT_ICONS[kind]} ink="muted" />
-        <Text role="heading" aria-level={2} kind="strong" className="grow">
-          {DOCUMENT_NAMES[kind]}
+        <Text
+          role="heading"
+          aria-level={2}
+          kind="strong"
+          className="max-w-full grow"
+        >
+          {documentName(status)}
         </Text>
-        <StatusTag {...DOCUMENT_STATE_LOOKS[state]} />
+        <StatusTag
+          {...(current?.waiting ? WAITING_LOOK : DOCUMENT_STATE_LOOKS[state])}
+        />
       </View>
       {current && <CurrentDocument today={today} document={current} />}
-      <View className="flex-row flex-wrap items-center gap-2">
-        {!isWaived && (
+      <View className="flex-row flex-wrap items-center justify-end gap-2">
+        {!isWaived && current?.expiresOn !== null && (
           <Button
             label={verb}
             spokenLabel={`${verb} ${name}`}

@@ -1,16 +1,23 @@
 import { openSettings } from 'expo-linking'
 import type { ReactNode } from 'react'
 
-import { documentStatusesOn } from '@film-crew/domain/fleet/documents'
+import {
+  documentKey,
+  documentStatusesOn,
+} from '@film-crew/domain/fleet/documents'
 
 import { Notice } from '@/components/data/notice.tsx'
+import { Button } from '@/components/ui/button.tsx'
+import { documentsAfter } from '@/lib/fleet/vehicle-entries.ts'
 import { notifyPermission, turnOnReminders } from '@/lib/fleet/reminders.ts'
 import { announceProblem } from '@/lib/prompts.ts'
 import { useSignal } from '@/hooks/use-signal.ts'
 import { useRead } from '@/hooks/use-read.ts'
+import { openFleetForm } from '../fleet-routes.ts'
 import { DocumentCard } from './document-card.tsx'
 import { useOpenRecord } from './record-context.ts'
 import { TabBody } from './tab-body.tsx'
+import type { VehicleRecord } from './record-context.ts'
 
 function ReminderOffer(): ReactNode {
   const permission = useSignal(notifyPermission)
@@ -25,41 +32,61 @@ function ReminderOffer(): ReactNode {
           ? 'Turn on reminders'
           : 'Allow reminders in the phone’s settings'
       }
-      detail="30 days and 1 day before a document expires"
+      detail="30 days and 1 day before a document expires or a service is due"
       onPress={() => void turnOn().catch(announceProblem)}
     />
   )
 }
 
-export function DocumentsTab(): ReactNode {
-  const { id } = useOpenRecord()
+function DocumentCards({
+  vehicle,
+  today,
+  ...record
+}: VehicleRecord): ReactNode {
+  const { id, entries } = useOpenRecord()
   const filed = useRead('vehicleDocuments', { id }).data?.documents ?? []
-  return (
-    <TabBody>
-      {({ vehicle, documents, today }) => (
-        <>
-          {documents.length > 0 && <ReminderOffer />}
-          {documentStatusesOn(today, vehicle).map(({ kind, state }) => {
-            const current =
-              state === 'not_required'
-                ? undefined
-                : documents.find((one) => one.kind === kind)
-            return (
-              <DocumentCard
-                key={kind}
-                vehicle={vehicle}
-                today={today}
-                kind={kind}
-                state={state}
-                current={current}
-                earlier={filed.filter(
-                  (one) => one.kind === kind && one.id !== current?.id,
-                )}
-              />
-            )
-          })}
-        </>
-      )}
-    </TabBody>
+  // The record has the current ones at once; the earlier ones follow.
+  const stored = [
+    ...record.documents,
+    ...filed.filter(
+      (one) => !record.documents.some((current) => current.id === one.id),
+    ),
+  ]
+  const documents = documentsAfter(entries, stored, today)
+  // A waiting document makes its kind required again.
+  const notRequired = vehicle.notRequired.filter(
+    (kind) => !documents.some((one) => one.waiting && one.kind === kind),
   )
+  return (
+    <>
+      {documents.length + record.services.length > 0 && <ReminderOffer />}
+      {documentStatusesOn(today, { documents, notRequired }).map((status) => {
+        const key = documentKey(status)
+        const alike = documents.filter((one) => documentKey(one) === key)
+        const current = status.state === 'not_required' ? undefined : alike[0]
+        return (
+          <DocumentCard
+            key={key}
+            vehicle={vehicle}
+            today={today}
+            status={status}
+            current={current}
+            earlier={alike.filter((one) => one !== current)}
+          />
+        )
+      })}
+      <Button
+        label="Add another document"
+        icon="add"
+        kind="secondary"
+        onPress={() =>
+          openFleetForm('document', { vehicleId: id, kind: 'other' })
+        }
+      />
+    </>
+  )
+}
+
+export function DocumentsTab(): ReactNode {
+  return <TabBody>{(record) => <DocumentCards {...record} />}</TabBody>
 }

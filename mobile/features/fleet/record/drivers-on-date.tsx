@@ -4,6 +4,7 @@ import { formatDay, formatMoment } from '@film-crew/domain/calendar'
 
 import { Notice } from '@/components/data/notice.tsx'
 import { useRead } from '@/hooks/use-read.ts'
+import { boundsOfDay } from './entry-display.ts'
 
 /** Answers "who had it on the 14th?", also in the middle of a long trip. */
 export function DriversOnDate({
@@ -13,7 +14,8 @@ export function DriversOnDate({
   id: string
   date: string
 }): ReactNode {
-  const trips = useRead('vehicleTrips', { id, date }).data?.trips
+  const trips = useRead('vehicleTrips', { id, date, ...boundsOfDay(date) }).data
+    ?.trips
   if (trips?.length === 0) {
     return (
       <Notice

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react'
 import { formatDate } from '@film-crew/domain/calendar'
 import type {
   HistoryEntry,
-  HistoryTopic,
+  HistoryFilter,
 } from '@film-crew/domain/fleet/history'
 
 import { NothingHere } from '@/components/data/nothing-here.tsx'
@@ -17,24 +17,29 @@ import { Text } from '@/components/ui/text.tsx'
 import type { Choice } from '@/components/ui/chip.tsx'
 import { FaultRows } from '@/features/faults/fault-rows.tsx'
 import { usePagedRead } from '@/hooks/use-read.ts'
+import { historyAfter } from '@/lib/fleet/vehicle-entries.ts'
 import { FilterChips } from '../filter-chips.tsx'
 import { usePullToRefresh } from '../use-pull-to-refresh.ts'
 import { DistanceChart } from './distance-chart.tsx'
 import { DriversOnDate } from './drivers-on-date.tsx'
-import { dayOf } from './entry-display.ts'
+import { boundsOfDay, dayOf } from './entry-display.ts'
+import { NextServices } from './next-services.tsx'
 import { useOpenRecord } from './record-context.ts'
 import { TimelineRow } from './timeline-row.tsx'
 
-type Filter = HistoryTopic | 'all'
+type Filter = HistoryFilter | 'all'
 
 const FILTERS: Choice<Filter>[] = [
   { value: 'all', label: 'All' },
   { value: 'trip', label: 'Trips' },
+  { value: 'service', label: 'Services' },
+  { value: 'fine', label: 'Fines' },
   { value: 'fault', label: 'Faults' },
-  { value: 'reading', label: 'Mileage' },
+  { value: 'odometer', label: 'Mileage' },
   { value: 'booking', label: 'Bookings' },
   { value: 'document', label: 'Documents' },
   { value: 'photo', label: 'Photos' },
+  { value: 'other', label: 'Other events' },
 ]
 
 function Overview({ filter }: { filter: Filter }): ReactNode {
@@ -50,7 +55,12 @@ function Overview({ filter }: { filter: Filter }): ReactNode {
           <FaultRows faults={openFaults} />
         </View>
       )}
-      {['all', 'trip', 'reading'].includes(filter) && <DistanceChart id={id} />}
+      {['all', 'service'].includes(filter) && reading.data && (
+        <NextServices {...reading.data} />
+      )}
+      {['all', 'trip', 'odometer', 'service'].includes(filter) && (
+        <DistanceChart id={id} />
+      )}
     </>
   )
 }
@@ -67,14 +77,16 @@ export function HistoryTab(): ReactNode {
   const pages = usePagedRead('vehicleHistory', {
     id,
     kind: filter === 'all' ? undefined : filter,
-    date: date === '' ? undefined : (date ?? undefined),
+    ...(date ? { date, ...boundsOfDay(date) } : {}),
   })
   // The record came with the first page, so the tab need not open on a spinner.
   const showsFirstPage = pages.state === 'loading' && filter === 'all' && !date
-  const history =
+  const history = historyAfter(
+    entries,
     (showsFirstPage
       ? reading.data?.history
-      : pages.data?.flatMap((page) => page.history)) ?? []
+      : pages.data?.flatMap((page) => page.history)) ?? [],
+  )
   const plate = reading.remembered?.vehicle.plate ?? ''
   const noun =
     filter === 'all'
@@ -124,6 +136,7 @@ export function HistoryTab(): ReactNode {
         renderItem={({ item, index }) => (
           <TimelineRow
             entry={item}
+            vehicleId={id}
             plate={plate}
             startsDay={!shareDay(item, history[index - 1])}
             endsDay={!shareDay(item, history[index + 1])}

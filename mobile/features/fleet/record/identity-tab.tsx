@@ -5,6 +5,7 @@ import type { ReactNode } from 'react'
 
 import { formatDate } from '@film-crew/domain/calendar'
 import {
+  documentKey,
   documentStatusesOn,
   warningsOn,
 } from '@film-crew/domain/fleet/documents'
@@ -25,6 +26,7 @@ import { useSaveEntry } from '@/hooks/use-queue.ts'
 import { missingLook, warningLook } from '../fleet-looks.ts'
 import { openVehicleReport } from '../fleet-routes.ts'
 import { VehicleCautions } from '../vehicle-cautions.tsx'
+import { NextServices } from './next-services.tsx'
 import { TabBody } from './tab-body.tsx'
 import type { VehicleRecord } from './record-context.ts'
 
@@ -43,9 +45,10 @@ function PapersNotices({ vehicle, today }: VehicleRecord): ReactNode {
     <>
       {statuses.map(
         (status) =>
-          status.state === 'soon' && (
+          status.state === 'soon' &&
+          status.expiresOn && (
             <Notice
-              key={status.kind}
+              key={documentKey(status)}
               {...warningLook(status)}
               detail={`Valid until ${formatDate(status.expiresOn)}`}
               onPress={open}
@@ -124,7 +127,10 @@ function IdentityFacts({ vehicle }: { vehicle: Vehicle }): ReactNode {
     const facts = fields
       .filter(({ name }) => !SHOWN_APART.includes(name))
       .flatMap((field) => {
-        const value = formatIdentity(field, vehicle)
+        const value =
+          field.name === 'odometerKm' && !vehicle.hasOdometer
+            ? 'None'
+            : formatIdentity(field, vehicle)
         return value ? [{ label: IDENTITY_LABELS[field.name], value }] : []
       })
     return (
@@ -171,6 +177,11 @@ function Identity(record: VehicleRecord): ReactNode {
             urgentFault={openFaults[0]?.text}
           />
           <PapersNotices {...record} />
+          <NextServices
+            vehicle={vehicle}
+            today={today}
+            services={record.services.filter(({ state }) => state !== 'valid')}
+          />
         </View>
       )}
       <LoadFigures {...vehicle} />

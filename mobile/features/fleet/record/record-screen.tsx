@@ -28,9 +28,11 @@ function TabScene({ children }: { children: ReactNode }): ReactNode {
 function QuickActions({
   id,
   plate,
+  hasOdometer = true,
 }: {
   id: string
   plate?: string
+  hasOdometer?: boolean
 }): ReactNode {
   const target = { targetId: id, name: plate ?? '' }
   const actions = [
@@ -39,10 +41,16 @@ function QuickActions({
       'warning-outline',
       () => openVehicleReport('/report', target),
     ],
+    hasOdometer &&
+      ([
+        'Log mileage',
+        'speedometer-outline',
+        () => openFleetForm('mileage', { vehicleId: id }),
+      ] as const),
     [
-      'Log mileage',
-      'speedometer-outline',
-      () => openFleetForm('mileage', { vehicleId: id }),
+      'Add event',
+      'construct-outline',
+      () => openFleetForm('event', { vehicleId: id }),
     ],
     [
       'Add photo',
@@ -52,24 +60,26 @@ function QuickActions({
   ] as const
   return (
     <View className="-my-2 flex-row">
-      {actions.map(([label, icon, open]) => (
-        <Pressable
-          key={label}
-          role="button"
-          onPress={open}
-          className="min-h-13 flex-1 items-center justify-center gap-0.5 active:opacity-60"
-        >
-          <Icon name={icon} ink="accent" size={22} />
-          <Text
-            kind="tag"
-            ink="accent"
-            maxFontSizeMultiplier={1.4}
-            className="text-center"
+      {actions
+        .filter((action) => action !== false)
+        .map(([label, icon, open]) => (
+          <Pressable
+            key={label}
+            role="button"
+            onPress={open}
+            className="min-h-13 flex-1 items-center justify-center gap-0.5 active:opacity-60"
           >
-            {label}
-          </Text>
-        </Pressable>
-      ))}
+            <Icon name={icon} ink="accent" size={22} />
+            <Text
+              kind="tag"
+              ink="accent"
+              maxFontSizeMultiplier={1.4}
+              className="text-center"
+            >
+              {label}
+            </Text>
+          </Pressable>
+        ))}
     </View>
   )
 }
@@ -105,7 +115,15 @@ export function RecordScreen(): ReactNode {
           )
         }
         pinned={exists && <RecordStatus shown={shown} known={known} />}
-        footer={exists && <QuickActions id={id} plate={known?.plate} />}
+        footer={
+          exists && (
+            <QuickActions
+              id={id}
+              plate={known?.plate}
+              hasOdometer={known?.hasOdometer}
+            />
+          )
+        }
       >
         <Tabs
           backBehavior="none"

@@ -5,53 +5,38 @@ import type { ReactNode } from 'react'
 
 import { formatDate } from '@film-crew/domain/calendar'
 import { excerptOf } from '@film-crew/domain/text'
-import { formatKm } from '@film-crew/domain/fleet/odometer'
-import type { HistoryEntry, Reading } from '@film-crew/domain/fleet/history'
+import type { HistoryEntry } from '@film-crew/domain/fleet/history'
 
 import { Icon } from '@/components/ui/icon.tsx'
+import { StatusTag, WAITING_LOOK } from '@/components/ui/status-tag.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { TONES } from '@/components/ui/tones.ts'
 import { FaultTags, openFault } from '@/features/faults/fault-rows.tsx'
 import { PhotoStrip } from '@/features/photos/photo-strip.tsx'
-import { ask } from '@/lib/prompts.ts'
-import { openFleetForm } from '../fleet-routes.ts'
+import type { Shown } from '@/lib/queue/apply-entries.ts'
 import { clockOf, dayOf, displayEntry } from './entry-display.ts'
+import { useMending } from './use-mending.ts'
 
 interface Props {
-  entry: HistoryEntry
+  entry: Shown<HistoryEntry>
+  vehicleId: string
   plate: string
   startsDay: boolean
   endsDay: boolean
 }
 
-async function offerToVoid(readings: Reading[], plate: string): Promise<void> {
-  const chosenId = await ask({
-    title: 'Is a reading wrong?',
-    answers: readings.map(({ id, km }) => ({
-      value: id,
-      label: `Void ${formatKm(km)}`,
-      kind: 'secondary',
-    })),
-  })
-  const chosen = readings.find(({ id }) => id === chosenId)
-  if (chosen)
-    openFleetForm('void', { readingId: chosen.id, km: chosen.km, plate })
-}
-
 export const TimelineRow = memo(function TimelineRow({
   entry,
+  vehicleId,
   plate,
   startsDay,
   endsDay,
 }: Props): ReactNode {
   const display = displayEntry(entry)
-  const { faultId, readings = [], lines = [] } = display
+  const { faultId, lines = [] } = display
   const { ground, ink } = TONES[display.tone ?? 'neutral']
-  const open = faultId
-    ? () => openFault(faultId, 'vehicle')
-    : readings.length > 0
-      ? () => void offerToVoid(readings, plate)
-      : undefined
+  const mend = useMending(entry, vehicleId, plate)
+  const open = faultId ? () => openFault(faultId, 'vehicle') : mend
 
   const words = (
     <>
@@ -78,6 +63,7 @@ export const TimelineRow = memo(function TimelineRow({
           {line}
         </Text>
       ))}
+      {entry.waiting && <StatusTag {...WAITING_LOOK} />}
       {entry.kind === 'fault' && (
         <View className="flex-row flex-wrap gap-1.5 pt-1">
           <FaultTags {...entry} />
@@ -115,7 +101,7 @@ export const TimelineRow = memo(function TimelineRow({
           {open ? (
             <Pressable
               role="button"
-              onPress={open}
+              onPress={() => void open()}
               className="min-h-11 gap-0.5 active:opacity-60"
             >
               {words}
@@ -125,9 +111,10 @@ export const TimelineRow = memo(function TimelineRow({
               {words}
             </View>
           )}
-          {'photoIds' in entry && (
+          {'photoIds' in entry && !display.struck && (
             <PhotoStrip
               photos={entry.photoIds}
+              pdfNames={'pdfNames' in entry ? entry.pdfNames : undefined}
               title={excerptOf(display.title)}
             />
           )}

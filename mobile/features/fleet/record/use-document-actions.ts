@@ -1,19 +1,17 @@
-import { formatDate } from '@film-crew/domain/calendar'
 import { baseOf } from '@film-crew/domain/corrections'
 import {
-  DOCUMENT_NAMES,
   DOCUMENT_RECORD,
+  formatDocument,
 } from '@film-crew/domain/fleet/documents'
 import type {
-  DocumentKind,
+  DocumentLabel,
   VehicleDocument,
 } from '@film-crew/domain/fleet/documents'
 import type { Vehicle } from '@film-crew/domain/fleet/vehicle'
 
-import { documentsAfter } from '@/lib/fleet/vehicle-entries.ts'
 import { ask, askToConfirm } from '@/lib/prompts.ts'
 import type { Answer } from '@/lib/prompts.ts'
-import { useQueueContents, useSaveEntry } from '@/hooks/use-queue.ts'
+import { useSaveEntry } from '@/hooks/use-queue.ts'
 import { openFleetForm } from '../fleet-routes.ts'
 
 interface DocumentActions {
@@ -30,13 +28,12 @@ const CHANGES: Answer<'correct' | 'remove' | 'waive'>[] = [
 
 export function useDocumentActions(
   { id: vehicleId, plate: about }: Vehicle,
-  kind: DocumentKind,
-  today: string,
+  { kind, title: ownTitle }: DocumentLabel,
 ): DocumentActions {
   const save = useSaveEntry()
-  const { entries } = useQueueContents()
 
   async function setRequired(required: boolean): Promise<void> {
+    if (kind === 'other') return
     const payload = { vehicleId, kind, required }
     await save({ type: 'document.require', payload, about })
   }
@@ -45,10 +42,10 @@ export function useDocumentActions(
     document: VehicleDocument,
     isCurrent: boolean,
   ): Promise<void> {
-    const { id, expiresOn } = document
-    const title = `${DOCUMENT_NAMES[kind]} until ${formatDate(expiresOn)}`
+    const { id } = document
+    const title = formatDocument(document)
     const answers = CHANGES.filter(
-      ({ value }) => isCurrent || value !== 'waive',
+      ({ value }) => (isCurrent && kind !== 'other') || value !== 'waive',
     )
     const answer = await ask({ title, answers })
     if (answer === 'correct')
@@ -61,14 +58,18 @@ export function useDocumentActions(
       label: 'Remove document',
       kind: 'danger',
     })
-    const [shown = document] = documentsAfter(entries, [document], today)
-    const base = baseOf(DOCUMENT_RECORD, shown)
+    const base = baseOf(DOCUMENT_RECORD, document)
     if (confirmed)
       await save({ type: 'document.remove', payload: { id, base }, about })
   }
 
   return {
-    file: () => openFleetForm('document', { vehicleId, kind }),
+    file: () =>
+      openFleetForm('document', {
+        vehicleId,
+        kind,
+        title: ownTitle || undefined,
+      }),
     setRequired,
     offerChanges,
   }

@@ -16,7 +16,7 @@ import type { RecordKind } from '../corrections.ts'
 export const SEVERITIES = ['low', 'medium', 'urgent'] as const
 export type Severity = (typeof SEVERITIES)[number]
 
-/** In the order that a fault moves through them. */
+/** In the order that a fault moves through them. A closed one can be opened again. */
 export const FAULT_STATES = ['open', 'fixing', 'closed'] as const
 export type FaultState = (typeof FAULT_STATES)[number]
 

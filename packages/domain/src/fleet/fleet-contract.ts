@@ -1,6 +1,5 @@
 import { z } from 'zod'
 
-import { formatDate, formatDay } from '../calendar.ts'
 import { defineCorrection, defineOp } from '../contract.ts'
 import { baseField } from '../corrections.ts'
 import { faultSchema } from '../faults/fault-contract.ts'
@@ -9,19 +8,22 @@ import {
   idField,
   instantField,
   listOfKnown,
-  textField,
   weekField,
 } from '../fields.ts'
-import { photoIdsField } from '../photos/photo-contract.ts'
+import { pdfNamesField, photoIdsField } from '../photos/photo-contract.ts'
+import { findSpanProblem, formatDates } from './bookings.ts'
 import {
   DOCUMENT_KINDS,
   DOCUMENT_NAMES,
   DOCUMENT_RECORD,
+  FILED_KINDS,
   documentSchema,
+  formatDocument,
 } from './documents.ts'
-import { HISTORY_TOPICS, historyEntrySchema } from './history.ts'
-import { kmField, formatKm } from './odometer.ts'
-import { foldPlate, plateField } from '../codes/plate.ts'
+import { serviceSchema } from './events.ts'
+import { historyOps } from './history-contract.ts'
+import { HISTORY_FILTERS, historyEntrySchema } from './history.ts'
+import { needsVehicle, vehicleKey } from './queue-keys.ts'
 import {
   VEHICLE_RECORD,
   bookingSchema,
@@ -30,15 +32,23 @@ import {
   vehicleSchema,
 } from './vehicle.ts'
 import type { ReadDefinition } from '../contract.ts'
+import type { BookedDates } from './bookings.ts'
 import type { VehicleEntry } from './vehicle.ts'
 
 const access = ['fleet'] as const
 
+/** Where the date begins and ends on the reader's clock; by default, on the company's. */
+const dayBounds = {
+  dayBeginsAt: instantField.optional(),
+  dayEndsAt: instantField.optional(),
+}
+
 const historyQuerySchema = z.object({
   id: idField,
-  kind: z.enum(HISTORY_TOPICS).optional(),
+  kind: z.enum(HISTORY_FILTERS).optional(),
   /** Starts from the end of this day, going back. */
   date: dateField.optional(),
+  ...dayBounds,
   cursor: z
     .string()
     .regex(
@@ -71,6 +81,7 @@ export const fleetReads = {
     reply: historyPageSchema.extend({
       vehicle: vehicleSchema.extend({ photoIds: z.array(z.string()) }),
       documents: listOfKnown(documentSchema),
+      services: listOfKnown(serviceSchema),
       openFaults: listOfKnown(faultSchema),
       today: z.string(),
     }),
@@ -93,67 +104,57 @@ export const fleetReads = {
     path: '/vehicles/{id}/trips',
     summary: 'Who had a vehicle on a date: the trips that touch that day',
     access,
-    input: z.object({ id: idField, date: dateField }),
+    input: z.object({ id: idField, date: dateField, ...dayBounds }),
     reply: z.object({ trips: listOfKnown(historyEntrySchema) }),
   },
   vehicleDistance: {
     path: '/vehicles/{id}/distance',
-    summary: 'Kilometres in each of the last twelve months, oldest first',
+    summary:
+      'Kilometres in each of the last twelve months, and what their events cost',
     access,
     input: z.object({ id: idField }),
     reply: z.object({
       months: z.array(z.object({ month: z.string(), km: z.number() })),
+      costCents: z.number(),
     }),
+  },
+  vehicleEvent: {
+    path: '/events/{id}',
+    summary: 'A service, fine or other event, as its history entry',
+    access,
+    input: z.object({ id: idField }),
+    reply: z.object({ event: historyEntrySchema }),
   },
   bookings: {
     path: '/bookings',
-    summary: 'Bookings and workshop days in an ISO week (by default this one)',
+    summary:
+      'Bookings and workshop days in an ISO week (by default this one), or between two dates',
     access,
-    input: z.object({ week: weekField.optional() }),
+    input: z.object({
+      week: weekField.optional(),
+      from: dateField.optional(),
+      to: dateField.optional(),
+      vehicleId: idField.optional(),
+    }),
     reply: z.object({ bookings: z.array(bookingSchema) }),
   },
 } satisfies Record<string, ReadDefinition>
 
-export const voidReasonField = textField.min(1, 'Say why')
-
-const vehicleKey = (id: string): string => `vehicle:${id}`
-
-interface OfVehicle {
-  vehicleId?: string | null
-}
-
-const needsVehicle = ({ vehicleId }: OfVehicle): string[] =>
-  vehicleId ? [vehicleKey(vehicleId)] : []
-
-/** For an entry that adds a record to a vehicle. */
-function addsToVehicle(name: string): {
-  makes: (entry: { id: string }) => string
-  needs: (entry: OfVehicle) => string[]
-} {
-  return { makes: ({ id }) => `${name}:${id}`, needs: needsVehicle }
-}
-
-/** With no list at hand, a reading names its vehicle by a typed plate. */
-const readingEntry = z
-  .object({
-    vehicleId: idField.nullish(),
-    plate: plateField.nullish(),
-    km: kmField,
-    at: instantField.nullish(),
-  })
-  .refine(
-    ({ vehicleId, plate }) => Boolean(vehicleId) !== Boolean(plate),
-    'Give exactly one of vehicleId and plate',
-  )
-type ReadingEntry = z.output<typeof readingEntry>
-
-const tripKey = ({ vehicleId, plate }: ReadingEntry): string =>
-  `trip:${vehicleId ?? foldPlate(plate ?? '')}`
-
 const isNewVehicle = ({ base, plate, model, type }: VehicleEntry): boolean =>
   !base && Boolean(plate && model && type)
 
-const dayEntry = { id: idField, vehicleId: idField, date: dateField }
+function checkSpan(dates: BookedDates, context: z.RefinementCtx): void {
+  const message = findSpanProblem(dates)
+  if (message) context.addIssue({ code: 'custom', path: ['until'], message })
+}
+
+const bookedDays = {
+  id: idField,
+  vehicleId: idField,
+  date: dateField,
+  /** The last day. Either all days are booked, or none. */
+  until: dateField.nullish(),
+}
 
 export const fleetOps = {
   'vehicle.save': defineCorrection({
@@ -174,19 +175,30 @@ export const fleetOps = {
     needs: needsVehicle,
   }),
   'document.save': defineCorrection({
-    payload: z.object({
-      id: idField,
-      vehicleId: idField,
-      kind: z.enum(DOCUMENT_KINDS),
-      expiresOn: dateField,
-      number: shortTextField.nullish(),
-      issuer: shortTextField.nullish(),
-      photoIds: photoIdsField.nullish(),
-      base: baseField,
-    }),
+    payload: z
+      .object({
+        id: idField,
+        vehicleId: idField,
+        kind: z.enum(FILED_KINDS),
+        /** Of an `other` document, which alone can do without an expiry. */
+        title: shortTextField.nullish(),
+        expiresOn: dateField.nullish(),
+        number: shortTextField.nullish(),
+        issuer: shortTextField.nullish(),
+        photoIds: photoIdsField.nullish(),
+        pdfNames: pdfNamesField,
+        base: baseField,
+      })
+      .refine(({ kind, title }) => kind !== 'other' || title, {
+        path: ['title'],
+        message: 'Say what it is',
+      })
+      .refine(({ kind, expiresOn }) => kind === 'other' || expiresOn, {
+        path: ['expiresOn'],
+        message: 'Choose the expiry date',
+      }),
     access,
-    describe: ({ kind, expiresOn }) =>
-      `${DOCUMENT_NAMES[kind]} until ${formatDate(expiresOn)}`,
+    describe: formatDocument,
     makes: ({ id, base }) => (base ? null : `document:${id}`),
     needs: (document) =>
       document.base ? [`document:${document.id}`] : needsVehicle(document),
@@ -195,7 +207,9 @@ export const fleetOps = {
       idOf: ({ id }) => id,
       values: (document) =>
         Object.fromEntries(
-          Object.entries(document).filter(([, value]) => value !== null),
+          Object.entries(document).filter(
+            ([name, value]) => value !== null || name === 'expiresOn',
+          ),
         ),
     },
   }),
@@ -217,59 +231,31 @@ export const fleetOps = {
       `${DOCUMENT_NAMES[kind]} ${required ? 'required' : 'not required'}`,
     needs: needsVehicle,
   }),
-  'vehicle.take': defineOp({
-    payload: readingEntry.safeExtend({
-      shootId: idField.nullish(),
-      /** With no list of shoots at hand: for the shoot that it is booked for that day. */
-      forItsBooking: z.boolean().nullish(),
-    }),
-    access,
-    describe: ({ km, plate }) =>
-      `Take ${plate ?? 'a vehicle'} at ${formatKm(km)}`,
-    makes: tripKey,
-    needs: needsVehicle,
-    happensAt: ({ at }) => at,
-  }),
-  'vehicle.return': defineOp({
-    payload: readingEntry.safeExtend({ tripId: idField.nullish() }),
-    access,
-    describe: ({ km, plate }) =>
-      `Return ${plate ?? 'a vehicle'} at ${formatKm(km)}`,
-    needs: (entry) => [
-      entry.tripId ? null : tripKey(entry),
-      ...needsVehicle(entry),
-    ],
-    happensAt: ({ at }) => at,
-  }),
-  'mileage.log': defineOp({
-    payload: readingEntry.safeExtend({ id: idField }),
-    access,
-    describe: ({ km, plate }) =>
-      `Mileage${plate ? ` of ${plate}` : ''}: ${formatKm(km)}`,
-    ...addsToVehicle('reading'),
-  }),
-  'mileage.void': defineOp({
-    payload: z.object({ id: idField, reason: voidReasonField }),
-    access,
-    describe: () => 'Void a reading',
-    needs: ({ id }) => [`reading:${id}`],
-  }),
   'booking.create': defineOp({
-    payload: z.object({ ...dayEntry, shootId: idField }),
+    payload: z
+      .object({ ...bookedDays, shootId: idField })
+      .superRefine(checkSpan),
     access,
-    describe: ({ date }) => `Book a vehicle for ${formatDay(date)}`,
-    ...addsToVehicle('booking'),
+    describe: (dates) => `Book a vehicle for ${formatDates(dates)}`,
+    makes: ({ id }) => `booking:${id}`,
+    needs: needsVehicle,
   }),
   'booking.workshop': defineOp({
-    payload: z.object(dayEntry),
+    payload: z.object(bookedDays).superRefine(checkSpan),
     access,
-    describe: ({ date }) => `Workshop on ${formatDay(date)}`,
-    ...addsToVehicle('booking'),
+    describe: (dates) => `Workshop on ${formatDates(dates)}`,
+    makes: ({ id }) => `booking:${id}`,
+    needs: needsVehicle,
   }),
   'booking.cancel': defineOp({
-    payload: z.object({ id: idField }),
+    payload: z.object({
+      id: idField,
+      /** Also the vehicle's following days for the same shoot or the workshop, through this one. */
+      until: dateField.nullish(),
+    }),
     access,
     describe: () => 'Cancel a booking',
     needs: ({ id }) => [`booking:${id}`],
   }),
+  ...historyOps,
 }

@@ -11,6 +11,7 @@ const van = (id: string, daysLeft: number[], more = {}) => ({
   plate: id,
   retired: false,
   notRequired: [],
+  services: [],
   documents: daysLeft.map((days, index) => ({
     kind: DOCUMENT_KINDS[index]!,
     expiresOn: shiftDate(TODAY, days),
@@ -54,12 +55,35 @@ test('a day’s reminders are one, and none is for the past, a retired van or a 
       title: '2 vehicle documents are due',
       body: 'B: inspection expires tomorrow\nA: inspection expires on 14 Feb 2027',
       vehicleId: null,
+      tab: 'documents',
     },
     {
       date: '2027-02-13',
       title: 'A vehicle document is due',
       body: 'A: inspection expires tomorrow',
       vehicleId: 'A',
+      tab: 'documents',
     },
+  ])
+})
+
+test('a service’s date and a lease’s expiry join the reminders', () => {
+  const services = [
+    { text: 'Oil change', nextDueOn: shiftDate(TODAY, 5) },
+    { text: 'Tyres', nextDueOn: null },
+  ]
+  const documents = [
+    { kind: 'other', title: 'Lease', expiresOn: shiftDate(TODAY, 9) },
+    { kind: 'other', title: 'Registration', expiresOn: null },
+  ]
+  expect(
+    planReminders([van('A', [], { services, documents })], TODAY),
+  ).toMatchObject([
+    {
+      title: 'A vehicle service is due',
+      body: 'A: Oil change is due tomorrow',
+      tab: 'history',
+    },
+    { body: 'A: lease expires tomorrow', tab: 'documents' },
   ])
 })

@@ -1,5 +1,6 @@
 import { shiftDate, formatDate } from '../calendar.ts'
-import { DOCUMENT_NAMES, SOON_DAYS, documentStatusesOn } from './documents.ts'
+import { excerptOf } from '../text.ts'
+import { SOON_DAYS, documentName, documentStatusesOn } from './documents.ts'
 import type { DocumentHolder } from './documents.ts'
 import type { Vehicle } from './vehicle.ts'
 
@@ -13,10 +14,38 @@ export interface Reminder {
   body: string
   /** Null when the day's reminder is about several vehicles. */
   vehicleId: string | null
+  /** The tab of its record that shows what is due. */
+  tab: 'documents' | 'history'
 }
 
 type RemindedVehicle = DocumentHolder &
-  Pick<Vehicle, 'id' | 'plate' | 'retired'>
+  Pick<Vehicle, 'id' | 'plate' | 'retired' | 'services'>
+
+function deadlinesOf(
+  vehicle: RemindedVehicle,
+  firstDate: string,
+): { on: string; what: string; tab: Reminder['tab'] }[] {
+  return [
+    ...documentStatusesOn(firstDate, vehicle).flatMap((status) =>
+      status.expiresOn
+        ? {
+            on: status.expiresOn,
+            what: `${documentName(status).toLowerCase()} expires`,
+            tab: 'documents' as const,
+          }
+        : [],
+    ),
+    ...vehicle.services.flatMap(({ text, nextDueOn }) =>
+      nextDueOn
+        ? {
+            on: nextDueOn,
+            what: `${excerptOf(text)} is due`,
+            tab: 'history' as const,
+          }
+        : [],
+    ),
+  ]
+}
 
 /** One reminder a day from `firstDate` on, soonest first. */
 export function planReminders(
@@ -26,14 +55,13 @@ export function planReminders(
   const notes = vehicles
     .filter(({ retired }) => !retired)
     .flatMap((vehicle) =>
-      documentStatusesOn(firstDate, vehicle).flatMap(({ kind, expiresOn }) =>
-        (expiresOn ? DAYS_BEFORE : []).map((days) => ({
-          date: shiftDate(expiresOn ?? firstDate, -days),
+      deadlinesOf(vehicle, firstDate).flatMap(({ on, what, tab }) =>
+        DAYS_BEFORE.map((days) => ({
+          date: shiftDate(on, -days),
           days,
+          tab,
           vehicleId: vehicle.id,
-          line: `${vehicle.plate}: ${DOCUMENT_NAMES[kind].toLowerCase()} expires ${
-            days === 1 ? 'tomorrow' : `on ${formatDate(expiresOn ?? firstDate)}`
-          }`,
+          line: `${vehicle.plate}: ${what} ${days === 1 ? 'tomorrow' : `on ${formatDate(on)}`}`,
         })),
       ),
     )
@@ -44,12 +72,15 @@ export function planReminders(
   return dates.slice(0, REMINDER_LIMIT).map((date) => {
     const ofDay = notes.filter((note) => note.date === date)
     const [vehicleId, another] = new Set(ofDay.map((note) => note.vehicleId))
+    const [tab = 'documents', otherTab] = new Set(ofDay.map((note) => note.tab))
+    const noun = tab === 'documents' ? 'document' : 'service'
     return {
       date,
+      tab,
       title:
         ofDay.length === 1
-          ? 'A vehicle document is due'
-          : `${ofDay.length} vehicle documents are due`,
+          ? `A vehicle ${noun} is due`
+          : `${ofDay.length} vehicle ${otherTab ? 'documents and services' : `${noun}s`} are due`,
       body: ofDay.map(({ line }) => line).join('\n'),
       vehicleId: another ? null : (vehicleId ?? null),
     }

@@ -12,6 +12,7 @@ import {
 import { labelCodeField } from '../codes/label-codes.ts'
 import { formatWhole } from '../text.ts'
 import { DOCUMENT_KINDS, documentSchema } from './documents.ts'
+import { serviceSchema } from './events.ts'
 import { kmField } from './odometer.ts'
 import { plateField } from '../codes/plate.ts'
 import type { RecordKind } from '../corrections.ts'
@@ -56,6 +57,8 @@ export const vehicleEntrySchema = z.object({
     )
     .nullish(),
   notes: textField.nullish(),
+  /** False for a trailer, which is taken and returned with no reading. */
+  hasOdometer: z.boolean().optional(),
   /** Becomes the earliest reading of a new vehicle, and is ignored for a known one. */
   odometerKm: kmField.nullish(),
 })
@@ -65,7 +68,10 @@ export const vehicleChangesSchema = vehicleEntrySchema
   .extend({ base: baseField })
 export type VehicleEntry = z.output<typeof vehicleChangesSchema>
 
-export type IdentityName = Exclude<keyof VehicleEntry, 'id' | 'base'>
+export type IdentityName = Exclude<
+  keyof VehicleEntry,
+  'id' | 'base' | 'hasOdometer'
+>
 
 export const IDENTITY_LABELS: Record<IdentityName, string> = {
   plate: 'Plate',
@@ -89,9 +95,50 @@ export const IDENTITY_LABELS: Record<IdentityName, string> = {
 
 export const VEHICLE_RECORD: RecordKind = {
   name: 'vehicle',
-  groups: Object.entries(IDENTITY_LABELS)
-    .filter(([name]) => name !== 'odometerKm')
-    .map(([name, label]) => singleField(name, label)),
+  groups: [
+    ...Object.entries(IDENTITY_LABELS)
+      .filter(([name]) => name !== 'odometerKm')
+      .map(([name, label]) => singleField(name, label)),
+    {
+      label: 'Odometer',
+      fields: ['hasOdometer'],
+      format: ({ hasOdometer }: Vehicle) => (hasOdometer ? 'Has one' : 'None'),
+    },
+  ],
+}
+
+type CheckedValues = Pick<
+  VehicleEntry,
+  'firstRegistration' | 'payloadKg' | 'maxMassKg'
+>
+
+/** By field. Only what `changes` alters is judged, so that an old mistake blocks no other edit. */
+export function findImpossibleValues(
+  today: string,
+  changes: CheckedValues,
+  stored: CheckedValues = {},
+): Partial<Record<IdentityName, string>> {
+  const isChanged = (name: keyof CheckedValues): boolean =>
+    changes[name] !== undefined && changes[name] !== stored[name]
+  const { payloadKg = stored.payloadKg, maxMassKg = stored.maxMassKg } = changes
+  const problems: Partial<Record<IdentityName, string>> = {}
+  if (
+    isChanged('firstRegistration') &&
+    (changes.firstRegistration ?? '') > today
+  )
+    problems.firstRegistration = 'Can’t be in the future'
+  if (payloadKg && maxMassKg && payloadKg > maxMassKg) {
+    if (isChanged('payloadKg'))
+      problems.payloadKg = `Can’t be above the maximum mass, ${formatWhole(maxMassKg)} kg`
+    else if (isChanged('maxMassKg'))
+      problems.maxMassKg = `Can’t be below the payload, ${formatWhole(payloadKg)} kg`
+  }
+  return problems
+}
+
+/** VINs compare without case, spaces or hyphens. */
+export function foldVin(vin: string): string {
+  return vin.toUpperCase().replace(/[\s-]/g, '')
 }
 
 export const bookingSchema = z.object({
@@ -147,6 +194,9 @@ export const vehicleSchema = z.object({
   nextBooking: bookingSchema.nullable(),
   /** 0 until there is a reading. */
   odometerKm: z.number(),
+  hasOdometer: z.boolean(),
+  /** Those that are due again. */
+  services: listOfKnown(serviceSchema),
   documents: listOfKnown(documentSchema),
   notRequired: listOfKnown(z.enum(DOCUMENT_KINDS)),
   openFaultCount: z.number(),

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 import { defineOp } from '../contract.ts'
-import { idField, instantField, textField } from '../fields.ts'
+import { idField, instantField, nameField, textField } from '../fields.ts'
 import { plateField } from '../codes/plate.ts'
 import { counted } from '../text.ts'
 import type { Permission } from '../access.ts'
@@ -32,6 +32,21 @@ export const photoIdsField = z
   .array(idField)
   .max(PHOTOS_PER_ENTRY, `At most ${PHOTOS_PER_ENTRY} photos`)
 
+export const PDF_TYPE = 'application/pdf'
+
+/** By id: which of a record's `photoIds` are PDFs, and what each is called. */
+export const pdfNamesSchema = z.record(z.string(), z.string())
+export type PdfNames = z.infer<typeof pdfNamesSchema>
+export const pdfNamesField = z.record(idField, nameField).nullish()
+
+export const PDF_HEAD_BYTES = 32
+
+/** Judged by content, since a file's name and type can say anything. */
+export function isPdf(bytes: Uint8Array): boolean {
+  const head = String.fromCharCode(...bytes.subarray(0, PDF_HEAD_BYTES))
+  return /^(\xef\xbb\xbf)?\s*%PDF-/.test(head)
+}
+
 export const photoUploadSchema = z.object({
   id: idField.optional(),
   ownerType: z.enum(OWNER_TYPES),
@@ -60,5 +75,11 @@ export const photoOps = {
     access: ANY_OWNER_ACCESS,
     describe: ({ photoIds }) => counted(photoIds.length, 'photo'),
     needs: ({ ownerType, ownerId }) => [`${ownerType}:${ownerId}`],
+  }),
+  'photo.remove': defineOp({
+    payload: z.object({ id: idField }),
+    access: ANY_OWNER_ACCESS,
+    describe: () => 'Remove a photo or file',
+    doneIfMissing: true,
   }),
 }

@@ -45,3 +45,8 @@ export async function photoForm(
   form.set('file', new Blob([Buffer.from(content)]), 'photo.jpg')
   return form
 }
+
+export const PDF = Buffer.from(
+  '%PDF-1.7\n\xe2\xe3\n<script>alert(1)</script>\n%%EOF',
+  'latin1',
+)

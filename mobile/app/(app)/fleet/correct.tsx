@@ -1,0 +1,1 @@
+export { CorrectReadingScreen as default } from '@/features/fleet/forms/correct-reading-screen.tsx'

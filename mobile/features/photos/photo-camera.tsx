@@ -1,0 +1,85 @@
+import { CameraView } from 'expo-camera'
+import { openSettings } from 'expo-linking'
+import { useRef, useState } from 'react'
+import { View } from 'react-native'
+import type { ReactNode } from 'react'
+
+import { NothingHere } from '@/components/data/nothing-here.tsx'
+import { Button, IconButton } from '@/components/ui/button.tsx'
+import { useCameraAccess } from '@/hooks/use-camera-access.ts'
+import { FullScreen } from './full-screen.tsx'
+
+interface Props {
+  onShot: (uri: string) => unknown
+  onClose: () => void
+}
+
+/** Inside the app, since Android may kill an app behind the system's camera, and its form with it. */
+export function PhotoCamera({ onShot, onClose }: Props): ReactNode {
+  const access = useCameraAccess()
+  const camera = useRef<CameraView>(null)
+  const [phase, setPhase] = useState<
+    'starting' | 'ready' | 'shooting' | 'broken'
+  >('starting')
+  const [torch, setTorch] = useState(false)
+  const isLive = access === 'granted' && phase !== 'broken'
+
+  async function shoot(): Promise<void> {
+    setPhase('shooting')
+    const shot = await camera.current?.takePictureAsync().catch(() => null)
+    if (!shot) return setPhase('broken')
+    onClose()
+    onShot(shot.uri)
+  }
+
+  return (
+    <FullScreen
+      title="Camera"
+      onClose={onClose}
+      actions={
+        isLive && (
+          <IconButton
+            icon={torch ? 'flashlight' : 'flashlight-outline'}
+            label={torch ? 'Turn the light off' : 'Turn the light on'}
+            onPress={() => setTorch(!torch)}
+          />
+        )
+      }
+    >
+      {isLive && (
+        <>
+          <CameraView
+            ref={camera}
+            style={{ flex: 1 }}
+            enableTorch={torch}
+            responsiveOrientationWhenOrientationLocked
+            onCameraReady={() => setPhase('ready')}
+            onMountError={() => setPhase('broken')}
+          />
+          <View className="p-4">
+            <Button
+              label="Take it"
+              icon="camera-outline"
+              disabled={phase !== 'ready'}
+              onPress={shoot}
+            />
+          </View>
+        </>
+      )}
+      {access === 'denied' && (
+        <NothingHere
+          icon="videocam-off-outline"
+          message="Film Crew is not allowed to use the camera."
+        >
+          <Button label="Open settings" onPress={openSettings} />
+        </NothingHere>
+      )}
+      {(access === 'broken' || phase === 'broken') && (
+        <NothingHere
+          icon="videocam-off-outline"
+          message="The camera is not working. Close this, and try again or choose a photo."
+        />
+      )}
+    </FullScreen>
+  )
+}
