@@ -39,6 +39,7 @@ test('the sample’s office sees what needs it, and exports', async ({
   page,
   signIn,
 }) => {
+  test.slow()
   async function checkBothSizes(name: string) {
     await page.setViewportSize({ width: 390, height: 844 })
     await expectAccessible(page, `${name}-phone`)

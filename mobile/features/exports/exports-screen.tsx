@@ -164,9 +164,12 @@ export function ExportsScreen(): ReactNode {
   const reading = useRead('periods', {})
   return (
     <OfficePage title="Exports">
-      <WhenRead reading={reading}>
-        {(periods) => <ExportForm {...periods} />}
-      </WhenRead>
+      {/* The choices outlast a lost signal, or the next tap would download other dates. */}
+      {reading.remembered ? (
+        <ExportForm {...reading.remembered} />
+      ) : (
+        <WhenRead reading={reading} />
+      )}
     </OfficePage>
   )
 }

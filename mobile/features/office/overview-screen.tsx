@@ -91,7 +91,9 @@ function NextSteps({ has }: Overview): ReactNode {
             }
             trailing={
               has[step.has] && (
-                <StatusTag icon="checkmark" label="Done" tone="good" />
+                <View>
+                  <StatusTag icon="checkmark" label="Done" tone="good" />
+                </View>
               )
             }
             onPress={() => router.push(step.path)}
