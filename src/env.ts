@@ -3,6 +3,7 @@ import { createEnv } from '@t3-oss/env-core'
 import envPaths from 'env-paths'
 import { z } from 'zod'
 
+import { isTimeZone } from '@film-crew/domain/accounts/company'
 import { invalidInput } from '@film-crew/domain/refusal'
 
 export interface Settings {
@@ -12,15 +13,6 @@ export interface Settings {
   /** How many reverse proxies stand before the server, and so how far X-Forwarded-For is believed. */
   proxyCount: number
   logLevel: string
-}
-
-function isTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone })
-    return true
-  } catch {
-    return false
-  }
 }
 
 export function readSettings({ demo }: { demo: boolean }): Settings {

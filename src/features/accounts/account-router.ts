@@ -26,7 +26,7 @@ import {
   lockCompany,
   readCompany,
   saveCompany,
-} from './company-service.ts'
+} from './installation-service.ts'
 import { addLinkRoutes } from './link-router.ts'
 import {
   listAccounts,

@@ -20,7 +20,7 @@ import {
   lockCompany,
   readCompany,
   saveCompany,
-} from './company-service.ts'
+} from './installation-service.ts'
 import {
   deleteInvitation,
   selectInvitation,

@@ -13,7 +13,7 @@ import {
 import type { CodeOwners } from '#/features/codes/code-service.ts'
 import type {
   ItemChange,
-  ItemRecord,
+  ImportedItem,
 } from '#/features/warehouse/bulk-service.ts'
 import type { Scope } from '#/lib/company.ts'
 import { ChangeList, fieldChange, fieldChanges } from './change-list.ts'
@@ -31,8 +31,8 @@ import type { Problems } from './problems.ts'
 interface Placed {
   id: string
   code: string
-  kind: ItemRecord['kind']
-  stored?: ItemRecord
+  kind: ImportedItem['kind']
+  stored?: ImportedItem
   row?: ItemRow
   parent?: Placed
   depth?: number
@@ -63,7 +63,7 @@ function codesOfOtherRecords(scope: Pick<Scope, 'db'>): Promise<CodeOwners> {
 }
 
 function placeItems(
-  storedItems: ItemRecord[],
+  storedItems: ImportedItem[],
   rows: ItemRow[],
   problems: Problems,
 ): Placed[] {
@@ -183,8 +183,8 @@ function changeOf(
 
 function describeChange(
   row: ItemRow,
-  stored: ItemRecord,
-  { specs = stored.specs, ...fields }: Partial<ItemRecord>,
+  stored: ImportedItem,
+  { specs = stored.specs, ...fields }: Partial<ImportedItem>,
 ): RowChange['fields'] {
   const changedSpecs = Object.keys({ ...stored.specs, ...specs }).filter(
     (name) => stored.specs[name] !== specs[name],

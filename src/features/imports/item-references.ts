@@ -6,7 +6,7 @@ import type { Category } from '@film-crew/domain/warehouse/item-schemas'
 import { listPeople } from '#/features/accounts/person-service.ts'
 import { listShoots, listSubprojects } from '#/features/shoots/shoot-service.ts'
 import { listCategories } from '#/features/warehouse/catalogue-service.ts'
-import type { ItemRecord } from '#/features/warehouse/bulk-service.ts'
+import type { ImportedItem } from '#/features/warehouse/bulk-service.ts'
 import type { Scope } from '#/lib/company.ts'
 import { quoted } from './problems.ts'
 import type { ItemRow } from './item-columns.ts'
@@ -14,14 +14,14 @@ import type { Problems } from './problems.ts'
 
 const CATEGORY_DEPTH_LIMIT = 10
 
-type Fields<TKey extends keyof ItemRecord> = Partial<Pick<ItemRecord, TKey>>
+type Fields<TKey extends keyof ImportedItem> = Partial<Pick<ImportedItem, TKey>>
 
 /** Turns the names in an item's row into the ids of what they name. */
 export interface ItemReferences {
   holderOf: (row: ItemRow) => Fields<'holderUserId' | 'holderShootId'>
   shootOf: (
     row: ItemRow,
-    stored?: ItemRecord,
+    stored?: ImportedItem,
   ) => Fields<'shootId' | 'subprojectId'>
   categoryOf: (row: ItemRow) => string | null | undefined
   /** Those that `categoryOf` had to make up, parents first. */

@@ -11,7 +11,7 @@ import type {
 } from '@film-crew/domain/periods/period'
 import type { ReadQuery, ReadReply } from '@film-crew/domain/reads'
 
-import { readCompany } from '#/features/accounts/company-service.ts'
+import { readCompany } from '#/features/accounts/installation-service.ts'
 import { listPeople } from '#/features/accounts/person-service.ts'
 import { listShoots } from '#/features/shoots/shoot-service.ts'
 import { companyDate } from '#/lib/company.ts'

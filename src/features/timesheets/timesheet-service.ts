@@ -8,7 +8,7 @@ import type {
   PersonTotals,
 } from '@film-crew/domain/timesheets/timesheet-contract'
 
-import { readCompany } from '#/features/accounts/company-service.ts'
+import { readCompany } from '#/features/accounts/installation-service.ts'
 import {
   listPeople,
   requirePerson,

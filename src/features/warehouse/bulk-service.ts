@@ -2,19 +2,19 @@ import { labelStatements } from '#/features/codes/code-service.ts'
 import type { BulkStatement, Changes } from '#/db/bulk-write.ts'
 import type { Scope } from '#/lib/company.ts'
 import { itemRowStatements, selectAllItems } from './bulk-store.ts'
-import type { ItemRecord } from './bulk-store.ts'
+import type { ImportedItem } from './bulk-store.ts'
 import type { NewItem } from './item-store.ts'
 
 export { categoryStatements } from './bulk-store.ts'
 export { newEditionStatements } from './catalogue-store.ts'
-export type { ItemRecord }
+export type { ImportedItem }
 
 export interface ItemChange {
   added?: NewItem & { id: string }
   changed?: Changes<NewItem>
 }
 
-export function listAllItems({ db }: Scope): Promise<ItemRecord[]> {
+export function listAllItems({ db }: Scope): Promise<ImportedItem[]> {
   return selectAllItems(db)
 }
 

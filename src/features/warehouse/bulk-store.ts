@@ -11,11 +11,11 @@ import type { NewItem } from './item-store.ts'
 
 const PAGE_ROWS = 1000
 
-export type ItemRecord = typeof item.$inferSelect
+export type ImportedItem = typeof item.$inferSelect
 
 /** In pages, between which the phones get their turn. */
-export async function selectAllItems(db: Db): Promise<ItemRecord[]> {
-  const items: ItemRecord[] = []
+export async function selectAllItems(db: Db): Promise<ImportedItem[]> {
+  const items: ImportedItem[] = []
   for (;;) {
     const page = await db
       .select()
