@@ -198,6 +198,12 @@ test('with no calls, the week has all who may log hours, and a leaver only with 
   expect(await weekOfTwo()).toMatchObject([{ name: 'Ana', logsHours: false }])
 })
 
+test('people come in the order of the alphabet, whatever their accents', async () => {
+  await server.addUser(['hours'], 'Álvaro')
+  for (const path of ['/office/week', '/office/calls/planning'])
+    expect((await office.get(path)).body.people[0].name).toBe('Álvaro')
+})
+
 test('planning has a shoot’s last call, however old, and its coming ones', async () => {
   const calls = []
   for (const date of ['2026-02-02', '2026-02-03', '2026-02-04', '2027-01-08'])

@@ -20,8 +20,12 @@ const crewColumns = {
   logsHours: sql<boolean>`not ${person.disabled} and 'hours' = any(${person.permissions})`,
 }
 
-export function selectCrew(db: Db): Promise<CrewMember[]> {
-  return db.select(crewColumns).from(person).orderBy(person.name)
+// The embedded database sorts by bytes, which puts Álvaro after Zoe.
+const { compare } = new Intl.Collator('en', { numeric: true })
+
+export async function selectCrew(db: Db): Promise<CrewMember[]> {
+  const crew = await db.select(crewColumns).from(person)
+  return crew.sort((one, other) => compare(one.name, other.name))
 }
 
 // A week is a thousand days. As rows, they take several times as long to decode as one JSON list for each person.
@@ -142,7 +146,6 @@ const crewWithDays = prepared((db, { from, to }: Given<DateRange>) => {
   return db
     .select({ member: crewColumns, days: sql<DayValues[] | null>`${days}` })
     .from(person)
-    .orderBy(person.name)
 })
 
 const shootNames = prepared((db) =>
@@ -159,6 +162,7 @@ export async function selectCrewWithDays(
     (await shootNames(db, {})).map(({ id, name }) => [id, name]),
   )
   const stamp = stampWriter()
+  rows.sort((one, other) => compare(one.member.name, other.member.name))
   return rows.map(({ member, days }) => ({
     ...member,
     days: (days ?? [])

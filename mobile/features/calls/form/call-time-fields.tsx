@@ -111,6 +111,7 @@ export function CallTimeFields(props: Props): ReactNode {
               error={errors[edge]}
               onChange={(typed) => edit({ [edge]: typed })}
               onStep={(direction) => step(edge, direction)}
+              timeZone={props.timeZone}
               onEnter={props.onEnter}
               onTyping={() => undefined}
             />
