@@ -10,16 +10,20 @@ import { join } from 'node:path'
 
 import { ROOT, installDependencies, run } from './set-up.js'
 
-const WEB_INPUTS = [
-  'mobile',
-  'packages',
-  'package-lock.json',
-  'scripts/build-web.js',
-  'scripts/web',
-]
+const SHARED = ['packages', 'package.json', 'package-lock.json']
+const BUILDS = {
+  server: {
+    inputs: [...SHARED, 'src', 'scripts/build-server.js'],
+    output: 'dist/film-crew.js',
+  },
+  web: {
+    inputs: [...SHARED, 'mobile', 'scripts/build-web.js', 'scripts/web'],
+    output: 'dist/web/index.html',
+    notice: 'Building the web app, which takes about a minute…',
+  },
+}
 const NOT_INPUTS =
   /^(node_modules|\.expo|android|ios|testing|dist)$|\.test\.|\.d\.ts$/
-const STAMP = join(ROOT, 'dist/web-inputs.sha256')
 
 function filesIn(folder, isWanted) {
   return readdirSync(join(ROOT, folder), { withFileTypes: true })
@@ -30,12 +34,12 @@ function filesIn(folder, isWanted) {
     })
 }
 
-function digestOfWebInputs() {
+function digestOf(inputs) {
   const settings = Object.entries(process.env).filter(([name]) =>
     name.startsWith('EXPO_PUBLIC_'),
   )
   const digest = createHash('sha256').update(JSON.stringify(settings.sort()))
-  const files = WEB_INPUTS.flatMap((path) =>
+  const files = inputs.flatMap((path) =>
     path.includes('.') ? path : filesIn(path, (name) => !NOT_INPUTS.test(name)),
   )
   for (const file of files.sort())
@@ -44,16 +48,17 @@ function digestOfWebInputs() {
 }
 
 installDependencies()
-run(process.execPath, ['scripts/build-server.js'])
-
-const inputs = digestOfWebInputs()
-const isCurrent =
-  existsSync(join(ROOT, 'dist/web/index.html')) &&
-  existsSync(STAMP) &&
-  readFileSync(STAMP, 'utf8') === inputs
-if (!isCurrent) {
-  console.error('Building the web app, which takes about a minute…')
-  rmSync(STAMP, { force: true })
-  run(process.execPath, ['scripts/build-web.js'])
-  writeFileSync(STAMP, inputs)
+// Only what has changed is built, so that running tests never lose their files to a second build.
+for (const [name, { inputs, output, notice }] of Object.entries(BUILDS)) {
+  const stamp = join(ROOT, `dist/${name}-inputs.sha256`)
+  const digest = digestOf(inputs)
+  const isCurrent =
+    existsSync(join(ROOT, output)) &&
+    existsSync(stamp) &&
+    readFileSync(stamp, 'utf8') === digest
+  if (isCurrent) continue
+  if (notice) console.error(notice)
+  rmSync(stamp, { force: true })
+  run(process.execPath, [`scripts/build-${name}.js`])
+  writeFileSync(stamp, digest)
 }
