@@ -96,6 +96,8 @@ afterAll(async () => {
 
 test('a backup made while serving restores whole, and so does a backup of that', async () => {
   expect(saved.photos).toHaveProperty([`${photoId}.jpg`])
+  const fine = saved.tables.vehicle_event!.find(({ topic }) => topic === 'fine')
+  expect(saved.photos).toHaveProperty([`${fine.happening.photoIds[0]}.pdf`])
   expect(fs.statSync(backup).mode & 0o777).toBe(0o600)
   const target = await newTarget()
   expect((await runFilmCrew(['restore', backup], target)).stdout).toMatch(
