@@ -51,7 +51,7 @@ export async function addSampleEvents(
     nextDueKm: km + 600,
   })
   await applyOp(scope, 'event.save', {
-    ...event(10, '13:42'),
+    ...event(15, '13:42'),
     kind: 'fine',
     text: 'Parked in a loading bay',
     costCents: 9000,

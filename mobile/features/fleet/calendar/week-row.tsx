@@ -16,7 +16,7 @@ import { useSaveEntry } from '@/hooks/use-queue.ts'
 import { openFleetForm } from '../fleet-routes.ts'
 
 const CELL =
-  'min-h-13 flex-1 items-center justify-center overflow-hidden rounded-bar px-0.5 py-1'
+  'min-h-13 flex-1 items-center justify-center rounded-bar px-0.5 py-1'
 
 function UnbookedDay({
   vehicle,
@@ -155,7 +155,8 @@ function BookedRun({
             role="button"
             aria-label={`${placeOf(day.date)}${day.waiting ? ', waiting' : ''}`}
             onPress={() => void offerToCancel(first.id, first.date, day)}
-            className="flex-1 bg-canvas opacity-0 focus:opacity-40 active:opacity-40"
+            // Clear rather than invisible, since iOS sends no touches to an invisible view.
+            className="flex-1 opacity-40 active:bg-canvas"
           />
         ))}
       </View>
