@@ -11,7 +11,8 @@ import { serverForFile } from '#/testing/test-server.ts'
 import type { TestPerson } from '#/testing/test-server.ts'
 
 /** `its-target`: the permission of the item, vehicle or device that it is about. */
-type Who = 'anyone' | 'signed-in' | 'its-target' | Permission
+type Who =
+  'anyone' | 'signed-in' | 'its-target' | 'hours or office' | Permission
 
 // Written out, not derived from the contract, so that a slip there shows here.
 const ROUTES: Record<string, Who> = {
@@ -50,12 +51,37 @@ const ROUTES: Record<string, Who> = {
   'GET /faults/:id': 'its-target',
   'GET /photos/:id': 'its-target',
   'POST /photos': 'its-target',
+  'POST /auth/link': 'anyone',
+  'POST /auth/accept': 'anyone',
+  'POST /auth/first-run': 'anyone',
+  'GET /company': 'signed-in',
+  'GET /office/people': 'office',
+  'GET /office/actions/:id': 'office',
+  'GET /office/time-zones': 'office',
+  'POST /office/invitations': 'office',
+  'GET /calls': 'hours',
+  'GET /office/week': 'office',
+  'GET /office/calls': 'office',
+  'GET /office/calls/planning': 'office',
+  'GET /office/calls/around': 'office',
+  'GET /office/calls/:id': 'office',
+  'GET /office/missing-days': 'office',
+  'GET /requests': 'hours',
+  'GET /office/requests': 'office',
+  'GET /office/people-without-days': 'office',
+  'GET /office/periods': 'office',
+  'GET /office/periods/:id': 'office',
+  'GET /events/:id': 'fleet',
+  'POST /office/imports/check': 'office',
+  'POST /office/imports': 'office',
+  'POST /office/labels': 'office',
+  'GET /office/overview': 'office',
+  'GET /office/timesheet': 'office',
+  'GET /office/timesheet/totals': 'office',
 }
 
 const OP_TYPES: Record<string, Who> = {
   'biometric.offered': 'signed-in',
-  'workday.save': 'hours',
-  'workday.delete': 'hours',
   'vehicle.save': 'fleet',
   'vehicle.retire': 'fleet',
   'vehicle.take': 'fleet',
@@ -77,16 +103,29 @@ const OP_TYPES: Record<string, Who> = {
   'fault.create': 'its-target',
   'fault.update': 'its-target',
   'photo.add': 'its-target',
+  'person.save': 'office',
+  'company.save': 'office',
+  'call.save': 'office',
+  'call.cancel': 'office',
+  'call.decline': 'hours',
+  'period.close': 'office',
+  'period.reopen': 'office',
+  'request.create': 'hours',
+  'request.decide': 'office',
+  'event.save': 'fleet',
+  'event.remove': 'fleet',
+  'mileage.correct': 'fleet',
+  'trip.undo': 'fleet',
+  'photo.remove': 'its-target',
+  'workday.save': 'hours or office',
+  'workday.delete': 'hours or office',
+  'shoot.recalculate': 'office',
+  'shoot.save': 'office',
+  'subproject.save': 'office',
 }
 
 const TARGET_NEEDS = { item: 'warehouse', vehicle: 'fleet', device: 'tech' }
 type TargetType = keyof typeof TARGET_NEEDS
-for (const rows of Object.values(
-  import.meta.glob('./features/*/testing/permissions.ts', { eager: true }),
-) as any[]) {
-  Object.assign(ROUTES, rows.ROUTES)
-  Object.assign(OP_TYPES, rows.OP_TYPES)
-}
 const ROWS = Object.entries({ ...ROUTES, ...OP_TYPES })
 
 const server = serverForFile()

@@ -42,6 +42,10 @@ async function viewsOf({ email, password, permissions }: (typeof signIns)[0]) {
   if (permissions.length < 4) return { email, password, replies }
 
   for (const path of ['/people', '/devices', '/categories']) await read(path)
+  for (const path of ['people', 'requests']) await read(`/office/${path}`)
+  for (const week of weeks) await read(`/office/week?week=${week}`)
+  for (const { id } of (await read('/office/periods')).periods)
+    await read(`/office/periods/${id}`)
   for (const week of weeks) await read(`/bookings?week=${week}`)
   for (const { id } of (await read('/shoots')).shoots)
     await read(`/shoots/${id}/subprojects`)
@@ -69,6 +73,7 @@ const op = {
     startAt: `${daysAgo(90)}T20:00-05:00`,
     endAt: `${daysAgo(89)}T07:15-05:00`,
     mealMinutes: 45,
+    reason: 'Left out of a closed period',
     note: 'Night shoot abroad: “Día 1”\n🎬',
   },
 }

@@ -1,23 +1,25 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 
+import { PERMISSIONS } from '@film-crew/domain/access'
+
+import { photoForm } from '#/features/fleet/testing/test-fleet.ts'
+import { addItem } from '#/features/warehouse/gear-service.ts'
 import { serverForFile } from '#/testing/test-server.ts'
 import { memoryDisk, openPhone } from '@/testing/queue-rig.ts'
 import { describeEntry } from './queue-entry.ts'
 // What phones hold from a release. Never edit it: a new format gets a file of its own.
 import formatOne from './released/format-1.json'
+import formatTwo from './released/format-2.json'
 
 const server = serverForFile()
 
 const owner = { id: 'crew', token: '' }
 const neverAnswers = () => new Promise<Response>(() => undefined)
-const releasedDisk = () =>
+const releasedDisk = (queue: object = formatOne) =>
   memoryDisk(
     new Map(
-      Object.entries(formatOne).map(([key, entry]) => [
-        key,
-        JSON.stringify(entry),
-      ]),
+      Object.entries(queue).map(([key, entry]) => [key, JSON.stringify(entry)]),
     ),
   )
 
@@ -38,20 +40,49 @@ test('a queue stored in format 1 opens whole and in order', async () => {
   ])
 })
 
-test('the days in it reach today’s server', async () => {
-  await server.addShoot({ name: 'Faro Norte' })
-  const crew = await server.addUser(['hours'])
-  await (
-    await openPhone(
-      releasedDisk(),
-      { ...owner, token: crew.token },
-      server.fetch,
-    )
-  ).sendNow()
+test('a queue stored in format 2 opens whole and in order', async () => {
+  const { entries, unreadable } = (
+    await openPhone(releasedDisk(formatTwo), owner, neverAnswers)
+  ).contents.get()
+  expect(unreadable).toEqual([])
+  expect(entries).toMatchObject(Object.values(formatTwo))
+  expect(entries.slice(0, 4).map(({ state }) => state)).toEqual([
+    'failed',
+    'failed',
+    'held',
+    'waiting',
+  ])
+})
+
+test('every entry of format 1 reaches today’s server', async () => {
+  const crew = await server.addUser([...PERMISSIONS])
+  await crew.op('shoot.save', {
+    id: '50c91ef2-c394-4529-9849-0416fcf743af',
+    name: 'Faro Norte',
+    standardDayHours: 10,
+    minTurnaroundHours: 12,
+  })
+  const itemId = 'd66c32db-4a6a-43a5-8982-05f0e42d6513'
+  await addItem(server.scope(), { id: itemId, name: 'Tripod', code: 'TRI-1' })
+  const disk = releasedDisk()
+  const phone = await openPhone(
+    disk,
+    { ...owner, token: crew.token },
+    server.fetch,
+    {
+      uploadPhoto: async ({ id, ownerType, ownerId }) => {
+        const fields = { id, ownerType, ownerId, forEntry: 'true' }
+        await crew.post('/photos', await photoForm(fields))
+      },
+    },
+  )
+  await phone.sendNow()
+  expect([...disk.files.values()]).toEqual([])
   expect((await crew.get('/workdays?week=2026-W19')).body.days).toMatchObject([
     { workedMinutes: 720, note: 'Lluvia, día corto' },
     { workedMinutes: 720, shootName: 'Faro Norte' },
   ])
+  expect((await crew.get(`/items/${itemId}`)).body.item.weightKg).toBe(4.5)
 })
 
 test('a damaged entry is shown and kept, and costs no other', async () => {

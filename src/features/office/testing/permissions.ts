@@ -1,3 +1,0 @@
-export const ROUTES = { 'GET /office/overview': 'office' }
-
-export const OP_TYPES = {}

@@ -1,6 +1,0 @@
-export const ROUTES = {}
-
-export const OP_TYPES = {
-  'shoot.save': 'office',
-  'subproject.save': 'office',
-}

@@ -1,6 +1,0 @@
-export const ROUTES = {
-  'GET /office/timesheet': 'office',
-  'GET /office/timesheet/totals': 'office',
-}
-
-export const OP_TYPES = {}
