@@ -1,7 +1,7 @@
 import { resolve } from 'node:path'
 import type { Command } from 'commander'
 
-import { invalidInput } from '@film-crew/domain/refusal'
+import { RefusalError } from '@film-crew/domain/refusal'
 import { counted } from '@film-crew/domain/text'
 
 import type { writeBackup as WriteBackup } from '#/features/backup/backup-service.ts'
@@ -43,7 +43,9 @@ async function backUp(
   const { manifest, missingPhotoCount, savedAs, isRecorded } =
     await writeBackup(settings, resolve(file))
   if (missingPhotoCount > 0)
-    throw invalidInput(
+    throw new RefusalError(
+      400,
+      'backup_incomplete',
       `The backup lacks ${counted(missingPhotoCount, 'photo')}, not found in ${settings.dataFolder}. Is FILM_CREW_DATA the server’s folder? It is saved as ${savedAs}, and ${file} is untouched.`,
     )
   print(`Saved ${formatContents(manifest)} in ${file}`)
@@ -59,7 +61,9 @@ async function restore(
   command: Command,
 ): Promise<void> {
   if (isDemo(command))
-    throw invalidInput(
+    throw new RefusalError(
+      400,
+      'restore_into_sample',
       'The sample company holds data, so nothing can be restored into it.',
     )
   const { restoreBackup } = await import('#/features/backup/restore-service.ts')

@@ -3,7 +3,7 @@ import { buffer } from 'node:stream/consumers'
 import { Option } from 'commander'
 import type { Command } from 'commander'
 
-import { invalidInput } from '@film-crew/domain/refusal'
+import { RefusalError } from '@film-crew/domain/refusal'
 import {
   EXPORT_FILES,
   EXPORT_FORMATS,
@@ -46,7 +46,9 @@ async function exportHours(
   command: Command,
 ): Promise<void> {
   if (EXPORT_FILES[format].extension !== 'csv' && !out && process.stdout.isTTY)
-    throw invalidInput(
+    throw new RefusalError(
+      400,
+      'output_file_required',
       `Name a file for the ${format === 'pdf' ? 'PDF' : 'workbook'} with --out`,
     )
   const file = await withCompany(command, 'reads', async (scope) => {

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { invalidInput } from '@film-crew/domain/refusal'
+import { RefusalError } from '@film-crew/domain/refusal'
 
 // A backup is a gzipped tar of
 //   manifest.json
@@ -37,13 +37,17 @@ export function tableFileOf(name: string): string {
 }
 
 export function damagedBackup(detail: string): Error {
-  return invalidInput(
+  return new RefusalError(
+    400,
+    'backup_damaged',
     `This is not a whole Film Crew backup (${detail}). Nothing was restored.`,
   )
 }
 
 export function newerBackup(release: string): Error {
-  return invalidInput(
+  return new RefusalError(
+    400,
+    'backup_too_new',
     `This backup was made by a later release (${release}). Upgrade, then restore it.`,
   )
 }

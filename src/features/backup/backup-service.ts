@@ -6,7 +6,7 @@ import { createGzip } from 'node:zlib'
 import { create as createTar } from 'tar'
 import type pg from 'pg'
 
-import { brokenRule, invalidInput } from '@film-crew/domain/refusal'
+import { RefusalError, brokenRule } from '@film-crew/domain/refusal'
 
 import { checkDatabase, checkFolder } from '#/db/folder-record.ts'
 import { selectLastMigration } from '#/db/migrations.ts'
@@ -75,9 +75,15 @@ async function checkDestination(file: string): Promise<void> {
     [dirname(file), file].map((path) => stat(path).catch(() => null)),
   )
   if (!folder?.isDirectory())
-    throw invalidInput(`There is no folder ${dirname(file)}`)
+    throw new RefusalError(
+      400,
+      'no_such_folder',
+      `There is no folder ${dirname(file)}`,
+    )
   if (old && !old.isFile())
-    throw invalidInput(
+    throw new RefusalError(
+      400,
+      'not_a_file',
       `${file} is not a file. Name one, such as film-crew.tar.gz.`,
     )
 }

@@ -7,7 +7,7 @@ import { createGunzip } from 'node:zlib'
 import { Unpack } from 'tar'
 import type pg from 'pg'
 
-import { brokenRule, invalidInput } from '@film-crew/domain/refusal'
+import { RefusalError, brokenRule } from '@film-crew/domain/refusal'
 
 import { connectDatabase } from '#/db/database.ts'
 import { checkRestoreTarget, recordDatabase } from '#/db/folder-record.ts'
@@ -160,7 +160,8 @@ export async function restoreBackup(
   target: DatabaseOptions,
   file: string,
 ): Promise<{ manifest: Manifest; missingPhotoCount: number }> {
-  if (!existsSync(file)) throw invalidInput(`There is no file ${file}`)
+  if (!existsSync(file))
+    throw new RefusalError(400, 'no_such_file', `There is no file ${file}`)
   await checkRestoreTarget(target)
   const { pool, close } = await connectDatabase(target)
   const begin = `begin; ${PLAIN_TEXT_SETTINGS}`

@@ -95,7 +95,7 @@ test('malformed and oversized ops are refused with a reason', async () => {
   expect(notJson.status).toBe(400)
   expect(await crew.op('constructor', {})).toMatchObject({
     status: 400,
-    body: { code: 'invalid_input' },
+    body: { code: 'unknown_op' },
   })
   expect(await crew.op('workday.save', day, 'not-a-uuid')).toMatchObject({
     status: 400,

@@ -8,7 +8,6 @@ import {
 import {
   RefusalError,
   brokenRule,
-  invalidInput,
   noSuch,
   notAllowed,
   parseOrRefuse,
@@ -36,7 +35,8 @@ function asRefusal(error: unknown): RefusalError | null {
   const errorClass = postgresErrorOf(error)?.code?.slice(0, 2)
   if (errorClass === '23')
     return brokenRule('conflict', 'This conflicts with another record')
-  if (errorClass === '22') return invalidInput('A value is out of range')
+  if (errorClass === '22')
+    return new RefusalError(400, 'out_of_range', 'A value is out of range')
   return null
 }
 
@@ -59,7 +59,9 @@ async function applyOnce(
   { opId, type, payload, restoredAt }: OpEnvelope,
 ): Promise<OpAnswer> {
   if (!isOpType(type))
-    throw invalidInput(
+    throw new RefusalError(
+      400,
+      'unknown_op',
       `This server does not know the op ${JSON.stringify(type)}`,
     )
   const definition = opDefinition(type)

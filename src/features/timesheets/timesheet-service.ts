@@ -1,5 +1,5 @@
 import { shiftDate } from '@film-crew/domain/calendar'
-import { RefusalError, invalidInput } from '@film-crew/domain/refusal'
+import { RefusalError } from '@film-crew/domain/refusal'
 import type { Adjustment } from '@film-crew/domain/periods/period'
 import type { ReadReply } from '@film-crew/domain/reads'
 import type {
@@ -111,7 +111,11 @@ export async function openExport(
   }
 
   if (periodId ? (from ?? to) : !from || !to)
-    throw invalidInput('Give either periodId, or both from and to')
+    throw new RefusalError(
+      400,
+      'period_or_dates_required',
+      'Give either periodId, or both from and to',
+    )
   if (periodId) return openPeriod(periodId)
   if (changedSince) return openTimesheet(scope, filter)
   const { periods, closedThrough, adjustments } = await readPeriods(scope)

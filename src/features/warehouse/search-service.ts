@@ -1,4 +1,4 @@
-import { invalidInput } from '@film-crew/domain/refusal'
+import { RefusalError } from '@film-crew/domain/refusal'
 import { categoryBranch } from '@film-crew/domain/warehouse/category-tree'
 import type { ReadQuery } from '@film-crew/domain/reads'
 
@@ -108,7 +108,12 @@ export async function searchCatalogue(
   const matches = exact.concat(partial)
 
   const start = cursor ? matches.findIndex(({ id }) => id === cursor) : 0
-  if (start < 0) throw invalidInput('The list has changed. Search again.')
+  if (start < 0)
+    throw new RefusalError(
+      400,
+      'list_changed',
+      'The list has changed. Search again.',
+    )
   return {
     ids: matches.slice(start, start + PAGE_SIZE).map(({ id }) => id),
     total: matches.length,
