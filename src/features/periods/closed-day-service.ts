@@ -1,5 +1,5 @@
 import { formatDate } from '@film-crew/domain/calendar'
-import { differencesByDate } from '@film-crew/domain/hours/differences'
+import { differencesBetween } from '@film-crew/domain/hours/differences'
 import { PERIOD_CLOSED, isClosed } from '@film-crew/domain/periods/period'
 import { brokenRule } from '@film-crew/domain/refusal'
 import type { WorkDay } from '@film-crew/domain/hours/hours-contract'
@@ -46,7 +46,7 @@ export async function adjustClosedPeriods(
   if (!day) return
   if (was) await keepAsClosed(scope, was)
   if (is) await insertCopy(db, is, null)
-  for (const difference of differencesByDate(was, is))
+  for (const difference of differencesBetween(was, is))
     await insertAdjustment(db, {
       ...difference,
       workdayId: day.id,

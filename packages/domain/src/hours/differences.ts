@@ -18,20 +18,23 @@ export function differenceOf(
   }
 }
 
-/** A move takes the day from one date and gives it to another. Dates with no difference are left out. */
-export function differencesByDate(before: Side, after: Side): Difference[] {
-  const shoots = new Map(
-    [before, after].flatMap((day) => (day ? [[day.date, day.shootName]] : [])),
-  )
-  return [...shoots]
-    .map(([date, shootName]) => ({
-      date,
-      shootName,
-      ...differenceOf(
-        before?.date === date ? before : null,
-        after?.date === date ? after : null,
-      ),
-    }))
+/** A move takes the day from one date or shoot and gives it to another. Rows with no difference are left out. */
+export function differencesBetween(before: Side, after: Side): Difference[] {
+  const isMoved =
+    before?.date !== after?.date || before?.shootName !== after?.shootName
+  const changes = isMoved
+    ? [
+        [before, null],
+        [null, after],
+      ]
+    : [[before, after]]
+  return changes
+    .flatMap(([was, is]) => {
+      const day = was ?? is
+      return day
+        ? { date: day.date, shootName: day.shootName, ...differenceOf(was, is) }
+        : []
+    })
     .filter((one) => one.workedMinutes !== 0 || one.overtimeMinutes !== 0)
 }
 
