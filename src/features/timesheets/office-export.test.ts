@@ -233,12 +233,26 @@ test('a closed period’s files never change, by its id or by its dates', async 
 
   expect(await filesOf(`periodId=${mayId}`)).toEqual(closed)
   expect(await filesOf(MAY)).toEqual(closed)
+  // Or their changes would be paid twice: there, and as adjustments.
+  expect(await workedIn('from=2026-05-01&to=2026-05-04')).toBe(620 - 50)
+  expect(await workedIn('from=2026-05-05&to=2026-05-31')).toBe(1240)
+  expect(await workedIn('from=2026-05-05&to=2026-05-05')).toBe(620)
   const june = 'from=2026-06-01&to=2026-06-30'
   expect(
     (await workedIn(APRIL)) + (await workedIn(MAY)) + (await workedIn(june)),
   ).toBe(await workedIn('from=2026-04-01&to=2026-06-30'))
   // Its adjustments were made under the shoot's old name.
   expect(await workedIn(`${june}&shootId=${faro}`)).toBe(250 + 570 + 60)
+
+  // A closed day that changes shoot takes its hours along.
+  await must(office, 'workday.save', {
+    ...dayOn('2026-05-05'),
+    shootId: spot,
+    userId: crew.id,
+    reason: 'Wrong shoot',
+  })
+  expect(await workedIn(`${june}&shootId=${faro}`)).toBe(880 - 620)
+  expect(await workedIn(`${june}&shootId=${spot}`)).toBe(-620 + 620)
 
   await must(office, 'period.reopen', { id: mayId, reason: 'Too early' })
   expect(

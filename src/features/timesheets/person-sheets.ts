@@ -59,7 +59,9 @@ async function readDays(
     : now
   return days.filter(
     (day) =>
-      (!from || day.date >= from) && (!shootId || day.shootId === shootId),
+      (!from || day.date >= from) &&
+      (!to || day.date <= to) &&
+      (!shootId || day.shootId === shootId),
   )
 }
 

@@ -91,8 +91,8 @@ export function openOwnTimesheet(
 }
 
 /**
- * A closed period's dates give that period, and dates that start the open period carry its adjustments.
- * So the same dates give the same figures just before and after they are closed.
+ * Dates inside a closed period give its days as closed, and dates that start a period carry its adjustments.
+ * So closing changes no figure, and a period's parts add up to it.
  */
 export async function openExport(
   scope: Scope,
@@ -101,27 +101,29 @@ export async function openExport(
   const { periodId, from, to, changedSince } = filter
   async function openPeriod(id: string): Promise<Timesheet> {
     const period = await requireClosedPeriod(scope, id)
-    const dates = { from: period.from ?? from, to: period.through }
+    const dates = {
+      from: from ?? period.from ?? undefined,
+      to: to ?? period.through,
+    }
     return openTimesheet(
       scope,
       { ...filter, ...dates },
       period,
-      await listAdjustments(scope, period),
+      dates.from === period.from ? await listAdjustments(scope, period) : [],
     )
   }
 
-  if (periodId ? (from ?? to) : !from || !to)
+  if (periodId && !from && !to) return openPeriod(periodId)
+  if (periodId || !from || !to)
     throw new RefusalError(
       400,
       'period_or_dates_required',
       'Give either periodId, or both from and to',
     )
-  if (periodId) return openPeriod(periodId)
   if (changedSince) return openTimesheet(scope, filter)
   const { periods, closedThrough, adjustments } = await readPeriods(scope)
-  // The first period has no first date, so its last alone names it.
   const closed = periods.find(
-    (one) => !one.reopened && one.through === to && (one.from ?? from) === from,
+    (one) => !one.reopened && (one.from ?? from) <= from && to <= one.through,
   )
   if (closed) return openPeriod(closed.id)
   const startsOpenPeriod = closedThrough && from === shiftDate(closedThrough, 1)
