@@ -12,12 +12,14 @@ import {
   clockOfStamp,
   dateOfStamp,
   formatClock,
+  stampAt,
 } from '@film-crew/domain/hours/stamp'
 import { readTypedTime } from '@film-crew/domain/hours/typed-time'
+import { offsetInZone } from '@film-crew/domain/time-zone'
 import type { Call, CrewMember } from '@film-crew/domain/calls/call-contract'
 import type { CallTimes, ShootingDay } from '@film-crew/domain/calls/call-rules'
 
-import { stampIn, stampsReading } from './zone-time.ts'
+import { stampsReading } from '../hours/wall-clock.ts'
 
 export type Edge = 'start' | 'end'
 
@@ -57,6 +59,11 @@ export interface Planning {
 const STEP_MINUTES = 15
 const USUAL_START = 8 * 60
 const TIME_HINT = 'Type a time such as 830 or 20:15'
+
+/** A call's times are on the company's clock, wherever the coordinator's phone is. */
+function stampIn(timeZone: string, epochMs: number): string {
+  return stampAt(epochMs, offsetInZone(timeZone, epochMs))
+}
 
 export function draftOfCall(call: PlannedCall, timeZone: string): CallDraft {
   const start = stampIn(timeZone, Date.parse(call.startAt))
@@ -176,7 +183,11 @@ export function readCallDraft(
     errors.meal = MEAL_RANGE_MESSAGE
 
   function place(edge: Edge, date: string, minutes: number): string | null {
-    const stamps = stampsReading(timeZone, date, minutes)
+    const stamps = stampsReading(
+      (ms) => offsetInZone(timeZone, ms),
+      date,
+      minutes,
+    )
     if (stamps.length === 1) return stamps[0] ?? null
     const picked = stamps.find((stamp) => stamp === draft.picked[edge])
     const time = formatClock(minutes)

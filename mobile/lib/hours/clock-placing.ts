@@ -1,16 +1,15 @@
 import { shiftDate, formatDay } from '@film-crew/domain/calendar'
 import {
-  DAY_MINUTES,
-  MINUTE_MS,
   dateOfStamp,
   deviceOffsetAt,
   minutesBetween,
   minutesIntoDayOf,
   offsetOf,
   formatClock,
-  stampAt,
 } from '@film-crew/domain/hours/stamp'
 import type { TimeSpan } from '@film-crew/domain/hours/figures'
+
+import { stampsReading } from './wall-clock.ts'
 
 // Turns the clock times that were typed into instants.
 
@@ -32,28 +31,19 @@ interface Typed {
   kept?: TimeSpan
 }
 
-const DAY_MS = DAY_MINUTES * MINUTE_MS
-
 function wasLoggedElsewhere({ startAt, endAt }: TimeSpan): boolean {
   return [startAt, endAt].some(
     (stamp) => offsetOf(stamp) !== deviceOffsetAt(Date.parse(stamp)),
   )
 }
 
-/** None for a time that the clocks skipped, two for one that came twice; earliest first. */
+/** A day that was logged in another zone keeps that zone's clock. */
 function instantsReading(edge: Edge, { date, minutes, kept }: Typed): string[] {
-  const wallMs = Date.parse(`${date}T00:00:00Z`) + minutes * MINUTE_MS
-  const stampIn = (offset: number): string =>
-    stampAt(wallMs - offset * MINUTE_MS, offset)
-  if (kept && wasLoggedElsewhere(kept)) return [stampIn(offsetOf(kept[edge]))]
-  return [
-    ...new Set([
-      deviceOffsetAt(wallMs - DAY_MS),
-      deviceOffsetAt(wallMs + DAY_MS),
-    ]),
-  ]
-    .filter((offset) => deviceOffsetAt(wallMs - offset * MINUTE_MS) === offset)
-    .map(stampIn)
+  const offsetAt =
+    kept && wasLoggedElsewhere(kept)
+      ? (): number => offsetOf(kept[edge])
+      : deviceOffsetAt
+  return stampsReading(offsetAt, date, minutes)
 }
 
 function choose(
