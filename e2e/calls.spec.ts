@@ -209,7 +209,7 @@ test('everyone’s week shows what is off, and the missing are chased or logged 
   for (const key of ['ArrowRight', 'ArrowDown', 'Enter'])
     await page.keyboard.press(key)
   await expect(page).toHaveURL(
-    new RegExp(`/admin/day\\?userId=${ben}&date=${tue}&call=${tuesday}`),
+    new RegExp(`/admin/week/day\\?userId=${ben}&date=${tue}&call=${tuesday}`),
   )
   await page.getByRole('radio', { name: 'As asked' }).click()
   await page.route('**/ops', (route) => route.abort())

@@ -33,7 +33,7 @@ test('the office logs, corrects and deletes a day at a desk, and the person sees
   const call = await office.call(user.id, '2026-05-06', '07:00', '19:00')
   await office.close('2026-05-04')
   const open = (query: string) =>
-    page.goto(`/admin/day?userId=${user.id}&${query}`)
+    page.goto(`/admin/week/day?userId=${user.id}&${query}`)
   await page.setViewportSize({ width: 1440, height: 900 })
   await signIn('office')
 
@@ -96,7 +96,9 @@ test('a waiting day for someone else is not the office user’s own, whose close
   )
   await signIn('office')
   const call = await office.call(user.id, '2026-05-06', '07:00', '19:00')
-  await page.goto(`/admin/day?userId=${user.id}&date=2026-05-06&call=${call}`)
+  await page.goto(
+    `/admin/week/day?userId=${user.id}&date=2026-05-06&call=${call}`,
+  )
   await chip(page, 'Not logged').click()
   const reconnect = await cutOffApi(page)
   await saveButton(page).click()

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react'
 
 import type { OpType } from '@film-crew/domain/ops'
 
-import { leaveScreen } from '@/lib/navigate.ts'
+import { leaveScreen, pathAbove } from '@/lib/navigate.ts'
 import { useSignedIn } from './use-session.ts'
 import { useLeaveGuard } from './use-leave-guard.ts'
 import { countsAsState } from '@/lib/queue/entry-states.ts'
@@ -77,7 +77,7 @@ export function useEntryForm({ dirty }: { dirty: boolean }): EntryForm {
     }
     if (!navigation.isFocused()) return true
     // The router's own way back waits for a render; this one leaves at once.
-    if (navigation.canGoBack()) navigation.goBack()
+    if (navigation.canGoBack() && !pathAbove.get()) navigation.goBack()
     else leaveScreen()
     return true
   }

@@ -3,13 +3,19 @@ import { router } from 'expo-router'
 import { PERIOD_CLOSED } from '@film-crew/domain/periods/period'
 
 import { mayHaveArrived } from './queue/queue-entry.ts'
+import { createSignal } from './signal.ts'
 import type { QueueEntry } from './queue/queue-entry.ts'
 
 export const REQUEST_PATH = '/hours/request'
 
+/** Where Back leads instead, from a screen that a link or a reload opened without its parent. */
+export const pathAbove = createSignal<string | undefined>(undefined)
+
 /** A screen opened by a link may have nothing beneath it. */
 export function leaveScreen(): void {
-  if (router.canGoBack()) router.back()
+  const above = pathAbove.get()
+  if (above) router.replace(above)
+  else if (router.canGoBack()) router.back()
   else router.replace('/')
 }
 

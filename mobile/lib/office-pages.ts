@@ -11,3 +11,15 @@ export const OFFICE_PAGES = [
   { path: '/admin/labels', label: 'Labels', icon: 'qr-code-outline' },
   { path: '/admin/company', label: 'Company', icon: 'business-outline' },
 ] as const
+
+type OfficePage = (typeof OFFICE_PAGES)[number]
+
+/** The page that a path is, or lies under. */
+export function officePageOf(pathname: string): OfficePage | undefined {
+  return OFFICE_PAGES.filter(({ path }) => pathname.startsWith(path)).at(-1)
+}
+
+/** A form or detail lies under its page, and a page under the overview. */
+export function officePathAbove(pathname: string): string | undefined {
+  return officePageOf(pathname.slice(0, pathname.lastIndexOf('/')))?.path
+}

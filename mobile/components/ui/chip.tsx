@@ -1,8 +1,9 @@
 import { clsx } from 'clsx'
-import { Platform, Pressable, View } from 'react-native'
+import { Pressable, View } from 'react-native'
 import type { ReactNode } from 'react'
 
 import { Icon } from './icon.tsx'
+import { pressOnSpace } from './press-keys.ts'
 import { Text } from './text.tsx'
 import type { IconName } from './icon.tsx'
 
@@ -10,18 +11,6 @@ export interface Choice<TValue extends string = string> {
   value: TValue
   label: string
   icon?: IconName
-}
-
-/** In browsers only buttons answer to the space bar. */
-export function pressOnSpace(onPress: () => void): object {
-  if (Platform.OS !== 'web') return {}
-  return {
-    onKeyDown: (event: KeyboardEvent) => {
-      if (event.key !== ' ') return
-      event.preventDefault()
-      onPress()
-    },
-  }
 }
 
 interface ChipProps {

@@ -2,6 +2,7 @@ import { clsx } from 'clsx'
 import { Pressable, View } from 'react-native'
 import type { ReactNode } from 'react'
 
+import { pressOnSpace } from './press-keys.ts'
 import { Text } from './text.tsx'
 import type { ChooserProps } from './chip.tsx'
 
@@ -25,6 +26,7 @@ export function Segments<TValue extends string>({
             key={choice.value}
             role="tab"
             aria-selected={selected}
+            {...pressOnSpace(() => onChange(choice.value))}
             onPress={() => onChange(choice.value)}
             className={clsx(
               'min-h-11 grow items-center justify-center rounded-control border px-3 active:opacity-70',

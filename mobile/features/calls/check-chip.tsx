@@ -2,8 +2,8 @@ import { clsx } from 'clsx'
 import { Pressable } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { pressOnSpace } from '@/components/ui/chip.tsx'
 import { Icon } from '@/components/ui/icon.tsx'
+import { pressOnSpace } from '@/components/ui/press-keys.ts'
 import { Text } from '@/components/ui/text.tsx'
 
 interface Props {

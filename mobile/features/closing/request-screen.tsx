@@ -29,7 +29,7 @@ import { DayComparison } from './day-comparison.tsx'
 /** The office's editor, where it can make the change by hand. */
 function dayPathOf({ userId, workdayId, date, before }: DayRequest): string {
   const day = before ? `id=${workdayId}&date=${before.date}` : `date=${date}`
-  return `/admin/day?userId=${userId}&${day}`
+  return `/admin/week/day?userId=${userId}&${day}`
 }
 
 function RequestFacts({
@@ -62,6 +62,14 @@ function RequestFacts({
         </Text>
       </View>
       <DayComparison before={request.before} after={request.after} />
+      {state === 'waiting' && (
+        <Button
+          kind="quiet"
+          icon="time-outline"
+          label="Open the day"
+          onPress={() => router.push(dayPathOf(request))}
+        />
+      )}
     </>
   )
 }

@@ -1,3 +1,4 @@
+import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
 import { formatDuration } from '@film-crew/domain/hours/figures'
@@ -26,7 +27,9 @@ import type { TableColumn } from '@/components/data/table.tsx'
 import type { ListRowProps } from '@/components/data/list-row.tsx'
 
 const NONE_LOGGED = (
-  <StatusTag icon="alert-circle-outline" label="None logged" tone="warn" />
+  <View>
+    <StatusTag icon="alert-circle-outline" label="None logged" tone="warn" />
+  </View>
 )
 
 const figure = (
@@ -37,10 +40,7 @@ const figure = (
 const COLUMNS: TableColumn<PersonTotals>[] = [
   { title: 'Person', cell: (one) => one.name, share: 2 },
   { title: 'Department', cell: (one) => one.department ?? '' },
-  {
-    title: 'Days',
-    cell: (one) => (one.dayCount ? String(one.dayCount) : NONE_LOGGED),
-  },
+  figure('Days', (one) => (one.dayCount ? String(one.dayCount) : NONE_LOGGED)),
   figure('Worked', (one) => formatDuration(one.workedMinutes)),
   figure('Overtime', (one) => formatDuration(one.overtimeMinutes)),
   figure('Worked adjustment', (one) =>

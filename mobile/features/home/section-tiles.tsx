@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native'
 import type { ReactNode } from 'react'
 
 import { Icon } from '@/components/ui/icon.tsx'
+import { pressOnEnter } from '@/components/ui/press-keys.ts'
 import { Text } from '@/components/ui/text.tsx'
 import type { SECTIONS } from '@/lib/sections.ts'
 import { useFleetDueCount } from '../fleet/use-fleet-due-count.ts'
@@ -20,11 +21,13 @@ interface TileProps {
 
 function SectionTile({ section, isAlone, dueCount = 0 }: TileProps): ReactNode {
   const { path, label, icon } = section
+  const open = (): void => router.push(`/${path}`)
   return (
     <Pressable
       role="link"
       aria-label={dueCount > 0 ? `${label}, ${dueCount} due` : undefined}
-      onPress={() => router.push(`/${path}`)}
+      {...pressOnEnter(open)}
+      onPress={open}
       className={clsx(
         'items-center rounded-card border border-hairline bg-raised active:opacity-60',
         isAlone ? 'flex-row gap-3 p-3' : 'gap-2 px-2 py-4',

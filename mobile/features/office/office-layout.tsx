@@ -1,14 +1,22 @@
 import { clsx } from 'clsx'
-import { Stack, router, usePathname } from 'expo-router'
+import { Stack, router, useFocusEffect, usePathname } from 'expo-router'
+import { useNavigationState } from 'expo-router/react-navigation'
+import { useCallback } from 'react'
 import { Pressable, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { ReactNode } from 'react'
 
 import { Icon } from '@/components/ui/icon.tsx'
+import { pressOnEnter } from '@/components/ui/press-keys.ts'
 import { Text } from '@/components/ui/text.tsx'
 import { useIsWide } from '@/hooks/use-is-wide.ts'
 import { usePalette } from '@/hooks/use-palette.ts'
-import { OFFICE_PAGES } from '@/lib/office-pages.ts'
+import { pathAbove } from '@/lib/navigate.ts'
+import {
+  OFFICE_PAGES,
+  officePageOf,
+  officePathAbove,
+} from '@/lib/office-pages.ts'
 import type { IconName } from '@/components/ui/icon.tsx'
 
 interface LinkProps {
@@ -28,6 +36,7 @@ function SidebarLink({
     <Pressable
       role="link"
       aria-current={isCurrent ? 'page' : undefined}
+      {...pressOnEnter(onPress)}
       onPress={onPress}
       className={clsx(
         'min-h-11 flex-row items-center gap-3 rounded-control px-3 active:opacity-70',
@@ -43,10 +52,7 @@ function SidebarLink({
 }
 
 function Sidebar(): ReactNode {
-  const pathname = usePathname()
-  const current = OFFICE_PAGES.filter(({ path }) =>
-    pathname.startsWith(path),
-  ).at(-1)
+  const current = officePageOf(usePathname())
   return (
     <View
       role="navigation"
@@ -74,7 +80,24 @@ function Sidebar(): ReactNode {
   )
 }
 
+/** After a reload, Back and Save would otherwise leave the office for Home. */
+function useWayUp(): void {
+  const pathname = usePathname()
+  // Only Home, which lies under every link, is beneath this screen.
+  const isAlone = useNavigationState(
+    ({ routes }) =>
+      routes.length <= 2 && (routes.at(-1)?.state?.routes.length ?? 1) === 1,
+  )
+  useFocusEffect(
+    useCallback(() => {
+      if (isAlone) pathAbove.set(officePathAbove(pathname))
+      return () => pathAbove.set(undefined)
+    }, [isAlone, pathname]),
+  )
+}
+
 export function OfficeLayout(): ReactNode {
+  useWayUp()
   const { canvas } = usePalette()
   return (
     <View className="flex-1 flex-row">

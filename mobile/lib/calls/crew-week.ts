@@ -160,7 +160,7 @@ export function pathOfItem(
   date: string,
   today: string,
 ): string | undefined {
-  const path = `/admin/day?userId=${userId}&date=${date}`
+  const path = `/admin/week/day?userId=${userId}&date=${date}`
   if (item.kind === 'day') return `${path}&id=${item.day.id}`
   if (item.kind === 'blank') return date > today ? undefined : path
   return date > today

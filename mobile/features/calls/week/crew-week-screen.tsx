@@ -36,7 +36,7 @@ import { WeekTable } from './week-table.tsx'
 export function CrewWeekScreen(): ReactNode {
   const isWide = useIsWide()
   const params = useLocalSearchParams<{ week?: string }>()
-  const [chosenWeek, setChosenWeek] = useState(() => readWeekParam(params.week))
+  const chosenWeek = readWeekParam(params.week)
   const [filter, setFilter] = useState<CrewFilter>({})
   const reading = useRead('crewWeek', { week: chosenWeek })
   const entries = useQueued('workday.save', 'workday.delete')
@@ -66,7 +66,7 @@ export function CrewWeekScreen(): ReactNode {
       subtitle={
         week === thisWeek ? 'This week' : `Week ${Number(week.slice(-2))}`
       }
-      onStep={(steps) => setChosenWeek(shiftWeek(week, steps))}
+      onStep={(steps) => router.setParams({ week: shiftWeek(week, steps) })}
     />
   )
   const missingButton = totals.missingCount > 0 && (

@@ -18,6 +18,7 @@ import { WhenRead } from '@/components/data/when-read.tsx'
 import { Page } from '@/components/layout/page.tsx'
 import { Button } from '@/components/ui/button.tsx'
 import { Chip } from '@/components/ui/chip.tsx'
+import { SelectField } from '@/components/ui/select-field.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { useRead } from '@/hooks/use-read.ts'
 import { useSignedIn } from '@/hooks/use-session.ts'
@@ -93,6 +94,22 @@ function MissingOfCall({
         )}
       </View>
     </View>
+  )
+}
+
+/** For someone who didn't work the call's times. */
+function OtherTimesField({ missing }: { missing: MissingDay[] }): ReactNode {
+  return (
+    <SelectField
+      label="Log one with other times"
+      placeholder="Choose a person"
+      choices={missing.map(({ userId, userName, date, call }) => ({
+        value: `/admin/week/day?userId=${userId}&date=${date}&call=${call.id}`,
+        label: `${userName}, ${formatDay(date)} · ${call.shootName}`,
+      }))}
+      value={null}
+      onChange={(path) => router.push(path)}
+    />
   )
 }
 
@@ -224,6 +241,7 @@ export function MissingScreen(): ReactNode {
                 }
                 onChange={setReason}
               />
+              <OtherTimesField missing={missing} />
             </>
           )
         }

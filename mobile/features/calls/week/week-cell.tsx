@@ -57,6 +57,9 @@ function lookOf(
   return { ground: turnaroundShort ? 'bg-urgent-tint' : 'bg-sunken', lines }
 }
 
+/** A browser enlarges text without limit, and a time must then wrap inside its cell. */
+const breakableAtColon = (text: string): string => text.replace(':', ':\u200b')
+
 interface Props {
   item: DateItem
   label: string
@@ -84,8 +87,12 @@ export function WeekCell({ item, label, path, isWide }: Props): ReactNode {
           kind={kind}
           ink={ink}
           maxFontSizeMultiplier={MOST_TEXT_GROWTH}
+          className={clsx(
+            'text-center',
+            isWide ? 'max-w-full' : '-mx-px self-stretch',
+          )}
         >
-          {text}
+          {breakableAtColon(text)}
         </Text>
       ))}
     </Pressable>

@@ -14,8 +14,8 @@ import type { WeekRow } from '@/lib/calls/crew-week.ts'
 import { MOST_TEXT_GROWTH, WeekCell } from './week-cell.tsx'
 
 const FIRST_ROWS = 14
-const NAME_COLUMN = 'w-48 justify-center pr-2'
-const TOTAL_COLUMN = 'w-20 items-end justify-center'
+const NAME_COLUMN = 'flex-2 justify-center'
+const TOTAL_COLUMN = 'flex-1 items-end justify-center'
 
 function DateHeaders({
   week,
