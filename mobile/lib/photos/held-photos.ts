@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 
 import { idField } from '@film-crew/domain/fields'
-import { invalidInput } from '@film-crew/domain/refusal'
+import { RefusalError } from '@film-crew/domain/refusal'
 import type { ApiClient } from '@film-crew/api-client'
 
 import { listPhotoFiles, readPhotoFile, deletePhotoFile } from './photo-files'
@@ -18,7 +18,9 @@ export async function uploadHeldPhoto(
 ): Promise<void> {
   const file = await readPhotoFile(id)
   if (!file)
-    throw invalidInput(
+    throw new RefusalError(
+      400,
+      'photo_gone',
       'A photo is no longer on this phone. Remove it and retry.',
     )
   const form = new FormData()

@@ -1,7 +1,6 @@
 import type { ViewProps } from 'react-native'
 
 import { createTapFilter } from './tap-filter.ts'
-import type { TapTarget } from './tap-filter.ts'
 
 const filter = createTapFilter()
 
@@ -12,7 +11,7 @@ export const secondTapGuard: ViewProps = {
       x: nativeEvent.pageX,
       y: nativeEvent.pageY,
       atMs: nativeEvent.timestamp,
-      target: target as TapTarget,
+      target,
     }),
   onTouchEndCapture: ({ nativeEvent }) => filter.end(nativeEvent.timestamp),
 }

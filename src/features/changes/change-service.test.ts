@@ -128,10 +128,10 @@ test('of a retirement and a take at once, exactly one succeeds', async () => {
   const driver = await server.addUser(['fleet'])
   for (let round = 0; round < 30; round += 1) {
     const van = await addVan(driver)
-    const at = new Date().toISOString()
+    const now = new Date().toISOString()
     const answers = await Promise.all([
       van.op('vehicle.retire', {}),
-      van.op('vehicle.take', { km: 1, at }),
+      van.op('vehicle.take', { km: 1, at: now }),
     ])
     expect(answers.map(({ status }) => status).sort()).toEqual([200, 409])
   }

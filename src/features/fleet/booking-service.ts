@@ -4,7 +4,7 @@ import {
   explainClash,
   findSpanProblem,
 } from '@film-crew/domain/fleet/bookings'
-import { brokenRule, invalidInput, noSuch } from '@film-crew/domain/refusal'
+import { RefusalError, brokenRule, noSuch } from '@film-crew/domain/refusal'
 import type { Booking } from '@film-crew/domain/fleet/vehicle'
 import type { OpPayload } from '@film-crew/domain/ops'
 import type { ReadQuery } from '@film-crew/domain/reads'
@@ -38,7 +38,7 @@ export async function listBookings(
 ): Promise<Booking[]> {
   const range = from ? { from, to: to ?? from } : weekRange(week)
   const problem = findSpanProblem({ date: range.from, until: range.to })
-  if (problem) throw invalidInput(`to: ${problem}`)
+  if (problem) throw new RefusalError(400, 'bad_span', `to: ${problem}`)
   const found = await selectBookingsWithin(scope.db, { ...range, vehicleId })
   return found.map(({ entryId: _entryId, ...booking }) => booking)
 }
