@@ -102,6 +102,10 @@ test('a waiting day for someone else is not the office user’s own, whose close
   await chip(page, 'Not logged').click()
   const reconnect = await cutOffApi(page)
   await saveButton(page).click()
+  for (const title of ['Week', 'Office']) {
+    await expect(page.getByRole('heading', { name: title })).toBeVisible()
+    await button(page, 'Back').click()
+  }
   await expect(button(page, '1 waiting to be sent')).toBeVisible()
   await openHours(page)
   await expect(shown(page, /No connection|No days/)).toBeVisible()
