@@ -146,9 +146,14 @@ export async function expectAccessible(page: Page, name: string) {
     await page.emulateMedia({ colorScheme })
     // Colours set in JavaScript follow the theme a moment later.
     await expect(async () => {
-      const { violations } = await new AxeBuilder({ page })
-        .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-        .analyze()
+      // The app has no frames, which is all that the slower mode is for.
+      const axe = new AxeBuilder({ page }).setLegacyMode()
+      // Only colours differ between the themes.
+      if (colorScheme === 'dark')
+        axe.withRules(['color-contrast', 'link-in-text-block'])
+      else
+        axe.withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+      const { violations } = await axe.analyze()
       expect(
         violations.flatMap(({ id, nodes }) =>
           nodes.map((node) => `${name}, ${colorScheme}: ${id} ${node.html}`),

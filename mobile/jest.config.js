@@ -27,7 +27,7 @@ const onPlatform = (platform) => ({
 module.exports = {
   projects: [onPlatform('ios'), onPlatform('android')],
   testTimeout: 120_000,
-  maxWorkers: 2,
+  maxWorkers: '75%',
   // The query cache's clean-up timers would keep Jest waiting for half an hour.
   forceExit: true,
 }

@@ -13,6 +13,7 @@ import {
   addPerson,
   hashNewPassword,
 } from '#/features/accounts/person-service.ts'
+import { startSession } from '#/features/accounts/session-service.ts'
 import { saveShoot } from '#/features/shoots/shoot-service.ts'
 import { openCompany, scopeOf } from '#/lib/company.ts'
 
@@ -76,13 +77,11 @@ export async function startTestServer() {
       { email, name, permissions },
       await testPasswordHash,
     )
-    const { token } = (
-      await call('/auth/sign-in', { body: { email, password: TEST_PASSWORD } })
-    ).body
+    const { token } = await startSession(scopeOf(company), id)
     return {
       id,
       email,
-      token: token as string,
+      token,
       get: (path: string) => call(path, { token }),
       post: (path: string, body: unknown) => call(path, { token, body }),
       op: (type: string, payload: unknown, opId: string = randomUUID()) =>
