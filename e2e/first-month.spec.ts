@@ -98,7 +98,7 @@ test('an empty server reaches a closed and exported month, with no command but s
 
     await button(page, /days? missing/).click()
     await button(page, 'Log 1 day from the call').click()
-    await button(page, 'Log 1 day').click()
+    await button(page, '30 min meal').click()
     await openOverview()
     await button(page, /are not closed/).click()
     await button(page, `Close through ${formatDate(monthEnd)}`).click()
@@ -106,14 +106,20 @@ test('an empty server reaches a closed and exported month, with no command but s
 
     expect(
       parse(await download('CSV'), { bom: true, columns: true }),
-    ).toMatchObject(
-      ['001', '002'].map((payroll_number) => ({
-        payroll_number,
+    ).toMatchObject([
+      {
+        payroll_number: '001',
         date: shootDay,
         worked: '12:00',
         overtime: '2:00',
-      })),
-    )
+      },
+      {
+        payroll_number: '002',
+        date: shootDay,
+        worked: '11:30',
+        overtime: '1:30',
+      },
+    ])
     const totals = unzipSync(await download('Excel'))[
       'xl/worksheets/sheet1.xml'
     ]!

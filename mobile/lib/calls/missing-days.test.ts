@@ -43,19 +43,23 @@ test('logging from a call leaves alone whatever arrived meanwhile', async () => 
   })
   await cruz!.op('call.decline', { id: call.id })
   await dani!.op('workday.save', own((await server.addShoot()).id))
-  const outcome = await logFromCalls(chosen, 'From the call', {
-    readMissing,
-    onProgress: () => undefined,
-    saveDay: async (day) => {
-      if (day.userId === ben!.id)
-        await ben!.op('workday.save', own(call.shootId))
-      const { status, body } = await office.op('workday.save', {
-        ...day,
-        id: randomUUID(),
-      })
-      if (status !== 200) throw new RefusalError(409, body.code, body.message)
+  const outcome = await logFromCalls(
+    chosen,
+    { reason: 'From the call', meal: 45 },
+    {
+      readMissing,
+      onProgress: () => undefined,
+      saveDay: async (day) => {
+        if (day.userId === ben!.id)
+          await ben!.op('workday.save', own(call.shootId))
+        const { status, body } = await office.op('workday.save', {
+          ...day,
+          id: randomUUID(),
+        })
+        if (status !== 200) throw new RefusalError(409, body.code, body.message)
+      },
     },
-  })
+  )
   expect(outcome).toMatchObject({
     logged: 1,
     skipped: 2,

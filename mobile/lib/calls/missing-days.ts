@@ -1,5 +1,6 @@
 import { formatDay } from '@film-crew/domain/calendar'
 import { RefusalError } from '@film-crew/domain/refusal'
+import { counted } from '@film-crew/domain/text'
 import type {
   CallFacts,
   MissingDay,
@@ -7,6 +8,8 @@ import type {
 import type { OpInput } from '@film-crew/domain/ops'
 
 import type { CrewFilter } from './crew-week.ts'
+
+import type { Question } from '../prompts.ts'
 
 export const keyOf = ({ userId, call }: MissingDay): string =>
   `${call.id} ${userId}`
@@ -74,10 +77,30 @@ export interface LoggingParts {
 const asSeen = (day: MissingDay): string =>
   JSON.stringify([day.userId, day.call])
 
+/** The answer is the meal, in minutes, for the calls that give none: guessing it would change pay. */
+export function loggingQuestion(
+  days: readonly MissingDay[],
+  reason: string,
+): Question {
+  const label = `Log ${counted(days.length, 'day')}`
+  const message = `Each gets the times of its call, and its owner sees your name and “${reason.trim()}”.`
+  if (days.every(({ call }) => call.mealMinutes !== null))
+    return { title: `${label}?`, message, answers: [{ value: '0', label }] }
+  return {
+    title: `${label} with which meal?`,
+    message: `${message} The meal is for calls that give none.`,
+    answers: ['0', '30', '45', '60'].map((value) => ({
+      value,
+      label: value === '0' ? 'No meal break' : `${value} min meal`,
+      kind: 'secondary',
+    })),
+  }
+}
+
 /** Each is saved as a new day, so the server refuses it rather than replace one that has arrived meanwhile. */
 export async function logFromCalls(
   chosen: readonly MissingDay[],
-  reason: string,
+  { reason, meal }: { reason: string; meal: number },
   { readMissing, saveDay, onProgress }: LoggingParts,
 ): Promise<LoggingOutcome> {
   const outcome: LoggingOutcome = {
@@ -99,7 +122,7 @@ export async function logFromCalls(
         date,
         startAt,
         endAt,
-        mealMinutes: mealMinutes ?? 0,
+        mealMinutes: mealMinutes ?? meal,
       })
       outcome.logged += 1
     } catch (error) {

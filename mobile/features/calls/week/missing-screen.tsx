@@ -28,11 +28,12 @@ import {
   groupByCall,
   keyOf,
   logFromCalls,
+  loggingQuestion,
   reminderText,
 } from '@/lib/calls/missing-days.ts'
 import { shareText } from '@/lib/calls/share-text'
 import { newId } from '@/lib/new-id.ts'
-import { announce, announceProblem, askToConfirm } from '@/lib/prompts.ts'
+import { announce, announceProblem, ask } from '@/lib/prompts.ts'
 import type { LoggingOutcome } from '@/lib/calls/missing-days.ts'
 import { ReasonField } from '../../hours/reason-field.tsx'
 import { CheckChip, checkStateOf } from '../check-chip.tsx'
@@ -51,9 +52,8 @@ function MissingOfCall({
   onToggle,
 }: CallProps): ReactNode {
   const isTicked = (day: MissingDay): boolean => !unticked.includes(keyOf(day))
-  const meal = call.mealMinutes
-    ? `${call.mealMinutes} min meal`
-    : 'no meal break'
+  const meal =
+    call.mealMinutes === null ? 'no meal set' : `${call.mealMinutes} min meal`
   return (
     <View className="gap-2">
       <View>
@@ -158,21 +158,24 @@ export function MissingScreen(): ReactNode {
   const hasReason = reason.trim() !== ''
 
   async function logTicked(): Promise<void> {
-    const label = `Log ${counted(loggable.length, 'day')}`
-    const message = `Each gets the times of its call, and its owner sees your name and “${reason.trim()}”.`
-    if (!(await askToConfirm({ title: `${label}?`, message, label }))) return
+    const meal = await ask(loggingQuestion(loggable, reason))
+    if (meal === null) return
     setDone(0)
-    const result = await logFromCalls(loggable, reason, {
-      readMissing: async () =>
-        (await api.read('missingDays', { from, to })).missing,
-      saveDay: (day) =>
-        api.sendOp({
-          opId: newId(),
-          type: 'workday.save',
-          payload: { ...day, id: newId() },
-        }),
-      onProgress: setDone,
-    })
+    const result = await logFromCalls(
+      loggable,
+      { reason, meal: Number(meal) },
+      {
+        readMissing: async () =>
+          (await api.read('missingDays', { from, to })).missing,
+        saveDay: (day) =>
+          api.sendOp({
+            opId: newId(),
+            type: 'workday.save',
+            payload: { ...day, id: newId() },
+          }),
+        onProgress: setDone,
+      },
+    )
     await queries.invalidateQueries()
     setDone(null)
     const isWhole = result.logged === loggable.length

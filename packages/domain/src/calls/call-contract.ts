@@ -65,7 +65,6 @@ const personWeekSchema = crewMemberSchema.extend({
   /** Dates with a call that is over, and neither logged nor declined. */
   missing: z.array(z.string()),
 })
-export type PersonWeek = z.infer<typeof personWeekSchema>
 
 const crew = ['hours'] as const
 const office = ['office'] as const

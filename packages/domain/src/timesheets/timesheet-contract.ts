@@ -30,7 +30,6 @@ export type ExportFilter = z.infer<typeof exportFilterSchema>
 export const exportQuerySchema = exportFilterSchema.extend({
   format: z.enum(EXPORT_FORMATS).default('csv'),
 })
-export type ExportQuery = z.infer<typeof exportQuerySchema>
 
 const totalFiguresSchema = z.object({
   /** Dates worked, on any shoot. */
