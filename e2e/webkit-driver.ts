@@ -19,11 +19,15 @@ async function freePort() {
 
 export async function openWebKit() {
   const port = await freePort()
-  const driver = spawn('xvfb-run', ['-a', 'WebKitWebDriver', `--port=${port}`], {
-    detached: true,
-    stdio: 'ignore',
-    env: { ...process.env, TZ: 'Europe/Madrid' },
-  })
+  const driver = spawn(
+    'xvfb-run',
+    ['-a', 'WebKitWebDriver', `--port=${port}`],
+    {
+      detached: true,
+      stdio: 'ignore',
+      env: { ...process.env, TZ: 'Europe/Madrid' },
+    },
+  )
   async function call(path: string, body?: object) {
     const reply = await fetch(`http://127.0.0.1:${port}${path}`, {
       method: body ? 'POST' : 'GET',
@@ -56,7 +60,8 @@ export async function openWebKit() {
       for (const [action, body] of actions)
         await call(`${session}/element/${id}/${action}`, body)
     })
-  const named = (name: string) => `//*[@aria-label="${name}" or text()="${name}"]`
+  const named = (name: string) =>
+    `//*[@aria-label="${name}" or text()="${name}"]`
 
   return {
     close,

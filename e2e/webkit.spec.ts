@@ -34,14 +34,12 @@ test('in WebKit, the app signs in, opens with its server gone and logs a day', a
 
     await server.start()
     await webKit.open(server.url)
-    await expect
-      .poll(server.days)
-      .toMatchObject([
-        {
-          startAt: '2026-05-04T08:00:00+02:00',
-          endAt: '2026-05-04T19:00:00+02:00',
-        },
-      ])
+    await expect.poll(server.days).toMatchObject([
+      {
+        startAt: '2026-05-04T08:00:00+02:00',
+        endAt: '2026-05-04T19:00:00+02:00',
+      },
+    ])
   } finally {
     await webKit
       .screenshot()

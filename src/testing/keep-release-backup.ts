@@ -33,7 +33,8 @@ async function viewsOf({ email, password, permissions }: (typeof signIns)[0]) {
   const call = await viewAs(company, { email, password })
   const replies: Record<string, object> = {}
   const read = async (path: string) => (replies[path] ??= await call(path))
-  await read('/me')
+  // Only the user, since the rest says when the server was restored.
+  replies['/me'] = { user: (await call('/me')).user }
   for (const week of permissions.includes('hours') ? weeks : []) {
     const { days, deleted } = await read(`/workdays?week=${week}`)
     for (const { id } of [...days, ...deleted])
