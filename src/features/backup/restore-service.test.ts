@@ -31,7 +31,9 @@ const releases = fs
 const byId = (reply: object) =>
   JSON.parse(JSON.stringify(reply), (_key, value) =>
     Array.isArray(value) && value[0]?.id
-      ? value.sort((one, other) => one.id.localeCompare(other.id))
+      ? value.sort((one, other) =>
+          String(one.id).localeCompare(String(other.id)),
+        )
       : value,
   )
 
