@@ -1,7 +1,6 @@
 import { existsSync } from 'node:fs'
 import { serveStatic } from '@hono/node-server/serve-static'
 import type { OpenAPIHono } from '@hono/zod-openapi'
-import type { MiddlewareHandler } from 'hono'
 
 import { WEB_BUILD_FOLDER } from '#/disk/package-files.ts'
 
@@ -12,19 +11,15 @@ const PAGE_POLICY =
 
 const NAMED_BY_DIGEST = /^\/(_expo|assets)\//
 
-const pageHeaders: MiddlewareHandler = async (request, next) => {
-  request.header('Content-Security-Policy', PAGE_POLICY)
-  await next()
-}
-
 /** Serves the app's web build on every path that the API left free. */
 export function addWebBuild(hono: OpenAPIHono): void {
   if (!existsSync(WEB_BUILD_FOLDER)) return
   const page = serveStatic({ root: WEB_BUILD_FOLDER, path: 'index.html' })
   const files = serveStatic({ root: WEB_BUILD_FOLDER, precompressed: true })
-  hono.get('*', pageHeaders, async (request, next) => {
+  hono.get('*', (request, next) => {
     if (NAMED_BY_DIGEST.test(request.req.path))
       request.header('Cache-Control', 'public, max-age=31536000, immutable')
+    else request.header('Content-Security-Policy', PAGE_POLICY)
     return files(request, next)
   })
   hono.get('*', (request, next) => {

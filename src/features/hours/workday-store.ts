@@ -38,12 +38,24 @@ function toWorkDay({
   row: typeof workday.$inferSelect
   shootName: string
 }): WorkDay {
-  const { startOffset, endOffset, changedAt: _changedAt, ...kept } = row
+  // Field by field, since spreading the row took a tenth of a timesheet's time.
   return {
-    ...kept,
+    id: row.id,
+    userId: row.userId,
+    shootId: row.shootId,
     shootName,
-    startAt: stampAt(row.startAt.getTime(), startOffset),
-    endAt: stampAt(row.endAt.getTime(), endOffset),
+    date: row.date,
+    startAt: stampAt(row.startAt.getTime(), row.startOffset),
+    endAt: stampAt(row.endAt.getTime(), row.endOffset),
+    pauses: row.pauses,
+    mealMinutes: row.mealMinutes,
+    note: row.note,
+    standardDayMinutes: row.standardDayMinutes,
+    minTurnaroundMinutes: row.minTurnaroundMinutes,
+    workedMinutes: row.workedMinutes,
+    overtimeMinutes: row.overtimeMinutes,
+    turnaroundMinutes: row.turnaroundMinutes,
+    changedBy: row.changedBy,
     turnaroundShort: isShortTurnaround(row.turnaroundMinutes, row),
     correctedAt: row.correctedAt?.toISOString() ?? null,
     deletedAt: row.deletedAt?.toISOString() ?? null,

@@ -132,13 +132,23 @@ export async function* readPersonSheets(
   const { from, to, changedSince, people, period } = selection
   const dateCount = from && to ? daysFrom(from, to) + 1 : Infinity
   const groupSize = Math.max(1, Math.floor(DAYS_AT_ONCE / dateCount))
+  const groupFrom = (first: number): Selection['people'] =>
+    people.slice(first, first + groupSize)
+  function readAhead(first: number): Promise<WorkDay[]> {
+    const ids = groupFrom(first).map(({ id }) => id)
+    if (ids.length === 0) return Promise.resolve([])
+    const reading = readDays(scope, selection, ids)
+    // A failure is met when it is awaited, and never if the download has stopped.
+    reading.catch(() => undefined)
+    return reading
+  }
+
+  let next = readAhead(0)
   for (let first = 0; first < people.length; first += groupSize) {
-    const group = people.slice(first, first + groupSize)
-    const theirs = await readDays(
-      scope,
-      selection,
-      group.map(({ id }) => id),
-    )
+    const group = groupFrom(first)
+    const theirs = await next
+    // The database reads the next group while this one is written.
+    next = readAhead(first + groupSize)
     for (const {
       id,
       name,
