@@ -16,6 +16,8 @@ test('the sample company has something to show in every section', async ({
   await signIn('all')
   await expect(shown(page, /^Rested/)).toBeVisible()
   await expect(page.getByRole('link')).toHaveCount(7)
+  // An insurance and an oil change.
+  await expect(page.getByRole('link', { name: 'Fleet, 2 due' })).toBeVisible()
   await expectAccessible(page, 'sample-home')
 
   await page.getByRole('link', { name: 'Hours' }).click()
