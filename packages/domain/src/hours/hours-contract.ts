@@ -102,7 +102,7 @@ export const timesheetQuerySchema = z.object({
   from: dateField.optional(),
   to: dateField.optional(),
   shootId: idField.optional(),
-  format: z.enum(['csv', 'pdf']).default('csv'),
+  format: z.enum(['csv', 'pdf', 'xlsx']).default('csv'),
 })
 export type TimesheetQuery = z.infer<typeof timesheetQuerySchema>
 
