@@ -38,6 +38,8 @@ export interface Scope {
 
 export interface UserScope extends Scope {
   user: User
+  /** Only for a request. */
+  sessionId?: string
 }
 
 /** A phone's scope has a user; the command line's has none. */

@@ -114,12 +114,13 @@ async function addCalls(
 ): Promise<void> {
   const shootId = shoots.feature.id
   const userIds = [...crew, people.crew].map(({ id }) => id)
-  const call = (shift: { startAt: string }): Promise<unknown> =>
+  const call = (shift: { startAt: string; note?: string }): Promise<unknown> =>
     applyOp(office, 'call.save', {
       ...shift,
       id: randomUUID(),
       shootId,
       userIds,
+      place: 'Faro de Cabo Mayor, Santander',
       date: dateOfStamp(shift.startAt),
     })
   const days = workingDays(office, 1, 4)
@@ -130,7 +131,10 @@ async function addCalls(
     for (const user of crew.slice(0, MISSING_FROM + daysLeft))
       await logDay(office, user, { ...shift, shootId })
   }
-  await call({ startAt: sampleStamp(office, -1, '07:30') })
+  await call({
+    startAt: sampleStamp(office, -1, '07:30'),
+    note: 'Park by the gate. Exteriors all day, so bring rain gear.',
+  })
 }
 
 export async function addSampleOffice(

@@ -2,6 +2,7 @@ import { z } from 'zod'
 
 export const TEXT_LIMIT = 4000
 export const NAME_LIMIT = 200
+const PLACE_LIMIT = 1000
 
 // PostgreSQL can store neither a NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u
@@ -23,6 +24,8 @@ const inKeptYears = (value: string): boolean =>
 const YEAR_RANGE = 'The year must be between 1900 and 2199'
 
 export const textField = storableText(TEXT_LIMIT)
+/** An address, or a link to a map. */
+export const placeField = storableText(PLACE_LIMIT)
 export const nameField = storableText(NAME_LIMIT).min(1, 'Required')
 export const idField = z.guid('Must be a uuid').toLowerCase()
 export const dateField = z.iso

@@ -6,6 +6,7 @@ import {
   pgTable,
   primaryKey,
   smallint,
+  text,
   uuid,
 } from 'drizzle-orm/pg-core'
 
@@ -26,6 +27,8 @@ export const call = pgTable(
     endAt: instant(),
     endOffset: smallint(),
     mealMinutes: smallint(),
+    place: text().notNull().default(''),
+    note: text().notNull().default(''),
     createdBy: uuid()
       .notNull()
       .references(() => person.id),

@@ -23,7 +23,7 @@ import { person } from './accounts.ts'
 import { instant } from './columns.ts'
 import { shoot } from './shoots.ts'
 
-// A hand-written migration adds the constraint that keeps one person's days from overlapping.
+// A hand-written migration adds the constraint that keeps one person's time on the clock from overlapping.
 export const workday = pgTable(
   'workday',
   {

@@ -40,6 +40,8 @@ export const lastChange = pgTable(
     userId: uuid()
       .notNull()
       .references(() => person.id),
+    /** Tells that person's phones apart. It outlives the session. */
+    sessionId: uuid(),
     at: instant().notNull(),
   },
   (table) => [

@@ -2,10 +2,7 @@ import { createHash, randomBytes } from 'node:crypto'
 
 import { userSchema } from '@film-crew/domain/accounts/account-contract'
 import { RefusalError } from '@film-crew/domain/refusal'
-import type {
-  SignedIn,
-  User,
-} from '@film-crew/domain/accounts/account-contract'
+import type { SignedIn } from '@film-crew/domain/accounts/account-contract'
 
 import { inTransaction } from '#/lib/company.ts'
 import type { Scope } from '#/lib/company.ts'
@@ -17,6 +14,7 @@ import {
   selectSession,
   updateSessionExpiry,
 } from './session-store.ts'
+import type { LiveSession } from './session-store.ts'
 
 const SESSION_MS = 90 * 24 * 60 * 60_000
 /** A session's end is moved at most this often, so that reads seldom write. */
@@ -31,7 +29,7 @@ const expiryFrom = (now: Date): Date => new Date(now.getTime() + SESSION_MS)
 export async function requireSession(
   { db, now }: Scope,
   token: string,
-): Promise<{ user: User; timeZone: string }> {
+): Promise<LiveSession> {
   const digest = digestOf(token)
   const found = await selectSession(db, digest)
   if (!found || found.expiresAt <= now)
@@ -39,7 +37,8 @@ export async function requireSession(
   const expiresAt = expiryFrom(now)
   if (expiresAt.getTime() - found.expiresAt.getTime() > RENEWAL_MS)
     await updateSessionExpiry(db, digest, expiresAt)
-  return { user: found.user, timeZone: found.timeZone }
+  const { user, sessionId, timeZone } = found
+  return { user, sessionId, timeZone }
 }
 
 /** Signs a person in. Check their proof in the same transaction, after `lockPerson`, so that it can't lapse in between. */

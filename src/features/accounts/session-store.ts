@@ -9,10 +9,17 @@ import type { Db } from '#/db/database.ts'
 import type { Given } from '#/db/prepared.ts'
 import { userColumns } from './person-store.ts'
 
+export interface LiveSession {
+  user: User
+  sessionId: string
+  timeZone: string
+}
+
 const sessionByDigest = prepared((db, { digest }: Given<{ digest: string }>) =>
   db
     .select({
       user: userColumns,
+      sessionId: session.id,
       expiresAt: session.expiresAt,
       timeZone: sql<string>`(select ${installation.timeZone} from ${installation} limit 1)`,
     })
@@ -24,7 +31,7 @@ const sessionByDigest = prepared((db, { digest }: Given<{ digest: string }>) =>
 export async function selectSession(
   db: Db,
   digest: string,
-): Promise<{ user: User; expiresAt: Date; timeZone: string } | undefined> {
+): Promise<(LiveSession & { expiresAt: Date }) | undefined> {
   return (await sessionByDigest(db, { digest }))[0]
 }
 

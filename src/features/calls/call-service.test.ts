@@ -222,3 +222,26 @@ test('planning has a shoot’s last call, however old, and its coming ones', asy
     '2026-02-03',
   ])
 })
+
+test('a call’s place and note reach its crew, stay when left out, and are corrected apart', async () => {
+  const entry = callOn(TUESDAY)
+  const told = { place: 'Calle Mayor 1, Madrid', note: 'Bring <rain> gear' }
+  const base = await save({ ...entry, ...told })
+  expect((await ana.get('/calls')).body.calls).toMatchObject([told])
+  expect(await save({ ...entry, mealMinutes: 30 })).toMatchObject(told)
+
+  await save({ ...entry, ...told, place: 'Stage 4', base })
+  expect(await save({ ...entry, ...told, note: '', base })).toMatchObject({
+    place: 'Stage 4',
+    note: '',
+  })
+  const late = await office.op('call.save', { ...entry, place: 'Docks', base })
+  expect(late.body.clashes).toMatchObject([
+    { label: 'Place', storedText: 'Stage 4' },
+  ])
+  const long = await office.op('call.save', {
+    ...entry,
+    place: 'x'.repeat(1001),
+  })
+  expect(long.body.message).toBe('place: At most 1,000 characters')
+})

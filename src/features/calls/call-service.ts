@@ -80,7 +80,12 @@ export async function saveCall(
   stored?: Call,
 ): Promise<void> {
   const { db, user, now } = scope
-  const call = { ...entry, ...settleCall(entry) }
+  const call = {
+    ...entry,
+    ...settleCall(entry),
+    place: entry.place ?? stored?.place ?? '',
+    note: entry.note ?? stored?.note ?? '',
+  }
   const problem = findCallProblem(call)
   if (problem) throw new RefusalError(400, problem.code, problem.message)
   if (stored?.cancelledAt)

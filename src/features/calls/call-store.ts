@@ -44,6 +44,8 @@ export function toCallFacts({
     startAt: stampAt(row.startAt.getTime(), row.startOffset),
     endAt: row.endAt && stampAt(row.endAt.getTime(), row.endOffset ?? 0),
     mealMinutes: row.mealMinutes,
+    place: row.place,
+    note: row.note,
     minTurnaroundMinutes: Math.round(minTurnaroundHours * 60),
   }
 }
@@ -143,17 +145,20 @@ export function selectNames(
 
 export async function upsertCall(
   db: Db,
-  { id, shootId, date, startAt, endAt, mealMinutes, userIds }: EnteredCall,
+  entered: EnteredCall,
   created: { createdBy: string; createdAt: Date },
 ): Promise<void> {
+  const { id, startAt, endAt, userIds } = entered
   const values = {
-    shootId,
-    date,
+    shootId: entered.shootId,
+    date: entered.date,
     startAt: new Date(startAt),
     startOffset: offsetOf(startAt),
     endAt: endAt ? new Date(endAt) : null,
     endOffset: endAt ? offsetOf(endAt) : null,
-    mealMinutes,
+    mealMinutes: entered.mealMinutes,
+    place: entered.place,
+    note: entered.note,
   }
   await db
     .insert(call)

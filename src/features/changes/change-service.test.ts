@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { describe, expect, test } from 'vitest'
 
+import { startSession } from '#/features/accounts/session-service.ts'
 import { addVan, driverWithVan } from '#/features/fleet/testing/test-fleet.ts'
 import { serverForFile } from '#/testing/test-server.ts'
 
@@ -20,9 +21,19 @@ async function loggedDay() {
     note: '',
   }
   const base = (await crew.op('workday.save', entry)).body.result.day
+  const { token } = await startSession(server.scope(), crew.id)
   return {
     crew,
     base,
+    correctOnOtherPhone: (changes: object) =>
+      server.call('/ops', {
+        token,
+        body: {
+          opId: randomUUID(),
+          type: 'workday.save',
+          payload: { ...entry, ...changes, base },
+        },
+      }),
     correct: (changes: object) =>
       crew.op('workday.save', { ...entry, ...changes, base }),
     stored: async () => (await crew.get(`/workdays/${entry.id}`)).body.day,
@@ -43,13 +54,13 @@ describe('a day corrected on two phones', () => {
   })
 
   test('refuses a second change of the times whole, saying who, what and when', async () => {
-    const { correct, stored } = await loggedDay()
-    await correct({ endAt: at('12:00') })
+    const { correct, correctOnOtherPhone, stored } = await loggedDay()
+    await correctOnOtherPhone({ endAt: at('12:00') })
     const { status, body } = await correct({ startAt: at('14:00'), note: 'x' })
     expect([status, body.code, body.message]).toEqual([
       409,
       'changed_meanwhile',
-      'You changed the times to “Mon 11 Jan, 08:00–12:00” on Tue 12 Jan at 09:05.',
+      'Your other phone changed the times to “Mon 11 Jan, 08:00–12:00” on Tue 12 Jan at 09:05.',
     ])
     expect(await stored()).toMatchObject({ startAt: at('08:00'), note: '' })
   })

@@ -22,12 +22,13 @@ import type { Clash } from '@film-crew/domain/refusal'
 import type { Scope, UserScope } from '#/lib/company.ts'
 import type { CorrectionHandler } from '#/lib/op-handlers.ts'
 import { selectChanges, upsertChanges } from './change-store.ts'
+import type { LastChange } from './change-store.ts'
 
 const firstField = ({ fields }: LinkedFields): string => fields[0] ?? ''
 
 /** Correcting ops get this by themselves. Call it where another op changes such a record on the side. */
 export async function recordChanges(
-  { db, user, now }: UserScope,
+  { db, user, sessionId, now }: UserScope,
   kind: RecordKind,
   recordId: string,
   before: object,
@@ -41,9 +42,15 @@ export async function recordChanges(
       field: firstField(group),
       values: pickFields(group.fields, after),
       userId: user.id,
+      sessionId: sessionId ?? null,
       at: now,
     }))
   if (rows.length > 0) await upsertChanges(db, rows)
+}
+
+function authorOf({ user, sessionId }: UserScope, change: LastChange): string {
+  if (change.userId !== user.id) return change.userName
+  return change.sessionId === sessionId ? 'You' : 'Your other phone'
 }
 
 function explainClash(
@@ -81,10 +88,7 @@ async function refuseClashes(
         stored: pickFields(group.fields, stored),
         storedText: formatGroup(group, stored),
         changed: change
-          ? {
-              by: change.userId === scope.user.id ? 'You' : change.userName,
-              at: change.at.toISOString(),
-            }
+          ? { by: authorOf(scope, change), at: change.at.toISOString() }
           : null,
       },
     ]

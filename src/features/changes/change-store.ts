@@ -16,6 +16,7 @@ export async function upsertChanges(db: Db, rows: ChangeRow[]): Promise<void> {
       set: {
         values: sql`excluded."values"`,
         userId: sql`excluded.user_id`,
+        sessionId: sql`excluded.session_id`,
         at: sql`excluded.at`,
       },
     })

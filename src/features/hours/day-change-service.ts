@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util'
 
 import {
   isShortTurnaround,
-  turnaroundBetween,
+  turnaroundBefore,
 } from '@film-crew/domain/hours/figures'
 import { dayFactsSchema } from '@film-crew/domain/hours/hours-contract'
 import {
@@ -12,6 +12,7 @@ import {
 import { minutesBetween } from '@film-crew/domain/hours/stamp'
 import { isClosed } from '@film-crew/domain/periods/period'
 import { brokenRule, noSuch } from '@film-crew/domain/refusal'
+import type { TimeSpan } from '@film-crew/domain/hours/figures'
 import type {
   DayFacts,
   Revision,
@@ -71,17 +72,15 @@ function byStart(days: Neighbour[]): Neighbour[] {
   )
 }
 
-function lastBefore(days: Neighbour[], startAt: string): Neighbour | undefined {
-  return days.findLast((day) => minutesBetween(day.startAt, startAt) > 0)
-}
-
 /** The shoot of the day before. There is no telling when a day that waits for the office, on another shoot, may be the one meant. */
 export async function findLastShootId(
   { db }: Scope,
   day: DayPlace,
 ): Promise<string | undefined> {
   const { neighbours } = await selectSurroundings(db, day)
-  const last = lastBefore(byStart(neighbours), day.startAt)
+  const last = byStart(neighbours).findLast(
+    ({ startAt }) => minutesBetween(startAt, day.startAt) > 0,
+  )
   if (!last) return undefined
   const isInDoubt = (await selectRequestedDays(db, day)).some(
     ({ shootId, startAt }) =>
@@ -107,21 +106,28 @@ async function refuseClashes(
     throw brokenRule('overlap', formatOverlap(overlapped), overlapped.id)
 }
 
-/** The day after each start has a new day before it. `days` are the live ones around those starts. */
+/** The days in a shift's pauses, and the first after its end. `days` are by start. */
+function followersOf(shift: TimeSpan, days: Neighbour[]): Neighbour[] {
+  const later = days.filter(
+    ({ startAt }) => minutesBetween(shift.startAt, startAt) > 0,
+  )
+  const next = later.findIndex(
+    ({ startAt }) => minutesBetween(shift.endAt, startAt) >= 0,
+  )
+  return next < 0 ? later : later.slice(0, next + 1)
+}
+
+/** For the shifts that came and went. `days` are the live ones around them. */
 async function refreshTurnarounds(
   scope: Scope,
   days: Neighbour[],
-  starts: string[],
+  shifts: TimeSpan[],
   closedThrough: string | null,
 ): Promise<void> {
   const { db, now } = scope
-  const followers = starts.map((start) =>
-    days.find((day) => minutesBetween(start, day.startAt) > 0),
-  )
-  for (const follower of new Set(followers)) {
-    if (!follower) continue
-    const { id, date, startAt, turnaroundMinutes } = follower
-    const minutes = turnaroundBetween(lastBefore(days, startAt)?.endAt, startAt)
+  const followers = shifts.flatMap((shift) => followersOf(shift, days))
+  for (const { id, date, startAt, turnaroundMinutes } of new Set(followers)) {
+    const minutes = turnaroundBefore(startAt, days)
     if (minutes === turnaroundMinutes) continue
     const closed = isClosed(date, closedThrough) && (await selectDay(db, id))
     if (closed) await keepAsClosed(scope, closed)
@@ -146,21 +152,21 @@ function dayAfter(
   others: Neighbour[],
 ): WorkDay {
   const { now } = scope
-  const { id, ownerId, stored, after } = change
+  const { kind, id, ownerId, stored, after } = change
   const changedBy = changedByAfter(scope, change)
   if (!after) {
     if (!stored) throw noSuch('Day')
     return { ...stored, changedBy, deletedAt: now.toISOString() }
   }
-  const previous = lastBefore(others, after.startAt)
-  const turnaroundMinutes = turnaroundBetween(previous?.endAt, after.startAt)
+  const turnaroundMinutes = turnaroundBefore(after.startAt, others)
   return {
     ...after,
     id,
     userId: ownerId,
     turnaroundMinutes,
     turnaroundShort: isShortTurnaround(turnaroundMinutes, after),
-    correctedAt: stored ? now.toISOString() : null,
+    correctedAt:
+      kind === 'logged' ? (stored?.correctedAt ?? null) : now.toISOString(),
     deletedAt: null,
     changedBy,
   }
@@ -181,10 +187,8 @@ export async function changeDay(
 
   const places = [after, before].filter((facts) => facts !== null)
   const found: Surroundings[] = []
-  for (const { date, startAt } of places)
-    found.push(
-      await selectSurroundings(db, { id, userId: ownerId, date, startAt }),
-    )
+  for (const place of places)
+    found.push(await selectSurroundings(db, { ...place, id, userId: ownerId }))
   const closedThrough = found[0]?.closedThrough ?? null
   if (!officeReason) refuseClosedDates(places, closedThrough)
   const others = byStart(found.flatMap(({ neighbours }) => neighbours))
@@ -210,7 +214,7 @@ export async function changeDay(
   await refreshTurnarounds(
     scope,
     after ? byStart([...others, day]) : others,
-    places.map(({ startAt }) => startAt),
+    places,
     closedThrough,
   )
   return day

@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, gte, isNull, lt, ne, sql } from 'drizzle-orm'
+import { and, asc, eq, gte, isNull, lt, ne, sql } from 'drizzle-orm'
 import { unionAll } from 'drizzle-orm/pg-core'
 import type { SQL } from 'drizzle-orm'
 
@@ -10,6 +10,7 @@ import { isLiveDay, workday, workdayRevision } from '#/db/schema/hours.ts'
 import { CLOSING_LOCK, closedThrough, dayRequest } from '#/db/schema/periods.ts'
 import type { Db } from '#/db/database.ts'
 import type { Given, WholeRow } from '#/db/prepared.ts'
+import { startOfLastStretch } from './workday-store.ts'
 
 /** One person's days change one transaction at a time, since each day depends on its neighbours, and never during a closing. */
 export const lockDaysOf = prepared(
@@ -22,24 +23,26 @@ export const lockDaysOf = prepared(
       .from(sql`(select) as one`),
 )
 
-export type DayPlace = Pick<WorkDay, 'id' | 'userId' | 'date' | 'startAt'>
-export type Neighbour = Pick<
+export type DayPlace = Pick<
   WorkDay,
-  'id' | 'shootId' | 'date' | 'startAt' | 'endAt' | 'turnaroundMinutes'
+  'id' | 'userId' | 'date' | 'startAt' | 'endAt'
 >
+export type Neighbour = Omit<DayPlace, 'userId'> &
+  Pick<WorkDay, 'shootId' | 'pauses' | 'turnaroundMinutes'>
 
 const selectNeighbourRows = prepared((db, day: Given<DayPlace>) => {
-  const { id, shootId, date, startAt, endAt, turnaroundMinutes } = workday
-  const others = (where: SQL) =>
+  const { id, shootId, date, startAt, endAt, pauses, turnaroundMinutes } =
+    workday
+  const isOther = and(eq(workday.userId, day.userId), isLiveDay, ne(id, day.id))
+  const others = (where: SQL | undefined) =>
     db
-      .select({ id, shootId, date, startAt, endAt, turnaroundMinutes })
+      .select({ id, shootId, date, startAt, endAt, pauses, turnaroundMinutes })
       .from(workday)
-      .where(
-        and(eq(workday.userId, day.userId), isLiveDay, ne(id, day.id), where),
-      )
+      .where(and(isOther, where))
+  const since = startOfLastStretch(db, and(isOther, lt(startAt, day.startAt)))
   const near = unionAll(
-    others(lt(startAt, day.startAt)).orderBy(desc(startAt)).limit(1),
-    others(gte(startAt, day.startAt)).orderBy(asc(startAt)).limit(1),
+    others(and(gte(startAt, since), lt(startAt, day.endAt))),
+    others(gte(startAt, day.endAt)).orderBy(asc(startAt)).limit(1),
     others(eq(date, day.date)),
   ).as('near')
   return db
@@ -51,6 +54,7 @@ const selectNeighbourRows = prepared((db, day: Given<DayPlace>) => {
         date: near.date,
         startAt: near.startAt,
         endAt: near.endAt,
+        pauses: near.pauses,
         turnaroundMinutes: near.turnaroundMinutes,
       },
     })
@@ -59,7 +63,7 @@ const selectNeighbourRows = prepared((db, day: Given<DayPlace>) => {
 })
 
 export interface Surroundings {
-  /** The person's other days that start last before this one and first after it, and those of its date. One may come twice. */
+  /** The person's other days, from the one that ended last before this one to the first after it, and those of its date. One may come twice. */
   neighbours: Neighbour[]
   closedThrough: string | null
 }

@@ -98,3 +98,61 @@ test('two shoots on one date are one day', async () => {
     dates: [{ date: '2026-05-04', workedMinutes: 420 }],
   })
 })
+
+test('a second part is logged, and is no correction', async () => {
+  const { crew, save, read } = await crewWithDay()
+  await save({ ...span('07:00-13:00'), mealMinutes: 30 })
+  const split = { pauses: [span('13:00-17:00')], mealMinutes: 30 }
+  const { day } = (await save(split)).body.result
+  expect(day).toMatchObject({ workedMinutes: 690, correctedAt: null })
+  const { revisions } = (await crew.get(`/workdays/${day.id}/revisions`)).body
+  expect(revisions).toMatchObject([{ kind: 'logged' }, { kind: 'logged' }])
+
+  await save({ ...split, endAt: at('22:00') })
+  expect((await read()).correctedAt).not.toBeNull()
+})
+
+test.each([
+  ['an earlier end', { pauses: [span('12:00-17:00')], mealMinutes: 30 }],
+  ['less meal', { pauses: [span('13:00-17:00')], mealMinutes: 0 }],
+])('a second part with %s for the first is a correction', async (_, more) => {
+  const { save } = await crewWithDay()
+  await save({ ...span('07:00-13:00'), mealMinutes: 30 })
+  expect((await save(more)).body.result.day.correctedAt).not.toBeNull()
+})
+
+test('another shoot’s day fits in a pause, and turnarounds run from the last time on the clock', async () => {
+  const { crew, save } = await crewWithDay()
+  await save({ ...span('06:30-23:00'), pauses: [span('11:00-17:00')] })
+  const shootId = (await server.addShoot()).id
+  const inner = { id: randomUUID(), shootId, pauses: [] }
+  expect((await save({ ...inner, ...span('12:00-17:30') })).body).toMatchObject(
+    {
+      code: 'overlap',
+      message: expect.stringContaining('06:30–11:00, 17:00–23:00'),
+    },
+  )
+  await save({ ...inner, ...span('12:00-16:00') })
+  await save({
+    id: randomUUID(),
+    startAt: '2026-05-05T08:00:00+02:00',
+    endAt: '2026-05-05T18:00:00+02:00',
+  })
+  const { days } = (await crew.get('/workdays?week=2026-W19')).body
+  expect(days).toMatchObject([
+    { workedMinutes: 630, turnaroundMinutes: null },
+    { workedMinutes: 240, turnaroundMinutes: 60 },
+    { turnaroundMinutes: 540 },
+  ])
+  expect((await save({ pauses: [] })).body.code).toBe('overlap')
+  await expect(
+    server.company.pool.query(
+      `update workday set pauses = '[]' where id = $1`,
+      [days[0].id],
+    ),
+  ).rejects.toThrow('workday_no_overlap')
+
+  await crew.op('workday.delete', { id: days[2].id })
+  const { previous } = (await crew.get('/workdays?week=2026-W20')).body
+  expect(previous.id).toBe(days[0].id)
+})

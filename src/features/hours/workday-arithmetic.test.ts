@@ -13,14 +13,19 @@ const TERMS = [
 ]
 
 const slot = fc.nat(6)
-const save = fc.record({
+const anySave = fc.record({
   slot,
   shoot: fc.nat(1),
-  start: fc.nat(12 * 24 * 4).map((quarters) => quarters * 15),
+  start: fc.nat(4 * 24 * 4).map((quarters) => quarters * 15),
   length: fc.integer({ min: 241, max: 1440 }),
-  meal: fc.nat(240),
+  meal: fc.nat(239),
+  isSplit: fc.boolean(),
   offset: fc.constantFrom(-8, 0, 2, 9),
 })
+const save = fc.oneof(
+  anySave,
+  anySave.map((day) => ({ ...day, length: day.isSplit ? 1440 : 250 })),
+)
 type Save = typeof save extends fc.Arbitrary<infer TSave> ? TSave : never
 
 function written(minute: number, offset: number) {
@@ -28,6 +33,16 @@ function written(minute: number, offset: number) {
     .toISOString()
     .slice(0, 19)
   return `${clock}${offset < 0 ? '-' : '+'}0${Math.abs(offset)}:00`
+}
+/** A split day is on the clock for two hours at each end, so that others fit between. */
+function partsOf({ start, length, isSplit }: Save) {
+  const end = start + length
+  return isSplit
+    ? [
+        { from: start, to: start + 120 },
+        { from: end - 120, to: end },
+      ]
+    : [{ from: start, to: end }]
 }
 const dateOf = (day: Save) => written(day.start, day.offset).slice(0, 10)
 
@@ -41,6 +56,7 @@ test('any run of saves, corrections and deletes agrees with plain arithmetic', a
     { minLength: 5, maxLength: 25, size: 'max' },
   )
 
+  let daysInPauses = 0
   await fc.assert(
     fc.asyncProperty(steps, async (run) => {
       const crew = await server.addUser(['hours'])
@@ -58,16 +74,28 @@ test('any run of saves, corrections and deletes agrees with plain arithmetic', a
         const clashes = [...live.values()].some(
           (day) =>
             day.slot !== step.slot &&
-            ((day.start < step.start + step.length &&
-              step.start < day.start + day.length) ||
+            (partsOf(day).some((one) =>
+              partsOf(step).some(
+                ({ from, to }) => one.from < to && from < one.to,
+              ),
+            ) ||
               (day.shoot === step.shoot && dateOf(day) === dateOf(step))),
         )
+        const [first, second] = partsOf(step)
         const { status } = await crew.op('workday.save', {
           id: ids[step.slot],
           shootId: shoots[step.shoot]!.id,
           startAt: written(step.start, step.offset),
           endAt: written(step.start + step.length, step.offset),
           mealMinutes: step.meal,
+          pauses: second
+            ? [
+                {
+                  startAt: written(first!.to, step.offset),
+                  endAt: written(second.from, step.offset),
+                },
+              ]
+            : [],
         })
         expect(status).toBe(clashes || deleted.has(step.slot) ? 409 : 200)
         if (status === 200) live.set(step.slot, step)
@@ -77,18 +105,22 @@ test('any run of saves, corrections and deletes agrees with plain arithmetic', a
         (one, other) => one.start - other.start,
       )
       const expected = inOrder.map((day, index) => {
+        const ends = inOrder
+          .flatMap(partsOf)
+          .map(({ to }) => to)
+          .filter((to) => to <= day.start)
+        const rest = ends.length > 0 ? day.start - Math.max(...ends) : null
+        const worked = (day.isSplit ? 240 : day.length) - day.meal
         const before = inOrder[index - 1]
-        const rest = before ? day.start - before.start - before.length : null
+        if (before && before.start + before.length > day.start)
+          daysInPauses += 1
         const terms = TERMS[day.shoot]!
         return {
           id: ids[day.slot],
           date: dateOf(day),
           startAt: written(day.start, day.offset),
-          workedMinutes: day.length - day.meal,
-          overtimeMinutes: Math.max(
-            0,
-            day.length - day.meal - terms.standardDayHours * 60,
-          ),
+          workedMinutes: worked,
+          overtimeMinutes: Math.max(0, worked - terms.standardDayHours * 60),
           turnaroundMinutes: rest,
           turnaroundShort:
             rest !== null && rest < terms.minTurnaroundHours * 60,
@@ -98,6 +130,7 @@ test('any run of saves, corrections and deletes agrees with plain arithmetic', a
         (await crew.get('/workdays/recent')).body.days.reverse(),
       ).toMatchObject(expected)
     }),
-    { seed: 20270106, numRuns: 30 },
+    { seed: 20270106, numRuns: 50 },
   )
+  expect(daysInPauses).toBeGreaterThan(5)
 })

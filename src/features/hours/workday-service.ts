@@ -1,6 +1,8 @@
 import { formatDay } from '@film-crew/domain/calendar'
+import { isSameShootingDay } from '@film-crew/domain/calls/call-rules'
 import { figuresUnder, termsOfShoot } from '@film-crew/domain/hours/figures'
 import {
+  addsParts,
   datesOpenTo,
   findShiftProblem,
   settleShift,
@@ -124,7 +126,7 @@ export async function factsOfEntry(
     )
 
   const date = resolveDate(entry, shift.startAt, stored)
-  const place = { id, userId: ownerId, date, startAt: shift.startAt }
+  const place = { ...shift, id, userId: ownerId, date }
   const shoot = await resolveShoot(scope, entry, place)
   return {
     ...shift,
@@ -139,6 +141,11 @@ export async function factsOfEntry(
   }
 }
 
+/** A second part is logged, like the first. */
+function continuesDay(stored: WorkDay, after: DayFacts): boolean {
+  return isSameShootingDay(stored, after) && addsParts(stored, after)
+}
+
 async function saveDay(
   scope: UserScope,
   entry: DayEntry,
@@ -147,7 +154,7 @@ async function saveDay(
   const { id } = entry
   const parties = partiesTo(scope, entry)
   const after = await factsOfEntry(scope, parties.ownerId, entry, stored)
-  const kind = stored ? 'corrected' : 'logged'
+  const kind = stored && !continuesDay(stored, after) ? 'corrected' : 'logged'
   return {
     day: await changeDay(scope, { ...parties, kind, id, stored, after }),
   }

@@ -109,6 +109,20 @@ export async function selectDaysDated(
   return (await daysDated(db, { userId, ...range })).map(toWorkDay)
 }
 
+/**
+ * Whichever of these days ends last has started since then. It is the last to start, or has that one in a pause,
+ * and no day is longer than 24 hours.
+ */
+export function startOfLastStretch(db: Db, days: SQL | undefined): SQL {
+  const lastStart = db
+    .select({ startAt: workday.startAt })
+    .from(workday)
+    .where(days)
+    .orderBy(desc(workday.startAt))
+    .limit(1)
+  return sql`coalesce(${lastStart} - interval '24 hours', '-infinity')`
+}
+
 const dayDatedBefore = prepared(
   (
     db,
@@ -117,18 +131,20 @@ const dayDatedBefore = prepared(
       date,
       latestStart,
     }: Given<{ userId: string; date: string; latestStart: Date }>,
-  ) =>
-    daysWhere(
-      db,
-      and(
-        eq(workday.userId, userId),
-        isLiveDay,
-        lt(workday.startAt, latestStart),
-        lt(workday.date, date),
-      ),
+  ) => {
+    const earlier = and(
+      eq(workday.userId, userId),
+      isLiveDay,
+      lt(workday.startAt, latestStart),
+      lt(workday.date, date),
     )
-      .orderBy(desc(workday.startAt))
-      .limit(1),
+    return daysWhere(
+      db,
+      and(earlier, gte(workday.startAt, startOfLastStretch(db, earlier))),
+    )
+      .orderBy(desc(workday.endAt))
+      .limit(1)
+  },
 )
 
 export async function selectDayDatedBefore(

@@ -3,7 +3,14 @@ import { z } from 'zod'
 import { formatDay } from '../calendar.ts'
 import { defineCorrection, defineOp } from '../contract.ts'
 import { baseField } from '../corrections.ts'
-import { dateField, idField, instantField, weekField } from '../fields.ts'
+import {
+  dateField,
+  idField,
+  instantField,
+  placeField,
+  textField,
+  weekField,
+} from '../fields.ts'
 import { mealField, workDaySchema } from '../hours/hours-contract.ts'
 import { CALL_RECORD, formatCall, settleCall } from './call-rules.ts'
 import type { ReadDefinition } from '../contract.ts'
@@ -23,6 +30,8 @@ const callFactsSchema = z.object({
   startAt: z.string(),
   endAt: z.string().nullable(),
   mealMinutes: z.number().nullable(),
+  place: z.string(),
+  note: z.string(),
   minTurnaroundMinutes: z.number(),
 })
 export type CallFacts = z.infer<typeof callFactsSchema>
@@ -166,6 +175,10 @@ export const callOps = {
       startAt: instantField,
       endAt: instantField.nullish().describe('The wrap'),
       mealMinutes: mealField.nullish(),
+      place: placeField
+        .nullish()
+        .describe('An address or a link. Left out, the stored one stays.'),
+      note: textField.nullish().describe('Left out, the stored one stays.'),
       userIds: z
         .array(idField)
         .min(1, 'Choose at least one person')
@@ -181,7 +194,12 @@ export const callOps = {
     corrects: {
       record: CALL_RECORD,
       idOf: ({ id }) => id,
-      values: (call) => ({ ...call, ...settleCall(call) }),
+      values: (call) => ({
+        ...call,
+        ...settleCall(call),
+        place: call.place ?? undefined,
+        note: call.note ?? undefined,
+      }),
     },
   }),
   'call.cancel': defineCorrection({

@@ -1,4 +1,5 @@
 import { formatDay } from '../calendar.ts'
+import { singleField } from '../corrections.ts'
 import { formatShift } from '../hours/figures.ts'
 import {
   datesOpenTo,
@@ -137,5 +138,7 @@ export const CALL_RECORD: RecordKind = {
       format: ({ userIds }: { userIds: string[] }) =>
         counted(userIds.length, 'person', 'people'),
     },
+    singleField('place', 'Place'),
+    singleField('note', 'Note'),
   ],
 }

@@ -1,4 +1,4 @@
-import { turnaroundBetween } from '../hours/figures.ts'
+import { minutesBetween } from '../hours/stamp.ts'
 import { isSameShootingDay } from './call-rules.ts'
 import type { Call } from './call-contract.ts'
 import type { ShootingDay } from './call-rules.ts'
@@ -36,13 +36,24 @@ export function unansweredCalls<
   )
 }
 
+/** Of the work that starts before a span, what ends last. `work` is by start. */
+export function workBefore<TSpan extends Pick<WorkSpan, 'startAt' | 'endAt'>>(
+  span: TSpan,
+  work: readonly TSpan[],
+): TSpan | undefined {
+  const endOf = ({ startAt, endAt }: TSpan): string => endAt ?? startAt
+  return work
+    .slice(0, work.indexOf(span))
+    .sort((one, other) => minutesBetween(endOf(other), endOf(one)))
+    .at(-1)
+}
+
 /** The minutes between two, if too few: negative when they overlap. After a call with no wrap, nobody knows yet. */
 export function shortTurnaround(
   before: Pick<WorkSpan, 'endAt'> | undefined,
   span: WorkSpan,
 ): number | null {
-  const minutes = turnaroundBetween(before?.endAt ?? undefined, span.startAt)
-  return minutes !== null && minutes < span.minTurnaroundMinutes
-    ? minutes
-    : null
+  if (!before?.endAt) return null
+  const minutes = minutesBetween(before.endAt, span.startAt)
+  return minutes < span.minTurnaroundMinutes ? minutes : null
 }

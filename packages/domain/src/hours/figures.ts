@@ -90,11 +90,16 @@ export function figuresUnder(
   }
 }
 
-export function turnaroundBetween(
-  previousEndAt: string | undefined,
+/** The minutes since the person was last on the clock. A day can lie in another's pause, so it goes by parts. */
+export function turnaroundBefore(
   startAt: string,
+  others: readonly ShiftTimes[],
 ): number | null {
-  return previousEndAt ? minutesBetween(previousEndAt, startAt) : null
+  const [last] = others
+    .flatMap(partsOf)
+    .filter((part) => minutesBetween(part.startAt, startAt) > 0)
+    .sort((one, other) => minutesBetween(one.startAt, other.startAt))
+  return last ? minutesBetween(last.endAt, startAt) : null
 }
 
 export function isShortTurnaround(

@@ -125,7 +125,7 @@ export const hoursReads = {
       days: z.array(workDaySchema),
       totals: totalsSchema,
       deleted: z.array(workDaySchema),
-      /** The last day before this week, which the first turnaround is counted from. */
+      /** The day that ended last before this week, which the first turnaround is counted from. */
       previous: workDaySchema.nullable(),
       closedThrough,
     }),

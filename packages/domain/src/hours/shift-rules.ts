@@ -8,7 +8,7 @@ import {
   minutesBetween,
   minutesIntoDayOf,
 } from './stamp.ts'
-import type { Shift, TimeSpan } from './figures.ts'
+import type { Shift, ShiftTimes, TimeSpan } from './figures.ts'
 
 export const MEAL_LIMIT_MINUTES = 240
 export const MEAL_RANGE_MESSAGE = `The meal break must be 0 to ${MEAL_LIMIT_MINUTES} minutes`
@@ -125,10 +125,28 @@ export function datesOpenTo(startAt: string): string[] {
     : [date]
 }
 
-export function shiftsOverlap(one: TimeSpan, other: TimeSpan): boolean {
+/** Only time on the clock counts, so another shoot's day fits in a pause. */
+export function shiftsOverlap(one: ShiftTimes, other: ShiftTimes): boolean {
+  return partsOf(one).some((part) =>
+    partsOf(other).some(
+      ({ startAt, endAt }) =>
+        minutesBetween(part.startAt, endAt) > 0 &&
+        minutesBetween(startAt, part.endAt) > 0,
+    ),
+  )
+}
+
+/** More work on top of a shift, which takes back nothing that it said. */
+export function addsParts(before: Shift, after: Shift): boolean {
+  const [had, has] = [partsOf(before), partsOf(after)]
+  const isKept = (part: TimeSpan): boolean =>
+    has.some(
+      ({ startAt, endAt }) => startAt === part.startAt && endAt === part.endAt,
+    )
   return (
-    minutesBetween(one.startAt, other.endAt) > 0 &&
-    minutesBetween(other.startAt, one.endAt) > 0
+    has.length > had.length &&
+    had.every(isKept) &&
+    after.mealMinutes >= before.mealMinutes
   )
 }
 
