@@ -4,6 +4,7 @@ import {
   expect,
   expectAccessible,
   shown,
+  storedEntries,
   test,
 } from './harness.ts'
 import {
@@ -81,7 +82,7 @@ test('a second block is a second part, in the editor and from the failed list', 
   await expect(figure(page, 'Overtime 0:00')).toBeVisible()
   await expectAccessible(page, 'editor-split')
   await saveButton(page).click()
-  await expect(figure(page, 'Days 2')).toBeVisible()
+  await expect(button(page, /^Last logged.*10:00 worked/)).toBeVisible()
   await expect
     .poll(days)
     .toMatchObject([{}, {}, { workedMinutes: 600, overtimeMinutes: 0 }])
@@ -113,8 +114,8 @@ test('a second block is a second part, in the editor and from the failed list', 
   await page.goto('/hours')
   await expect(button(page, /07:00–11:00, 15:00–22:00/)).toBeVisible()
   await expectAccessible(page, 'hours-split')
-  await button(page, /07:00–11:00, 17:00–23:00/).click()
-  await button(page, /See the history/).click()
+  await expect(shown(page, 'Corrected')).toHaveCount(0)
+  await page.goto(`/hours/history?id=${(await days())[2].id}`)
   await expect(
     shown(page, '07:00–11:00 → 07:00–11:00, 17:00–23:00'),
   ).toBeVisible()
@@ -179,9 +180,7 @@ test('offline, a day with a mistyped shoot is corrected, and another deleted', a
   await expect(shown(page, 'Delete a day')).toBeVisible()
   await reconnect()
 
-  await expect
-    .poll(() => page.evaluate(() => Object.keys(localStorage)))
-    .toEqual(['session'])
+  await expect.poll(() => storedEntries(page)).toEqual([])
   expect(await (await crewOnServer(company)).days()).toMatchObject([
     { date: '2026-05-04', shootName: 'Marea Baja' },
   ])

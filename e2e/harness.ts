@@ -23,7 +23,7 @@ interface Fixtures {
 
 /** The session, the queue with its photos, and the app's own files. */
 const MAY_BE_STORED =
-  /^(key (session|queue\/.*)|cookies |database held-photos|file \/((_expo|assets|icons)\/.*|\w+\.webmanifest))$/
+  /^(key (session|photos-of\/queue\/.*)|cookies |database (session|queue|held-photos)|file \/((_expo|assets|icons)\/.*|\w+\.webmanifest))$/
 
 function listStored(page: Page) {
   return page.evaluate(async () => {
@@ -99,6 +99,33 @@ export const test = base.extend<Fixtures, { preparedFolder: string }>({
 
 export function button(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true })
+}
+
+/** The texts of the entries that the browser has on disk. */
+export function storedEntries(page: Page) {
+  return page.evaluate(
+    () =>
+      new Promise<string[]>((resolve) => {
+        const opening = indexedDB.open('queue')
+        opening.onsuccess = () => {
+          const all = opening.result
+            .transaction('entries')
+            .objectStore('entries')
+            .getAll()
+          all.onsuccess = () => resolve(all.result)
+        }
+      }),
+  )
+}
+
+export async function signOut(page: Page) {
+  await page.goto('/settings')
+  await button(page, 'Sign out').click()
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Sign out' })
+    .click()
+  await expect(button(page, 'Sign in')).toBeVisible()
 }
 
 /** Two taps on one spot, 150 ms apart by their own clocks however busy the machine is. */

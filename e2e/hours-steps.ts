@@ -3,6 +3,8 @@ import { TZDate } from '@date-fns/tz'
 import { formatISO } from 'date-fns'
 import type { Page } from '@playwright/test'
 
+import { shiftDate } from '@film-crew/domain/calendar'
+
 import type { ServedCompany } from '../src/testing/served-company.ts'
 import { button } from './harness.ts'
 
@@ -53,8 +55,9 @@ export async function officeOnServer(company: ServedCompany) {
       date: string,
       start: string,
       end: string | null,
-      { id } = { id: randomUUID() },
+      more = {},
     ) => {
+      const { id } = { id: randomUUID(), ...more }
       await office.op('call.save', {
         id,
         date,
@@ -62,7 +65,8 @@ export async function officeOnServer(company: ServedCompany) {
         userIds: [userId],
         mealMinutes: 45,
         startAt: inMadrid(date, start),
-        endAt: end && inMadrid(date, end),
+        endAt: end && inMadrid(end < start ? shiftDate(date, 1) : date, end),
+        ...more,
       })
       return id
     },

@@ -82,7 +82,7 @@ test('acceptance check 3: a 9:00 turnaround is flagged, until the day before is 
   await button(page, /10:00–23:00/).click()
   await timeBox(page, 'End').fill('19')
   await saveButton(page).click()
-  await expect(shown(page, /^Turnaround 13:00/)).toBeVisible()
+  await expect(shown(page, /· Turnaround\s13:00/)).toBeVisible()
   await expect(shown(page, 'Short turnaround')).toHaveCount(0)
 
   await button(page, /10:00–19:00.*Corrected/).click()
@@ -114,7 +114,7 @@ test('two taps log a day like the last, and three and the digits one with anothe
     return page.evaluate(() => document.body.dataset.taps!.length)
   }
 
-  await expect(figure(page, 'Worked 11:30')).toBeVisible()
+  await expect(button(page, /^Last logged.*11:30 worked/)).toBeVisible()
   expect(
     await countTaps(async () => {
       await button(page, 'Log today').click()
@@ -122,7 +122,7 @@ test('two taps log a day like the last, and three and the digits one with anothe
       await button(page, 'Save for Tue 5 May').click()
     }),
   ).toBe(2)
-  await expect(shown(page, 'Rested at 20:00')).toBeVisible()
+  await expect(shown(page, 'Turnaround ends: Today at 20:00')).toBeVisible()
 
   await setPhoneClock(page, '09:20')
   expect(
@@ -145,6 +145,8 @@ test('two taps log a day like the last, and three and the digits one with anothe
   ])
 
   await button(page, 'Log today').click()
+  await expect(timeBox(page, 'Start')).toHaveValue('')
+  await typeDay(page, '20', '9')
   await button(page, /^Already logged: Wed 6 May/).click()
   await button(page, 'Log Thu 7 May instead').click()
   await expect(button(page, 'Save')).toBeVisible()
@@ -166,9 +168,15 @@ test('the editor asks before losing changes, saving ahead, doubling a day or del
   await button(page, 'Keep editing').click()
 
   await saveButton(page).click()
-  await button(page, 'It was yesterday, Wed 6 May').click()
-  await saveButton(page).click()
+  await expectAccessible(page, 'editor-which-shift')
+  await button(page, 'Wed 6 May, 14:00 to Thu 7 May, 01:30').click()
+  await expect(
+    shown(page, /Logged: 08:00–18:00, 30 min meal\sYours: 14:00/),
+  ).toBeVisible()
+  await expectAccessible(page, 'editor-already-logged')
   await button(page, 'Correct that day').click()
+  await expect(shown(page, '08:00–18:00, 30 min meal')).toBeVisible()
+  await expectAccessible(page, 'editor-replacing')
   await saveButton(page).click()
   await expect
     .poll(days)
@@ -195,7 +203,7 @@ test('a week, a month and a whole shoot have totals and timesheets', async ({
     await log(date, '08:00', '18:50')
   await log('2026-05-07', '03:00', '16:00', { shootName: longName })
   await signIn('crew')
-  await expect(shown(page, 'Rested at 04:00 tomorrow')).toBeVisible()
+  await expect(shown(page, 'Turnaround ends: Tomorrow at 04:00')).toBeVisible()
   await expectAccessible(page, 'home-crew')
   await openHours(page)
   await expect(shown(page, '31:00')).toBeVisible()

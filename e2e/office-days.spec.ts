@@ -4,6 +4,7 @@ import {
   expect,
   expectAccessible,
   shown,
+  signOut,
   test,
 } from './harness.ts'
 import {
@@ -66,7 +67,7 @@ test('the office logs, corrects and deletes a day at a desk, and the person sees
   await button(page, 'Delete').click()
   await expect.poll(days).toHaveLength(2)
 
-  await page.evaluate(() => localStorage.clear())
+  await signOut(page)
   await signIn('crew')
   await openHours(page)
   await expect(

@@ -4,6 +4,7 @@ import {
   expect,
   expectAccessible,
   shown,
+  storedEntries,
   test,
 } from './harness.ts'
 import {
@@ -27,7 +28,7 @@ test('acceptance check 4: offline, two taps on Save make one queued entry and on
   signIn,
 }) => {
   await signIn('crew')
-  await expect(figure(page, 'Days 0')).toBeVisible()
+  await expect(shown(page, 'Nothing is logged yet.')).toBeVisible()
   await context.setOffline(true)
   await button(page, 'Log today').click()
   await typeDay(page, '8', '20')
@@ -40,7 +41,7 @@ test('acceptance check 4: offline, two taps on Save make one queued entry and on
 
   await context.setOffline(false)
   await expect(button(page, /waiting to be sent/)).toBeHidden()
-  await expect(figure(page, 'Days 1')).toBeVisible()
+  await expect(button(page, /^Last logged/)).toBeVisible()
   expect(await (await crewOnServer(company)).days()).toHaveLength(1)
 })
 
@@ -59,6 +60,8 @@ test('after a cold start with no signal, days are logged each way and arrive onc
   ).not.toMatch(/Marea|Test crew|example\.com/)
 
   await button(page, 'Log today').click()
+  // The phone has kept no day to copy.
+  await expect(timeBox(page, 'Start')).toHaveValue('')
   await typeDay(page, '8', '19', '2026-05-04')
   await expect(chip(page, 'Same shoot as my last day')).toBeChecked()
   await expect(figure(page, 'Overtime When sent')).toBeVisible()
@@ -114,9 +117,7 @@ test('after a cold start with no signal, days are logged each way and arrive onc
     { date: '2026-05-05', shootName: 'Spot Otoño', overtimeMinutes: 150 },
     { date: '2026-05-06', shootName: 'Marea Baja' },
   ])
-  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([
-    'session',
-  ])
+  expect(await storedEntries(page)).toEqual([])
 })
 
 test('an ended session returns to Sign-in, and the queue waits for its owner', async ({
@@ -125,7 +126,7 @@ test('an ended session returns to Sign-in, and the queue waits for its owner', a
   signIn,
 }) => {
   await signIn('crew')
-  await expect(figure(page, 'Days 0')).toBeVisible()
+  await expect(shown(page, 'Nothing is logged yet.')).toBeVisible()
   const reconnect = await cutOffApi(page)
   await button(page, 'Log today').click()
   await typeDay(page, '8', '20')
@@ -161,7 +162,7 @@ test('when the phone’s storage is full the form stays open and says so', async
   await typeDay(page, '8', '20')
   await pickShoot(page, 'Marea Baja')
   await page.evaluate(() => {
-    Storage.prototype.setItem = () => {
+    IDBObjectStore.prototype.put = () => {
       throw new DOMException('Full', 'QuotaExceededError')
     }
   })

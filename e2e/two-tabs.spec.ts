@@ -3,7 +3,6 @@ import type { Page } from '@playwright/test'
 import { button, expect, test } from './harness.ts'
 import {
   crewOnServer,
-  figure,
   pickShoot,
   saveButton,
   setPhoneClock,
@@ -37,7 +36,7 @@ test('two tabs share one queue and one session', async ({
   await context.setOffline(false)
   for (const tab of tabs) {
     await expect(button(tab, /waiting to be sent/)).toBeHidden()
-    await expect(figure(tab, 'Days 2')).toBeVisible()
+    await expect(button(tab, /^Last logged.*Tue 5 May/)).toBeVisible()
   }
   expect(await (await crewOnServer(company)).days()).toHaveLength(2)
 

@@ -8,7 +8,7 @@ const SERVER_FEATURES = [
   ...['timesheets', 'labels', 'imports', 'upkeep', 'backup', 'office'],
 ]
 const APP_FEATURES = [
-  ...['sign-in', 'photos', 'faults', 'hours', 'fleet', 'inventory'],
+  ...['sign-in', 'queue', 'photos', 'faults', 'hours', 'fleet', 'inventory'],
   ...['measuring', 'devices', 'scanner', 'people', 'shoots', 'calls'],
   ...['closing', 'exports', 'imports', 'office', 'settings', 'home'],
   ...['install', 'shell'],

@@ -1,6 +1,7 @@
 import { router } from 'expo-router'
 
 import { PERIOD_CLOSED } from '@film-crew/domain/periods/period'
+import { NOT_ALLOWED } from '@film-crew/domain/refusal'
 
 import { mayHaveArrived } from './queue/queue-entry.ts'
 import { createSignal } from './signal.ts'
@@ -23,6 +24,8 @@ export function leaveScreen(): void {
 export function retryPathOf(entry: QueueEntry): string | undefined {
   const { formPath, slot, failure } = entry
   if (failure?.clashes) return `/settings/clash?retry=${slot}`
+  // Its form would not open, and no edit would help.
+  if (failure?.code === NOT_ALLOWED) return undefined
   if (!formPath || mayHaveArrived(entry)) return undefined
   return `${formPath}${formPath.includes('?') ? '&' : '?'}retry=${slot}`
 }

@@ -28,7 +28,7 @@ export const timesOf = (...texts: string[]): DayDraft['times'] =>
   texts.map((text) => ({ text }))
 
 export function draftOf(
-  date: string | null,
+  date: string,
   texts: string[],
   more: Partial<DayDraft> = {},
 ): DayDraft {

@@ -11,8 +11,8 @@ export function memoryDisk(files = new Map<string, string>()) {
   return {
     files,
     // Out of order, as a real store may be.
-    getAllKeys: async () => [...files.keys()].sort(),
-    getItem: async (key: string) => files.get(key) ?? null,
+    readAll: async (prefix: string): Promise<[string, string | null][]> =>
+      [...files].filter(([key]) => key.startsWith(prefix)).sort(),
     setItem: async (key: string, value: string) => void files.set(key, value),
     removeItem: async (key: string) => void files.delete(key),
   }

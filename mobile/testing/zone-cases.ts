@@ -41,7 +41,7 @@ function casesOn(date: string) {
       localDateOf(now),
       formatMoment(now.toISOString()),
       dateFromTimes(timesOf('16', '2'), now),
-      stepTime(draftOf(null, ['', '']), 0, 1, now).times,
+      stepTime(draftOf(date, ['', '']), 0, 1, now).times,
     ]
   })
   const calendar = [

@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
 import { StatusTag, WAITING_LOOK } from '@/components/ui/status-tag.tsx'
+import { openForRetry } from '@/lib/navigate.ts'
 import { explainUnsent } from '@/lib/queue/entry-texts.ts'
 import { describeEntry } from '@/lib/queue/queue-entry.ts'
 import { useQueueContents } from '@/hooks/use-queue.ts'
@@ -21,7 +22,7 @@ export function EntryTag({ entry }: { entry: QueueEntry }): ReactNode {
   )
 }
 
-/** The user's own entries that the server does not have. Each leads to the queue. */
+/** The user's own entries that the server does not have. A clash opens its choice, and any other the queue. */
 export function QueuedRows({
   entries,
 }: {
@@ -37,7 +38,11 @@ export function QueuedRows({
           title={describeEntry(entry)}
           detail={entry.about}
           tags={<EntryTag entry={entry} />}
-          onPress={() => router.push('/settings')}
+          onPress={() =>
+            entry.failure?.clashes
+              ? openForRetry(entry)
+              : router.push('/settings')
+          }
         />
       ))}
     </View>

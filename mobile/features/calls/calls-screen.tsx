@@ -6,7 +6,7 @@ import type { ReactNode } from 'react'
 import { formatDay, shiftDate } from '@film-crew/domain/calendar'
 import { formatCall } from '@film-crew/domain/calls/call-rules'
 import { clockOfStamp } from '@film-crew/domain/hours/stamp'
-import { counted } from '@film-crew/domain/text'
+import { counted, excerptOf } from '@film-crew/domain/text'
 import type { Call } from '@film-crew/domain/calls/call-contract'
 
 import { NothingHere } from '@/components/data/nothing-here.tsx'
@@ -44,6 +44,7 @@ const COLUMNS: TableColumn<Shown<Call>>[] = [
       </View>
     ),
   },
+  { title: 'Place', share: 3, cell: ({ place }) => excerptOf(place) || '–' },
   { title: 'Start', cell: ({ startAt }) => clockOfStamp(startAt) },
   {
     title: 'Wrap',
@@ -74,7 +75,12 @@ function CallTable({
         keyOf={({ id }) => id}
         asListRow={(call) => ({
           title: formatCall(call),
-          detail: [call.shootName, crewOf(call), !call.endAt && 'no wrap yet']
+          detail: [
+            call.shootName,
+            excerptOf(call.place),
+            crewOf(call),
+            !call.endAt && 'no wrap yet',
+          ]
             .filter(Boolean)
             .join(' · '),
           tags: call.waiting && <StatusTag {...WAITING_LOOK} />,

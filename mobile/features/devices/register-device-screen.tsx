@@ -22,6 +22,7 @@ import { newId } from '@/lib/new-id.ts'
 import { useEntryForm, useRetriedEntry } from '@/hooks/use-entry-form.ts'
 import { readDeviceForm } from '@/lib/warehouse/device-form.ts'
 import type { TypedDevice } from '@/lib/warehouse/device-form.ts'
+import { withFailedFirst } from '../queue/failed-first.tsx'
 import { DEVICE_TYPE_LOOKS } from './device-looks.ts'
 import { useDevices } from './use-devices.ts'
 
@@ -89,7 +90,7 @@ function DeviceForm({ devices, ...props }: FormProps): ReactNode {
   )
 }
 
-export function RegisterDeviceScreen(): ReactNode {
+function RegisterDevice(): ReactNode {
   const { deviceId } = useLocalSearchParams<{ deviceId?: string }>()
   const retried = useRetriedEntry('device.register')?.payload
   const { reading, devices } = useDevices()
@@ -117,3 +118,8 @@ export function RegisterDeviceScreen(): ReactNode {
     </Page>
   )
 }
+
+export const RegisterDeviceScreen = withFailedFirst(
+  RegisterDevice,
+  ({ deviceId }) => deviceId,
+)

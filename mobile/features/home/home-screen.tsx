@@ -11,11 +11,10 @@ import { useSignedIn } from '@/hooks/use-session.ts'
 import { useNow } from '@/hooks/use-now.ts'
 import { useRead } from '@/hooks/use-read.ts'
 import { FleetBanner } from '../fleet/fleet-banner.tsx'
-import { HoursCard } from '../hours/hours-card.tsx'
 import { useBiometricOffer } from '../sign-in/use-biometric-offer.ts'
-import { OwnWork } from './own-work.tsx'
 import { FailedNotice, QueueBadge } from './queue-badge.tsx'
 import { SectionTiles } from './section-tiles.tsx'
+import { WorkOverview } from './work-overview.tsx'
 
 export function HomeScreen(): ReactNode {
   const { stored, queries } = useSignedIn()
@@ -24,6 +23,12 @@ export function HomeScreen(): ReactNode {
     stored.permissions.includes(permission),
   )
   const logsHours = stored.permissions.includes('hours')
+  const banners = (
+    <>
+      {stored.permissions.includes('fleet') && <FleetBanner />}
+      <FailedNotice />
+    </>
+  )
   useBiometricOffer()
 
   return (
@@ -43,10 +48,7 @@ export function HomeScreen(): ReactNode {
         </>
       }
     >
-      {/* First, so that no late banner moves "Log today" from under a thumb. */}
-      {logsHours && <HoursCard />}
-      {stored.permissions.includes('fleet') && <FleetBanner />}
-      <FailedNotice />
+      {logsHours ? <WorkOverview>{banners}</WorkOverview> : banners}
       {sections.length > 0 ? (
         <SectionTiles sections={sections} />
       ) : (
@@ -55,7 +57,6 @@ export function HomeScreen(): ReactNode {
           message="Your account has no sections yet. Ask the office."
         />
       )}
-      {logsHours && <OwnWork />}
     </Page>
   )
 }

@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/icon.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { mayHaveArrived } from '@/lib/queue/queue-entry.ts'
 import { isUnsent } from '@/lib/queue/entry-states.ts'
+import { explainFailure } from '@/lib/queue/entry-texts.ts'
 import { useQueueContents } from '@/hooks/use-queue.ts'
 
 const openQueue = (): void => router.push('/settings')
@@ -38,6 +39,7 @@ export function FailedNotice(): ReactNode {
     (entry) => entry.state === 'failed' && !mayHaveArrived(entry),
   )
   const count = failed.length + unreadable.length
+  const failure = failed[0]?.failure
   return (
     <>
       {count > 0 && (
@@ -45,7 +47,7 @@ export function FailedNotice(): ReactNode {
           icon="warning-outline"
           tone="warn"
           label={`${counted(count, 'entry was', 'entries were')} not saved`}
-          detail={failed[0]?.failure?.message}
+          detail={failure ? explainFailure(failure) : undefined}
           onPress={openQueue}
         />
       )}

@@ -16,6 +16,7 @@ import { Icon } from '@/components/ui/icon.tsx'
 import { StatusTag, WAITING_LOOK } from '@/components/ui/status-tag.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { barsOfDay, ticksOf } from '@/lib/hours/clock-axis.ts'
+import { formatMeal } from '@/lib/hours/day-texts.ts'
 import type { ClockSpan } from '@/lib/hours/clock-axis.ts'
 import { CLOSED_LOOK } from './closed-look.ts'
 import type { WeekDay } from './use-logged-days.ts'
@@ -155,11 +156,11 @@ function DayTags({
           label={`Overtime ${formatDuration(overtimeMinutes)}`}
         />
       ) : null}
-      {typeof turnaroundMinutes === 'number' && (
+      {turnaroundShort && (
         <StatusTag
-          icon={turnaroundShort ? 'alert-circle' : 'bed-outline'}
-          tone={turnaroundShort ? 'urgent' : 'neutral'}
-          label={`${turnaroundShort ? 'Short turnaround' : 'Turnaround'} ${formatDuration(turnaroundMinutes)}`}
+          icon="alert-circle"
+          tone="urgent"
+          label={`Short turnaround ${formatDuration(turnaroundMinutes ?? 0)}`}
         />
       )}
       {isClosed && <StatusTag {...CLOSED_LOOK} />}
@@ -179,6 +180,18 @@ function DayTags({
       )}
     </View>
   )
+}
+
+/** A short turnaround has a tag instead. */
+function formatDetails(day: WeekDay): string {
+  const { turnaroundMinutes: minutes, turnaroundShort } = day
+  const turnaround =
+    typeof minutes === 'number' &&
+    !turnaroundShort &&
+    `Turnaround\u00a0${formatDuration(minutes)}`
+  return [formatShift(day), formatMeal(day.mealMinutes), turnaround]
+    .filter(Boolean)
+    .join(' · ')
 }
 
 function LoggedDayRow({
@@ -208,9 +221,13 @@ function LoggedDayRow({
             <Text kind="title">{formatDuration(day.workedMinutes)}</Text>
           </View>
           <Text kind="small" ink="muted">
-            {formatShift(day)} ·{' '}
-            {day.mealMinutes > 0 ? `${day.mealMinutes} min meal` : 'no meal'}
+            {formatDetails(day)}
           </Text>
+          {day.note ? (
+            <Text kind="small" numberOfLines={2}>
+              {day.note}
+            </Text>
+          ) : null}
         </View>
         <ShiftBar day={day} axis={axis} />
         <DayTags day={day} isClosed={isClosed} />

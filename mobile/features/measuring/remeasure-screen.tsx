@@ -12,6 +12,7 @@ import { useEntryForm, useRetriedEntry } from '@/hooks/use-entry-form.ts'
 import { nameAndCode } from '@/lib/warehouse/item-entries.ts'
 import { useAsOpened, useItem } from '@/hooks/use-items.ts'
 import type { Measurable } from '@/lib/warehouse/measurement-form.ts'
+import { withFailedFirst } from '../queue/failed-first.tsx'
 import { MeasurementFields } from './measurement-fields.tsx'
 import { useMeasurementDraft } from './use-measurement-draft.ts'
 
@@ -46,7 +47,7 @@ function RemeasureForm({ itemId, about, piece, base }: Props): ReactNode {
 }
 
 /** One item outside a run: to mend a typo, or a failed entry. */
-export function RemeasureScreen(): ReactNode {
+function Remeasure(): ReactNode {
   const { itemId } = useLocalSearchParams<{ itemId: string }>()
   const retried = useRetriedEntry('measurement.save')
   const { reading, item: latest } = useItem(itemId)
@@ -82,3 +83,8 @@ export function RemeasureScreen(): ReactNode {
     </Page>
   )
 }
+
+export const RemeasureScreen = withFailedFirst(
+  Remeasure,
+  ({ itemId }) => itemId,
+)

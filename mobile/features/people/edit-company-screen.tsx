@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
-import { COMPANY_RECORD } from '@film-crew/domain/accounts/company'
+import { COMPANY_ID, COMPANY_RECORD } from '@film-crew/domain/accounts/company'
 import { baseOf } from '@film-crew/domain/corrections'
 import type { HasBase } from '@film-crew/domain/corrections'
 
@@ -12,6 +12,7 @@ import { useRead } from '@/hooks/use-read.ts'
 import { readCompanyForm, typedCompanyOf } from '@/lib/people/company-form.ts'
 import type { TypedCompany } from '@/lib/people/company-form.ts'
 import { CompanyFields } from '../sign-in/company-fields.tsx'
+import { withFailedFirst } from '../queue/failed-first.tsx'
 import { MissingRecord } from './missing-record.tsx'
 import { useCompanyDetails } from './use-company-details.ts'
 
@@ -49,7 +50,7 @@ function CompanyForm(opened: HasBase & { initial: TypedCompany }): ReactNode {
   )
 }
 
-export function EditCompanyScreen(): ReactNode {
+function EditCompany(): ReactNode {
   const retried = useRetriedEntry('company.save')?.payload
   const { reading, company } = useCompanyDetails()
   const opened =
@@ -58,3 +59,5 @@ export function EditCompanyScreen(): ReactNode {
   if (!opened) return <MissingRecord what="Company" reading={reading} />
   return <CompanyForm initial={typedCompanyOf(opened)} base={opened.base} />
 }
+
+export const EditCompanyScreen = withFailedFirst(EditCompany, () => COMPANY_ID)

@@ -10,6 +10,7 @@ import type { OpPayload } from '@film-crew/domain/ops'
 import { FormPage } from '@/components/layout/form-page.tsx'
 import { useEntryForm, useRetriedEntry } from '@/hooks/use-entry-form.ts'
 import { readPersonForm, typedPersonOf } from '@/lib/people/person-form.ts'
+import { withFailedFirst } from '../queue/failed-first.tsx'
 import { MissingRecord } from './missing-record.tsx'
 import { PersonFields } from './person-fields.tsx'
 import { usePeople } from './use-people.ts'
@@ -54,7 +55,7 @@ function EditPersonForm({ opened, people }: FormProps): ReactNode {
   )
 }
 
-export function EditPersonScreen(): ReactNode {
+function EditPerson(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>()
   const retried = useRetriedEntry('person.save')?.payload
   const { reading, people } = usePeople()
@@ -64,3 +65,5 @@ export function EditPersonScreen(): ReactNode {
   if (!opened) return <MissingRecord what="Person" reading={reading} />
   return <EditPersonForm opened={opened} people={people} />
 }
+
+export const EditPersonScreen = withFailedFirst(EditPerson, ({ id }) => id)

@@ -15,7 +15,7 @@ import { pressOnSpace } from '@/components/ui/press-keys.ts'
 import { Text } from '@/components/ui/text.tsx'
 import { leaveScreen } from '@/lib/navigate.ts'
 import { announceProblem } from '@/lib/prompts.ts'
-import { formatMine, settleEntry } from '@/lib/queue/clash-form.ts'
+import { choicesOf, settleEntry } from '@/lib/queue/clash-form.ts'
 import { describeEntry } from '@/lib/queue/queue-entry.ts'
 import { useEntryForm, useRetriedEntry } from '@/hooks/use-entry-form.ts'
 import { useSignedIn } from '@/hooks/use-session.ts'
@@ -64,8 +64,8 @@ function sourceOf({ changed }: Clash): string {
     : 'Saved on the server'
 }
 
-function ClashForm(props: { entry: QueueEntry; clashes: Clash[] }): ReactNode {
-  const { entry, clashes } = props
+function ClashForm({ entry }: { entry: QueueEntry }): ReactNode {
+  const clashes = choicesOf(entry)
   const { outbox } = useSignedIn()
   const form = useEntryForm({ dirty: false })
   const [choices, setChoices] = useState<ClashChoices>({})
@@ -101,7 +101,7 @@ function ClashForm(props: { entry: QueueEntry; clashes: Clash[] }): ReactNode {
               onPress={() => setChoices({ ...choices, [index]: 'theirs' })}
             />
             <Option
-              value={formatMine(entry, clash)}
+              value={clash.mineText}
               source={`Yours · ${formatMoment(entry.createdAt)}`}
               selected={choices[index] === 'mine'}
               onPress={() => setChoices({ ...choices, [index]: 'mine' })}
@@ -116,8 +116,7 @@ function ClashForm(props: { entry: QueueEntry; clashes: Clash[] }): ReactNode {
 /** For any entry that was refused because someone else changed the same thing first. */
 export function ClashScreen(): ReactNode {
   const entry = useRetriedEntry()
-  const clashes = entry?.failure?.clashes
-  if (entry && clashes) return <ClashForm entry={entry} clashes={clashes} />
+  if (entry?.failure?.clashes) return <ClashForm entry={entry} />
   return (
     <Page title={TITLE} blue>
       <NothingHere icon="cloud-done-outline" message="This is settled." />

@@ -14,13 +14,14 @@ import type { QueueEntry } from '@/lib/queue/queue-entry.ts'
 import type { UnreadableEntry } from '@/lib/queue/queue-store.ts'
 import { DiscardButton, EntryCard, confirmDiscard } from './entry-card.tsx'
 
-function FailedCard({
+export function FailedCard({
   entry,
-  onRetry,
+  onOpen = (path) => router.push(path),
 }: {
   entry: QueueEntry
-  onRetry: () => unknown
+  onOpen?: (path: string, entry: QueueEntry) => void
 }): ReactNode {
+  const { outbox } = useSignedIn()
   const [editPath, requestPath] = [retryPathOf(entry), requestPathOf(entry)]
   return (
     <EntryCard entry={entry}>
@@ -29,13 +30,17 @@ function FailedCard({
         label={editPath ? 'Edit and retry' : 'Retry'}
         kind={requestPath ? 'secondary' : 'primary'}
         className="grow"
-        onPress={() => (editPath ? router.push(editPath) : onRetry())}
+        onPress={() =>
+          editPath
+            ? onOpen(editPath, entry)
+            : outbox.retry([entry]).catch(announceProblem)
+        }
       />
       {requestPath ? (
         <Button
           label="Ask the office"
           className="w-full"
-          onPress={() => router.push(requestPath)}
+          onPress={() => onOpen(requestPath, entry)}
         />
       ) : null}
     </EntryCard>
@@ -45,8 +50,6 @@ function FailedCard({
 /** Entries that failed for one cause. */
 function FailedGroup({ entries }: { entries: QueueEntry[] }): ReactNode {
   const { outbox } = useSignedIn()
-  const retry = (some: QueueEntry[]): Promise<void> =>
-    outbox.retry(some).catch(announceProblem)
   return (
     <Fragment>
       {entries.length > 1 && entries.every(canRetryAsItIs) && (
@@ -54,15 +57,11 @@ function FailedGroup({ entries }: { entries: QueueEntry[] }): ReactNode {
           label={`Retry these ${entries.length}`}
           icon="refresh-outline"
           kind="secondary"
-          onPress={() => retry(entries)}
+          onPress={() => outbox.retry(entries).catch(announceProblem)}
         />
       )}
       {entries.map((entry) => (
-        <FailedCard
-          key={entry.slot}
-          entry={entry}
-          onRetry={() => retry([entry])}
-        />
+        <FailedCard key={entry.slot} entry={entry} />
       ))}
     </Fragment>
   )

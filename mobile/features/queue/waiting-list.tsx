@@ -15,7 +15,7 @@ import { useSignedIn } from '@/hooks/use-session.ts'
 import type { QueueEntry } from '@/lib/queue/queue-entry.ts'
 import { DiscardButton, EntryCard } from './entry-card.tsx'
 
-function HeldCard({ entry }: { entry: QueueEntry }): ReactNode {
+export function HeldCard({ entry }: { entry: QueueEntry }): ReactNode {
   const blocker = blockerOf(entry, useQueueContents().entries)
   return (
     <EntryCard entry={entry}>

@@ -17,8 +17,8 @@ import { amendSession, signOutHere } from '@/lib/session/session.ts'
 import { useSignedIn } from '@/hooks/use-session.ts'
 import { useRead } from '@/hooks/use-read.ts'
 import { turnOnBiometrics } from '../sign-in/use-biometric-offer.ts'
-import { FailedList } from './failed-list.tsx'
-import { WaitingList } from './waiting-list.tsx'
+import { FailedList } from '../queue/failed-list.tsx'
+import { WaitingList } from '../queue/waiting-list.tsx'
 
 function BiometricSwitch(): ReactNode {
   const { biometric } = useSignedIn().stored

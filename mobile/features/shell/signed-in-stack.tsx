@@ -1,46 +1,22 @@
 import { QueryClientProvider } from '@tanstack/react-query'
-import { Stack, router, useFocusEffect } from 'expo-router'
-import { useCallback, useEffect } from 'react'
+import { Stack, router } from 'expo-router'
+import { useEffect } from 'react'
 import type { ReactNode } from 'react'
 
-import type { Access } from '@film-crew/domain/access'
-
 import { usePalette } from '@/hooks/use-palette.ts'
-import { announceProblem } from '@/lib/prompts.ts'
 import { accessForRoute } from '@/lib/sections.ts'
-import { takeOpenedLink } from '@/lib/session/opened-link.ts'
+import { takeOpenedLink, watchOpenedLinks } from '@/lib/session/opened-link.ts'
 import { amendSession, sessionState } from '@/lib/session/session.ts'
-import {
-  SignedInContext,
-  useMayAccess,
-  useSignedIn,
-} from '@/hooks/use-session.ts'
+import { SignedInContext, useSignedIn } from '@/hooks/use-session.ts'
 import { useSignal } from '@/hooks/use-signal.ts'
 import { useRead } from '@/hooks/use-read.ts'
 import { useGearRoutes } from './lazy/use-gear-routes'
-
-function SectionGuard({
-  access,
-  children,
-}: {
-  access: Access
-  children: ReactNode
-}): ReactNode {
-  const allowed = useMayAccess(access)
-  useFocusEffect(
-    useCallback(() => {
-      if (allowed) return
-      announceProblem('Not allowed')
-      router.dismissTo('/')
-    }, [allowed]),
-  )
-  return allowed ? children : null
-}
+import { SectionGuard } from './section-guard.tsx'
 
 function GuardedStack(): ReactNode {
   const { canvas } = usePalette()
   const { stored, isNew } = useSignedIn()
-  const me = useRead('me', {}).data
+  const { data: me, readAt } = useRead('me', {})
   useEffect(() => {
     if (!me) return
     const { user, restoredAt = null } = me
@@ -50,11 +26,15 @@ function GuardedStack(): ReactNode {
     )
       void amendSession({ permissions: user.permissions, restoredAt })
   }, [me, stored])
+  useEffect(watchOpenedLinks, [])
   useEffect(() => {
-    // With a session from before, the router has opened the link by itself.
-    const link = takeOpenedLink()
-    if (link && isNew) router.push(link)
+    const link = isNew && takeOpenedLink()
+    if (link) router.push(link)
   }, [isNew])
+  // In a session, the router opens a link by itself. It is kept until that session proves to be alive.
+  useEffect(() => {
+    if (readAt > 0) takeOpenedLink()
+  }, [readAt])
   // Read now, so that the pickers have it if the signal drops.
   useRead('shoots', {}, { forPicker: true })
   useGearRoutes()

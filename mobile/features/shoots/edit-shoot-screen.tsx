@@ -21,6 +21,7 @@ import {
 } from '@/lib/shoots/shoot-form.ts'
 import type { TypedShoot } from '@/lib/shoots/shoot-form.ts'
 import { MissingRecord } from '../people/missing-record.tsx'
+import { withFailedFirst } from '../queue/failed-first.tsx'
 import { useShoots } from './use-shoots.ts'
 
 const LABELS = {
@@ -90,7 +91,7 @@ function ShootForm({ shoots, ...opened }: FormProps): ReactNode {
   )
 }
 
-export function EditShootScreen(): ReactNode {
+function EditShoot(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>()
   const retried = useRetriedEntry('shoot.save')?.payload
   const { reading, shoots } = useShoots()
@@ -108,3 +109,5 @@ export function EditShootScreen(): ReactNode {
     />
   )
 }
+
+export const EditShootScreen = withFailedFirst(EditShoot, ({ id }) => id)

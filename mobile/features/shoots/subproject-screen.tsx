@@ -11,6 +11,7 @@ import { useEntryForm, useRetriedEntry } from '@/hooks/use-entry-form.ts'
 import { newId } from '@/lib/new-id.ts'
 import { nameProblem } from '@/lib/shoots/shoot-form.ts'
 import { MissingRecord } from '../people/missing-record.tsx'
+import { withFailedFirst } from '../queue/failed-first.tsx'
 import { useSubprojects } from './use-shoots.ts'
 
 interface FormProps {
@@ -53,7 +54,7 @@ function SubprojectForm({ opened, subprojects }: FormProps): ReactNode {
   )
 }
 
-export function SubprojectScreen(): ReactNode {
+function EditSubproject(): ReactNode {
   const { shootId, id } = useLocalSearchParams<{
     shootId: string
     id?: string
@@ -68,3 +69,5 @@ export function SubprojectScreen(): ReactNode {
   if (!opened) return <MissingRecord what="Subproject" reading={reading} />
   return <SubprojectForm opened={opened} subprojects={subprojects} />
 }
+
+export const SubprojectScreen = withFailedFirst(EditSubproject, ({ id }) => id)

@@ -24,6 +24,8 @@ const callOn = (date: string, start: string, more = {}): any => ({
   endAt: `${date}T20:00:00+01:00`,
   mealMinutes: 45,
   userIds: ['ana', 'left'],
+  place: 'Stage 4',
+  note: 'Rain',
   ...more,
 })
 const draft = draftOfCall(callOn('2027-03-26', '08:00'), timeZone)
@@ -46,6 +48,8 @@ test('a new call is the shoot’s last, without leavers, on the company’s firs
     end: '20:00',
     meal: '45',
     userIds: ['ana'],
+    place: '',
+    note: '',
   })
   expect(newDraft(planning, 'new', now)).toMatchObject({
     date: '2027-03-27',

@@ -1,7 +1,7 @@
 import { formatDay, localDateOf, shiftDate } from '@film-crew/domain/calendar'
 import { REPEAT_DAYS } from '@film-crew/domain/calls/call-contract'
 import { findCallProblem } from '@film-crew/domain/calls/call-rules'
-import { dateField } from '@film-crew/domain/fields'
+import { dateField, placeField, textField } from '@film-crew/domain/fields'
 import { mealField } from '@film-crew/domain/hours/hours-contract'
 import {
   MEAL_RANGE_MESSAGE,
@@ -37,14 +37,20 @@ export interface CallDraft {
   picked: Partial<Record<Edge, string>>
   repeatOn: string[]
   userIds: string[]
+  place: string
+  note: string
 }
 
-export type PlannedCall = CallTimes & ShootingDay & { userIds: string[] }
+export type PlannedCall = CallTimes &
+  ShootingDay &
+  Pick<CallDraft, 'userIds' | 'place' | 'note'>
 
 export interface ReadCallDraft {
   /** The call and its repeats. Empty while its date or times can't be read. */
   calls: PlannedCall[]
-  errors: Partial<Record<Edge | 'shoot' | 'date' | 'meal' | 'crew', string>>
+  errors: Partial<
+    Record<Edge | 'shoot' | 'date' | 'meal' | 'place' | 'note' | 'crew', string>
+  >
   twice: Partial<Record<Edge, string[]>>
   isNight: boolean
 }
@@ -78,6 +84,8 @@ export function draftOfCall(call: PlannedCall, timeZone: string): CallDraft {
     picked: { start, end },
     repeatOn: [],
     userIds: call.userIds,
+    place: call.place,
+    note: call.note,
   }
 }
 
@@ -110,6 +118,9 @@ export function newDraft(
     date,
     picked: {},
     repeatOn: [],
+    // Yesterday's place would send a crew to the wrong one.
+    place: '',
+    note: '',
     userIds: people
       .filter(({ id, logsHours }) => logsHours && last?.userIds.includes(id))
       .map(({ id }) => id),
@@ -126,6 +137,15 @@ export function usualShootId(
   const open = calls.filter(({ shootId }) => openShootIds.includes(shootId))
   const only = openShootIds.length === 1 ? openShootIds[0] : undefined
   return lastCallOf(open, today)?.shootId ?? only ?? null
+}
+
+/** Where the shoot's calls have been, the latest first. */
+export function recentPlaces(
+  calls: readonly Call[],
+  shootId: string | null,
+): string[] {
+  const own = calls.filter((call) => call.shootId === shootId && call.place)
+  return [...new Set(own.map(({ place }) => place).reverse())]
 }
 
 export function repeatDatesOf(date: string): string[] {
@@ -215,6 +235,8 @@ export function readCallDraft(
       endAt,
       mealMinutes,
       userIds,
+      place: draft.place,
+      note: draft.note,
     }
     const problem = findCallProblem(call)
     if (problem) errors[problem.field] ??= problem.message
@@ -227,6 +249,13 @@ export function readCallDraft(
   const calls = errors.date ? [] : [draft.date, ...repeats].flatMap(callOn)
   const isReadable = Object.keys(errors).length === 0
   if (!shootId) errors.shoot = 'Choose the shoot'
+  for (const [name, field] of [
+    ['place', placeField],
+    ['note', textField],
+  ] as const) {
+    const [issue] = field.safeParse(draft[name]).error?.issues ?? []
+    if (issue) errors[name] = issue.message
+  }
   if (userIds.length === 0) errors.crew = 'Choose at least one person'
   return { calls: isReadable ? calls : [], errors, twice, isNight }
 }

@@ -29,6 +29,8 @@ export function withCallEntries(
           shootId,
           date,
           userIds,
+          place: payload.place ?? call?.place ?? '',
+          note: payload.note ?? call?.note ?? '',
           shootName: shoot?.name ?? 'Shoot',
           minTurnaroundMinutes: shoot
             ? termsOfShoot(shoot).minTurnaroundMinutes

@@ -4,6 +4,7 @@ import {
   groupByPerson,
   shortTurnaround,
   unansweredCalls,
+  workBefore,
 } from '@film-crew/domain/calls/person-calls'
 import { formatDuration } from '@film-crew/domain/hours/figures'
 import type { CrewMember } from '@film-crew/domain/calls/call-contract'
@@ -48,8 +49,8 @@ export function findShortTurnarounds(
       (one, other) => Date.parse(one.startAt) - Date.parse(other.startAt),
     )
     return work
-      .flatMap((span, index) => {
-        const before = work[index - 1]
+      .flatMap((span) => {
+        const before = workBefore(span, work)
         const minutes = shortTurnaround(before, span)
         const isCut = minutes !== null && (isPlanned(span) || isPlanned(before))
         return isCut ? [{ person, date: span.date, minutes }] : []

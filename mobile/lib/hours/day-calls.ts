@@ -1,17 +1,12 @@
 // What a person's calls propose for their days.
-import { localDateOf } from '@film-crew/domain/calendar'
 import { callOverAt } from '@film-crew/domain/calls/call-rules'
-import {
-  clockOfStamp,
-  dateOfStamp,
-  deviceStamp,
-  minutesBetween,
-  offsetOf,
-} from '@film-crew/domain/hours/stamp'
+import { dateOfStamp, minutesBetween } from '@film-crew/domain/hours/stamp'
 import type { CallFacts, OwnCall } from '@film-crew/domain/calls/call-contract'
 
-import { WRAP_WINDOW, minutesSince } from './day-draft.ts'
+import { countsAsState } from '../queue/entry-states.ts'
+import { minutesSince, typedTimeOf } from './day-draft.ts'
 import { isSameShoot } from './day-form.ts'
+import type { QueueEntry } from '../queue/queue-entry.ts'
 import type { DayDraft } from './day-draft.ts'
 import type { LoggedDay, ShootChoice } from './logged-days.ts'
 
@@ -49,54 +44,40 @@ export function callsToLog(
   )
 }
 
-export function hasBegun({ startAt }: DayCall, now: Date): boolean {
-  return minutesSince(startAt, now) > 0
+/** With the "I didn't work" answers that are on their way. A failed one answers nothing. */
+export function withDeclines(
+  calls: readonly OwnCall[],
+  entries: readonly QueueEntry[],
+): OwnCall[] {
+  const declined = entries
+    .filter(countsAsState)
+    .flatMap(({ type, payload }) => (type === 'call.decline' ? payload.id : []))
+  return calls.map((call) =>
+    declined.includes(call.id) ? { ...call, state: 'declined' } : call,
+  )
 }
 
-/** With no wrap yet, any time until the call is over may be its wrap. */
-function isAtWrap(call: DayCall, now: Date): boolean {
-  const ago = minutesSince(callOverAt(call), now)
-  return call.endAt
-    ? ago <= WRAP_WINDOW.minutesAfter && -ago <= WRAP_WINDOW.minutesBefore
-    : hasBegun(call, now) && ago < 0
+export function hasBegun({ startAt }: { startAt: string }, now: Date): boolean {
+  return minutesSince(startAt, now) >= 0
 }
 
-/** The call that "today" means: one at its wrap, or else under way, or else of today. `calls` are by start. */
-export function callForNow(
+/** Of a date's calls, by start: the last that has begun, or else the first to come. */
+export function callOn(
+  date: string,
   calls: readonly DayCall[],
   now: Date,
 ): DayCall | undefined {
-  const today = localDateOf(now)
-  const begun = calls.filter(
-    (call) =>
-      hasBegun(call, now) &&
-      (call.date === today ||
-        minutesSince(callOverAt(call), now) < 0 ||
-        isAtWrap(call, now)),
-  )
-  const wrapped = begun.filter((call) => call.endAt && isAtWrap(call, now))
-  return (
-    [...begun, ...wrapped].at(-1) ?? calls.find(({ date }) => date === today)
-  )
+  const dated = calls.filter((call) => call.date === date)
+  return dated.filter((call) => hasBegun(call, now)).at(-1) ?? dated[0]
 }
 
-/** What the call leaves open stays as in `usual`, except the end, which no other day can tell. */
-export function draftOfCall(
-  call: DayCall,
-  usual: DayDraft,
-  now: Date,
-): DayDraft {
-  const endAt =
-    call.endAt ?? (isAtWrap(call, now) ? deviceStamp(now.getTime()) : null)
+/** A meal that the call leaves open stays as in `usual`. An end doesn't, since no other day can tell it. */
+export function draftOfCall(call: DayCall, usual: DayDraft): DayDraft {
   return {
     ...usual,
     date: call.date,
     countsForDayBefore: call.date !== dateOfStamp(call.startAt),
-    times: [call.startAt, endAt].map((stamp) =>
-      stamp
-        ? { text: clockOfStamp(stamp), offset: offsetOf(stamp) }
-        : { text: '' },
-    ),
+    times: [call.startAt, call.endAt].map(typedTimeOf),
     meal: String(call.mealMinutes ?? usual.meal),
     shoot: shootOfCall(call),
   }

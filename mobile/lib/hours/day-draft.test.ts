@@ -22,6 +22,7 @@ function typed(
   const form = {
     id: 'new',
     isCorrection: false,
+    given: [],
     draft: draftOf(date, [start, end], more),
   }
   const day = checkDay(form, { now, days })
@@ -229,7 +230,7 @@ describe.each([
 )
 
 test('steps land on quarters, and a start that crosses midnight moves by a quarter', () => {
-  const step = (date: string | null, start: string, direction: -1 | 1) =>
+  const step = (date: string, start: string, direction: -1 | 1) =>
     readDraft(
       stepTime(draftOf(date, [start, '12']), 0, direction, now),
       now,
@@ -240,13 +241,11 @@ test('steps land on quarters, and a start that crosses midnight moves by a quart
     step('2026-06-10', '8', -1),
     step('2026-06-10', '0', -1),
     step('2026-06-10', '2345', 1),
-    step(null, '0', -1),
   ]).toEqual([
     '2026-06-10T08:15',
     '2026-06-10T08:00',
     '2026-06-10T07:45',
     '2026-06-09T23:45',
     '2026-06-11T00:00',
-    '2027-01-05T23:45',
   ])
 })

@@ -35,8 +35,8 @@ export interface TypedTime {
 }
 
 export interface DayDraft {
-  /** The shooting day. Null until the user picks one: it then follows the times. */
-  date: string | null
+  /** The shooting day. Empty while there is none. */
+  date: string
   /** A call before 06:00 is in the night after that day. For any other start it means nothing. */
   countsForDayBefore: boolean
   /** The start and the end of each part, in order. */
@@ -65,14 +65,17 @@ export function draftOfDay(day: LoggedDay): DayDraft {
   return {
     date: day.date,
     countsForDayBefore: day.date !== dateOfStamp(day.startAt),
-    times: stampsOf(day).map((stamp) => ({
-      text: clockOfStamp(stamp),
-      offset: offsetOf(stamp),
-    })),
+    times: stampsOf(day).map(typedTimeOf),
     meal: String(day.mealMinutes),
     shoot: day.shoot,
     note: day.note,
   }
+}
+
+export function typedTimeOf(stamp: string | null): TypedTime {
+  return stamp
+    ? { text: clockOfStamp(stamp), offset: offsetOf(stamp) }
+    : { text: '' }
 }
 
 export function isSameDraft(one: DayDraft, other: DayDraft): boolean {
@@ -99,7 +102,7 @@ function placeTimes(
       placed.push({
         error: text.trim()
           ? 'Type a time such as 830 or 20:15'
-          : 'Enter a time',
+          : `Enter the ${index % 2 === 0 ? 'start' : 'end'} time`,
       })
     } else if (index === 0 && startDate) {
       placed.push(
@@ -173,7 +176,7 @@ export function readDraft(
   now: Date,
   kept?: ShiftTimes,
 ): ReadDraft {
-  const date = draft.date ?? dateFromTimes(draft.times, now)
+  const { date } = draft
   const offersDayBefore =
     date !== '' &&
     isNightCall(readTypedTime(draft.times[0]?.text ?? '') ?? DAY_MINUTES)

@@ -6,7 +6,7 @@ import { logged } from '../../testing/day-fixtures.ts'
 import { pickDate } from './day-draft.ts'
 import { asDayEntry, judgeDay } from './day-entry.ts'
 import { correctionOfDay, payloadOfDay } from './day-form.ts'
-import { openNewDay, openRetry } from './day-opening.ts'
+import { openAnother, openRetry } from './day-opening.ts'
 import { SAME_AS_LAST, dayEntriesOf } from './logged-days.ts'
 import { requestsToShow } from './shown-requests.ts'
 
@@ -48,9 +48,9 @@ test.each([
 test('"same shoot" is neither asked of the office, nor proposed after a request', () => {
   const form = correctionOfDay({ ...dayOn(5), shoot: SAME_AS_LAST })
   expect(judgeDay(form, context, crew).errors.shoot).toBeDefined()
-  expect(openNewDay(null, context).draft.shoot).toBe(SAME_AS_LAST)
+  expect(openAnother(context).draft.shoot).toBe(SAME_AS_LAST)
   expect(
-    openNewDay(null, { ...context, needsNamedShoot: true }).draft.shoot,
+    openAnother({ ...context, needsNamedShoot: true }).draft.shoot,
   ).toBeNull()
 })
 

@@ -1,23 +1,21 @@
 // Which record the editor will write, and what stands in the way.
 import { foldText } from '@film-crew/domain/text'
-import { joinParts, partsOf } from '@film-crew/domain/hours/figures'
 import {
-  PAUSE_LIMIT,
   byStart,
-  datesOpenTo,
-  findShiftProblem,
   shiftsOverlap,
   formatOverlap,
 } from '@film-crew/domain/hours/shift-rules'
-import { minutesBetween } from '@film-crew/domain/hours/stamp'
+import type { CallFacts } from '@film-crew/domain/calls/call-contract'
 import type { Values } from '@film-crew/domain/corrections'
-import type { ShiftTimes, TimeSpan } from '@film-crew/domain/hours/figures'
 import type { OpInput } from '@film-crew/domain/ops'
 
 import { draftOfDay, readDraft, withTimeError } from './day-draft.ts'
 import { baseOfDay, shootFieldsOf } from './logged-days.ts'
 import type { DayDraft, ReadDraft } from './day-draft.ts'
 import type { LoggedDay, ShootChoice } from './logged-days.ts'
+
+export const GIVEN_FIELDS = ['date', 'start', 'end', 'meal', 'shoot'] as const
+export type GivenField = (typeof GIVEN_FIELDS)[number]
 
 export interface DayFormState {
   id: string
@@ -27,8 +25,14 @@ export interface DayFormState {
   base?: Values | null
   /** The day as its author last saved it. */
   saved?: LoggedDay
-  /** What was filled in for a new day, which its author may not have read. */
-  proposal?: DayDraft
+  /** What the person has entered themselves. The rest was filled in, and they may not have read it. */
+  given: readonly GivenField[]
+  /** The call that it was filled in from. */
+  call?: CallFacts
+  /** Set when the form stands in for a failed or held entry. */
+  isRetry?: boolean
+  /** The logged day whose place a new one takes. */
+  replaced?: LoggedDay
   /** The day that the server said was logged already. */
   refusedTwinId?: string
 }
@@ -61,6 +65,7 @@ export function correctionOfDay(day: LoggedDay): DayFormState {
     isCorrection: true,
     base: baseOfDay(day),
     saved: day,
+    given: [],
   }
 }
 
@@ -134,65 +139,5 @@ export function payloadOfDay(
     note: draft.note,
     ...shootFieldsOf(draft.shoot),
     base,
-  }
-}
-
-/** Null when they overlap. Parts that touch become one. */
-function combineTimes(
-  one: ShiftTimes,
-  other: ShiftTimes,
-): ReturnType<typeof joinParts> | null {
-  const parts: TimeSpan[] = []
-  for (const part of [...partsOf(one), ...partsOf(other)].sort(byStart)) {
-    const last = parts.at(-1)
-    const gap = last ? minutesBetween(last.endAt, part.startAt) : Infinity
-    if (gap < 0) return null
-    if (last && gap === 0) last.endAt = part.endAt
-    else parts.push(part)
-  }
-  return parts.length > PAUSE_LIMIT + 1 ? null : joinParts(parts)
-}
-
-/** A logged day with the typed times as a further part. Null when they can't be one day. */
-export function addAsPart(
-  form: DayFormState,
-  logged: LoggedDay,
-  now: Date,
-): DayFormState | null {
-  const { draft, proposal } = form
-  const { shift } = readDraft(draft, now, logged)
-  const times = shift && combineTimes(logged, shift)
-  if (!times || !datesOpenTo(times.startAt).includes(logged.date)) return null
-  if (findShiftProblem({ ...times, mealMinutes: 0 }, now)) return null
-  const combined = { ...logged, ...times }
-  if (form.id === logged.id) {
-    const { times: typed, countsForDayBefore } = draftOfDay(combined)
-    return { ...form, draft: { ...draft, times: typed, countsForDayBefore } }
-  }
-  // A meal that was only filled in from the first part is not a second meal.
-  const secondMeal = draft.meal === proposal?.meal ? 0 : shift.mealMinutes
-  return {
-    ...correctionOfDay(logged),
-    draft: draftOfDay({
-      ...combined,
-      mealMinutes: logged.mealMinutes + secondMeal,
-      note: [logged.note, draft.note].filter(Boolean).join('\n'),
-    }),
-  }
-}
-
-/** A logged day with the typed times in place of its own. */
-export function replaceTimes(
-  { draft }: DayFormState,
-  logged: LoggedDay,
-): DayFormState {
-  return {
-    ...correctionOfDay(logged),
-    draft: {
-      ...draft,
-      date: logged.date,
-      shoot: logged.shoot,
-      note: draft.note || logged.note,
-    },
   }
 }

@@ -1,134 +1,79 @@
 // What the day editor opens with.
 import { localDateOf } from '@film-crew/domain/calendar'
-import { clockOfStamp } from '@film-crew/domain/hours/stamp'
-import type { Shoot } from '@film-crew/domain/shoots/shoot-contract'
+import { deviceStamp } from '@film-crew/domain/hours/stamp'
 
-import {
-  calledDays,
-  callForNow,
-  callsToLog,
-  dayOfCall,
-  draftOfCall,
-  hasBegun,
-} from './day-calls.ts'
-import { dateFromTimes, draftOfDay, stampsOf } from './day-draft.ts'
-import { correctionOfDay } from './day-form.ts'
-import { SAME_AS_LAST, dayFromEntry } from './logged-days.ts'
+import { dayOfCall, hasBegun } from './day-calls.ts'
+import { draftOfDay, typedTimeOf } from './day-draft.ts'
+import { callToLogOn, proposeDraft, proposeUndated } from './day-filling.ts'
+import { GIVEN_FIELDS, correctionOfDay } from './day-form.ts'
+import { dayFromEntry } from './logged-days.ts'
 import type { QueueEntry } from '../queue/queue-entry.ts'
 import type { DayCall } from './day-calls.ts'
-import type { DayDraft } from './day-draft.ts'
-import type { DayFormContext, DayFormState } from './day-form.ts'
-import type { LoggedDay, ShootChoice } from './logged-days.ts'
+import type { FillingContext } from './day-filling.ts'
+import type { DayFormState } from './day-form.ts'
 
 export interface DayOpening extends DayFormState {
-  /** Set when the form stands in for a failed or held entry. */
-  isRetry?: boolean
   /** The server can't tell which shoot "same shoot" means. */
   needsNamedShoot?: boolean
-  /** The call that it was filled in from. */
-  call?: DayCall
   reason?: string
 }
 
-export interface OpeningContext extends DayFormContext {
-  /** Undefined with no signal and no list in memory. */
-  shoots: readonly Shoot[] | undefined
-  /** By start. Undefined with no signal. */
-  calls?: readonly DayCall[]
-  /** The person's last day may be one that they have only asked the office for. */
-  needsNamedShoot?: boolean
-  newId: () => string
+function openNew(
+  form: Pick<DayFormState, 'draft' | 'given' | 'call'>,
+  { newId, needsNamedShoot }: FillingContext,
+): DayOpening {
+  return { ...form, id: newId(), isCorrection: false, needsNamedShoot }
 }
 
-/** Only ever a shoot that the person worked on or was called for, and only while it is open. */
-function proposeShoot(
-  last: LoggedDay | undefined,
+/** From that date's call, if it has one to log. */
+export function openDate(
   date: string,
-  { shoots, calls = [], needsNamedShoot }: OpeningContext,
-): ShootChoice | null {
-  const isClosed = (shoot: ShootChoice): boolean =>
-    shoots?.some(({ id, active }) => id === shoot.id && !active) ?? false
-  const shoot =
-    [last?.shoot, calledDays(calls, date).at(-1)?.shoot].find(
-      (one) => one && !isClosed(one),
-    ) ?? (shoots ? null : SAME_AS_LAST)
-  return needsNamedShoot && shoot?.kind === 'last' ? null : shoot
-}
-
-/** Like the last day before it. A split, a note and "counts for the day before" belong to their own day. */
-function proposeDraft(date: string | null, context: OpeningContext): DayDraft {
-  const { now, days } = context
-  const until = date || localDateOf(now)
-  const earlier = days.filter((day) => day.date <= until)
-  const last = earlier.at(-1) ?? days[0]
-  const usual =
-    earlier.filter(({ pauses }) => pauses.length === 0).at(-1) ?? last
-  const clocks = usual
-    ? stampsOf(usual).slice(0, 2).map(clockOfStamp)
-    : ['', '']
-  return {
-    date,
-    countsForDayBefore: false,
-    times: clocks.map((text) => ({ text })),
-    meal: String(usual?.mealMinutes ?? 0),
-    shoot: proposeShoot(last, until, context),
-    note: '',
-  }
-}
-
-function openFrom(
-  date: string | null,
-  call: DayCall | undefined,
-  context: OpeningContext,
+  context: FillingContext,
+  call = callToLogOn(date, context),
 ): DayOpening {
-  const { now, newId, needsNamedShoot } = context
-  const usual = proposeDraft(call?.date ?? date, context)
-  const draft = call ? draftOfCall(call, usual, now) : usual
-  const id = newId()
-  return {
-    id,
-    draft,
-    isCorrection: false,
-    proposal: draft,
-    call,
-    needsNamedShoot,
-  }
+  const draft = proposeDraft(date, call, context)
+  return openNew({ draft, call, given: ['date'] }, context)
 }
 
-/** From that date's call, if it has one to log. With neither a date nor a call, the date follows the times. */
-export function openNewDay(
-  date: string | null,
-  context: OpeningContext,
+/** The call's day: as logged, or else as called. `wrappedAt` is when the person tapped "Wrap now". */
+export function openCall(
+  call: DayCall,
+  context: FillingContext,
+  wrappedAt?: string,
 ): DayOpening {
-  const calls = callsToLog(context.calls ?? [], context.days)
-  const call =
-    date === null
-      ? callForNow(calls, context.now)
-      : calls.find((one) => one.date === date)
-  return openFrom(date, call, context)
-}
-
-/** The call's day: as logged, or else as called. */
-export function openCall(call: DayCall, context: OpeningContext): DayOpening {
   const logged = dayOfCall(call, context.days)
-  return logged ? correctionOfDay(logged) : openFrom(call.date, call, context)
+  if (logged) return correctionOfDay(logged)
+  const opening = openDate(call.date, context, call)
+  if (!wrappedAt) return opening
+  const times = [call.startAt, deviceStamp(Date.parse(wrappedAt))].map(
+    typedTimeOf,
+  )
+  return {
+    ...opening,
+    draft: { ...opening.draft, times },
+    given: ['date', 'end'],
+  }
 }
 
-/** "Log today": a call that has begun, or else today's day if that is logged already, or else a new one. */
-export function openToday(context: OpeningContext): DayOpening {
-  const { now, days } = context
-  const today = localDateOf(now)
-  const fresh = openNewDay(null, context)
-  const logged = days.filter(({ date }) => date === today).at(-1)
-  const meansAnother = fresh.call
-    ? hasBegun(fresh.call, now)
-    : dateFromTimes(fresh.draft.times, now) !== today
-  return logged && !meansAnother ? correctionOfDay(logged) : fresh
+/** A new day: today's call if it has begun, or else one whose date follows its times. */
+export function openAnother(context: FillingContext): DayOpening {
+  const call = callToLogOn(localDateOf(context.now), context)
+  return call && hasBegun(call, context.now)
+    ? openDate(call.date, context, call)
+    : openNew({ draft: proposeUndated(context), given: [] }, context)
+}
+
+/** "Log today". If today is logged, and has no other call that has begun, it opens that day. */
+export function openToday(context: FillingContext): DayOpening {
+  const today = localDateOf(context.now)
+  const fresh = openAnother(context)
+  const logged = context.days.filter(({ date }) => date === today).at(-1)
+  return logged && !fresh.call ? correctionOfDay(logged) : fresh
 }
 
 export function openRetry(
   entry: QueueEntry<'workday.save'>,
-  { days, shoots, newId }: OpeningContext,
+  { days, shoots, newId }: FillingContext,
 ): DayOpening {
   const stored = days.find(({ id }) => id === entry.payload.id)
   const day = dayFromEntry(entry, shoots ?? [], stored)
@@ -145,6 +90,7 @@ export function openRetry(
       : { id: day.id, base, isCorrection: Boolean(stored ?? base) }),
     draft: { ...draftOfDay(day), shoot: asksForShoot ? null : day.shoot },
     saved: day,
+    given: GIVEN_FIELDS,
     refusedTwinId: code === 'already_logged' ? recordId : undefined,
     reason: entry.payload.reason ?? undefined,
     isRetry: true,

@@ -5,7 +5,7 @@ import {
   isShortTurnaround,
   overtimeIn,
   termsOfShoot,
-  turnaroundBetween,
+  turnaroundBefore,
   workedIn,
 } from '@film-crew/domain/hours/figures'
 import { byStart } from '@film-crew/domain/hours/shift-rules'
@@ -191,13 +191,8 @@ export function figuresOf(
   allDays: readonly LoggedDay[] | undefined,
 ): DayFigures {
   const workedMinutes = workedIn(day)
-  const previous = allDays
-    ?.filter(
-      (other) =>
-        other.id !== day.id && minutesBetween(other.startAt, day.startAt) > 0,
-    )
-    .at(-1)
-  const rest = allDays && turnaroundBetween(previous?.endAt, day.startAt)
+  const others = allDays?.filter(({ id }) => id !== day.id)
+  const rest = others && turnaroundBefore(day.startAt, others)
   // An overlap has no turnaround; the day will be refused.
   const turnaroundMinutes = rest && rest < 0 ? null : rest
   return {
@@ -231,9 +226,15 @@ export function recentShoots(
   ]
 }
 
+/** The day that ends last. It may have another in a pause. */
+export function lastDayOf(days: readonly LoggedDay[]): LoggedDay | undefined {
+  return [...days].sort((one, other) =>
+    minutesBetween(one.endAt, other.endAt),
+  )[0]
+}
+
 /** The earliest next call that respects turnaround, on this device's clock. */
-export function restedAt(days: readonly LoggedDay[]): string | null {
-  const last = days.at(-1)
+export function turnaroundEndsAt(last: LoggedDay | undefined): string | null {
   return last?.terms
     ? deviceStamp(
         Date.parse(last.endAt) + last.terms.minTurnaroundMinutes * MINUTE_MS,

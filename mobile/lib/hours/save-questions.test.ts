@@ -4,57 +4,21 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest'
 import { formatShift, workedIn } from '@film-crew/domain/hours/figures'
 import { deviceStamp, laterBy } from '@film-crew/domain/hours/stamp'
 
-import { SHOOT, draftOf, logged, timesOf } from '../../testing/day-fixtures.ts'
+import { SHOOT, logged } from '../../testing/day-fixtures.ts'
+import { at, editorAt, shoot } from '../../testing/editor-rig.ts'
 import { pickDate } from './day-draft.ts'
-import { checkDay, correctionOfDay, payloadOfDay } from './day-form.ts'
-import { openNewDay, openRetry, openToday } from './day-opening.ts'
-import { nextQuestion } from './save-questions.ts'
-import type { DayDraft } from './day-draft.ts'
-import type { DayFormState } from './day-form.ts'
+import { correctionOfDay } from './day-form.ts'
+import { openAnother, openDate, openRetry, openToday } from './day-opening.ts'
 import type { LoggedDay } from './logged-days.ts'
 
 beforeEach(() => vi.stubEnv('TZ', 'Europe/Madrid'))
 afterEach(() => vi.unstubAllEnvs())
 
-/** May 2026, whose 4th is a Monday. */
-const at = (day: number, clock: string) => `2026-05-0${day}T${clock}:00+02:00`
-const shoot = (id: string, active = true) => ({
-  id,
-  name: id,
-  standardDayHours: 10,
-  minTurnaroundHours: 12,
-  active,
-})
-
-function phone(
-  now: string,
-  days: LoggedDay[],
-  shoots = [shoot('a'), shoot('b')],
-) {
-  const context = { now: new Date(now), days, shoots, newId: () => 'new' }
-  const question = (form: DayFormState) => nextQuestion(form, context)
-  return {
-    context,
-    question,
-    payload: (form: DayFormState) =>
-      payloadOfDay(form, checkDay(form, context)),
-    answer: (form: DayFormState, label: RegExp) =>
-      question(form)!.answers.find((one) => label.test(one.label))!.form,
-  }
-}
-
-const edited = (form: DayFormState, changes: Partial<DayDraft>) => ({
-  ...form,
-  draft: { ...form.draft, ...changes },
-})
-const retyped = (form: DayFormState, ...texts: string[]) =>
-  edited(form, { times: timesOf(...texts) })
-
 test('the date follows the times, and not the last day', () => {
-  const { context, question, payload } = phone(at(4, '15:10'), [
+  const { context, question, payload, retype } = editorAt(at(4, '15:10'), [
     logged(at(1, '16:00'), at(2, '02:00')),
   ])
-  const form = retyped(openToday(context), '7', '15')
+  const form = retype(openToday(context), '7', '15')
   expect(question(form)).toBeUndefined()
   expect(payload(form)).toMatchObject({ date: '2026-05-04', base: undefined })
 })
@@ -65,32 +29,34 @@ test.each([
   ['08:00', '2026-05-03'],
   ['08:01', '2026-05-04'],
 ])('at %s, 16:00–02:00 is on %s', (clock, date) => {
-  const { context, payload } = phone(at(4, clock), [
+  const { context, payload } = editorAt(at(4, clock), [
     logged(at(1, '16:00'), at(2, '02:00')),
   ])
   expect(payload(openToday(context))?.date).toBe(date)
 })
 
 test('before a usual start it is today, with a question that offers yesterday', () => {
-  const { context, question, payload, answer } = phone(at(4, '07:50'), [
+  const { context, question, payload, answer } = editorAt(at(4, '07:50'), [
     logged(at(1, '08:00'), at(1, '20:30')),
   ])
   const form = openToday(context)
   expect(payload(form)?.date).toBe('2026-05-04')
-  expect(question(form)?.topic).toBe('future-end')
-  expect(payload(answer(form, /yesterday/))?.date).toBe('2026-05-03')
+  expect(question(form)?.topic).toBe('ahead')
+  expect(payload(answer(form, /^Sun 3 May/))?.date).toBe('2026-05-03')
 })
 
 test('"Log today" never opens yesterday for correction, and offers today', () => {
   const tuesday = logged(at(5, '16:00'), at(5, '23:30'))
-  const afternoon = phone(at(6, '15:30'), [tuesday])
+  const afternoon = editorAt(at(6, '15:30'), [tuesday])
   expect(afternoon.payload(openToday(afternoon.context))).toMatchObject({
     id: 'new',
     date: '2026-05-06',
   })
 
-  const { context, payload, answer } = phone(at(6, '03:00'), [tuesday])
-  const form = openToday(context)
+  const { context, payload, answer, retype } = editorAt(at(6, '03:00'), [
+    tuesday,
+  ])
+  const form = retype(openToday(context), '16', '23')
   expect(payload(form)).toBeNull()
   expect(payload(answer(form, /^Log Wed/))).toMatchObject({
     id: 'new',
@@ -104,7 +70,7 @@ test('"Log today" never opens yesterday for correction, and offers today', () =>
 
 test('a new date for a logged day moves it or keeps both, as asked', () => {
   const tuesday = logged(at(5, '16:00'), at(5, '23:30'))
-  const { payload, answer } = phone(at(7, '12:00'), [tuesday])
+  const { payload, answer } = editorAt(at(7, '12:00'), [tuesday])
   const opened = correctionOfDay(tuesday)
   const form = { ...opened, draft: pickDate(opened.draft, '2026-05-06') }
   expect(payload(answer(form, /^Keep both/))).toMatchObject({
@@ -125,10 +91,10 @@ test('"counts for the day before", a split and a note are not inherited', () => 
     note: 'Rain',
     pauses: [{ startAt: at(6, '02:00'), endAt: at(6, '03:00') }],
   })
-  const { context, payload } = phone(at(6, '15:10'), [night])
+  const { context, payload, retype } = editorAt(at(6, '15:10'), [night])
   expect(openToday(context).draft.times).toHaveLength(2)
-  for (const form of [openToday(context), openNewDay('2026-05-06', context)])
-    expect(payload(retyped(form, '530', '15'))).toMatchObject({
+  for (const form of [openToday(context), openDate('2026-05-06', context)])
+    expect(payload(retype(form, '530', '15'))).toMatchObject({
       date: '2026-05-06',
       startAt: at(6, '05:30'),
       note: '',
@@ -137,7 +103,7 @@ test('"counts for the day before", a split and a note are not inherited', () => 
 
 test('a shoot that the person has not worked on is never picked', () => {
   const proposed = (days: LoggedDay[], shoots: ReturnType<typeof shoot>[]) =>
-    openToday(phone(at(6, '20:00'), days, shoots).context).draft.shoot
+    openToday(editorAt(at(6, '20:00'), days, { shoots }).context).draft.shoot
   const days = [logged(at(5, '08:00'), at(5, '20:00'))]
   expect(proposed(days, [shoot('a', false), shoot('b')])).toBeNull()
   expect(proposed([], [shoot('b')])).toBeNull()
@@ -146,11 +112,12 @@ test('a shoot that the person has not worked on is never picked', () => {
 
 test('a second block becomes a second part, from the logged day or a new one', () => {
   const morning = logged(at(6, '07:00'), at(6, '11:00'), { mealMinutes: 30 })
-  const { context, question, payload, answer } = phone(at(6, '23:00'), [
-    morning,
-  ])
-  for (const opened of [openToday(context), openNewDay(null, context)]) {
-    const form = answer(retyped(opened, '17', '23'), /second part/)
+  const { context, question, payload, answer, retype, edit } = editorAt(
+    at(6, '23:00'),
+    [morning],
+  )
+  for (const opened of [openToday(context), openAnother(context)]) {
+    const form = answer(retype(opened, '17', '23'), /second part/)
     expect(question(form)).toBeUndefined()
     expect(payload(form)).toMatchObject({
       id: morning.id,
@@ -160,7 +127,7 @@ test('a second block becomes a second part, from the logged day or a new one', (
     expect(workedIn(payload(form)!)).toBe(570)
   }
   const withTimes = (...texts: string[]) =>
-    retyped(openNewDay(null, context), ...texts)
+    retype(openAnother(context), ...texts)
   expect(
     formatShift(payload(answer(withTimes('11', '15'), /second part/))!),
   ).toBe('07:00–15:00')
@@ -168,33 +135,95 @@ test('a second block becomes a second part, from the logged day or a new one', (
     { label: 'Correct that day' },
   ])
 
-  const elsewhere = edited(retyped(openToday(context), '17', '23'), {
+  const elsewhere = edit(retype(openToday(context), '17', '23'), {
     shoot: { ...SHOOT, id: 'b' },
   })
   expect(payload(answer(elsewhere, /^Keep both/))).toMatchObject({
     id: 'new',
     shootId: 'b',
+    mealMinutes: 0,
+  })
+})
+
+test.each([
+  ['0', 690],
+  ['30', 660],
+  ['45', 645],
+])('a second part’s meal of %s is added to the first’s', (meal, worked) => {
+  const first = logged(at(6, '07:00'), at(6, '13:00'), { mealMinutes: 30 })
+  const { context, payload, answer, retype, edit } = editorAt(at(6, '23:00'), [
+    first,
+  ])
+  for (const opened of [openToday(context), openAnother(context)]) {
+    const form = edit(retype(opened, '17', '23'), { meal })
+    expect(workedIn(payload(answer(form, /second part/))!)).toBe(worked)
+  }
+})
+
+test('a pause does not make a shift long, and another shoot fits in it', () => {
+  const { context, outcome, retype, edit } = editorAt(at(6, '23:00'), [])
+  const opened = edit(openToday(context), { shoot: SHOOT })
+  expect(outcome(retype(opened, '630', '11', '17', '23'))).toBe(
+    '06 06:30–11:00, 17:00–23:00 0 a',
+  )
+
+  const split = logged(at(6, '06:30'), at(6, '23:00'), {
+    pauses: [{ startAt: at(6, '11:00'), endAt: at(6, '17:00') }],
+  })
+  const later = editorAt(at(6, '23:10'), [split])
+  const other = later.edit(openAnother(later.context), {
+    shoot: { ...SHOOT, id: 'b' },
+  })
+  expect(later.outcome(later.retype(other, '12', '16'))).toBe(
+    '06 12:00–16:00 0 b',
+  )
+  expect(later.outcome(later.retype(other, '12', '18'))).toMatch(/^Overlaps/)
+})
+
+test('"Correct that day" shows both days, and keeps what was not given anew', () => {
+  const theirs = logged(at(5, '08:00'), at(5, '18:00'), {
+    mealMinutes: 45,
+    note: 'From the report',
+  })
+  const { context, question, payload, answer, retype, edit } = editorAt(
+    at(6, '12:00'),
+    [theirs],
+  )
+  const mine = edit(retype(openDate('2026-05-05', context), '8', '20'), {
+    note: 'Rain',
+  })
+  const withMeal = edit(mine, { meal: '0' })
+  expect(question(withMeal)?.message.split('\n').slice(1)).toEqual([
+    'Logged: 08:00–18:00, 45 min meal, “From the report”',
+    'Yours: 08:00–20:00, no meal, “Rain”',
+  ])
+  expect(payload(answer(mine, /^Correct/))).toMatchObject({
+    mealMinutes: 45,
+    note: 'From the report\nRain',
+  })
+  expect(answer(withMeal, /^Correct/)).toMatchObject({
+    draft: { meal: '0' },
+    replaced: theirs,
   })
 })
 
 test('9 and 6 is asked about, and 16 hours is not', () => {
-  const { question, payload, answer } = phone(at(6, '18:10'), [])
-  const form = {
-    id: 'new',
-    isCorrection: false,
-    draft: draftOf(null, ['9', '6']),
-  }
+  const { context, question, payload, answer, retype, edit } = editorAt(
+    at(6, '18:10'),
+    [],
+  )
+  const form = retype(edit(openToday(context), { shoot: SHOOT }), '9', '6')
   expect(question(form)?.topic).toBe('long')
   expect(payload(answer(form, /18:00/))?.endAt).toBe(at(6, '18:00'))
-  expect(question(retyped(form, '2', '18'))).toBeUndefined()
+  expect(question(retype(form, '2', '18'))).toBeUndefined()
 })
 
 test('"Correct that day" from another time zone keeps the day’s offset', () => {
   vi.stubEnv('TZ', 'America/Los_Angeles')
-  const { context, payload, answer } = phone(at(7, '12:00'), [
+  const { context, payload, answer, retype } = editorAt(at(7, '12:00'), [
     logged(at(4, '08:00'), at(4, '18:00')),
   ])
-  const form = retyped(openNewDay('2026-05-04', context), '8', '19')
+  const form = retype(openDate('2026-05-04', context), '8', '19')
   expect(payload(answer(form, /^Correct/))).toMatchObject({
     startAt: at(4, '08:00'),
     endAt: at(4, '19:00'),
@@ -202,7 +231,7 @@ test('"Correct that day" from another time zone keeps the day’s offset', () =>
 })
 
 test('a retried entry keeps its base, and a lost "same shoot" asks even with no list', () => {
-  const { context } = phone(at(7, '12:00'), [])
+  const { context } = editorAt(at(7, '12:00'), [])
   const payload = {
     id: 'x',
     startAt: at(4, '08:00'),
@@ -262,7 +291,9 @@ test('at any hour, two taps save a day only at its wrap, and otherwise ask', () 
       )
       for (let hour = 0; hour < 24; hour++) {
         const nowMs = shape.midnight + (hour * 60 + shape.minute) * 60_000
-        const { context, question, payload } = phone(deviceStamp(nowMs), [last])
+        const { context, question, payload } = editorAt(deviceStamp(nowMs), [
+          last,
+        ])
         const form = openToday(context)
         const day = question(form) ? null : payload(form)
         if (!day) continue
@@ -283,7 +314,7 @@ test('a usual day takes two taps from an hour before its wrap until six hours af
     const startAt = laterBy(at(1, '00:00'), start * 60)
     const last = logged(startAt, laterBy(startAt, 12 * 60))
     for (const minutes of [-60, 0, 360]) {
-      const { context, question, payload } = phone(
+      const { context, question, payload } = editorAt(
         laterBy(last.endAt, 3 * 1440 + minutes),
         [last],
       )

@@ -1,6 +1,11 @@
 // What the editor asks between Save and the queue.
 import { localDateOf, shiftDate, formatDay } from '@film-crew/domain/calendar'
-import { formatDuration, formatShift } from '@film-crew/domain/hours/figures'
+import {
+  formatDuration,
+  formatShift,
+  minutesIn,
+  partsOf,
+} from '@film-crew/domain/hours/figures'
 import { shiftsOverlap } from '@film-crew/domain/hours/shift-rules'
 import {
   clockOfStamp,
@@ -11,24 +16,26 @@ import {
 } from '@film-crew/domain/hours/stamp'
 import type { Shift } from '@film-crew/domain/hours/figures'
 
+import { hasBegun } from './day-calls.ts'
 import {
   WRAP_WINDOW,
   minutesSince,
   pickDate,
+  readDraft,
   stampsOf,
   typeTime,
 } from './day-draft.ts'
+import { withEdit } from './day-filling.ts'
+import { checkDay, firstFieldInError, isSameShoot } from './day-form.ts'
 import {
   addAsPart,
-  checkDay,
-  firstFieldInError,
-  isSameShoot,
+  asNewDay,
+  asSecondDay,
   replaceTimes,
-} from './day-form.ts'
-import type { Answer, Question } from '../prompts.ts'
-import type { ChangeKind } from './day-entry.ts'
-import type { DayDraft } from './day-draft.ts'
-import type { CheckedDay, DayFormContext, DayFormState } from './day-form.ts'
+} from './day-joining.ts'
+import { formatEntered, formatWholeShift } from './day-texts.ts'
+import type { FillingContext } from './day-filling.ts'
+import type { CheckedDay, DayFormState } from './day-form.ts'
 
 const LONG_SHIFT_MINUTES = 16 * 60
 const HALF_DAY_MINUTES = 12 * 60
@@ -41,21 +48,19 @@ export interface SaveAnswer {
 }
 
 export interface SaveQuestion {
-  topic: 'twin' | 'second-part' | 'move' | 'long' | 'future-end' | 'long-gone'
+  topic: 'twin' | 'second-part' | 'move' | 'long' | 'ahead' | 'long-gone'
   title: string
   message: string
   answers: SaveAnswer[]
-}
-
-export interface SaveContext extends DayFormContext {
-  newId: () => string
+  /** The app can't tell which answer is likelier, so none is the main button. */
+  isOpen?: boolean
 }
 
 type Day = CheckedDay & { shift: Shift }
 type Asker = (
   form: DayFormState,
   day: Day,
-  context: SaveContext,
+  context: FillingContext,
 ) => SaveQuestion | null
 
 const saving = (label: string, form: DayFormState): SaveAnswer => ({
@@ -65,46 +70,42 @@ const saving = (label: string, form: DayFormState): SaveAnswer => ({
 })
 const showing = (label: string, form: DayFormState | null): SaveAnswer[] =>
   form ? [{ label, form, saves: false }] : []
-const withDraft = (form: DayFormState, draft: DayDraft): DayFormState => ({
-  ...form,
-  draft,
-})
 
 const ADD_PART = 'Add as a second part'
 
-const askAboutTwin: Asker = (form, { twin, date }, { now, days }) => {
+const askAboutTwin: Asker = (form, { twin, date, shift }, context) => {
   if (!twin) return null
+  const { now, days } = context
   const today = localDateOf(now)
   const mayMeanToday =
-    form.draft.date === null &&
+    !form.given.includes('date') &&
     date !== today &&
     !days.some((day) => day.date === today)
   return {
     topic: 'twin',
     title: 'Already logged',
-    message: `${twin.shoot.name}, ${formatDay(twin.date)} ${formatShift(twin)}`,
+    message: [
+      `${twin.shoot.name}, ${formatDay(twin.date)}`,
+      `Logged: ${formatEntered(twin)}`,
+      `Yours: ${formatEntered({ ...shift, note: form.draft.note })}`,
+    ].join('\n'),
     answers: [
       ...showing(ADD_PART, addAsPart(form, twin, now)),
       ...showing('Correct that day', replaceTimes(form, twin)),
       ...showing(
         `Log ${formatDay(today)} instead`,
-        mayMeanToday ? withDraft(form, pickDate(form.draft, today)) : null,
+        mayMeanToday
+          ? withEdit(form, pickDate(form.draft, today), context)
+          : null,
       ),
     ],
   }
 }
 
-function keepingBoth(
-  { draft }: DayFormState,
-  { newId }: SaveContext,
-): DayFormState {
-  return { id: newId(), draft, isCorrection: false }
-}
-
 /** Times that share nothing with the logged ones are more likely more work than a correction. */
 const askAboutSecondPart: Asker = (form, { date, shift }, context) => {
   const { saved } = form
-  if (!form.isCorrection || saved?.date !== date) return null
+  if (saved?.date !== date) return null
   const combined = addAsPart(form, saved, context.now)
   const isOtherShoot = !isSameShoot(saved.shoot, form.draft.shoot)
   if (isOtherShoot ? shiftsOverlap(saved, shift) : !combined) return null
@@ -114,7 +115,7 @@ const askAboutSecondPart: Asker = (form, { date, shift }, context) => {
     message: `It is logged for ${saved.shoot.name} on ${formatDay(date)}.`,
     answers: [
       ...(isOtherShoot
-        ? [saving('Keep both', keepingBoth(form, context))]
+        ? showing('Keep both', asSecondDay(form, saved, context.newId()))
         : showing(ADD_PART, combined)),
       saving(`Replace it with ${formatShift(shift)}`, form),
     ],
@@ -123,7 +124,7 @@ const askAboutSecondPart: Asker = (form, { date, shift }, context) => {
 
 const askAboutMove: Asker = (form, { date, shift }, context) => {
   const { saved } = form
-  if (!form.isCorrection || !saved || saved.date === date) return null
+  if (!saved || saved.date === date) return null
   const overlaps = shiftsOverlap(saved, shift)
   // A call around midnight changes its date and is still the same shift.
   if (
@@ -136,14 +137,16 @@ const askAboutMove: Asker = (form, { date, shift }, context) => {
     title: overlaps ? 'Move this day?' : 'Move this day, or keep both?',
     message: `${formatDay(saved.date)}, ${formatShift(saved)} is already logged.`,
     answers: [
-      ...(overlaps ? [] : [saving('Keep both', keepingBoth(form, context))]),
+      ...(overlaps
+        ? []
+        : [saving('Keep both', asNewDay(form, context.newId()))]),
       saving(`Move it to ${formatDay(date)}`, form),
     ],
   }
 }
 
-const askAboutLength: Asker = (form, { shift }) => {
-  const minutes = minutesBetween(shift.startAt, shift.endAt)
+const askAboutLength: Asker = (form, { shift }, context) => {
+  const minutes = minutesIn(partsOf(shift))
   if (minutes <= LONG_SHIFT_MINUTES) return null
   // "9 to 6" is the usual slip.
   const evening = clockOfStamp(laterBy(shift.endAt, -HALF_DAY_MINUTES))
@@ -158,44 +161,66 @@ const askAboutLength: Asker = (form, { shift }) => {
       ...showing(
         `It ended at ${evening}`,
         mayMeanEvening
-          ? withDraft(form, typeTime(form.draft, 1, evening))
+          ? withEdit(form, typeTime(form.draft, 1, evening), context)
           : null,
       ),
     ],
   }
 }
 
-const askAboutFutureEnd: Asker = (
-  form,
-  { date, shift: { endAt } },
-  { now },
-) => {
-  if (-minutesSince(endAt, now) <= WRAP_WINDOW.minutesBefore) return null
-  const yesterday = shiftDate(localDateOf(now), -1)
+/** The form on the latest earlier date on which its shift has begun, with that date's call. */
+function onEarlierDate(
+  form: DayFormState,
+  context: FillingContext,
+): SaveAnswer | undefined {
+  const { now } = context
+  const today = localDateOf(now)
+  return [today, shiftDate(today, -1)]
+    .filter((date) => date < form.draft.date)
+    .flatMap((date) => {
+      const moved = withEdit(form, { ...form.draft, date }, context)
+      const { times } = readDraft(moved.draft, now, moved.saved)
+      const startAt = times[0]?.stamp
+      return startAt && hasBegun({ startAt }, now)
+        ? saving(formatWholeShift(startAt, times.at(-1)?.stamp), moved)
+        : []
+    })[0]
+}
+
+/** A shift still to come, or far from its end, may be meant for the day before. A call's own wrap leaves no such doubt. */
+const askAboutAhead: Asker = (form, { date, shift }, context) => {
+  const { now, calls = [] } = context
+  const { startAt, endAt } = shift
+  const endsAsCalled = calls.some(
+    (call) =>
+      call.date === date &&
+      call.endAt !== null &&
+      hasBegun(call, now) &&
+      minutesBetween(call.endAt, endAt) === 0,
+  )
+  const isNearEnd = -minutesSince(endAt, now) <= WRAP_WINDOW.minutesBefore
+  const isBegun = hasBegun(shift, now)
+  if (isBegun && (isNearEnd || endsAsCalled)) return null
+  const earlier = onEarlierDate(form, context)
   return {
-    topic: 'future-end',
-    title: 'This day has not ended yet',
-    message: `It ends at ${clockOfStamp(endAt)} on ${formatDay(dateOfStamp(endAt))}.`,
+    topic: 'ahead',
+    title: `This shift has not ${isBegun ? 'ended' : 'begun'} yet`,
+    message: earlier ? 'Which one do you mean?' : 'Save it anyway?',
     answers: [
-      saving('Save anyway', form),
-      ...showing(
-        `It was yesterday, ${formatDay(yesterday)}`,
-        date > yesterday
-          ? withDraft(form, { ...form.draft, date: yesterday })
-          : null,
-      ),
+      ...(earlier ? [earlier] : []),
+      saving(formatWholeShift(startAt, endAt), form),
     ],
+    isOpen: true,
   }
 }
 
-/** Long after wrap, neither the date nor the times that were filled in can be taken on trust. */
+/** Long after wrap, neither the date nor the times that were copied from the last day can be taken on trust. */
 const askAboutLongGone: Asker = (form, { date, shift }, { now }) => {
-  const { draft, proposal } = form
-  const isAsProposed =
-    draft.date === null &&
-    JSON.stringify(draft.times) === JSON.stringify(proposal?.times)
+  const isAllCopied =
+    !form.isCorrection &&
+    !form.given.some((field) => ['date', 'start', 'end'].includes(field))
   const ago = minutesSince(shift.endAt, now)
-  if (!isAsProposed || ago <= WRAP_WINDOW.minutesAfter) return null
+  if (!isAllCopied || ago <= WRAP_WINDOW.minutesAfter) return null
   return {
     topic: 'long-gone',
     title: `Did you work ${formatShift(shift)} today?`,
@@ -204,18 +229,13 @@ const askAboutLongGone: Asker = (form, { date, shift }, { now }) => {
   }
 }
 
-const ABOUT_TIMES = [
-  askAboutSecondPart,
-  askAboutMove,
-  askAboutLength,
-  askAboutFutureEnd,
-  askAboutLongGone,
-]
+const ABOUT_TIMES = [askAboutLength, askAboutAhead, askAboutLongGone]
+const ABOUT_LOGGED_TIMES = [askAboutSecondPart, askAboutMove]
 
 /** The first question that has no answer yet. None while a field is wrong. */
 export function nextQuestion(
   form: DayFormState,
-  context: SaveContext,
+  context: FillingContext,
   answered: readonly SaveQuestion['topic'][] = [],
 ): SaveQuestion | undefined {
   const { shift, ...checked } = checkDay(form, context)
@@ -224,28 +244,12 @@ export function nextQuestion(
   const areTimesAsSaved =
     saved?.date === checked.date &&
     stampsOf(saved).join() === stampsOf(shift).join()
-  return [askAboutTwin, ...(areTimesAsSaved ? [] : ABOUT_TIMES)]
+  // A failed entry's times were never logged, so there is nothing to keep beside the new ones.
+  const askers =
+    form.isCorrection && !form.isRetry
+      ? [...ABOUT_LOGGED_TIMES, ...ABOUT_TIMES]
+      : ABOUT_TIMES
+  return [askAboutTwin, ...(areTimesAsSaved ? [] : askers)]
     .flatMap((asker) => asker(form, { ...checked, shift }, context) ?? [])
     .find(({ topic }) => !answered.includes(topic))
-}
-
-export function questionBeforeDelete(
-  day: string,
-  kind: ChangeKind,
-  isClosed: boolean,
-): Omit<Question, 'answers'> & Omit<Answer, 'value'> {
-  if (kind === 'request')
-    return {
-      title: 'Ask to delete this day?',
-      message: `${day} is closed, and counts until the office accepts.`,
-      label: 'Ask to delete it',
-    }
-  return {
-    title: 'Delete this day?',
-    message: isClosed
-      ? `${day} is closed, so it will be taken off the next period as an adjustment.`
-      : `${day} will no longer count. It stays on the record.`,
-    label: 'Delete',
-    kind: 'danger',
-  }
 }

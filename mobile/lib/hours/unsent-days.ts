@@ -18,6 +18,16 @@ export function datesOfEntry(entry: DayEntry): string[] {
   return [from, to].filter((date) => typeof date === 'string')
 }
 
+/** Whether an entry is about the day that a link to the editor opens: by its id, or else by its date. */
+export function isAboutDay(
+  entry: DayEntry,
+  { id, date }: { id?: string; date?: string },
+): boolean {
+  return id
+    ? entry.payload.id === id
+    : datesOfEntry(entry).some((one) => one === date)
+}
+
 /** The entries that the server's figures for a period lack. */
 export function unsentWithin(
   entries: readonly DayEntry[],

@@ -1,9 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage'
-
 import { idField } from '@film-crew/domain/fields'
 import { RefusalError } from '@film-crew/domain/refusal'
 import type { ApiClient } from '@film-crew/api-client'
 
+import { queueDisk } from '../queue/queue-disk'
+import { QUEUE_PREFIX } from '../queue/queue-store.ts'
 import { listPhotoFiles, readPhotoFile, deletePhotoFile } from './photo-files'
 import type { QueuedPhoto } from '../queue/queue-entry.ts'
 
@@ -38,9 +38,9 @@ export async function sweepAbandonedPhotos(): Promise<void> {
     ({ savedAt }) => Date.now() - savedAt > ABANDONED_AFTER_MS,
   )
   if (old.length === 0) return
-  const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())
+  const stored = await queueDisk.readAll(QUEUE_PREFIX)
   for (const { id } of old) {
-    if (!stored.some(([, text]) => text?.includes(id)))
+    if (!stored.some(([, text]) => text?.includes(id) ?? true))
       await deletePhotoFile(id)
   }
 }

@@ -11,9 +11,8 @@ export function timeOf({ type, payload }: StoredEntry): string | undefined {
 }
 
 /** Null for an entry that corrects nothing. */
-export function recordOf({ type, payload }: StoredEntry): string | null {
-  const { corrects } = opDefinition(type)
-  return corrects ? `${corrects.record.name}:${corrects.idOf(payload)}` : null
+export function recordIdOf({ type, payload }: StoredEntry): string | null {
+  return opDefinition(type).corrects?.idOf(payload) ?? null
 }
 
 const placeOf = (entry: StoredEntry): number =>

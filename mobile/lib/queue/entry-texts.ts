@@ -1,4 +1,6 @@
+import { NOT_ALLOWED } from '@film-crew/domain/refusal'
 import { counted } from '@film-crew/domain/text'
+import type { RefusalBody } from '@film-crew/domain/refusal'
 
 import { blockerOf, followersOf } from './entry-states.ts'
 import { describeEntry, mayHaveArrived } from './queue-entry.ts'
@@ -6,13 +8,19 @@ import type { QueueEntry } from './queue-entry.ts'
 
 const MOST_NAMED = 4
 
+export function explainFailure({ code, message }: RefusalBody): string {
+  return code === NOT_ALLOWED
+    ? `${message}. Ask the office for access, then retry.`
+    : message
+}
+
 /** For a failed or held entry. */
 export function explainUnsent(
   entry: QueueEntry,
   entries: readonly QueueEntry[],
 ): string {
   if (mayHaveArrived(entry)) return 'Set aside. It may have arrived'
-  if (entry.failure) return `Not saved: ${entry.failure.message}`
+  if (entry.failure) return `Not saved: ${explainFailure(entry.failure)}`
   const blocker = blockerOf(entry, entries)
   return `Waits for “${blocker ? describeEntry(blocker) : 'a failed entry'}”`
 }

@@ -35,6 +35,11 @@ const correction = ({ payload }: ReturnType<typeof dayEntry>, more: object) =>
     ...more,
     base: baseOf(DAY_RECORD, dayValuesOf(payload)),
   })
+const deletion = ({ payload }: ReturnType<typeof dayEntry>) =>
+  op('workday.delete', {
+    id: payload.id,
+    base: baseOf(DAY_RECORD, dayValuesOf(payload)),
+  })
 
 test('a refused take holds its own return, and no later trip', async () => {
   const { user, phone } = await setUp()
@@ -128,7 +133,7 @@ test('a day’s later version replaces the one that failed, and days that follow
       correction(follower, { mealMinutes: 20 }),
       deleted,
       correction(mended, { ...shoot, shootName: null }),
-      op('workday.delete', { id: deleted.payload.id }),
+      deletion(deleted),
     ),
   ).toEqual([])
   expect(await days()).toMatchObject([
@@ -175,7 +180,7 @@ test.each(['discarded', 'deleted', 'moved'])(
 
     const { id } = sunday.payload
     if (fate === 'discarded') await phone.discard(failed!)
-    if (fate === 'deleted') await phone.enter(op('workday.delete', { id }))
+    if (fate === 'deleted') await phone.enter(deletion(sunday))
     if (fate === 'moved')
       await phone.add(dayEntry(9, shoot, { id }), failed!.slot)
     await phone.sendNow()

@@ -1,13 +1,16 @@
 // Each takes the queue's entries, and returns them as they should be. Unchanged entries keep their identity.
-import { withBaseOfEarlier } from '@film-crew/domain/corrections'
+import {
+  carriesChangesOf,
+  withBaseOfEarlier,
+} from '@film-crew/domain/corrections'
 import { correctionOf, opDefinition } from '@film-crew/domain/ops'
-import type { HasBase } from '@film-crew/domain/corrections'
+import type { EnteredChange, HasBase } from '@film-crew/domain/corrections'
 
 import {
   countsAsState,
   followersOf,
   keyMadeBy,
-  recordOf,
+  recordIdOf,
   timeOf,
   withStates,
 } from './entry-states.ts'
@@ -68,7 +71,15 @@ export function removeSentEntry(entries: Entries, sent: StoredEntry): Entries {
     })
 }
 
-/** A later version of a record takes the place of one that will not be sent. */
+const changeOf = ({ type, payload }: StoredEntry): EnteredChange => ({
+  correction: correctionOf(type),
+  payload: payload as HasBase,
+})
+
+/**
+ * An entry leaves the queue only when the server has it, when its author discards it, or when a later entry that
+ * was made from it carries all of its changes. This is the last of the three.
+ */
 export function dropReplacedEntries(entries: Entries): Entries {
   const versions = withStates(entries).filter(
     ({ type }) => opDefinition(type).replacesFailed,
@@ -76,14 +87,15 @@ export function dropReplacedEntries(entries: Entries): Entries {
   for (const old of versions) {
     if (countsAsState(old) || mayHaveArrived(old)) continue
     const next = versions.find(
-      (other) => other.order > old.order && recordOf(other) === recordOf(old),
+      (other) =>
+        other.order > old.order &&
+        recordIdOf(other) === recordIdOf(old) &&
+        correctionOf(other.type).record === correctionOf(old.type).record &&
+        carriesChangesOf(changeOf(other), changeOf(old)),
     )
     const later = entries.find(({ slot }) => slot === next?.slot)
     if (!later) continue
-    const payload = withBaseOfEarlier(later.payload as HasBase, {
-      correction: correctionOf(old.type),
-      payload: old.payload as HasBase,
-    })
+    const payload = withBaseOfEarlier(later.payload as HasBase, changeOf(old))
     const { order, replacedOrder = order, overtakenAt } = old
     return dropReplacedEntries(
       replaceEntry(entries, old, {

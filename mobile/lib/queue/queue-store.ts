@@ -5,12 +5,15 @@ import { readStoredEntry } from './queue-entry.ts'
 import type { Signal } from '../signal.ts'
 import type { QueueEntry, StoredEntry } from './queue-entry.ts'
 
-export interface KeyValueDisk {
-  getAllKeys: () => Promise<readonly string[]>
-  getItem: (key: string) => Promise<string | null>
-  setItem: (key: string, value: string) => Promise<void>
+/** A write has ended only once it would outlive the app. */
+export interface QueueDisk {
+  /** Each key that starts so. Its text is null if it can't be read just now. */
+  readAll: (prefix: string) => Promise<[key: string, text: string | null][]>
+  setItem: (key: string, text: string) => Promise<void>
   removeItem: (key: string) => Promise<void>
 }
+
+export const QUEUE_PREFIX = 'queue/'
 
 export interface QueueOwner {
   installationId: string
@@ -28,7 +31,7 @@ export interface QueueContents {
 }
 
 export interface StoreParts {
-  disk: KeyValueDisk
+  disk: QueueDisk
   owner: QueueOwner
   deletePhoto: (id: string) => Promise<void>
 }
@@ -70,7 +73,7 @@ export async function openQueueStore({
   owner,
   deletePhoto,
 }: StoreParts): Promise<QueueStore> {
-  const prefix = `queue/${owner.installationId}/${owner.userId}/`
+  const prefix = `${QUEUE_PREFIX}${owner.installationId}/${owner.userId}/`
   const texts = new Map<string, string>()
   const stored = new Map<string, StoredEntry>()
   const justSent = new Set<QueueEntry>()
@@ -114,16 +117,15 @@ export async function openQueueStore({
   }
 
   async function readDisk(): Promise<void> {
-    const slots = (await disk.getAllKeys())
-      .filter((key) => key.startsWith(prefix))
-      .map((key) => key.slice(prefix.length))
-    await Promise.all(
-      [...new Set([...slots, ...texts.keys()])].map(async (slot) => {
-        const known = texts.get(slot)
-        const text = await disk.getItem(prefix + slot).catch(() => known ?? '')
-        if (text !== known) remember(slot, text)
-      }),
-    )
+    const gone = new Set(texts.keys())
+    for (const [key, text] of await disk.readAll(prefix)) {
+      const slot = key.slice(prefix.length)
+      const known = texts.get(slot)
+      gone.delete(slot)
+      if (known === undefined || (text ?? known) !== known)
+        remember(slot, text ?? '')
+    }
+    for (const slot of gone) remember(slot, null)
   }
 
   async function apply(change: QueueChange): Promise<void> {

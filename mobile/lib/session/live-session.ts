@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage'
 import type { QueryClient } from '@tanstack/react-query'
 
 import { createApiClient } from '@film-crew/api-client'
@@ -10,7 +9,9 @@ import { demandUpdate } from '../install/updates'
 import { newId } from '../new-id.ts'
 import { announceProblem } from '../prompts.ts'
 import { announceArrival } from '../queue/announce-arrival.ts'
+import { explainFailure } from '../queue/entry-texts.ts'
 import { openOutbox } from '../queue/outbox.ts'
+import { queueDisk } from '../queue/queue-disk'
 import { whenConnectionMayBeBack } from './connection.ts'
 import { createReadCache } from './read-cache.ts'
 import type { Outbox } from '../queue/outbox.ts'
@@ -36,7 +37,7 @@ export async function openLiveSession(
   })
   const { queries, reload } = createReadCache(demandUpdate)
   const outbox = await openOutbox({
-    disk: AsyncStorage,
+    disk: queueDisk,
     owner: session,
     newId,
     restoredAt,
@@ -49,7 +50,7 @@ export async function openLiveSession(
       return reload()
     },
     onRefused: (_entry, refusal) => {
-      announceProblem(`Not saved: ${refusal.message}`)
+      announceProblem(`Not saved: ${explainFailure(refusal)}`)
       void reload()
     },
   })

@@ -3,7 +3,7 @@ import { addEventListener, getLinkingURL, parse } from 'expo-linking'
 // Read as the app loads, before the router leaves it for Sign-in.
 let link = getLinkingURL()
 
-/** Call it while Sign-in is shown. Returns how to stop. */
+/** Notes links, so that one can be opened after a sign-in. Returns how to stop. */
 export function watchOpenedLinks(): () => void {
   // Browsers load the app anew for each link.
   if (process.env.EXPO_OS === 'web') return () => undefined

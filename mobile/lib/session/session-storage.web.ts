@@ -1,5 +1,11 @@
-// Browsers have no keychain.
+import { get, set } from 'idb-keyval'
+
+import { durableStore } from '../browser-store.ts'
+
+// Browsers have no keychain. Tabs follow each other through localStorage.
 const KEY = 'session'
+/** A killed browser forgets localStorage's last minute, and there may be no signal to sign in again with. */
+const copy = durableStore('session', 'copy')
 
 /** The token that this tab last read or wrote. */
 let knownToken: string | null | undefined
@@ -21,6 +27,8 @@ export function hasSessionChangedElsewhere(): boolean {
 }
 
 export async function readSessionText(): Promise<string | null> {
+  const lost = localStorage.getItem(KEY) ? null : await get<string>(KEY, copy)
+  if (lost) localStorage.setItem(KEY, lost)
   const text = localStorage.getItem(KEY)
   knownToken = tokenIn(text)
   return text
@@ -33,4 +41,5 @@ export async function writeSessionText(text: string): Promise<void> {
   if (hasSessionChangedElsewhere() && !isSignIn) return
   localStorage.setItem(KEY, text)
   knownToken = token
+  await set(KEY, text, copy)
 }

@@ -22,7 +22,7 @@ export interface OpDefinition<TPayload extends z.ZodType = z.ZodType> {
   /** For an op that has the server work out what it needs: the question to ask once that may be gone. */
   askInstead?: (payload: z.output<TPayload>) => RefusalBody | null
   corrects?: Correction<z.output<TPayload>>
-  /** It has the last word on its whole record, so it takes the place of an earlier one that failed. */
+  /** It has the last word on its whole record, so it can take the place of a failed one that it was made from. */
   replacesFailed?: true
   /** It removes a record, so one that the server never had is as good as removed. */
   doneIfMissing?: true

@@ -169,10 +169,42 @@ export function settleClashes<TPayload extends HasBase>(
   return changesNothing ? null : settled
 }
 
-/** For an entry that was made on top of one that never arrived: it now carries that one's changes too. */
+/** An entry's payload, with the correction of its op. */
+export interface EnteredChange {
+  correction: Correction
+  payload: HasBase
+}
+
+/**
+ * Whether nothing of an earlier entry for the same record is lost with it: each thing that it changed, the later
+ * one asks for too, or its author saw and has changed again.
+ */
+export function carriesChangesOf(
+  later: EnteredChange,
+  earlier: EnteredChange,
+): boolean {
+  const { removes } = later.correction
+  // With no base, a removal is of whatever the record holds.
+  if (removes && (earlier.correction.removes ?? !later.payload.base))
+    return true
+  if (earlier.correction.removes) return false
+  const promised = valuesOf(earlier.correction, earlier.payload)
+  const wanted = valuesOf(later.correction, later.payload)
+  return earlier.correction.record.groups.every((group) => {
+    const asked = givenIn(group, promised)
+    const agreesWith = (values: Values | null | undefined): boolean =>
+      agreeOn(asked, promised, values ?? {})
+    if (agreesWith(earlier.payload.base)) return true
+    const hasLastWord =
+      removes ?? asked.every((field) => wanted[field] !== undefined)
+    return hasLastWord && (agreesWith(later.payload.base) || agreesWith(wanted))
+  })
+}
+
+/** For an entry that carries the changes of one that never arrived. They are judged against what that one saw. */
 export function withBaseOfEarlier<TPayload extends HasBase>(
   payload: TPayload,
-  earlier: { correction: Correction; payload: HasBase },
+  earlier: EnteredChange,
 ): TPayload {
   const promised = valuesOf(earlier.correction, earlier.payload)
   const seen = payload.base ?? {}

@@ -44,8 +44,10 @@ export function invalidInput(message: string): RefusalError {
   return new RefusalError(400, 'invalid_input', message)
 }
 
+export const NOT_ALLOWED = 'not_allowed'
+
 export function notAllowed(): RefusalError {
-  return new RefusalError(403, 'not_allowed', 'Not allowed')
+  return new RefusalError(403, NOT_ALLOWED, 'Not allowed')
 }
 
 export function noSuch(what: string): RefusalError {

@@ -1,1 +1,1 @@
-export { ClashScreen as default } from '@/features/settings/clash-screen.tsx'
+export { ClashScreen as default } from '@/features/queue/clash-screen.tsx'

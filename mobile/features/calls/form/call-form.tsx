@@ -14,13 +14,14 @@ import { Chip } from '@/components/ui/chip.tsx'
 import { Field } from '@/components/ui/field.tsx'
 import { SelectField } from '@/components/ui/select-field.tsx'
 import { useIsWide } from '@/hooks/use-is-wide.ts'
-import { repeatDatesOf, toggled } from '@/lib/calls/call-draft.ts'
+import { recentPlaces, repeatDatesOf, toggled } from '@/lib/calls/call-draft.ts'
 import { formatShortTurnaround } from '@/lib/calls/short-turnarounds.ts'
 import { ask } from '@/lib/prompts.ts'
 import { ActionHistory } from '../../people/action-history.tsx'
 import { CheckChip } from '../check-chip.tsx'
 import { CallTimeFields } from './call-time-fields.tsx'
 import { CrewField } from './crew-field.tsx'
+import { PlaceFields } from './place-fields.tsx'
 import { useCallForm } from './use-call-form.ts'
 import type { CallFormProps, CallFormState } from './use-call-form.ts'
 
@@ -148,6 +149,10 @@ export function CallForm({
             {...form}
             timeZone={planning.timeZone}
             onEnter={isWide ? form.save : undefined}
+          />
+          <PlaceFields
+            {...form}
+            recentPlaces={recentPlaces(planning.calls, draft.shootId)}
           />
         </View>
         <View className={clsx('gap-6', isWide && 'flex-1')}>

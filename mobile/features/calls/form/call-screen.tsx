@@ -8,10 +8,11 @@ import { Page } from '@/components/layout/page.tsx'
 import { useRetriedEntry } from '@/hooks/use-entry-form.ts'
 import { useRead } from '@/hooks/use-read.ts'
 import { useWithCallEntries } from '../use-calls.ts'
+import { withFailedFirst } from '../../queue/failed-first.tsx'
 import { CallForm } from './call-form.tsx'
 import { useOpenedOnce } from './use-opened-once.ts'
 
-export function CallScreen(): ReactNode {
+function EditCall(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>()
   const retried = useRetriedEntry('call.save')?.payload
   const planningRead = useRead('callPlanning', {}, { forPicker: true })
@@ -47,3 +48,5 @@ export function CallScreen(): ReactNode {
     </Page>
   )
 }
+
+export const CallScreen = withFailedFirst(EditCall, ({ id }) => id)

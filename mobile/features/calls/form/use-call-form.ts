@@ -67,7 +67,14 @@ function openingDraft({
   call,
   retried,
 }: CallFormProps): CallDraft {
-  const entered = retried ? { ...retried, ...settleCall(retried) } : call
+  const entered = retried
+    ? {
+        ...retried,
+        ...settleCall(retried),
+        place: retried.place ?? call?.place ?? '',
+        note: retried.note ?? call?.note ?? '',
+      }
+    : call
   if (entered) return draftOfCall(entered, planning.timeZone)
   const open = shoots.filter(({ active }) => active).map(({ id }) => id)
   const now = new Date()

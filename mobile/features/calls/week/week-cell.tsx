@@ -49,7 +49,7 @@ function lookOf(
     lines.push([`+${formatDuration(overtimeMinutes)}`, 'tag', 'warn'])
   if (turnaroundShort)
     lines.push([
-      isWide ? `${formatDuration(turnaroundMinutes ?? 0)} rest` : 'Short',
+      isWide ? `Turnaround ${formatDuration(turnaroundMinutes ?? 0)}` : 'Short',
       'tag',
       'urgent',
     ])

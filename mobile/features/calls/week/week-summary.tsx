@@ -70,7 +70,7 @@ export function WeekSummary(props: Props): ReactNode {
           <Figure label="Worked" value={formatDuration(workedMinutes)} />
           <Figure label="Overtime" value={formatDuration(overtimeMinutes)} />
           <Figure
-            label={isWide ? 'Short turnaround' : 'Short rest'}
+            label="Short turnaround"
             value={String(shortCount)}
             ink={shortCount > 0 ? 'urgent' : 'ink'}
           />

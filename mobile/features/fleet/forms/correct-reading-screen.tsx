@@ -6,10 +6,11 @@ import { formatKm } from '@film-crew/domain/fleet/odometer'
 
 import { FormPage } from '@/components/layout/form-page.tsx'
 import { useEntryForm, useRetriedEntry } from '@/hooks/use-entry-form.ts'
+import { withFailedFirst } from '../../queue/failed-first.tsx'
 import { OdometerField } from './odometer-field.tsx'
 import { useOdometer } from './use-odometer.ts'
 
-export function CorrectReadingScreen(): ReactNode {
+function CorrectReading(): ReactNode {
   const {
     readingId: id,
     plate,
@@ -51,3 +52,8 @@ export function CorrectReadingScreen(): ReactNode {
     </FormPage>
   )
 }
+
+export const CorrectReadingScreen = withFailedFirst(
+  CorrectReading,
+  ({ readingId }) => readingId,
+)

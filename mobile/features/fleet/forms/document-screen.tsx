@@ -32,6 +32,7 @@ import { useDraftPhotos } from '@/hooks/use-draft-photos.ts'
 import { useEntryForm, useRetriedEntry } from '@/hooks/use-entry-form.ts'
 import { useQueueContents } from '@/hooks/use-queue.ts'
 import { useRead } from '@/hooks/use-read.ts'
+import { withFailedFirst } from '../../queue/failed-first.tsx'
 import { SuggestedField } from './suggested-field.tsx'
 
 interface Props {
@@ -166,7 +167,7 @@ function DocumentForm({
   )
 }
 
-export function DocumentScreen(): ReactNode {
+function EditDocument(): ReactNode {
   const params = useLocalSearchParams<{
     vehicleId: string
     kind: string
@@ -206,3 +207,8 @@ export function DocumentScreen(): ReactNode {
     </Page>
   )
 }
+
+export const DocumentScreen = withFailedFirst(
+  EditDocument,
+  ({ documentId }) => documentId,
+)

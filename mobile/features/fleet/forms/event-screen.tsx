@@ -21,6 +21,7 @@ import { useVehicleChoice } from '@/hooks/use-vehicle-choice.ts'
 import { eventTextsOf, readEventForm } from '@/lib/fleet/event-form.ts'
 import { historyAfter } from '@/lib/fleet/vehicle-entries.ts'
 import { newId } from '@/lib/new-id.ts'
+import { withFailedFirst } from '../../queue/failed-first.tsx'
 import { EventFields } from './event-fields.tsx'
 import { confirmReading, useLastKm } from './use-odometer.ts'
 
@@ -143,8 +144,10 @@ function CorrectedEvent({ id }: { id: string }): ReactNode {
   )
 }
 
-export function EventScreen(): ReactNode {
+function EditEvent(): ReactNode {
   const { eventId } = useLocalSearchParams<Params>()
   const isRetry = useRetriedEntry('event.save') !== undefined
   return eventId && !isRetry ? <CorrectedEvent id={eventId} /> : <EventForm />
 }
+
+export const EventScreen = withFailedFirst(EditEvent, ({ eventId }) => eventId)

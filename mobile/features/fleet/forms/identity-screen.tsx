@@ -28,6 +28,7 @@ import { newId } from '@/lib/new-id.ts'
 import { useEntryForm, useRetriedEntry } from '@/hooks/use-entry-form.ts'
 import { useQueueContents } from '@/hooks/use-queue.ts'
 import { useRead } from '@/hooks/use-read.ts'
+import { withFailedFirst } from '../../queue/failed-first.tsx'
 import { SuggestedField } from './suggested-field.tsx'
 
 const KEYBOARDS: Partial<Record<string, TextInputProps>> = {
@@ -189,7 +190,12 @@ function EditedVehicle({ id }: { id: string }): ReactNode {
   )
 }
 
-export function IdentityScreen(): ReactNode {
+function EditIdentity(): ReactNode {
   const { vehicleId } = useLocalSearchParams<{ vehicleId?: string }>()
   return vehicleId ? <EditedVehicle id={vehicleId} /> : <IdentityForm />
 }
+
+export const IdentityScreen = withFailedFirst(
+  EditIdentity,
+  ({ vehicleId }) => vehicleId,
+)

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react'
 import type { ReactNode } from 'react'
 
 import { localDateOf, weekOf } from '@film-crew/domain/calendar'
-import { dateField } from '@film-crew/domain/fields'
+import { dateField, instantField } from '@film-crew/domain/fields'
 
 import { Spinner, WhenRead } from '@/components/data/when-read.tsx'
 import { NothingHere } from '@/components/data/nothing-here.tsx'
@@ -11,12 +11,14 @@ import { Page } from '@/components/layout/page.tsx'
 import { asDayEntry } from '@/lib/hours/day-entry.ts'
 import { correctionOfDay } from '@/lib/hours/day-form.ts'
 import {
+  openAnother,
   openCall,
-  openNewDay,
+  openDate,
   openRetry,
   openToday,
 } from '@/lib/hours/day-opening.ts'
 import { dayEntriesOf, dayFromServer } from '@/lib/hours/logged-days.ts'
+import { isAboutDay } from '@/lib/hours/unsent-days.ts'
 import { newId } from '@/lib/new-id.ts'
 import { announcement } from '@/lib/prompts.ts'
 import { useRetriedEntry } from '@/hooks/use-entry-form.ts'
@@ -25,6 +27,8 @@ import { useRead } from '@/hooks/use-read.ts'
 import { useSignedIn } from '@/hooks/use-session.ts'
 import type { DayCall } from '@/lib/hours/day-calls.ts'
 import type { DayOpening } from '@/lib/hours/day-opening.ts'
+import type { QueueEntry } from '@/lib/queue/queue-entry.ts'
+import { FailedFirst } from '../../queue/failed-first.tsx'
 import { DayHistory } from '../day-history.tsx'
 import { useKnownDays } from '../use-logged-days.ts'
 import { DayForm, headerOf } from './day-form.tsx'
@@ -40,18 +44,13 @@ interface Props extends Pick<DayFormProps, 'person' | 'calls' | 'requests'> {
 }
 
 /** Opens on `id` to correct, on `call`, `date` or `another` to add, and with none as "Log today". */
-export function DayEditor({
-  call,
-  areCallsLoading,
-  ...about
-}: Props): ReactNode {
+type Params = Partial<
+  Record<'id' | 'date' | 'call' | 'wrappedAt' | 'another', string>
+>
+
+function OpenedEditor({ call, areCallsLoading, ...about }: Props): ReactNode {
   const { person, calls, requests } = about
-  const params = useLocalSearchParams<{
-    id?: string
-    date?: string
-    call?: string
-    another?: string
-  }>()
+  const params = useLocalSearchParams<Params>()
   const date = dateField.safeParse(params.date).data
   const failed = useRetriedEntry('workday.save', 'request.create')
   const asked = failed && asDayEntry(failed)
@@ -94,12 +93,11 @@ export function DayEditor({
       return linked && !linked.deletedAt
         ? correctionOfDay(dayFromServer(linked))
         : undefined
-    if (call) return openCall(call, context)
+    const wrappedAt = instantField.safeParse(params.wrappedAt).data
+    if (call) return openCall(call, context, wrappedAt)
     // A call that can't be read is not today's, so its date is left to choose.
-    if (params.call) return openNewDay(date ?? '', context)
-    return date || params.another
-      ? openNewDay(date ?? null, context)
-      : openToday(context)
+    if (params.call || date) return openDate(date ?? '', context)
+    return params.another ? openAnother(context) : openToday(context)
   }
 
   if (opening)
@@ -136,5 +134,23 @@ export function DayEditor({
         <Spinner />
       )}
     </Page>
+  )
+}
+
+export function DayEditor(props: Props): ReactNode {
+  const { id, date, call, another } = useLocalSearchParams<Params>()
+  const { userId } = useSignedIn().stored
+  const isToday = !date && !call && !another
+  const day = { id, date: isToday ? localDateOf(new Date()) : date }
+  const isAbout = (entry: QueueEntry): boolean =>
+    dayEntriesOf(
+      [entry.type === 'request.create' ? asDayEntry(entry) : entry],
+      userId,
+      props.person?.id,
+    ).some((one) => isAboutDay(one, day))
+  return (
+    <FailedFirst isAbout={isAbout}>
+      <OpenedEditor {...props} />
+    </FailedFirst>
   )
 }

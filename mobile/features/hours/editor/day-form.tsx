@@ -6,6 +6,7 @@ import type { ScrollView, TextInput } from 'react-native'
 
 import { localDateOf, formatDay } from '@film-crew/domain/calendar'
 import { formatShift } from '@film-crew/domain/hours/figures'
+import { addsParts } from '@film-crew/domain/hours/shift-rules'
 
 import { Notice } from '@/components/data/notice.tsx'
 import { FormPage } from '@/components/layout/form-page.tsx'
@@ -15,7 +16,8 @@ import { TextField } from '@/components/ui/text-field.tsx'
 import { useIsWide } from '@/hooks/use-is-wide.ts'
 import { calledDays } from '@/lib/hours/day-calls.ts'
 import { pickDate } from '@/lib/hours/day-draft.ts'
-import { DAY_FIELDS, addAsPart } from '@/lib/hours/day-form.ts'
+import { DAY_FIELDS } from '@/lib/hours/day-form.ts'
+import { addAsPart } from '@/lib/hours/day-joining.ts'
 import { figuresOf, recentShoots, termsFor } from '@/lib/hours/logged-days.ts'
 import type { PageProps } from '@/components/layout/page.tsx'
 import type { JudgedDay } from '@/lib/hours/day-entry.ts'
@@ -23,7 +25,7 @@ import type { DayField } from '@/lib/hours/day-form.ts'
 import { LiveFigures } from '../day-figures.tsx'
 import { DayHistory } from '../day-history.tsx'
 import { ReasonField } from '../reason-field.tsx'
-import { CallTag, ClosedNotices } from './day-notices.tsx'
+import { CallTag, ClosedNotices, ReplacedNotice } from './day-notices.tsx'
 import { MealField } from './meal-field.tsx'
 import { ShiftFields } from './shift-fields.tsx'
 import { ShootField } from './shoot-field.tsx'
@@ -90,6 +92,7 @@ export function DayForm(props: DayFormProps): ReactNode {
   const call = calls.find(
     ({ date, shootId }) => date === day.date && shootId === draft.shoot?.id,
   )
+  const isMoreWork = saved && day.shift && addsParts(saved, day.shift)
   const fields: Record<DayField, ReactNode> = {
     date: (
       <CalendarField
@@ -122,10 +125,11 @@ export function DayForm(props: DayFormProps): ReactNode {
           draft={draft}
           read={day}
           showAllErrors={triedSaving}
-          remark={call && <CallTag call={call} />}
+          remark={call && <CallTag call={call} now={now} />}
           onEdit={edit}
           onEnter={onEnter}
         />
+        {form.replaced && <ReplacedNotice day={form.replaced} />}
         {/* Under the times, which would otherwise jump as they are typed. */}
         {twin && (
           <Notice
@@ -146,7 +150,7 @@ export function DayForm(props: DayFormProps): ReactNode {
       <MealField
         typed={draft.meal}
         error={triedSaving || draft.meal !== '' ? errors.meal : undefined}
-        onChange={(meal) => edit((current) => ({ ...current, meal }))}
+        onChange={(meal) => edit((current) => ({ ...current, meal }), 'meal')}
       />
     ),
     shoot: (
@@ -159,7 +163,9 @@ export function DayForm(props: DayFormProps): ReactNode {
         )}
         offersSameShoot={!opening.needsNamedShoot}
         error={triedSaving ? errors.shoot : undefined}
-        onChange={(shoot) => edit((current) => ({ ...current, shoot }))}
+        onChange={(shoot) =>
+          edit((current) => ({ ...current, shoot }), 'shoot')
+        }
       />
     ),
     note: (
@@ -198,7 +204,7 @@ export function DayForm(props: DayFormProps): ReactNode {
 
   return (
     <FormPage
-      {...headerOf(isCorrection, person)}
+      {...headerOf(isCorrection && !isMoreWork, person)}
       wide={isAtDesk}
       actions={
         isCorrection && (

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react'
 
 import { formatDay } from '@film-crew/domain/calendar'
-import { formatCallTimes } from '@film-crew/domain/calls/call-rules'
+import { formatCallTimes, isCallOver } from '@film-crew/domain/calls/call-rules'
 import type { DayRequest } from '@film-crew/domain/closing/closing-contract'
 
 import { Notice } from '@/components/data/notice.tsx'
 import { StatusTag } from '@/components/ui/status-tag.tsx'
+import { formatEntered } from '@/lib/hours/day-texts.ts'
 import type { DayCall } from '@/lib/hours/day-calls.ts'
 import type { JudgedDay } from '@/lib/hours/day-entry.ts'
+import type { LoggedDay } from '@/lib/hours/logged-days.ts'
 import { CLOSED_LOOK } from '../closed-look.ts'
 import { formatRequest } from '../request-rows.tsx'
 
@@ -48,12 +50,35 @@ export function ClosedNotices({
   )
 }
 
-export function CallTag({ call }: { call: DayCall }): ReactNode {
+export function ReplacedNotice({ day }: { day: LoggedDay }): ReactNode {
+  return (
+    <Notice
+      icon="swap-horizontal-outline"
+      tone="neutral"
+      label="This replaces what is logged"
+      detail={formatEntered(day)}
+    />
+  )
+}
+
+export function CallTag({
+  call,
+  now,
+}: {
+  call: DayCall
+  now: Date
+}): ReactNode {
+  const isAhead = call.endAt !== null && !isCallOver(call, now)
+  const remark = isAhead
+    ? ', not over yet'
+    : call.endAt
+      ? ''
+      : ', no wrap given'
   return (
     <StatusTag
       icon="megaphone-outline"
-      tone="neutral"
-      label={`Call ${formatCallTimes(call)}${call.endAt ? '' : ', no wrap yet'}`}
+      tone={isAhead ? 'warn' : 'neutral'}
+      label={`Call ${formatCallTimes(call)}${remark}`}
     />
   )
 }

@@ -185,11 +185,14 @@ function ShootingDayField({ read, onEdit }: Props): ReactNode {
         }))}
         value={read.date}
         onChange={(date) =>
-          onEdit((draft) => ({
-            ...draft,
-            date,
-            countsForDayBefore: date !== startDate,
-          }))
+          onEdit(
+            (draft) => ({
+              ...draft,
+              date,
+              countsForDayBefore: date !== startDate,
+            }),
+            'start',
+          )
         }
       />
     </Field>

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react'
 
-import { formatDay, weekOf } from '@film-crew/domain/calendar'
+import { formatDay, localDateOf, weekOf } from '@film-crew/domain/calendar'
 import {
   formatDuration,
   formatShift,
@@ -8,7 +8,7 @@ import {
 } from '@film-crew/domain/hours/figures'
 import type { DayRequest } from '@film-crew/domain/closing/closing-contract'
 
-import { dateFromTimes, isSameDraft } from '@/lib/hours/day-draft.ts'
+import { isSameDraft } from '@/lib/hours/day-draft.ts'
 import {
   entryFor,
   judgeDay,
@@ -16,11 +16,10 @@ import {
   reasonError,
   touchesClosed,
 } from '@/lib/hours/day-entry.ts'
+import { withEdit } from '@/lib/hours/day-filling.ts'
 import { firstFieldInError, payloadOfDay } from '@/lib/hours/day-form.ts'
-import {
-  nextQuestion,
-  questionBeforeDelete,
-} from '@/lib/hours/save-questions.ts'
+import { questionBeforeDelete } from '@/lib/hours/day-texts.ts'
+import { nextQuestion } from '@/lib/hours/save-questions.ts'
 import { REQUEST_PATH, leaveScreen } from '@/lib/navigate.ts'
 import { newId } from '@/lib/new-id.ts'
 import { announce, announceProblem, ask, askToConfirm } from '@/lib/prompts.ts'
@@ -30,7 +29,12 @@ import { useMayAccess } from '@/hooks/use-session.ts'
 import type { DayCall } from '@/lib/hours/day-calls.ts'
 import type { DayDraft } from '@/lib/hours/day-draft.ts'
 import type { ChangeKind, DayChange, JudgedDay } from '@/lib/hours/day-entry.ts'
-import type { DayField, DayFormState } from '@/lib/hours/day-form.ts'
+import type { FillingContext } from '@/lib/hours/day-filling.ts'
+import type {
+  DayField,
+  DayFormState,
+  GivenField,
+} from '@/lib/hours/day-form.ts'
 import type { DayOpening } from '@/lib/hours/day-opening.ts'
 import type { DayEntry } from '@/lib/hours/logged-days.ts'
 import type { SaveAnswer, SaveQuestion } from '@/lib/hours/save-questions.ts'
@@ -44,7 +48,7 @@ export interface DayFormProps {
   entries: readonly DayEntry[]
   /** Whose day it is, when the office has opened it. */
   person?: { id: string; name: string }
-  /** Undefined with no signal. */
+  /** Undefined with no signal and none in memory. */
   calls: readonly DayCall[] | undefined
   /** The person's requests that the office has yet to decide. */
   requests?: readonly DayRequest[]
@@ -54,7 +58,11 @@ export interface DayFormProps {
   onOutdated: (opening: DayOpening) => void
 }
 
-export type EditDraft = (change: (draft: DayDraft) => DayDraft) => void
+/** `chosen` is a field that the person set, even if to what it was. */
+export type EditDraft = (
+  change: (draft: DayDraft) => DayDraft,
+  chosen?: GivenField,
+) => void
 
 interface DayFormControls {
   form: DayFormState
@@ -76,6 +84,7 @@ async function askFor({
   title,
   message,
   answers,
+  isOpen,
 }: SaveQuestion): Promise<SaveAnswer | undefined> {
   const chosen = await ask({
     title,
@@ -83,7 +92,7 @@ async function askFor({
     answers: answers.map(({ label }, index) => ({
       value: String(index),
       label,
-      kind: index === 0 ? 'primary' : 'secondary',
+      kind: index === 0 && !isOpen ? 'primary' : 'secondary',
     })),
     cancelLabel: 'Keep editing',
   })
@@ -91,7 +100,7 @@ async function askFor({
 }
 
 export function useDayForm(props: DayFormProps): DayFormControls {
-  const { opening, entries, person } = props
+  const { opening, entries, person, calls } = props
   const author = { isOffice: useMayAccess(['office']), userId: person?.id }
   const now = useNow()
   const [form, setForm] = useState<DayFormState>(opening)
@@ -101,11 +110,18 @@ export function useDayForm(props: DayFormProps): DayFormControls {
   const settled = useRef<SaveQuestion['topic'][]>([])
   const { draft, id } = form
   const known = useKnownDays(
-    weekOf(draft.date || dateFromTimes(draft.times, now)),
+    weekOf(draft.date || localDateOf(now)),
     entries,
     person?.id,
   )
-  const context = { now, days: known.days, newId }
+  // `now` can be a minute old, and a shift that begins this minute has begun.
+  const context = (): FillingContext => ({
+    ...known,
+    calls,
+    needsNamedShoot: opening.needsNamedShoot,
+    now: new Date(),
+    newId,
+  })
   const isEdited = id !== opening.id || !isSameDraft(draft, opening.draft)
   const dirty = isEdited || reason !== (opening.reason ?? '')
   const { submit, saving, problem } = useEntryForm({ dirty })
@@ -114,7 +130,7 @@ export function useDayForm(props: DayFormProps): DayFormControls {
   useFreshOpening(props, known, !dirty && !opening.isRetry)
 
   const judge = (state: DayFormState): JudgedDay =>
-    judgeDay(state, context, {
+    judgeDay(state, context(), {
       ...author,
       closedThrough: known.closedThrough,
       reason,
@@ -137,7 +153,7 @@ export function useDayForm(props: DayFormProps): DayFormControls {
     asked: DayFormState,
     answered: SaveQuestion['topic'][],
   ): Promise<DayFormState | null> {
-    const question = nextQuestion(asked, context, answered)
+    const question = nextQuestion(asked, context(), answered)
     if (!question) return asked
     const answer = await askFor(question)
     if (answer?.saves)
@@ -212,8 +228,10 @@ export function useDayForm(props: DayFormProps): DayFormControls {
     triedSaving,
     saving,
     problem: isRefusalStale ? undefined : problem,
-    edit: (change) =>
-      setForm((current) => ({ ...current, draft: change(current.draft) })),
+    edit: (change, chosen) =>
+      setForm((current) =>
+        withEdit(current, change(current.draft), context(), chosen),
+      ),
     save,
     remove,
   }

@@ -21,7 +21,10 @@ export interface ShiftProblem {
   message: string
 }
 
-export function byStart(one: TimeSpan, other: TimeSpan): number {
+export function byStart(
+  one: Pick<TimeSpan, 'startAt'>,
+  other: Pick<TimeSpan, 'startAt'>,
+): number {
   return minutesBetween(other.startAt, one.startAt)
 }
 

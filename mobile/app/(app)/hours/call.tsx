@@ -1,0 +1,1 @@
+export { OwnCallScreen as default } from '@/features/calls/own/own-call-screen.tsx'

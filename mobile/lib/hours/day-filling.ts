@@ -1,0 +1,175 @@
+// What fills the fields of a new day that the person has not entered. It is only ever what somebody gave.
+import { localDateOf } from '@film-crew/domain/calendar'
+import { shiftsOverlap } from '@film-crew/domain/hours/shift-rules'
+import { clockOfStamp, dateOfStamp } from '@film-crew/domain/hours/stamp'
+import type { Shoot } from '@film-crew/domain/shoots/shoot-contract'
+
+import {
+  calledDays,
+  callOn,
+  callsToLog,
+  draftOfCall,
+  hasBegun,
+} from './day-calls.ts'
+import { dateFromTimes, readDraft, stampsOf } from './day-draft.ts'
+import { GIVEN_FIELDS } from './day-form.ts'
+import { SAME_AS_LAST } from './logged-days.ts'
+import type { DayCall } from './day-calls.ts'
+import type { DayDraft } from './day-draft.ts'
+import type { DayFormContext, DayFormState, GivenField } from './day-form.ts'
+import type { LoggedDay, ShootChoice } from './logged-days.ts'
+
+export interface FillingContext extends DayFormContext {
+  /** Undefined with no signal and no list in memory. */
+  shoots: readonly Shoot[] | undefined
+  /** By start. Undefined with no signal and none in memory. */
+  calls?: readonly DayCall[]
+  /** The person's last day may be one that they have only asked the office for. */
+  needsNamedShoot?: boolean
+  newId: () => string
+}
+
+const NO_TIMES = [{ text: '' }, { text: '' }]
+
+export function callToLogOn(
+  date: string,
+  { calls = [], days, now }: FillingContext,
+): DayCall | undefined {
+  return callOn(date, callsToLog(calls, days), now)
+}
+
+/** Only ever a shoot that the person worked on or was called for, and only while it is open. */
+function proposeShoot(
+  last: LoggedDay | undefined,
+  date: string,
+  { shoots, calls = [], needsNamedShoot }: FillingContext,
+): ShootChoice | null {
+  const isClosed = (shoot: ShootChoice): boolean =>
+    shoots?.some(({ id, active }) => id === shoot.id && !active) ?? false
+  const called = calledDays(calls, date).at(-1)
+  const shoot =
+    [called?.date === date ? called : undefined, last, called]
+      .map((day) => day?.shoot)
+      .find((one) => one && !isClosed(one)) ?? (shoots ? null : SAME_AS_LAST)
+  return needsNamedShoot && shoot?.kind === 'last' ? null : shoot
+}
+
+/** Like the last day before it. A split, a note and "counts for the day before" belong to their own day. */
+export function likeLastDay(date: string, context: FillingContext): DayDraft {
+  const { now, days } = context
+  const until = date || localDateOf(now)
+  const earlier = days.filter((day) => day.date <= until)
+  const last = earlier.at(-1) ?? days[0]
+  const usual =
+    earlier.filter(({ pauses }) => pauses.length === 0).at(-1) ?? last
+  return {
+    date,
+    countsForDayBefore: false,
+    times: usual
+      ? stampsOf(usual)
+          .slice(0, 2)
+          .map((stamp) => ({ text: clockOfStamp(stamp) }))
+      : NO_TIMES,
+    meal: String(usual?.mealMinutes ?? 0),
+    shoot: proposeShoot(last, until, context),
+    note: '',
+  }
+}
+
+/** Another day's times say nothing of a date that has a call, or of hours that are logged already. */
+function canCopyTimes(draft: DayDraft, context: FillingContext): boolean {
+  const { shift } = readDraft({ ...draft, meal: '0' }, context.now)
+  return (
+    !callToLogOn(draft.date, context) &&
+    !context.days.some((day) => shift && shiftsOverlap(shift, day))
+  )
+}
+
+export function proposeDraft(
+  date: string,
+  call: DayCall | undefined,
+  context: FillingContext,
+): DayDraft {
+  const usual = likeLastDay(date, context)
+  if (call) return draftOfCall(call, usual)
+  return canCopyTimes(usual, context) ? usual : { ...usual, times: NO_TIMES }
+}
+
+/** With neither a date nor a call to go by, the date follows the times. */
+export function proposeUndated(context: FillingContext): DayDraft {
+  const usual = likeLastDay(localDateOf(context.now), context)
+  const dated = { ...usual, date: dateFromTimes(usual.times, context.now) }
+  return canCopyTimes(dated, context) ? dated : { ...usual, times: NO_TIMES }
+}
+
+/** A date that only follows the times brings a call only if that began on it. */
+function callBroughtBy(
+  { draft: { date }, given }: DayFormState,
+  context: FillingContext,
+): DayCall | undefined {
+  const call = callToLogOn(date, context)
+  const hasBegunOnIt =
+    call && hasBegun(call, context.now) && dateOfStamp(call.startAt) === date
+  return given.includes('date') || hasBegunOnIt ? call : undefined
+}
+
+/** A new date brings its call, and takes back what the old date's call filled in. */
+function refill(form: DayFormState, context: FillingContext): DayFormState {
+  const call = callBroughtBy(form, context)
+  if (!call && !form.call) return form
+  const { draft, given } = form
+  const proposal = proposeDraft(draft.date, call, context)
+  const sourceOf = (field: GivenField): DayDraft =>
+    given.includes(field) ? draft : proposal
+  return {
+    ...form,
+    call,
+    draft: {
+      ...draft,
+      countsForDayBefore: sourceOf('start').countsForDayBefore,
+      times: [
+        ...sourceOf('start').times.slice(0, 1),
+        ...sourceOf('end').times.slice(1),
+      ],
+      meal: sourceOf('meal').meal,
+      shoot: sourceOf('shoot').shoot,
+    },
+  }
+}
+
+const FIELD_VALUES: Record<GivenField, (draft: DayDraft) => unknown> = {
+  date: ({ date }) => date,
+  start: ({ times }) => times[0],
+  end: ({ times }) => times.slice(1),
+  meal: ({ meal }) => meal,
+  shoot: ({ shoot }) => shoot,
+}
+
+function fieldsChanged(before: DayDraft, after: DayDraft): GivenField[] {
+  return GIVEN_FIELDS.filter((field) => {
+    const valueIn = FIELD_VALUES[field]
+    return JSON.stringify(valueIn(before)) !== JSON.stringify(valueIn(after))
+  })
+}
+
+/** The form once the person has made it this draft. `chosen` is a field that they set, even if to what it was. */
+export function withEdit(
+  form: DayFormState,
+  draft: DayDraft,
+  context: FillingContext,
+  chosen?: GivenField,
+): DayFormState {
+  const changed = fieldsChanged(form.draft, draft)
+  const given = GIVEN_FIELDS.filter((field) =>
+    [...form.given, ...changed, chosen].includes(field),
+  )
+  if (form.isCorrection) return { ...form, draft, given }
+  const followsTimes =
+    !given.includes('date') &&
+    (changed.includes('start') || changed.includes('end'))
+  const date = followsTimes
+    ? dateFromTimes(draft.times, context.now)
+    : draft.date
+  const edited = { ...form, draft: { ...draft, date }, given }
+  return date === form.draft.date ? edited : refill(edited, context)
+}

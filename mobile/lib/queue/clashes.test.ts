@@ -1,0 +1,112 @@
+import { randomUUID } from 'node:crypto'
+import { expect, test } from 'vitest'
+
+import { baseOf } from '@film-crew/domain/corrections'
+import { correctionOf } from '@film-crew/domain/ops'
+
+import { serverForFile } from '#/testing/test-server.ts'
+import { dayEntry, phoneWithSignal } from '@/testing/queue-rig.ts'
+import { choicesOf, settleEntry } from './clash-form.ts'
+
+const server = serverForFile()
+
+/** What a form saves when it opened on that record. */
+const edit = (
+  type: 'workday.save' | 'call.save',
+  seen: any,
+  changes: object,
+) => ({
+  type,
+  payload: {
+    ...seen,
+    shootName: null,
+    ...changes,
+    base: baseOf(correctionOf(type).record, seen),
+  },
+})
+
+async function setUp() {
+  const user = await server.addUser(['hours', 'office'])
+  const phone = await phoneWithSignal(user, server.fetch)
+  const { payload } = dayEntry(1, { shootId: (await server.addShoot()).id })
+  await user.op('workday.save', payload)
+  const day = async () => (await user.get(`/workdays/${payload.id}`)).body.day
+  async function settle(side: 'mine' | 'theirs') {
+    const [failed] = phone.unsent()
+    const settled = settleEntry(failed!, { 0: side })
+    await (settled ? phone.add(settled, failed!.slot) : phone.discard(failed!))
+    expect(await phone.enter()).toEqual([])
+  }
+  return { user, phone, payload, day, settle }
+}
+
+test('a clash outlasts the next edit of its day, and can then still be settled', async () => {
+  const { user, phone, payload, day, settle } = await setUp()
+  const late = { endAt: '2026-05-05T22:00:00+02:00', note: 'Rain' }
+  const offline = edit('workday.save', await day(), late)
+  await user.op('workday.save', {
+    ...payload,
+    startAt: '2026-05-05T07:00:00+02:00',
+  })
+  expect(await phone.enter(offline)).toEqual(['failed'])
+
+  const meal = { mealMinutes: 45 }
+  expect(await phone.enter(edit('workday.save', await day(), meal))).toEqual([
+    'failed',
+  ])
+  await settle('mine')
+  expect(await day()).toMatchObject({ ...late, ...meal })
+})
+
+test('so does a call’s, and the person who was added is called', async () => {
+  const { user, phone, payload, settle } = await setUp()
+  const [ana, ben] = [
+    await server.addUser(['hours']),
+    await server.addUser(['hours']),
+  ]
+  const entry = {
+    ...payload,
+    id: randomUUID(),
+    date: '2026-05-05',
+    userIds: [user.id],
+  }
+  await user.op('call.save', entry)
+  const call = async () =>
+    (await user.get(`/office/calls/${entry.id}`)).body.call
+  const offline = edit('call.save', await call(), {
+    userIds: [user.id, ana.id],
+  })
+  await user.op('call.save', { ...entry, userIds: [user.id, ben.id] })
+  await phone.enter(offline)
+
+  const place = { place: 'Stage 4' }
+  expect(await phone.enter(edit('call.save', await call(), place))).toEqual([
+    'failed',
+  ])
+  await settle('mine')
+  expect(await call()).toMatchObject({
+    ...place,
+    userIds: expect.arrayContaining([ana.id]),
+  })
+})
+
+test.each([
+  ['mine', true],
+  ['theirs', false],
+] as const)(
+  'a delete that clashes on two fields is one choice: %s',
+  async (side, isDeleted) => {
+    const { user, phone, payload, day, settle } = await setUp()
+    const { id, base } = edit('workday.save', await day(), {}).payload
+    await user.op('workday.save', { ...payload, mealMinutes: 30, note: 'Rain' })
+    await phone.enter({ type: 'workday.delete', payload: { id, base } })
+    expect(choicesOf(phone.unsent()[0]!)).toMatchObject([
+      {
+        storedText: 'Keep it\nMeal: 30 min\nNote: Rain',
+        mineText: 'Remove it anyway',
+      },
+    ])
+    await settle(side)
+    expect((await day()).deletedAt !== null).toBe(isDeleted)
+  },
+)
