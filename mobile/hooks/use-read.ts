@@ -5,7 +5,7 @@ import {
 } from '@tanstack/react-query'
 import { useFocusEffect } from 'expo-router'
 import { useCallback, useEffect, useRef, useState } from 'react'
-import type { UseQueryResult } from '@tanstack/react-query'
+import type { QueryKey, UseQueryResult } from '@tanstack/react-query'
 
 import { UpdateNeededError } from '@film-crew/api-client'
 import { RefusalError } from '@film-crew/domain/refusal'
@@ -36,21 +36,26 @@ export interface ReadOptions {
 
 type QueryView<TData> = Pick<
   UseQueryResult<TData>,
-  'data' | 'error' | 'errorUpdatedAt' | 'dataUpdatedAt' | 'isStale'
-> & {
-  refetch: (options?: { cancelRefetch: boolean }) => Promise<unknown>
-}
+  'data' | 'error' | 'errorUpdatedAt' | 'dataUpdatedAt'
+> & { refetch: () => Promise<unknown> }
 
-function useReading<TData>(query: QueryView<TData>): Reading<TData> {
-  const latest = useRef(query)
-  latest.current = query
-  // Screens stay mounted under the ones above them, so coming back has to refresh them.
+/** Screens stay mounted under the ones above them, so coming back has to refresh them. */
+function useRefreshOnReturn(queryKey: QueryKey): void {
+  const { queries } = useSignedIn()
+  const latest = useRef(queryKey)
+  latest.current = queryKey
   useFocusEffect(
     useCallback(() => {
-      if (latest.current.isStale)
-        void latest.current.refetch({ cancelRefetch: false })
-    }, []),
+      // The cache is asked, since a screen's own `isStale` is only as new as its last drawing.
+      void queries.refetchQueries(
+        { queryKey: latest.current, exact: true, stale: true },
+        { cancelRefetch: false },
+      )
+    }, [queries]),
   )
+}
+
+function readingOf<TData>(query: QueryView<TData>): Reading<TData> {
   const { error } = query
   const refusal =
     error instanceof RefusalError || error instanceof UpdateNeededError
@@ -82,14 +87,16 @@ export function useRead<TName extends ReadName>(
   options: ReadOptions = {},
 ): Reading<ReadReply<TName>> {
   const { api } = useSignedIn()
+  const queryKey = [name, input]
   const query = useQuery<unknown>({
-    queryKey: [name, input],
+    queryKey,
     queryFn: () => api.read(name, input),
     enabled: options.enabled,
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
     ...(options.forPicker ? { gcTime: Infinity } : {}),
   })
-  return useReading(query) as Reading<ReadReply<TName>>
+  useRefreshOnReturn(queryKey)
+  return readingOf(query) as Reading<ReadReply<TName>>
 }
 
 export interface PagedReading<TPage> extends Reading<TPage[]> {
@@ -104,8 +111,9 @@ export function usePagedRead<TName extends ReadName>(
   options: ReadOptions = {},
 ): PagedReading<ReadReply<TName>> {
   const { api } = useSignedIn()
+  const queryKey = [name, input, 'paged']
   const query = useInfiniteQuery({
-    queryKey: [name, input, 'paged'],
+    queryKey,
     queryFn: ({ pageParam }): Promise<unknown> =>
       api.read(name, { ...input, cursor: pageParam }),
     initialPageParam: undefined as string | undefined,
@@ -115,6 +123,7 @@ export function usePagedRead<TName extends ReadName>(
     enabled: options.enabled,
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
   })
+  useRefreshOnReturn(queryKey)
   const { hasNextPage, isFetching, isFetchingNextPage, fetchNextPage } = query
   // A list reports its end once, so a wish made during a reload waits for it.
   const [wantsMore, setWantsMore] = useState(false)
@@ -124,7 +133,7 @@ export function usePagedRead<TName extends ReadName>(
     if (hasNextPage) void fetchNextPage()
   }, [wantsMore, isFetching, hasNextPage, fetchNextPage])
   return {
-    ...useReading(query),
+    ...readingOf(query),
     hasMore: hasNextPage,
     loadMore: () => setWantsMore(hasNextPage && !isFetchingNextPage),
   }

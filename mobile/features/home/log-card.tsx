@@ -51,9 +51,11 @@ function Headline({ label, title, detail, onPress }: HeadlineProps): ReactNode {
         <Text kind="title" numberOfLines={1}>
           {title}
         </Text>
-        <Text kind="small" ink="muted" numberOfLines={1}>
-          {detail}
-        </Text>
+        {detail !== '' && (
+          <Text kind="small" ink="muted" numberOfLines={1}>
+            {detail}
+          </Text>
+        )}
       </View>
       <Icon name="chevron-forward" ink="muted" size={18} />
     </Pressable>
@@ -72,12 +74,13 @@ function Summary({ work, offers: { main } }: Props): ReactNode {
   if (main)
     return (
       <Headline
-        label={isCallOver(main, now) ? 'Not logged yet' : 'Current call'}
-        title={main.shootName}
-        detail={
-          [main.place, main.note].filter(Boolean).join(' · ') ||
-          formatCall(main)
+        label={
+          main.endAt && !isCallOver(main, now)
+            ? 'Current call'
+            : 'Not logged yet'
         }
+        title={main.shootName}
+        detail={[main.place, main.note].filter(Boolean).join(' · ')}
         onPress={() => showCall(main)}
       />
     )

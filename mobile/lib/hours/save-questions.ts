@@ -81,13 +81,15 @@ const askAboutTwin: Asker = (form, { twin, date, shift }, context) => {
     !form.given.includes('date') &&
     date !== today &&
     !days.some((day) => day.date === today)
+  // A meal that was only filled in replaces nothing.
+  const { mealMinutes } = form.given.includes('meal') ? shift : twin
   return {
     topic: 'twin',
     title: 'Already logged',
     message: [
       `${twin.shoot.name}, ${formatDay(twin.date)}`,
       `Logged: ${formatEntered(twin)}`,
-      `Yours: ${formatEntered({ ...shift, note: form.draft.note })}`,
+      `Yours: ${formatEntered({ ...shift, mealMinutes, note: form.draft.note })}`,
     ].join('\n'),
     answers: [
       ...showing(ADD_PART, addAsPart(form, twin, now)),
