@@ -3,6 +3,13 @@
 const MINUTE_MS = 60_000
 const formats = new Map<string, Intl.DateTimeFormat>()
 
+/** An iPhone's 12-hour setting can override `hour12`, and some engines call midnight 24. */
+function hourOfDay(hour: number, text: string): number {
+  const period = /([ap])\.?\s?m/i.exec(text)?.[1]
+  if (!period) return hour % 24
+  return (hour % 12) + (period.toLowerCase() === 'p' ? 12 : 0)
+}
+
 export function offsetInZone(timeZone: string, epochMs: number): number {
   const format =
     formats.get(timeZone) ??
@@ -13,10 +20,10 @@ export function offsetInZone(timeZone: string, epochMs: number): number {
       ...{ hour: 'numeric', minute: 'numeric' },
     })
   formats.set(timeZone, format)
+  const text = format.format(epochMs)
   const [month = 0, day = 0, year = 0, hour = 0, minute = 0] =
-    format.format(epochMs).match(/\d+/g)?.map(Number) ?? []
-  // Some engines call midnight 24.
-  const wallMs = Date.UTC(year, month - 1, day, hour % 24, minute)
+    text.match(/\d+/g)?.map(Number) ?? []
+  const wallMs = Date.UTC(year, month - 1, day, hourOfDay(hour, text), minute)
   return wallMs / MINUTE_MS - Math.floor(epochMs / MINUTE_MS)
 }
 
