@@ -1,18 +1,13 @@
 import { useState } from 'react'
 
-import { foldText } from '@film-crew/domain/text'
 import type { TimesheetQuery } from '@film-crew/domain/hours/hours-contract'
 
+import { exportFile } from '@/lib/exports/export-file.ts'
 import { dayEntriesOf } from '@/lib/hours/logged-days.ts'
 import { explainMissing, unsentWithin } from '@/lib/hours/unsent-days.ts'
 import { announceProblem, ask } from '@/lib/prompts.ts'
 import { useSignedIn } from '@/hooks/use-session.ts'
 import { shareFile } from '@/lib/share-file'
-
-const FORMATS = {
-  pdf: { mimeType: 'application/pdf', uti: 'com.adobe.pdf' },
-  csv: { mimeType: 'text/csv', uti: 'public.comma-separated-values-text' },
-}
 
 interface TimesheetSharing {
   share: (query: Omit<TimesheetQuery, 'format'>, title: string) => Promise<void>
@@ -32,7 +27,8 @@ export function useShareTimesheet(): TimesheetSharing {
       message: missing ? `${title}. ${missing}` : title,
       answers: [
         { value: 'pdf', label: 'PDF, to sign' },
-        { value: 'csv', label: 'CSV, for a spreadsheet', kind: 'secondary' },
+        { value: 'xlsx', label: 'Excel workbook', kind: 'secondary' },
+        { value: 'csv', label: 'CSV, for other programs', kind: 'secondary' },
       ],
     })
     if (!format) return
@@ -41,10 +37,7 @@ export function useShareTimesheet(): TimesheetSharing {
       const bytes = await api
         .download('/timesheet', { ...query, format })
         .finally(() => setPreparing(false))
-      const name = foldText(`timesheet ${title}`)
-        .replace(/[^a-z\d]+/g, '-')
-        .slice(0, 80)
-      await shareFile({ ...FORMATS[format], name: `${name}.${format}`, bytes })
+      await shareFile({ ...exportFile(format, [title]), bytes })
     } catch (error) {
       announceProblem(error)
     }

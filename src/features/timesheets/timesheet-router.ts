@@ -50,10 +50,12 @@ export function addTimesheetRoutes(api: Api): void {
     {
       method: 'get',
       path: '/timesheet',
-      summary: 'Your own timesheet, as CSV or PDF',
+      summary: 'Your own timesheet, as CSV, Excel or PDF',
       access: ['hours'],
       request: { query: timesheetQuerySchema },
-      reply: (['csv', 'pdf'] as const).map(mediaTypeOf),
+      reply: timesheetQuerySchema.shape.format
+        .unwrap()
+        .options.map(mediaTypeOf),
     },
     (scope, request) => {
       const query = parseOrRefuse(timesheetQuerySchema, request.req.query())

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { buffer } from 'node:stream/consumers'
 import { parse } from 'csv-parse/sync'
+import { strFromU8, unzipSync } from 'fflate'
 import { extractText } from 'unpdf'
 import { expect, test } from 'vitest'
 
@@ -59,6 +60,37 @@ test('three days of 10:20 are 31:00 with 1:00 overtime, on one’s own sheet onl
   expect(
     (await crew.get('/timesheet?from=2026-05-10&to=2026-05-04')).status,
   ).toBe(400)
+})
+
+test('one’s own workbook has one’s days and totals, and none of the office’s parts', async () => {
+  const [crew, other, shoot] = [
+    await server.addUser(['hours'], 'Ana Own'),
+    await server.addUser(['hours'], 'Bea Other'),
+    await server.addShoot(),
+  ]
+  for (const date of ['2026-05-04', '2026-05-05'])
+    await log(crew, shoot.id, date, { endAt: `${date}T19:00+02:00` })
+  await log(other, shoot.id, '2026-05-04')
+
+  const { body } = await crew.get(`/timesheet?format=xlsx&userId=${other.id}`)
+  const parts = unzipSync(body)
+  const xmlOf = (name: string) => strFromU8(parts[`xl/${name}.xml`]!)
+  expect(xmlOf('workbook').match(/(?<=<sheet name=")\w+/g)).toEqual([
+    'Days',
+    'Totals',
+    'About',
+  ])
+  expect(xmlOf('worksheets/sheet1').match(/Ana Own/g)).toHaveLength(2)
+  expect(
+    xmlOf('worksheets/sheet2')
+      .match(/(?<=<v>)[^<]+/g)
+      ?.slice(-2),
+  ).toEqual(['21', '1'])
+  expect(
+    Object.values(parts)
+      .map((part) => strFromU8(part))
+      .join(),
+  ).not.toMatch(/Bea Other|Everyone|adjustment/i)
 })
 
 test('names and notes stay one text cell in a spreadsheet', async () => {

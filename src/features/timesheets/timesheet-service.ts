@@ -83,11 +83,11 @@ async function openTimesheet(
 }
 
 /** A person's own days as they stand, which is what their screens show. */
-export function openOwnTimesheet(
+export async function openOwnTimesheet(
   scope: Scope,
   filter: Omit<ExportFilter, 'periodId'> & { userId: string },
 ): Promise<Timesheet> {
-  return openTimesheet(scope, filter)
+  return { ...(await openTimesheet(scope, filter)), isOwn: true }
 }
 
 /**

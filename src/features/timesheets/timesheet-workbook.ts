@@ -9,6 +9,7 @@ import { describeDates, describeState, totalsOf } from './timesheet.ts'
 import {
   ADJUSTMENT_COLUMNS,
   DAY_COLUMNS,
+  OWN_TOTAL_COLUMNS,
   TOTAL_COLUMNS,
 } from './workbook-columns.ts'
 import {
@@ -24,7 +25,8 @@ import type { Timesheet, Worker } from './timesheet.ts'
 import type { SheetColumn } from './workbook-columns.ts'
 import type { Cell } from './xlsx-parts.ts'
 
-const SHEET_NAMES = ['Totals', 'Days', 'Adjustments', 'About']
+const OFFICE_SHEETS = ['Totals', 'Days', 'Adjustments', 'About']
+const OWN_SHEETS = ['Days', 'Totals', 'About']
 /** Fixed, so that a closed period's file is the same each time. */
 const ENTRY = { mtime: new Date(2000, 0, 1), forceDosTimestamp: true }
 const CHUNK_LENGTH = 64 * 1024
@@ -72,6 +74,13 @@ async function* daySheet(
   yield xml + SHEET_END
 }
 
+function* ownTotalSheet({ totals }: Gathered): Generator<string> {
+  yield sheetStart(OWN_TOTAL_COLUMNS)
+  for (const [index, one] of totals.entries())
+    yield rowXml(index + 2, cellsOf(OWN_TOTAL_COLUMNS, one, one))
+  yield SHEET_END
+}
+
 function* totalSheet({ totals }: Gathered): Generator<string> {
   yield sheetStart(TOTAL_COLUMNS)
   for (const [index, one] of totals.entries())
@@ -104,7 +113,9 @@ function* aboutSheet(sheet: Timesheet): Generator<string> {
     ['Company', sheet.company.name],
     ['Tax number', sheet.company.taxNumber],
     ['Figures', describeState(sheet)],
-    ['Adjustments', 'Later changes to days of earlier periods'],
+    ...(sheet.isOwn
+      ? []
+      : [['Adjustments', 'Later changes to days of earlier periods']]),
     ['(h)', 'Decimal hours: 1.50 is an hour and a half'],
   ]
   for (const [index, fact] of facts.entries())
@@ -118,19 +129,21 @@ function* aboutSheet(sheet: Timesheet): Generator<string> {
 export async function* timesheetWorkbook(
   sheet: Timesheet,
 ): AsyncGenerator<Buffer> {
+  const names = sheet.isOwn ? OWN_SHEETS : OFFICE_SHEETS
   const zip = new ZipFile()
   const file = zip.outputStream as Readable
-  for (const [path, xml] of Object.entries(workbookFiles(SHEET_NAMES)))
+  for (const [path, xml] of Object.entries(workbookFiles(names)))
     zip.addReadStreamLazy(path, ENTRY, (add) => add(null, Readable.from(xml)))
   const gathered: Gathered = { totals: [], adjustments: [] }
   // The archive reads each in turn, so the days come before what is gathered from them.
-  for (const [name, xml] of Object.entries({
+  const sheets = Object.entries({
     Days: daySheet(sheet, gathered),
-    Totals: totalSheet(gathered),
+    Totals: sheet.isOwn ? ownTotalSheet(gathered) : totalSheet(gathered),
     Adjustments: adjustmentSheet(gathered),
     About: aboutSheet(sheet),
-  }))
-    zip.addReadStreamLazy(sheetPath(SHEET_NAMES.indexOf(name)), ENTRY, (add) =>
+  }).filter(([name]) => names.includes(name))
+  for (const [name, xml] of sheets)
+    zip.addReadStreamLazy(sheetPath(names.indexOf(name)), ENTRY, (add) =>
       add(
         null,
         Readable.from(xml).on('error', (error) => file.destroy(error)),

@@ -33,6 +33,8 @@ export interface Timesheet extends Partial<DateRange> {
   /** When it was closed, or else now. */
   asOf: Date
   isForOne: boolean
+  /** Asked for by the person it is about. It has their days as they stand, and so no adjustments. */
+  isOwn?: boolean
   /** Read one at a time, so that a long timesheet is never all in memory. */
   people: AsyncIterable<PersonSheet>
 }

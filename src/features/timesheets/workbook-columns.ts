@@ -39,12 +39,23 @@ const DATE_AND_SHOOT: SheetColumn<SheetAdjustment>[] = [
   column('Shoot', 'text', (row) => row.shootName, 22),
 ]
 
-export const TOTAL_COLUMNS: SheetColumn<PersonTotals>[] = [
+const TOTALS: SheetColumn<PersonTotals>[] = [
   ...PERSON,
   column('Days', 'count', (one) => one.dayCount),
   column('Worked', 'duration', (one) => one.workedMinutes, 12),
   column('Overtime', 'duration', (one) => one.overtimeMinutes, 12),
   column('Short turnarounds', 'count', (one) => one.shortTurnarounds),
+]
+
+const DECIMAL_TOTALS: SheetColumn<PersonTotals>[] = [
+  column('Total worked (h)', 'hours', totalWorked),
+  column('Total overtime (h)', 'hours', totalOvertime),
+]
+
+export const OWN_TOTAL_COLUMNS = [...TOTALS, ...DECIMAL_TOTALS]
+
+export const TOTAL_COLUMNS: SheetColumn<PersonTotals>[] = [
+  ...TOTALS,
   column(
     'Worked adjustment (h)',
     'hours',
@@ -55,8 +66,7 @@ export const TOTAL_COLUMNS: SheetColumn<PersonTotals>[] = [
     'hours',
     (one) => one.overtimeAdjustmentMinutes,
   ),
-  column('Total worked (h)', 'hours', totalWorked),
-  column('Total overtime (h)', 'hours', totalOvertime),
+  ...DECIMAL_TOTALS,
   column(
     'Remarks',
     'text',
