@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard'
 import { Platform, Share, View } from 'react-native'
 import type { ReactNode } from 'react'
 
@@ -11,6 +10,7 @@ import { Page } from '@/components/layout/page.tsx'
 import { Button } from '@/components/ui/button.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { useSignedIn } from '@/hooks/use-session.ts'
+import { copyText } from '@/lib/copy-text'
 import { isThisDeviceOnly } from '@/lib/people/people-list.ts'
 import { announce, announceProblem } from '@/lib/prompts.ts'
 import { QrCode } from './qr-code.tsx'
@@ -24,7 +24,7 @@ interface Props {
 const CAN_SHARE = Platform.OS !== 'web' || 'share' in navigator
 
 async function copy(link: string): Promise<void> {
-  if (await setStringAsync(link)) announce('Link copied')
+  if (await copyText(link)) announce('Link copied')
   else announceProblem('It could not be copied. Select the link instead.')
 }
 
