@@ -28,10 +28,12 @@ const MANIFEST = {
   icons: [icon(192, 'any'), icon(512, 'any'), icon(512, 'maskable')],
 }
 
-// With no start_url, an iPhone's app starts at the address that it was added from, so an invitation
-// follows it to the Home Screen. Safari keeps the first manifest that it reads, so this can't wait for the app.
-const CHOOSE_MANIFEST = `if (location.pathname === '/join' && /iPhone|iPad|Macintosh/.test(navigator.userAgent))
-  document.querySelector('link[rel=manifest]').href = '/join.webmanifest'`
+// With no start_url, an iPhone's app starts at the address that it was added from, so an invitation follows it
+// to the Home Screen. Safari keeps the first manifest that the page names, so this must make the only link.
+const LINK_MANIFEST = `document.head.append(Object.assign(document.createElement('link'), {
+  rel: 'manifest',
+  href: location.pathname === '/join' && /iPhone|iPad|Macintosh/.test(navigator.userAgent) ? '/join.webmanifest' : '/manifest.webmanifest',
+}))`
 
 /** Writes the manifest and its icons into a build, and returns the tags for its page. */
 export async function writeManifest(folder) {
@@ -46,11 +48,10 @@ export async function writeManifest(folder) {
     JSON.stringify({ ...MANIFEST, start_url: '/' }),
   )
   await writeFile(join(folder, 'join.webmanifest'), JSON.stringify(MANIFEST))
-  const chooser = await writeDigestFile(folder, 'manifest.js', CHOOSE_MANIFEST)
+  const script = await writeDigestFile(folder, 'manifest.js', LINK_MANIFEST)
   return [
     '<link rel="icon" href="/icons/192.png">',
     '<link rel="apple-touch-icon" href="/icons/180.png">',
-    '<link rel="manifest" href="/manifest.webmanifest">',
-    `<script src="${chooser}"></script>`,
+    `<script src="${script}"></script>`,
   ].join('')
 }
