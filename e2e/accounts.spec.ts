@@ -27,7 +27,7 @@ test('sign-in shows its errors inline', async ({ page }) => {
   await cutOffApi(page)
   await button(page, 'Sign in').click()
   await expect(shown(page, 'No connection')).toBeVisible()
-  await expect(page.getByLabel('Server address')).toHaveValue(/^http:/)
+  await expect(page.getByLabel('Server address')).toBeHidden()
   await expectAccessible(page, 'sign-in-offline')
 })
 

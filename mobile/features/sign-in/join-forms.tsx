@@ -26,6 +26,7 @@ interface Props<TKind> {
   serverUrl: string
   token: string
   link: Extract<OpenedLink, { kind: TKind }>
+  back?: ReactNode
 }
 
 const NEW_PASSWORD = {
@@ -53,6 +54,7 @@ export function InviteeForm({
   serverUrl,
   token,
   link,
+  back,
 }: Props<'person'>): ReactNode {
   const [password, setPassword] = useState('')
   const [tried, setTried] = useState(false)
@@ -91,6 +93,7 @@ export function InviteeForm({
         disabled={state === 'busy'}
         onPress={submit}
       />
+      {back}
     </WelcomePage>
   )
 }
@@ -99,6 +102,7 @@ export function FirstRunForm({
   serverUrl,
   token,
   link,
+  back,
 }: Props<'first-run'>): ReactNode {
   const [company, setCompany] = useState(() =>
     typedCompanyOf({
@@ -172,6 +176,7 @@ export function FirstRunForm({
         disabled={state === 'busy'}
         onPress={submit}
       />
+      {back}
     </WelcomePage>
   )
 }

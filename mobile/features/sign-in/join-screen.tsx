@@ -13,10 +13,16 @@ import { Text } from '@/components/ui/text.tsx'
 import { useSignal } from '@/hooks/use-signal.ts'
 import { defaultServer } from '@/lib/session/default-server.ts'
 import { sessionState } from '@/lib/session/session.ts'
+import type { JoinLink } from '@/lib/people/pasted-invitation.ts'
 import { FirstRunForm, InviteeForm } from './join-forms.tsx'
 import { WelcomePage } from './welcome-page.tsx'
 
-function EndedLink(): ReactNode {
+interface Props extends JoinLink {
+  /** The way out, for a link that was pasted rather than opened. */
+  back?: ReactNode
+}
+
+function EndedLink({ back }: Pick<Props, 'back'>): ReactNode {
   const isSignedIn = useSignal(sessionState).phase === 'signed-in'
   return (
     <WelcomePage title="This link no longer works">
@@ -25,19 +31,18 @@ function EndedLink(): ReactNode {
         password, sign in with it. If not, ask your production office for a new
         link.
       </Text>
-      <Button
-        label={isSignedIn ? 'Go to Home' : 'Go to sign-in'}
-        onPress={() => router.replace(isSignedIn ? '/' : '/sign-in')}
-      />
+      {back ?? (
+        <Button
+          label={isSignedIn ? 'Go to Home' : 'Go to sign-in'}
+          onPress={() => router.replace(isSignedIn ? '/' : '/sign-in')}
+        />
+      )}
     </WelcomePage>
   )
 }
 
 /** What an invitation, or the link that `serve` prints, opens. */
-export function JoinWithToken({ token }: { token: string }): ReactNode {
-  const [serverUrl] = useState(
-    () => defaultServer() || (sessionState.get().stored?.serverUrl ?? ''),
-  )
+export function JoinWithToken({ serverUrl, token, back }: Props): ReactNode {
   const [link, setLink] = useState<OpenedLink | Error>()
   useEffect(() => {
     if (link) return
@@ -53,21 +58,25 @@ export function JoinWithToken({ token }: { token: string }): ReactNode {
       </WelcomePage>
     )
   if (link instanceof RefusalError && link.code === 'link_ended')
-    return <EndedLink />
+    return <EndedLink back={back} />
   if (link instanceof Error)
     return (
       <WelcomePage title="The link could not be opened" subtitle={link.message}>
         <Button label="Try again" onPress={() => setLink(undefined)} />
+        {back}
       </WelcomePage>
     )
   return link.kind === 'person' ? (
-    <InviteeForm {...{ serverUrl, token, link }} />
+    <InviteeForm {...{ serverUrl, token, link, back }} />
   ) : (
-    <FirstRunForm {...{ serverUrl, token, link }} />
+    <FirstRunForm {...{ serverUrl, token, link, back }} />
   )
 }
 
 export function JoinScreen(): ReactNode {
   const token = useLocalSearchParams<{ '#'?: string }>()['#'] ?? ''
-  return <JoinWithToken key={token} token={token} />
+  const [serverUrl] = useState(
+    () => defaultServer() || (sessionState.get().stored?.serverUrl ?? ''),
+  )
+  return <JoinWithToken key={token} serverUrl={serverUrl} token={token} />
 }

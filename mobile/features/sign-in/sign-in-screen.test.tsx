@@ -57,6 +57,43 @@ test('errors show inline, then Home has only the permitted section and the token
   expect(kept).toEqual([['session', 'in the keychain']])
 })
 
+test('with no signal, a remembered server’s address stays closed but can be opened', async () => {
+  await rememberSession(company, 'crew')
+  launchApp('/settings')
+  await signOut()
+  setSignal(false)
+  await signIn('crew')
+  await screen.findByText('No connection')
+  expect(screen.queryByLabelText('Server address')).toBeNull()
+
+  await tap(`Change server: ${company.url}`)
+  expect(screen.getByLabelText('Server address').props.value).toBe(company.url)
+})
+
+test('a pasted invitation names the server, and ends signed in', async () => {
+  const [office, person] = [
+    await company.as('office'),
+    await company.as('warehouse'),
+  ]
+  const invited = await fetch(`${company.url}/office/invitations`, {
+    method: 'POST',
+    headers: { Authorization: `Bearer ${office.token}` },
+    body: JSON.stringify({ userId: person.user.id }),
+  })
+  const link = `${company.url}/join#${(await invited.json()).token}`
+  launchApp()
+  await tap('I have an invitation')
+  await typeInto('Invitation link', `Choose your password here: ${link}`)
+  await typeInto('Choose a password', 'a password of my own')
+  await tap('Save and sign in')
+
+  await screen.findByRole('button', { name: 'Settings' })
+  expect(await loadStoredSession()).toMatchObject({
+    serverUrl: company.url,
+    userId: person.user.id,
+  })
+})
+
 test('biometric sign-in is offered once, and can be turned on later in Settings', async () => {
   sensor.hasHardwareAsync.mockResolvedValue(true)
   const onServer = await company.as('tech')

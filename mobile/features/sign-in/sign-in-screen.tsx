@@ -11,7 +11,9 @@ import { Button } from '@/components/ui/button.tsx'
 import { FieldError } from '@/components/ui/field.tsx'
 import { PasswordField } from '@/components/ui/password-field.tsx'
 import { TextField } from '@/components/ui/text-field.tsx'
+import { Text } from '@/components/ui/text.tsx'
 import { errorsByField } from '@/lib/field-errors.ts'
+import { findInvitation } from '@/lib/people/pasted-invitation.ts'
 import { defaultServer } from '@/lib/session/default-server.ts'
 import { watchOpenedLinks } from '@/lib/session/opened-link.ts'
 import {
@@ -20,6 +22,7 @@ import {
 } from '@/lib/session/server-address.ts'
 import { sessionState, signInWith } from '@/lib/session/session.ts'
 import { useSignal } from '@/hooks/use-signal.ts'
+import { PasteInvitation } from './paste-invitation.tsx'
 import { WelcomePage } from './welcome-page.tsx'
 
 // No names: anyone can open this page.
@@ -37,6 +40,7 @@ export function SignInScreen(): ReactNode {
   )
   const [showsServer, setShowsServer] = useState(server === '')
   const [hasForgotten, setHasForgotten] = useState(false)
+  const [invitation, setInvitation] = useState<string | null>(null)
   const [errors, setErrors] = useState<Partial<Record<string, string>>>({})
   const [busy, setBusy] = useState(false)
   const passwordInput = useRef<TextInput>(null)
@@ -62,15 +66,16 @@ export function SignInScreen(): ReactNode {
       const phone = { os: Platform.OS, isRelease: !__DEV__ }
       setErrors({
         form: (error as Error).message,
-        server: isUnreachable
-          ? explainUnreachable(serverUrl, phone)
-          : undefined,
+        cause: isUnreachable ? explainUnreachable(serverUrl, phone) : undefined,
       })
-      if (isUnreachable) setShowsServer(true)
       setBusy(false)
     }
   }
 
+  if (invitation !== null)
+    return (
+      <PasteInvitation pasted={invitation} onBack={() => setInvitation(null)} />
+    )
   return (
     <WelcomePage title="Sign in">
       {session.phase === 'signed-out' && session.notice ? (
@@ -83,7 +88,9 @@ export function SignInScreen(): ReactNode {
       <TextField
         label="Email"
         value={email}
-        onChangeText={setEmail}
+        onChangeText={(text) =>
+          findInvitation(text) ? setInvitation(text) : setEmail(text)
+        }
         error={errors.email}
         inputMode="email"
         autoComplete="username"
@@ -115,10 +122,20 @@ export function SignInScreen(): ReactNode {
         />
       )}
       {errors.form ? <FieldError message={errors.form} /> : null}
+      {errors.cause ? (
+        <Text kind="small" ink="muted">
+          {errors.cause}
+        </Text>
+      ) : null}
       <Button
         label={busy ? 'Signing in…' : 'Sign in'}
         disabled={busy}
         onPress={submit}
+      />
+      <Button
+        kind="quiet"
+        label="I have an invitation"
+        onPress={() => setInvitation('')}
       />
       {hasForgotten ? (
         <View role="alert">
