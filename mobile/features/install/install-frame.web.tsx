@@ -3,6 +3,7 @@ import { useEffect } from 'react'
 import type { ReactNode } from 'react'
 
 import { useSignal } from '@/hooks/use-signal.ts'
+import { keepAboveKeyboard } from '@/lib/install/above-keyboard.ts'
 import {
   askForLastingStorage,
   installPrompt,
@@ -12,6 +13,8 @@ import { askToConfirm } from '@/lib/prompts.ts'
 import { sessionState } from '@/lib/session/session.ts'
 import { HomeScreenSteps } from './home-screen-steps.tsx'
 import { useReloads } from './use-reloads.ts'
+
+keepAboveKeyboard()
 
 /** Asks once, on Home, after a sign-in. */
 function useInstallOffer(hasJustSignedIn: boolean): void {
