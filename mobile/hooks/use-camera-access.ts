@@ -2,19 +2,17 @@ import { Camera } from 'expo-camera'
 import { useEffect, useState } from 'react'
 import { AppState } from 'react-native'
 
-import { prepareDecoder } from '@/lib/camera/camera-platform'
-
 export type CameraAccess = 'asking' | 'granted' | 'denied' | 'broken'
 
-/** Asks for the camera, and looks again when the user comes back from the system's settings. */
-export function useCameraAccess(): CameraAccess {
+/** Asks for the camera, and looks again when the user comes back from the system's settings. `prepare` runs meanwhile. */
+export function useCameraAccess(prepare?: () => Promise<void>): CameraAccess {
   const [access, setAccess] = useState<CameraAccess>('asking')
 
   useEffect(() => {
-    Promise.all([Camera.requestCameraPermissionsAsync(), prepareDecoder()])
+    Promise.all([Camera.requestCameraPermissionsAsync(), prepare?.()])
       .then(([{ granted }]) => setAccess(granted ? 'granted' : 'denied'))
       .catch(() => setAccess('broken'))
-  }, [])
+  }, [prepare])
 
   useEffect(() => {
     if (access !== 'denied') return

@@ -9,7 +9,12 @@ import { NothingHere } from '@/components/data/nothing-here.tsx'
 import { Spinner } from '@/components/data/when-read.tsx'
 import { Page } from '@/components/layout/page.tsx'
 import { Button, IconButton } from '@/components/ui/button.tsx'
-import { openCameraSettings } from '@/lib/camera/camera-platform'
+import {
+  CAMERA_REMEDY,
+  openCameraSettings,
+  prepareDecoder,
+  raiseResolution,
+} from '@/lib/camera/camera-platform'
 import { useCameraAccess } from '@/hooks/use-camera-access.ts'
 import { ManualSearchButton, ScanOutcome } from './scan-outcome.tsx'
 import { useScan } from './use-scan.ts'
@@ -72,6 +77,7 @@ function Viewfinder({ onBroken }: { onBroken: () => void }): ReactNode {
             enableTorch={torch}
             barcodeScannerSettings={SYMBOLOGIES}
             onBarcodeScanned={onBarcode}
+            onCameraReady={() => void raiseResolution()}
             onMountError={onBroken}
           />
         )}
@@ -82,13 +88,10 @@ function Viewfinder({ onBroken }: { onBroken: () => void }): ReactNode {
 }
 
 function CameraDenied(): ReactNode {
-  const remedy = openCameraSettings
-    ? 'Allow it in the system settings.'
-    : 'Allow it in the browser’s settings for this site, which must use https.'
   return (
     <NothingHere
       icon="videocam-off-outline"
-      message={`Film Crew needs the camera to read the labels on gear. ${remedy}`}
+      message={`Film Crew needs the camera to read the labels on gear. ${CAMERA_REMEDY}`}
     >
       {openCameraSettings && (
         <Button label="Open settings" onPress={openCameraSettings} />
@@ -98,7 +101,7 @@ function CameraDenied(): ReactNode {
 }
 
 export function ScannerScreen(): ReactNode {
-  const access = useCameraAccess()
+  const access = useCameraAccess(prepareDecoder)
   const [failedToStart, setFailedToStart] = useState(false)
   if (access === 'granted' && !failedToStart)
     return <Viewfinder onBroken={() => setFailedToStart(true)} />
