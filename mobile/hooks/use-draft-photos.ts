@@ -15,7 +15,6 @@ import { holdPhoto, pickPhotos } from '@/lib/photos/pick-photos.ts'
 import type { QueuedPhoto } from '@/lib/queue/queue-entry.ts'
 import { pickAndHoldPdf } from '@/lib/photos/pdfs.ts'
 import type { PdfProblem } from '@/lib/photos/pdfs.ts'
-import type { PhotoSource } from '@/lib/photos/pick-photos.ts'
 
 export interface DraftPhoto {
   id: string
@@ -29,10 +28,10 @@ export interface DraftPhotos {
   pdfNames: PdfNames
   room: number
   changed: boolean
-  /** A photo is being shrunk; a save now would leave it out. */
+  /** A file is being picked, copied or shrunk; a save now would leave it out. */
   busy: boolean
   problem: PdfProblem | 'unusable' | 'too_many' | null
-  add: (source: PhotoSource) => Promise<void>
+  choose: () => Promise<void>
   /** Takes the file that the app's own camera has written. */
   addShot: (uri: string) => Promise<void>
   addPdf: () => Promise<void>
@@ -81,6 +80,8 @@ export function useDraftPhotos({
 
   async function attempt(work: () => Promise<void>): Promise<void> {
     setProblem(null)
+    // From the picker's opening, since it may close long before it hands the file over.
+    setBusy(true)
     await work().catch(() => setProblem('unusable'))
     setBusy(false)
   }
@@ -92,7 +93,6 @@ export function useDraftPhotos({
 
   async function holdAll(uris: string[]): Promise<void> {
     if (uris.length > room) setProblem('too_many')
-    setBusy(true)
     for (const uri of uris.slice(0, room)) keep(await holdPhoto(uri))
   }
 
@@ -112,8 +112,7 @@ export function useDraftPhotos({
     changed: photos !== first,
     busy,
     problem,
-    add: (source) =>
-      attempt(async () => holdAll(await pickPhotos(source, room))),
+    choose: () => attempt(async () => holdAll(await pickPhotos(room))),
     addShot: (uri) => attempt(() => holdAll([uri])),
     addPdf: () => attempt(holdPdf),
     remove: (id) =>

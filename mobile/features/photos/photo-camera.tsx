@@ -1,5 +1,4 @@
 import { CameraView } from 'expo-camera'
-import { openSettings } from 'expo-linking'
 import { useRef, useState } from 'react'
 import { View } from 'react-native'
 import type { ReactNode } from 'react'
@@ -7,11 +6,29 @@ import type { ReactNode } from 'react'
 import { NothingHere } from '@/components/data/nothing-here.tsx'
 import { Button, IconButton } from '@/components/ui/button.tsx'
 import { useCameraAccess } from '@/hooks/use-camera-access.ts'
+import {
+  CAMERA_REMEDY,
+  openCameraSettings,
+  raiseResolution,
+} from '@/lib/camera/camera-platform'
 import { FullScreen } from './full-screen.tsx'
 
 interface Props {
   onShot: (uri: string) => unknown
   onClose: () => void
+}
+
+function NoCamera({ isDenied }: { isDenied: boolean }): ReactNode {
+  const message = isDenied
+    ? `Film Crew can’t use the camera. ${CAMERA_REMEDY} Or close this and choose a photo.`
+    : 'The camera is not working. Close this, and try again or choose a photo.'
+  return (
+    <NothingHere icon="videocam-off-outline" message={message}>
+      {isDenied && openCameraSettings && (
+        <Button label="Open settings" onPress={openCameraSettings} />
+      )}
+    </NothingHere>
+  )
 }
 
 /** Inside the app, since Android may kill an app behind the system's camera, and its form with it. */
@@ -24,9 +41,17 @@ export function PhotoCamera({ onShot, onClose }: Props): ReactNode {
   const [torch, setTorch] = useState(false)
   const isLive = access === 'granted' && phase !== 'broken'
 
+  async function getReady(): Promise<void> {
+    await raiseResolution()
+    // On the web, a camera that failed to start is called ready too.
+    setPhase((now) => (now === 'starting' ? 'ready' : now))
+  }
+
   async function shoot(): Promise<void> {
     setPhase('shooting')
-    const shot = await camera.current?.takePictureAsync().catch(() => null)
+    const shot = await camera.current
+      ?.takePictureAsync({ imageType: 'jpg' })
+      .catch(() => null)
     if (!shot) return setPhase('broken')
     onClose()
     onShot(shot.uri)
@@ -53,7 +78,7 @@ export function PhotoCamera({ onShot, onClose }: Props): ReactNode {
             style={{ flex: 1 }}
             enableTorch={torch}
             responsiveOrientationWhenOrientationLocked
-            onCameraReady={() => setPhase('ready')}
+            onCameraReady={() => void getReady()}
             onMountError={() => setPhase('broken')}
           />
           <View className="p-4">
@@ -66,19 +91,10 @@ export function PhotoCamera({ onShot, onClose }: Props): ReactNode {
           </View>
         </>
       )}
-      {access === 'denied' && (
-        <NothingHere
-          icon="videocam-off-outline"
-          message="Film Crew is not allowed to use the camera."
-        >
-          <Button label="Open settings" onPress={openSettings} />
-        </NothingHere>
-      )}
-      {(access === 'broken' || phase === 'broken') && (
-        <NothingHere
-          icon="videocam-off-outline"
-          message="The camera is not working. Close this, and try again or choose a photo."
-        />
+      {!isLive && access !== 'asking' && (
+        <View className="p-4">
+          <NoCamera isDenied={access === 'denied'} />
+        </View>
       )}
     </FullScreen>
   )

@@ -1,7 +1,9 @@
 import { execFileSync } from 'node:child_process'
-import { screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import { Camera } from 'expo-camera'
+import { getDocumentAsync } from 'expo-document-picker'
 import { File, Paths } from 'expo-file-system'
+import { launchImageLibraryAsync } from 'expo-image-picker'
 import { convertFormDataAsync } from 'expo/src/winter/fetch/convertFormData'
 import { installFormDataPatch } from 'expo/src/winter/FormData'
 import NativeFormData from 'react-native/Libraries/Network/FormData'
@@ -48,10 +50,11 @@ jest.mock('expo-camera', () => ({
   },
 }))
 jest.mock('expo-document-picker', () => ({
-  getDocumentAsync: async () => ({
+  getDocumentAsync: jest.fn(async () => ({
     assets: [{ ...mockCachedPhoto(mockPdf), name: 'Notice.pdf' }],
-  }),
+  })),
 }))
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }))
 jest.mock('expo-image-manipulator', () => {
   const release = () => undefined
   const image = {
@@ -165,6 +168,32 @@ test('a fine’s PDF is held with no signal, sent under its name, then deleted',
   ])
 })
 
+test.each([
+  ['Add PDF', getDocumentAsync, mockPdf],
+  ['Choose photo', launchImageLibraryAsync, mockJpeg],
+])(
+  'after %s, Save waits until the file is held or the picker is cancelled',
+  async (label, picker, bytes) => {
+    const save = (disabled: boolean) =>
+      screen.findByRole('button', { name: 'Save', disabled })
+    await rememberSession(company, 'fleet')
+    launchApp('/fleet/event')
+    for (const assets of [null, [{ ...mockCachedPhoto(bytes), name: 'A' }]]) {
+      let handOver = (_result: object) => {}
+      jest
+        .mocked(picker)
+        .mockReturnValueOnce(new Promise<any>((done) => (handOver = done)))
+      await tap(label)
+      await save(true)
+      await act(async () => handOver({ assets }))
+      await save(false)
+      expect(screen.queryAllByLabelText(/^Remove /)).toHaveLength(
+        assets ? 1 : 0,
+      )
+    }
+  },
+)
+
 test('leaving the form deletes its photo', async () => {
   await photographFault()
   expect(await heldIds()).toHaveLength(1)
@@ -197,6 +226,6 @@ test('a denied camera says so and offers the phone’s settings', async () => {
   launchApp('/report?targetType=vehicle')
   await tap('Take photo')
 
-  await screen.findByText('Film Crew is not allowed to use the camera.')
+  await screen.findByText(/^Film Crew can’t use the camera/)
   expect(screen.getByRole('button', { name: 'Open settings' })).toBeTruthy()
 })

@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { Platform, View } from 'react-native'
+import { View } from 'react-native'
 import type { ReactNode } from 'react'
 
 import { Button } from '@/components/ui/button.tsx'
@@ -29,13 +29,13 @@ export function PhotoField({
   error,
   takesPdfs,
 }: Props): ReactNode {
-  const { photos, pdfNames, room, busy, problem, add, remove } = draft
+  const { photos, pdfNames, room, busy, problem, remove } = draft
   const [isShooting, setIsShooting] = useState(false)
   return (
     <Field
       label={label}
       error={problem ? PROBLEMS[problem] : error}
-      hint={busy ? 'Preparing the photo…' : undefined}
+      hint={busy ? 'Adding it…' : undefined}
     >
       <FileStrip
         inForm
@@ -52,9 +52,7 @@ export function PhotoField({
             kind="secondary"
             className="grow"
             disabled={busy}
-            onPress={() =>
-              Platform.OS === 'web' ? add('camera') : setIsShooting(true)
-            }
+            onPress={() => setIsShooting(true)}
           />
           <Button
             label="Choose"
@@ -63,7 +61,7 @@ export function PhotoField({
             kind="secondary"
             className="grow"
             disabled={busy}
-            onPress={() => add('library')}
+            onPress={draft.choose}
           />
           {takesPdfs && (
             <Button
