@@ -33,11 +33,9 @@ export async function shrinkPhoto(
   context.fillRect(0, 0, width, height)
   context.imageSmoothingQuality = 'high'
   context.drawImage(image, 0, 0, width, height)
-  const jpeg = await new Promise<Blob | null>((resolve) =>
-    canvas.toBlob(resolve, 'image/jpeg', quality),
-  )
+  // toBlob would wait a second or more for Chrome to be idle.
+  const jpeg = canvas.toDataURL('image/jpeg', quality)
   // Safari frees a canvas late, and limits the memory of them all.
   canvas.width = 0
-  if (!jpeg) throw new Error('The browser could not write the photo')
-  return URL.createObjectURL(jpeg)
+  return jpeg
 }
