@@ -23,7 +23,7 @@ export async function raiseResolution(): Promise<void> {
   const video = document.querySelector('video')
   if (!video) return
   await new Promise((resolve) =>
-    video.addEventListener('canplaythrough', resolve, { once: true }),
+    video.addEventListener('loadeddata', resolve, { once: true }),
   )
   const [track] = (video.srcObject as MediaStream).getVideoTracks()
   // A camera that refuses still works at the size that it has.
