@@ -34,6 +34,11 @@
       #root {
         display: flex;
       }
+      input,
+      textarea {
+        /* A field comes into view with its error. */
+        scroll-margin-bottom: 32px;
+      }
     </style>
   </head>
   <body>
