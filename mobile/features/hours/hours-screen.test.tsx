@@ -2,10 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { Directory, File, Paths } from 'expo-file-system'
 import * as Sharing from 'expo-sharing'
-import { Platform } from 'react-native'
+import { Linking, Platform } from 'react-native'
 
-import { localDateOf, shiftDate } from '@film-crew/domain/calendar'
+import { formatDay, localDateOf, shiftDate } from '@film-crew/domain/calendar'
 
+import { newId } from '@/lib/new-id.ts'
 import {
   killApp,
   launchApp,
@@ -68,6 +69,43 @@ test('with no signal a day is kept through a restart, and sent once', async () =
     (await onServer.get(`/workdays/totals?to=${daysAgo(15)}`)).totals,
   ).toMatchObject([{ dayCount: 1, workedMinutes: 480 }])
   expect(await AsyncStorage.getAllKeys()).toEqual(['session'])
+})
+
+test('a call is shown with its place, and Home’s button logs it after the signal goes', async () => {
+  const onServer = await rememberSession(company, 'tech')
+  const office = await company.as('office')
+  await office.op('person.save', { ...onServer.user, permissions: ['hours'] })
+  const date = daysAgo(1)
+  await office.op('call.save', {
+    id: newId(),
+    shootId: (await office.get('/shoots')).shoots[0].id,
+    userIds: [onServer.user.id],
+    date,
+    startAt: `${date}T12:00Z`,
+    endAt: `${date}T18:00Z`,
+    place: 'Stage 4',
+  })
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true)
+  launchApp()
+  await tap(/Stage 4/)
+  await tap('Open in maps')
+  expect(openUrl).toHaveBeenCalledWith(
+    Platform.OS === 'ios' ? 'maps://?q=Stage%204' : 'geo:0,0?q=Stage%204',
+  )
+
+  await tap('Back')
+  setSignal(false)
+  await tap(`Log ${formatDay(date)}, 12:00–18:00`)
+  await tap(/^Save/)
+  await screen.findByLabelText('1 waiting to be sent')
+  await killApp()
+  setSignal(true)
+  launchApp()
+  await waitFor(async () =>
+    expect((await onServer.get('/workdays/recent')).days).toMatchObject([
+      { date, workedMinutes: 360 },
+    ]),
+  )
 })
 
 test('a timesheet goes to the share sheet, and no file stays', async () => {

@@ -1,0 +1,107 @@
+import { afterEach, beforeEach, expect, test, vi } from 'vitest'
+
+import { formatShift, workedIn } from '@film-crew/domain/hours/figures'
+
+import { SHOOT, logged } from '../../testing/day-fixtures.ts'
+import { at, editorAt } from '../../testing/editor-rig.ts'
+import { openAnother, openDate, openToday } from './day-opening.ts'
+
+beforeEach(() => vi.stubEnv('TZ', 'Europe/Madrid'))
+afterEach(() => vi.unstubAllEnvs())
+
+test('a second block becomes a second part, from the logged day or a new one', () => {
+  const morning = logged(at(6, '07:00'), at(6, '11:00'), { mealMinutes: 30 })
+  const { context, question, payload, answer, retype, edit } = editorAt(
+    at(6, '23:00'),
+    [morning],
+  )
+  for (const opened of [openToday(context), openAnother(context)]) {
+    const form = answer(retype(opened, '17', '23'), /second part/)
+    expect(question(form)).toBeUndefined()
+    expect(payload(form)).toMatchObject({
+      id: morning.id,
+      base: { endAt: morning.endAt },
+    })
+    expect(formatShift(payload(form)!)).toBe('07:00–11:00, 17:00–23:00')
+    expect(workedIn(payload(form)!)).toBe(570)
+  }
+  const withTimes = (...texts: string[]) =>
+    retype(openAnother(context), ...texts)
+  expect(
+    formatShift(payload(answer(withTimes('11', '15'), /second part/))!),
+  ).toBe('07:00–15:00')
+  expect(question(withTimes('10', '15'))?.answers).toMatchObject([
+    { label: 'Correct that day' },
+  ])
+
+  const elsewhere = edit(retype(openToday(context), '17', '23'), {
+    shoot: { ...SHOOT, id: 'b' },
+  })
+  expect(payload(answer(elsewhere, /^Keep both/))).toMatchObject({
+    id: 'new',
+    shootId: 'b',
+    mealMinutes: 0,
+  })
+})
+
+test.each([
+  ['0', 690],
+  ['30', 660],
+  ['45', 645],
+])('a second part’s meal of %s is added to the first’s', (meal, worked) => {
+  const first = logged(at(6, '07:00'), at(6, '13:00'), { mealMinutes: 30 })
+  const { context, payload, answer, retype, edit } = editorAt(at(6, '23:00'), [
+    first,
+  ])
+  for (const opened of [openToday(context), openAnother(context)]) {
+    const form = edit(retype(opened, '17', '23'), { meal })
+    expect(workedIn(payload(answer(form, /second part/))!)).toBe(worked)
+  }
+})
+
+test('a pause does not make a shift long, and another shoot fits in it', () => {
+  const { context, outcome, retype, edit } = editorAt(at(6, '23:00'), [])
+  const opened = edit(openToday(context), { shoot: SHOOT })
+  expect(outcome(retype(opened, '630', '11', '17', '23'))).toBe(
+    '06 06:30–11:00, 17:00–23:00 0 a',
+  )
+
+  const split = logged(at(6, '06:30'), at(6, '23:00'), {
+    pauses: [{ startAt: at(6, '11:00'), endAt: at(6, '17:00') }],
+  })
+  const later = editorAt(at(6, '23:10'), [split])
+  const other = later.edit(openAnother(later.context), {
+    shoot: { ...SHOOT, id: 'b' },
+  })
+  expect(later.outcome(later.retype(other, '12', '16'))).toBe(
+    '06 12:00–16:00 0 b',
+  )
+  expect(later.outcome(later.retype(other, '12', '18'))).toMatch(/^Overlaps/)
+})
+
+test('"Correct that day" shows both days, and keeps what was not given anew', () => {
+  const theirs = logged(at(5, '08:00'), at(5, '18:00'), {
+    mealMinutes: 45,
+    note: 'From the report',
+  })
+  const { context, question, payload, answer, retype, edit } = editorAt(
+    at(6, '12:00'),
+    [theirs],
+  )
+  const mine = edit(retype(openDate('2026-05-05', context), '8', '20'), {
+    note: 'Rain',
+  })
+  const withMeal = edit(mine, { meal: '0' })
+  expect(question(withMeal)?.message.split('\n').slice(1)).toEqual([
+    'Logged: 08:00–18:00, 45 min meal, “From the report”',
+    'Yours: 08:00–20:00, no meal, “Rain”',
+  ])
+  expect(payload(answer(mine, /^Correct/))).toMatchObject({
+    mealMinutes: 45,
+    note: 'From the report\nRain',
+  })
+  expect(answer(withMeal, /^Correct/)).toMatchObject({
+    draft: { meal: '0' },
+    replaced: theirs,
+  })
+})
