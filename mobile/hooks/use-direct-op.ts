@@ -3,7 +3,7 @@ import { useRef, useState } from 'react'
 import { NoConnectionError } from '@film-crew/api-client'
 import type { OpInput, OpType } from '@film-crew/domain/ops'
 
-import { newId } from '@/lib/new-id.ts'
+import { newId } from '@/lib/new-id'
 import { useSignedIn } from './use-session.ts'
 
 export interface DirectOp {

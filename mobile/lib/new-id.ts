@@ -1,7 +1,7 @@
 import { getRandomValues } from 'expo-crypto'
 import { v4 } from 'uuid'
 
-/** Not randomUUID, which browsers withhold on plain-http addresses. */
+/** Hermes has no randomness of its own for uuid to find. */
 export function newId(): string {
   return v4({ random: getRandomValues(new Uint8Array(16)) })
 }

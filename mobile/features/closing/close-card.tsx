@@ -21,7 +21,7 @@ import {
   planClosing,
   proposeThrough,
 } from '@/lib/closing/closing-form.ts'
-import { newId } from '@/lib/new-id.ts'
+import { newId } from '@/lib/new-id'
 import { askToConfirm } from '@/lib/prompts.ts'
 import type { ClosingState } from '@/lib/closing/closing-form.ts'
 

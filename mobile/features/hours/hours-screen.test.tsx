@@ -6,7 +6,7 @@ import { Linking, Platform } from 'react-native'
 
 import { formatDay, localDateOf, shiftDate } from '@film-crew/domain/calendar'
 
-import { newId } from '@/lib/new-id.ts'
+import { newId } from '@/lib/new-id'
 import {
   killApp,
   launchApp,

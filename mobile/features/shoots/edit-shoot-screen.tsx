@@ -12,7 +12,7 @@ import { Notice } from '@/components/data/notice.tsx'
 import { FormPage } from '@/components/layout/form-page.tsx'
 import { TextField } from '@/components/ui/text-field.tsx'
 import { useEntryForm, useRetriedEntry } from '@/hooks/use-entry-form.ts'
-import { newId } from '@/lib/new-id.ts'
+import { newId } from '@/lib/new-id'
 import {
   HOURS_FIELDS,
   readShootForm,

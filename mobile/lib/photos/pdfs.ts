@@ -6,7 +6,7 @@ import {
 } from '@film-crew/domain/photos/photo-contract'
 import type { ApiClient } from '@film-crew/api-client'
 
-import { newId } from '../new-id.ts'
+import { newId } from '../new-id'
 import { pickFile } from '../pick-file'
 import { shareFile } from '../share-file'
 import { savePhotoFile } from './photo-files'

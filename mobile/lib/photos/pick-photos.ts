@@ -1,6 +1,6 @@
 import { launchImageLibraryAsync } from 'expo-image-picker'
 
-import { newId } from '../new-id.ts'
+import { newId } from '../new-id'
 import { savePhotoFile, releasePicked } from './photo-files'
 import { shrinkPhoto } from './shrink-photo'
 

@@ -23,7 +23,7 @@ import {
   usualShootId,
 } from '@/lib/calls/call-draft.ts'
 import { findShortTurnarounds } from '@/lib/calls/short-turnarounds.ts'
-import { newId } from '@/lib/new-id.ts'
+import { newId } from '@/lib/new-id'
 import { askToConfirm } from '@/lib/prompts.ts'
 import { explainSaveError } from '@/lib/queue/save-entry.ts'
 import type {

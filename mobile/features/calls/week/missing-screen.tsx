@@ -32,7 +32,7 @@ import {
   reminderText,
 } from '@/lib/calls/missing-days.ts'
 import { shareText } from '@/lib/calls/share-text'
-import { newId } from '@/lib/new-id.ts'
+import { newId } from '@/lib/new-id'
 import { announce, announceProblem, ask } from '@/lib/prompts.ts'
 import type { LoggingOutcome } from '@/lib/calls/missing-days.ts'
 import { ReasonField } from '../../hours/reason-field.tsx'

@@ -24,7 +24,7 @@ import {
 import type { IdentityField, IdentityTexts } from '@/lib/fleet/identity-form.ts'
 import { useKnownFleet } from '@/hooks/use-fleet.ts'
 import { identityAfter } from '@/lib/fleet/vehicle-entries.ts'
-import { newId } from '@/lib/new-id.ts'
+import { newId } from '@/lib/new-id'
 import { useEntryForm, useRetriedEntry } from '@/hooks/use-entry-form.ts'
 import { useQueueContents } from '@/hooks/use-queue.ts'
 import { useRead } from '@/hooks/use-read.ts'

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 
 import { ChipGroup } from '@/components/ui/chip.tsx'
 import { Field } from '@/components/ui/field.tsx'
-import { newId } from '@/lib/new-id.ts'
+import { newId } from '@/lib/new-id'
 import { useRetriedEntry } from '@/hooks/use-entry-form.ts'
 import { ReadingForm, useReadingVehicle } from './reading-form.tsx'
 

@@ -19,7 +19,7 @@ import {
 } from '@/lib/hours/day-opening.ts'
 import { dayEntriesOf, dayFromServer } from '@/lib/hours/logged-days.ts'
 import { isAboutDay } from '@/lib/hours/unsent-days.ts'
-import { newId } from '@/lib/new-id.ts'
+import { newId } from '@/lib/new-id'
 import { announcement } from '@/lib/prompts.ts'
 import { useRetriedEntry } from '@/hooks/use-entry-form.ts'
 import { useEntriesOnOpening } from '@/hooks/use-queue.ts'
