@@ -88,7 +88,7 @@ test('a week of days and nights, logged from Home with and without a signal, is 
 
   // Thursday's was forgotten, and Friday's wraps now.
   await openAt(page, sat, '05:40')
-  await expect(shown(page, '1 earlier day not logged')).toBeVisible()
+  await expect(shown(page, '1 day not logged')).toBeVisible()
   await expectAccessible(page, 'home-two-calls')
   await button(page, 'Wrap now').click()
   await saveAndLeave()

@@ -292,7 +292,7 @@ test('Home shows the next call and the missing days, and Log today stays put', a
     .toMatchObject({
       calls: [{ state: 'declined' }, { state: 'missing' }, { state: 'open' }],
     })
-  await expect(shown(page, '1 earlier day not logged')).toBeVisible()
+  await expect(shown(page, '1 day not logged')).toBeVisible()
   await button(page, `Log it: ${formatDay(inDays(-2))}`).click()
   await expect(page).toHaveURL(new RegExp(`/hours/day\\?call=${unlogged}`))
   await button(page, /^Save/).click()

@@ -50,14 +50,15 @@ test('a clash comes before its day’s editor, outlasts another edit, and names 
   await expect.poll(days).toMatchObject([{ mealMinutes: 60, note: '' }])
 
   await button(page, /08:00–22:00.*Your other phone changed the times/).click()
-  await radio(page, '08:00–22:00').click()
+  await radio(page, '07:00–22:00').click()
+  await expectAccessible(page, 'clash-both')
   await button(page, 'Save').click()
   await expect
     .poll(days)
     .toMatchObject([
       { endAt: '2026-05-05T22:00:00+02:00', note: 'Rain', mealMinutes: 60 },
     ])
-  await expect(button(page, /08:00–22:00.*Rain/)).toBeVisible()
+  await expect(button(page, /07:00–22:00.*Rain/)).toBeVisible()
   await expectAccessible(page, 'hours-note')
 })
 

@@ -106,6 +106,14 @@ function ClashForm({ entry }: { entry: QueueEntry }): ReactNode {
               selected={choices[index] === 'mine'}
               onPress={() => setChoices({ ...choices, [index]: 'mine' })}
             />
+            {clash.both && (
+              <Option
+                value={clash.both.text}
+                source="Both changes"
+                selected={choices[index] === 'both'}
+                onPress={() => setChoices({ ...choices, [index]: 'both' })}
+              />
+            )}
           </View>
         </Field>
       ))}

@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/button.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { announceProblem, askToConfirm } from '@/lib/prompts.ts'
 import { countsAsState } from '@/lib/queue/entry-states.ts'
-import { explainDiscard } from '@/lib/queue/entry-texts.ts'
+import { explainDiscard, listChanges } from '@/lib/queue/entry-texts.ts'
 import { describeEntry, mayHaveArrived } from '@/lib/queue/queue-entry.ts'
 import { useSignedIn } from '@/hooks/use-session.ts'
 import type { QueueEntry } from '@/lib/queue/queue-entry.ts'
@@ -34,6 +34,11 @@ export function EntryCard({
             .filter(Boolean)
             .join(' · ')}
         </Text>
+        {listChanges(entry).map((change) => (
+          <Text key={change} kind="small">
+            {change}
+          </Text>
+        ))}
       </View>
       <EntryTag entry={entry} />
       {children ? (

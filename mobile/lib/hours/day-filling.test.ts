@@ -32,10 +32,10 @@ test.each([
   ['only yesterday’s', at(6, '20:30'), [night], '06 08:00–20:30 30 a'],
   ['only tomorrow’s', at(5, '20:30'), [day], '05 08:00–20:30 30 a'],
   [
-    'a declined call',
+    'a call that was declined by mistake',
     at(6, '20:30'),
     [{ ...day, state: 'declined' as const }],
-    '06 08:00–20:30 30 a',
+    '06 07:00–18:30 45 b',
   ],
   ['no calls at hand', at(6, '20:30'), undefined, '06 08:00–20:30 30 a'],
 ])('"Log today" with %s', (_name, now, calls, expected) => {

@@ -8,6 +8,7 @@ import {
   calledDays,
   callOn,
   callsToLog,
+  dayOfCall,
   draftOfCall,
   hasBegun,
 } from './day-calls.ts'
@@ -31,11 +32,17 @@ export interface FillingContext extends DayFormContext {
 
 const NO_TIMES = [{ text: '' }, { text: '' }]
 
+/** Logging a declined call's date is how "I didn't work" is taken back, so that call comes second. */
 export function callToLogOn(
   date: string,
   { calls = [], days, now }: FillingContext,
 ): DayCall | undefined {
-  return callOn(date, callsToLog(calls, days), now)
+  const declined = calls.filter(
+    (call) => call.state === 'declined' && !dayOfCall(call, days),
+  )
+  return (
+    callOn(date, callsToLog(calls, days), now) ?? callOn(date, declined, now)
+  )
 }
 
 /** Only ever a shoot that the person worked on or was called for, and only while it is open. */

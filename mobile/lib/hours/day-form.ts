@@ -5,12 +5,12 @@ import {
   shiftsOverlap,
   formatOverlap,
 } from '@film-crew/domain/hours/shift-rules'
-import type { CallFacts } from '@film-crew/domain/calls/call-contract'
 import type { Values } from '@film-crew/domain/corrections'
 import type { OpInput } from '@film-crew/domain/ops'
 
 import { draftOfDay, readDraft, withTimeError } from './day-draft.ts'
 import { baseOfDay, shootFieldsOf } from './logged-days.ts'
+import type { DayCall } from './day-calls.ts'
 import type { DayDraft, ReadDraft } from './day-draft.ts'
 import type { LoggedDay, ShootChoice } from './logged-days.ts'
 
@@ -28,9 +28,11 @@ export interface DayFormState {
   /** What the person has entered themselves. The rest was filled in, and they may not have read it. */
   given: readonly GivenField[]
   /** The call that it was filled in from. */
-  call?: CallFacts
+  call?: DayCall
   /** Set when the form stands in for a failed or held entry. */
   isRetry?: boolean
+  /** The person asked to log, and got the day that is logged already. */
+  meansToLog?: boolean
   /** The logged day whose place a new one takes. */
   replaced?: LoggedDay
   /** The day that the server said was logged already. */

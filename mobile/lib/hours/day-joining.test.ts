@@ -59,6 +59,28 @@ test.each([
   }
 })
 
+test('a meal that was only filled in is added if the person says so', () => {
+  const first = logged(at(6, '07:00'), at(6, '11:00'), { mealMinutes: 30 })
+  const { context, answer, retype } = editorAt(at(6, '23:00'), [first])
+  const form = retype(openToday(context), '17', '23')
+  expect(answer(form, /second part/).draft.meal).toBe('30')
+  expect(answer(form, /its own 30 min meal/).draft.meal).toBe('60')
+})
+
+test('"Log today" asks before all new times replace those that they overlap', () => {
+  const morning = logged(at(6, '08:00'), at(6, '14:30'))
+  const { context, question, retype, edit } = editorAt(at(6, '22:00'), [
+    morning,
+  ])
+  const form = retype(openToday(context), '14', '22')
+  for (const shoot of [SHOOT, { ...SHOOT, id: 'b' }])
+    expect(question(edit(form, { shoot }))).toMatchObject({
+      title: 'Replace 08:00–14:30?',
+      isOpen: true,
+    })
+  expect(question(retype(form, '8', '22'))).toBeUndefined()
+})
+
 test('a pause does not make a shift long, and another shoot fits in it', () => {
   const { context, outcome, retype, edit } = editorAt(at(6, '23:00'), [])
   const opened = edit(openToday(context), { shoot: SHOOT })

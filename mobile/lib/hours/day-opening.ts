@@ -68,7 +68,9 @@ export function openToday(context: FillingContext): DayOpening {
   const today = localDateOf(context.now)
   const fresh = openAnother(context)
   const logged = context.days.filter(({ date }) => date === today).at(-1)
-  return logged && !fresh.call ? correctionOfDay(logged) : fresh
+  return logged && (!fresh.call || fresh.call.state === 'declined')
+    ? { ...correctionOfDay(logged), meansToLog: true }
+    : fresh
 }
 
 export function openRetry(

@@ -2,7 +2,7 @@ import { formatDay } from '@film-crew/domain/calendar'
 import { formatShift } from '@film-crew/domain/hours/figures'
 import { clockOfStamp, dateOfStamp } from '@film-crew/domain/hours/stamp'
 import { excerptOf } from '@film-crew/domain/text'
-import type { Shift } from '@film-crew/domain/hours/figures'
+import type { ShiftTimes } from '@film-crew/domain/hours/figures'
 
 import type { Answer, Question } from '../prompts.ts'
 import type { ChangeKind } from './day-entry.ts'
@@ -12,9 +12,15 @@ export function formatMeal(minutes: number): string {
 }
 
 /** "08:00–20:30, 30 min meal, “Rain”" */
-export function formatEntered(day: Shift & { note: string }): string {
+export function formatEntered(
+  day: ShiftTimes & { mealMinutes: number | null; note: string },
+): string {
   const note = day.note.trim() && `“${excerptOf(day.note.trim())}”`
-  return [formatShift(day), formatMeal(day.mealMinutes), note]
+  return [
+    formatShift(day),
+    day.mealMinutes !== null && formatMeal(day.mealMinutes),
+    note,
+  ]
     .filter(Boolean)
     .join(', ')
 }

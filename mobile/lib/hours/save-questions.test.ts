@@ -118,6 +118,7 @@ test('9 and 6 is asked about, and 16 hours is not', () => {
   expect(question(form)?.topic).toBe('long')
   expect(payload(answer(form, /18:00/))?.endAt).toBe(at(6, '18:00'))
   expect(question(retype(form, '2', '18'))).toBeUndefined()
+  expect(editorAt(at(7, '06:05'), []).question(form)?.answers).toHaveLength(1)
 })
 
 test('"Correct that day" from another time zone keeps the day’s offset', () => {

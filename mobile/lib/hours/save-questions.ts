@@ -36,6 +36,7 @@ import {
 import { formatEntered, formatWholeShift } from './day-texts.ts'
 import type { FillingContext } from './day-filling.ts'
 import type { CheckedDay, DayFormState } from './day-form.ts'
+import type { LoggedDay } from './logged-days.ts'
 
 const LONG_SHIFT_MINUTES = 16 * 60
 const HALF_DAY_MINUTES = 12 * 60
@@ -71,7 +72,23 @@ const saving = (label: string, form: DayFormState): SaveAnswer => ({
 const showing = (label: string, form: DayFormState | null): SaveAnswer[] =>
   form ? [{ label, form, saves: false }] : []
 
-const ADD_PART = 'Add as a second part'
+/** A meal that was only filled in may be the first part's, or a second like it. */
+function addingAsPart(
+  form: DayFormState,
+  logged: LoggedDay,
+  now: Date,
+): SaveAnswer[] {
+  const { given, draft } = form
+  const mayBeSecondMeal = !given.includes('meal') && Number(draft.meal) > 0
+  const withMeal: DayFormState = { ...form, given: [...given, 'meal'] }
+  return [
+    ...showing('Add as a second part', addAsPart(form, logged, now)),
+    ...showing(
+      `Add it with its own ${draft.meal} min meal`,
+      mayBeSecondMeal ? addAsPart(withMeal, logged, now) : null,
+    ),
+  ]
+}
 
 const askAboutTwin: Asker = (form, { twin, date, shift }, context) => {
   if (!twin) return null
@@ -82,7 +99,7 @@ const askAboutTwin: Asker = (form, { twin, date, shift }, context) => {
     date !== today &&
     !days.some((day) => day.date === today)
   // A meal that was only filled in replaces nothing.
-  const { mealMinutes } = form.given.includes('meal') ? shift : twin
+  const mealMinutes = form.given.includes('meal') ? shift.mealMinutes : null
   return {
     topic: 'twin',
     title: 'Already logged',
@@ -92,7 +109,7 @@ const askAboutTwin: Asker = (form, { twin, date, shift }, context) => {
       `Yours: ${formatEntered({ ...shift, mealMinutes, note: form.draft.note })}`,
     ].join('\n'),
     answers: [
-      ...showing(ADD_PART, addAsPart(form, twin, now)),
+      ...addingAsPart(form, twin, now),
       ...showing('Correct that day', replaceTimes(form, twin)),
       ...showing(
         `Log ${formatDay(today)} instead`,
@@ -108,19 +125,35 @@ const askAboutTwin: Asker = (form, { twin, date, shift }, context) => {
 const askAboutSecondPart: Asker = (form, { date, shift }, context) => {
   const { saved } = form
   if (saved?.date !== date) return null
-  const combined = addAsPart(form, saved, context.now)
-  const isOtherShoot = !isSameShoot(saved.shoot, form.draft.shoot)
-  if (isOtherShoot ? shiftsOverlap(saved, shift) : !combined) return null
+  const keeping = isSameShoot(saved.shoot, form.draft.shoot)
+    ? addingAsPart(form, saved, context.now)
+    : showing(
+        'Keep both',
+        shiftsOverlap(saved, shift)
+          ? null
+          : asSecondDay(form, saved, context.newId()),
+      )
+  // So are all new times from someone who came to log, even if they overlap by a slip.
+  const isAllNew =
+    form.meansToLog &&
+    saved.startAt !== shift.startAt &&
+    saved.endAt !== shift.endAt
+  const canKeep = keeping.length > 0
+  if (!canKeep && !isAllNew) return null
+  const logged = `It is logged for ${saved.shoot.name} on ${formatDay(date)}.`
   return {
     topic: 'second-part',
-    title: `Keep ${formatShift(saved)} too?`,
-    message: `It is logged for ${saved.shoot.name} on ${formatDay(date)}.`,
+    title: canKeep
+      ? `Keep ${formatShift(saved)} too?`
+      : `Replace ${formatShift(saved)}?`,
+    message: canKeep
+      ? logged
+      : `${logged} To keep both, their times must not overlap.`,
     answers: [
-      ...(isOtherShoot
-        ? showing('Keep both', asSecondDay(form, saved, context.newId()))
-        : showing(ADD_PART, combined)),
+      ...keeping,
       saving(`Replace it with ${formatShift(shift)}`, form),
     ],
+    isOpen: !canKeep,
   }
 }
 
@@ -150,10 +183,12 @@ const askAboutMove: Asker = (form, { date, shift }, context) => {
 const askAboutLength: Asker = (form, { shift }, context) => {
   const minutes = minutesIn(partsOf(shift))
   if (minutes <= LONG_SHIFT_MINUTES) return null
-  // "9 to 6" is the usual slip.
+  // "9 to 6" is the usual slip, unless it is six now.
   const evening = clockOfStamp(laterBy(shift.endAt, -HALF_DAY_MINUTES))
   const mayMeanEvening =
-    !shift.pauses?.length && minutesIntoDayOf(shift.endAt) < HALF_DAY_MINUTES
+    !shift.pauses?.length &&
+    minutesIntoDayOf(shift.endAt) < HALF_DAY_MINUTES &&
+    Math.abs(minutesSince(shift.endAt, context.now)) > WRAP_WINDOW.minutesBefore
   return {
     topic: 'long',
     title: `A shift of ${formatDuration(minutes)}?`,

@@ -1,4 +1,5 @@
 import {
+  findCombinable,
   formatGroup,
   settleClashes,
   valuesOf,
@@ -9,13 +10,15 @@ import type { Clash } from '@film-crew/domain/refusal'
 
 import type { NewEntry, QueueEntry } from './queue-entry.ts'
 
-export type Side = 'mine' | 'theirs'
+export type Side = 'mine' | 'theirs' | 'both'
 /** By each choice's place in `choicesOf`. */
 export type ClashChoices = Partial<Record<number, Side>>
 
 export interface ClashChoice extends Clash {
   /** What the entry asked for. */
   mineText: string
+  /** When one changed the start and the other the end, say: their part of it, and how the whole then reads. */
+  both?: { theirs: Values; text: string }
 }
 
 const storedIn = (clashes: Clash[]): Values =>
@@ -41,13 +44,18 @@ export function choicesOf(entry: QueueEntry): ClashChoice[] {
         mineText: 'Remove it anyway',
       },
     ]
-  const values = valuesOf(correction, entry.payload as HasBase)
+  const wanted = valuesOf(correction, entry.payload as HasBase)
+  const base = (entry.payload as HasBase).base ?? {}
   return clashes.map((clash) => {
     const group = correction.record.groups.find(({ fields }) =>
       fields.some((field) => field in clash.stored),
     )
-    const mine = { ...values, about: entry.about }
-    return { ...clash, mineText: group ? formatGroup(group, mine) : 'Yours' }
+    if (!group) return { ...clash, mineText: 'Yours' }
+    const format = (more?: Values): string =>
+      formatGroup(group, { ...wanted, ...more, about: entry.about })
+    const theirs = findCombinable(group, { base, wanted, stored: clash.stored })
+    const both = theirs ? { theirs, text: format(theirs) } : undefined
+    return { ...clash, mineText: format(), both }
   })
 }
 
@@ -58,11 +66,17 @@ export function settleEntry(
 ): NewEntry | null {
   const { type, about, formPath, photos } = entry
   const clashes = choicesOf(entry)
+  const givenWayTo = clashes.map(
+    ({ stored, both }, index) =>
+      ({ mine: {}, theirs: stored, both: both?.theirs })[
+        choices[index] ?? 'mine'
+      ],
+  )
   const payload = settleClashes(
     correctionOf(type),
     entry.payload as HasBase,
     storedIn(clashes),
-    storedIn(clashes.filter((_clash, index) => choices[index] === 'theirs')),
+    Object.assign({}, ...givenWayTo) as Values,
   )
   return payload && ({ type, payload, about, formPath, photos } as NewEntry)
 }

@@ -7,6 +7,8 @@ import { correctionOf } from '@film-crew/domain/ops'
 import { serverForFile } from '#/testing/test-server.ts'
 import { dayEntry, phoneWithSignal } from '@/testing/queue-rig.ts'
 import { choicesOf, settleEntry } from './clash-form.ts'
+import { listChanges } from './entry-texts.ts'
+import type { Side } from './clash-form.ts'
 
 const server = serverForFile()
 
@@ -31,7 +33,7 @@ async function setUp() {
   const { payload } = dayEntry(1, { shootId: (await server.addShoot()).id })
   await user.op('workday.save', payload)
   const day = async () => (await user.get(`/workdays/${payload.id}`)).body.day
-  async function settle(side: 'mine' | 'theirs') {
+  async function settle(side: Side) {
     const [failed] = phone.unsent()
     const settled = settleEntry(failed!, { 0: side })
     await (settled ? phone.add(settled, failed!.slot) : phone.discard(failed!))
@@ -54,8 +56,29 @@ test('a clash outlasts the next edit of its day, and can then still be settled',
   expect(await phone.enter(edit('workday.save', await day(), meal))).toEqual([
     'failed',
   ])
-  await settle('mine')
-  expect(await day()).toMatchObject({ ...late, ...meal })
+  expect(listChanges(phone.unsent()[0]!)).toEqual([
+    'Times: Tue 5 May, 08:00–22:00',
+    'Note: Rain',
+  ])
+  await settle('both')
+  expect(await day()).toMatchObject({
+    ...late,
+    ...meal,
+    startAt: '2026-05-05T07:00:00+02:00',
+  })
+})
+
+test.each([
+  ['the same end', { endAt: '2026-05-05T19:00:00+02:00' }],
+  ['a start after that end', { startAt: '2026-05-05T14:00:00+02:00' }],
+])('an end is not combined with %s', async (_, theirs) => {
+  const { user, phone, payload, day } = await setUp()
+  const offline = edit('workday.save', await day(), {
+    endAt: '2026-05-05T12:00:00+02:00',
+  })
+  await user.op('workday.save', { ...payload, ...theirs })
+  await phone.enter(offline)
+  expect(choicesOf(phone.unsent()[0]!)).toMatchObject([{ both: undefined }])
 })
 
 test('so does a call’s, and the person who was added is called', async () => {

@@ -1,5 +1,13 @@
+import {
+  agreeOn,
+  formatGroup,
+  givenIn,
+  valuesOf,
+} from '@film-crew/domain/corrections'
+import { opDefinition } from '@film-crew/domain/ops'
 import { NOT_ALLOWED } from '@film-crew/domain/refusal'
-import { counted } from '@film-crew/domain/text'
+import { counted, excerptOf } from '@film-crew/domain/text'
+import type { HasBase } from '@film-crew/domain/corrections'
 import type { RefusalBody } from '@film-crew/domain/refusal'
 
 import { blockerOf, followersOf } from './entry-states.ts'
@@ -23,6 +31,20 @@ export function explainUnsent(
   if (entry.failure) return `Not saved: ${explainFailure(entry.failure)}`
   const blocker = blockerOf(entry, entries)
   return `Waits for “${blocker ? describeEntry(blocker) : 'a failed entry'}”`
+}
+
+/** What a correction changes, a line for each part, so that none is discarded unseen. */
+export function listChanges({ type, payload, about }: QueueEntry): string[] {
+  const { corrects } = opDefinition(type)
+  const { base } = payload as HasBase
+  if (!corrects || !base) return []
+  const wanted = valuesOf(corrects, payload as HasBase)
+  return corrects.record.groups
+    .filter((group) => !agreeOn(givenIn(group, wanted), wanted, base))
+    .map(
+      (group) =>
+        `${group.label}: ${excerptOf(formatGroup(group, { ...wanted, about }))}`,
+    )
 }
 
 export function explainDiscard(

@@ -19,6 +19,8 @@ export interface LinkedFields {
   fields: readonly string[]
   /** Gets a stored record, or an entry's values with its `about`. */
   format: (values: never) => string
+  /** Whether values that two people changed apart make sense together. Without it, they never do. */
+  fitTogether?: (values: never) => boolean
 }
 
 export interface RecordKind {
@@ -87,7 +89,7 @@ export function pickFields(fields: readonly string[], from: object): Values {
   )
 }
 
-const givenIn = ({ fields }: LinkedFields, values: Values): string[] =>
+export const givenIn = ({ fields }: LinkedFields, values: Values): string[] =>
   fields.filter((field) => values[field] !== undefined)
 
 /** What a form sends as `base`: the record as it opened. */
@@ -167,6 +169,19 @@ export function settleClashes<TPayload extends HasBase>(
     agreeOn(givenIn(group, wanted), wanted, base),
   )
   return changesNothing ? null : settled
+}
+
+/** What someone else changed in a group that clashed, if the author changed only other fields of it and both fit. */
+export function findCombinable(
+  group: LinkedFields,
+  { base, wanted, stored }: Record<'base' | 'wanted' | 'stored', Values>,
+): Values | null {
+  const changedIn = (values: Values): string[] =>
+    givenIn(group, values).filter((field) => !agreeOn([field], base, values))
+  const theirs = changedIn(stored)
+  if (changedIn(wanted).some((field) => theirs.includes(field))) return null
+  const values = pickFields(theirs, stored)
+  return group.fitTogether?.({ ...wanted, ...values } as never) ? values : null
 }
 
 /** An entry's payload, with the correction of its op. */

@@ -245,3 +245,20 @@ test('a call’s place and note reach its crew, stay when left out, and are corr
   })
   expect(long.body.message).toBe('place: At most 1,000 characters')
 })
+
+test('"same shoot as my last day" asks when that day’s call is for another shoot', async () => {
+  const advert = await server.addShoot({ name: 'Advert' })
+  const sameShoot = { ...callOn(TUESDAY), shootId: null, sameShootAsLast: true }
+  for (const person of [ana, ben])
+    await person.op('workday.save', callOn(MONDAY))
+  const call = await save(callOn(TUESDAY, { shootId: advert.id }))
+  expect((await ana.op('workday.save', sameShoot)).body).toMatchObject({
+    code: 'no_earlier_day',
+    message: expect.stringContaining('call was for Advert'),
+  })
+
+  await ben.op('call.decline', { id: call.id })
+  expect(
+    (await ben.op('workday.save', sameShoot)).body.result.day.shootId,
+  ).toBe(shootId)
+})

@@ -27,13 +27,12 @@ import {
 import type { ActorScope, Scope } from '#/lib/company.ts'
 import {
   lockDaysOf,
-  selectRequestedDays,
   selectSurroundings,
   updateTurnaround,
   writeDay,
 } from './day-change-store.ts'
 import { selectDay } from './workday-store.ts'
-import type { DayPlace, Neighbour, Surroundings } from './day-change-store.ts'
+import type { Neighbour, Surroundings } from './day-change-store.ts'
 
 export interface DayChange {
   kind: Revision['kind']
@@ -70,25 +69,6 @@ function byStart(days: Neighbour[]): Neighbour[] {
   return [...each.values()].sort((one, other) =>
     minutesBetween(other.startAt, one.startAt),
   )
-}
-
-/** The shoot of the day before. There is no telling when a day that waits for the office, on another shoot, may be the one meant. */
-export async function findLastShootId(
-  { db }: Scope,
-  day: DayPlace,
-): Promise<string | undefined> {
-  const { neighbours } = await selectSurroundings(db, day)
-  const last = byStart(neighbours).findLast(
-    ({ startAt }) => minutesBetween(startAt, day.startAt) > 0,
-  )
-  if (!last) return undefined
-  const isInDoubt = (await selectRequestedDays(db, day)).some(
-    ({ shootId, startAt }) =>
-      shootId !== last.shootId &&
-      minutesBetween(last.startAt, startAt) >= 0 &&
-      minutesBetween(startAt, day.startAt) > 0,
-  )
-  return isInDoubt ? undefined : last.shootId
 }
 
 async function refuseClashes(

@@ -1,13 +1,13 @@
-import { and, asc, eq, gte, isNull, lt, ne, sql } from 'drizzle-orm'
+import { and, asc, eq, gte, lt, ne, sql } from 'drizzle-orm'
 import { unionAll } from 'drizzle-orm/pg-core'
 import type { SQL } from 'drizzle-orm'
 
 import { offsetOf } from '@film-crew/domain/hours/stamp'
-import type { DayFacts, WorkDay } from '@film-crew/domain/hours/hours-contract'
+import type { WorkDay } from '@film-crew/domain/hours/hours-contract'
 
 import { columnsOf, prepared } from '#/db/prepared.ts'
 import { isLiveDay, workday, workdayRevision } from '#/db/schema/hours.ts'
-import { CLOSING_LOCK, closedThrough, dayRequest } from '#/db/schema/periods.ts'
+import { CLOSING_LOCK, closedThrough } from '#/db/schema/periods.ts'
 import type { Db } from '#/db/database.ts'
 import type { Given, WholeRow } from '#/db/prepared.ts'
 import { startOfLastStretch } from './workday-store.ts'
@@ -86,24 +86,6 @@ export async function selectSurroundings(
         : [],
     ),
   }
-}
-
-/** The person's other days that wait for the office, as asked for. */
-export async function selectRequestedDays(
-  db: Db,
-  { id, userId }: DayPlace,
-): Promise<DayFacts[]> {
-  const rows = await db
-    .select({ after: dayRequest.after })
-    .from(dayRequest)
-    .where(
-      and(
-        eq(dayRequest.userId, userId),
-        isNull(dayRequest.decidedAt),
-        ne(dayRequest.workdayId, id),
-      ),
-    )
-  return rows.flatMap(({ after }) => after ?? [])
 }
 
 type RevisionRow = WholeRow<typeof workdayRevision>

@@ -21,7 +21,8 @@ import {
   requireShoot,
 } from '#/features/shoots/shoot-service.ts'
 import type { Scope, UserScope } from '#/lib/company.ts'
-import { changeDay, findLastShootId, lockDay } from './day-change-service.ts'
+import { changeDay, lockDay } from './day-change-service.ts'
+import { requireLastShootId } from './last-shoot-service.ts'
 import type { DayChange } from './day-change-service.ts'
 import type { DayPlace } from './day-change-store.ts'
 
@@ -75,12 +76,7 @@ async function resolveShoot(
       )
     return named
   }
-  const shootId = entry.shootId ?? (await findLastShootId(scope, place))
-  if (!shootId)
-    throw brokenRule(
-      'no_earlier_day',
-      'There is no earlier day to take the shoot from. Pick the shoot.',
-    )
+  const shootId = entry.shootId ?? (await requireLastShootId(scope, place))
   return requireShoot(scope, shootId)
 }
 

@@ -38,7 +38,7 @@ export function DeclineButton({
   async function decline(): Promise<void> {
     const isSure = await askToConfirm({
       title: `You didn’t work on ${day}?`,
-      message: `The office will see no hours of yours for ${shootName} that day.`,
+      message: `The office will see no hours of yours for ${shootName} that day. To take it back, log the day in Hours.`,
       label: 'I didn’t work',
     })
     if (isSure)

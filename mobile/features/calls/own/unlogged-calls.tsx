@@ -44,7 +44,7 @@ export function UnloggedCalls({ calls }: { calls: DayCall[] }): ReactNode {
   if (calls.length === 0) return null
   return (
     <Section
-      title={`${counted(calls.length, 'earlier day')} not logged`}
+      title={`${counted(calls.length, 'day')} not logged`}
       icon="alert-circle-outline"
     >
       <View className="-mt-2">

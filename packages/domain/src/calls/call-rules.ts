@@ -6,7 +6,12 @@ import {
   findShiftProblem,
   settleShift,
 } from '../hours/shift-rules.ts'
-import { DAY_MINUTES, clockOfStamp, laterBy } from '../hours/stamp.ts'
+import {
+  DAY_MINUTES,
+  clockOfStamp,
+  dateOfStamp,
+  laterBy,
+} from '../hours/stamp.ts'
 import { counted, excerptOf } from '../text.ts'
 import type { RecordKind, Values } from '../corrections.ts'
 import type { ShiftProblem } from '../hours/shift-rules.ts'
@@ -107,8 +112,11 @@ export function formatCallTimes({ startAt, endAt }: EnteredTimes): string {
   return endAt ? formatShift({ startAt, endAt }) : clockOfStamp(startAt)
 }
 
+/** A call after midnight that counts for the day before names both dates. */
 export function formatCall(call: EnteredTimes & { date: string }): string {
-  return `${formatDay(call.date)}, ${formatCallTimes(call)}`
+  const startDate = dateOfStamp(call.startAt)
+  const night = startDate === call.date ? '' : ` on ${formatDay(startDate)}`
+  return `${formatDay(call.date)}, ${formatCallTimes(call)}${night}`
 }
 
 export const CALL_RECORD: RecordKind = {
@@ -119,6 +127,8 @@ export const CALL_RECORD: RecordKind = {
       label: 'Times',
       fields: ['date', 'startAt', 'endAt'],
       format: formatCall,
+      fitTogether: (call: CallTimes & { date: string }) =>
+        !findCallProblem({ ...call, mealMinutes: null }),
     },
     {
       label: 'Meal',
