@@ -11,6 +11,7 @@ import { UpdateNeededError } from '@film-crew/api-client'
 import { RefusalError } from '@film-crew/domain/refusal'
 import type { ReadInput, ReadName, ReadReply } from '@film-crew/domain/reads'
 
+import { FRESH_MS } from '@/lib/session/read-cache.ts'
 import { useSignedIn } from './use-session.ts'
 
 export interface Reading<TData> {
@@ -46,9 +47,13 @@ function useRefreshOnReturn(queryKey: QueryKey): void {
   latest.current = queryKey
   useFocusEffect(
     useCallback(() => {
-      // The cache is asked, since a screen's own `isStale` is only as new as its last drawing.
+      // By the clock, since a screen's own `isStale` is only as new as its last drawing.
       void queries.refetchQueries(
-        { queryKey: latest.current, exact: true, stale: true },
+        {
+          queryKey: latest.current,
+          exact: true,
+          predicate: (query) => query.isStaleByTime(FRESH_MS),
+        },
         { cancelRefetch: false },
       )
     }, [queries]),

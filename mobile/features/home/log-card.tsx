@@ -88,8 +88,8 @@ function Summary({ work, offers: { main } }: Props): ReactNode {
   if (!last) return <Text ink="muted">Nothing is logged yet.</Text>
   return (
     <Headline
-      label="Last logged"
-      title={`${formatDay(last.date)}, ${formatShift(last)}`}
+      label={`Last logged: ${formatDay(last.date)}`}
+      title={formatShift(last)}
       detail={`${formatDuration(workedIn(last))} worked · ${last.shoot.name}`}
       onPress={() => router.push(`/hours/day?id=${last.id}&date=${last.date}`)}
     />

@@ -25,16 +25,18 @@ export function EntryCard({
 }): ReactNode {
   const photos =
     entry.photos.length > 0 && counted(entry.photos.length, 'photo')
+  const title = describeEntry(entry)
+  const changes = listChanges(entry).filter((line) => !line.endsWith(title))
   return (
     <Card>
       <View className="gap-0.5">
-        <Text kind="strong">{describeEntry(entry)}</Text>
+        <Text kind="strong">{title}</Text>
         <Text kind="small" ink="muted">
           {[entry.about, photos, `Entered ${formatMoment(entry.createdAt)}`]
             .filter(Boolean)
             .join(' · ')}
         </Text>
-        {listChanges(entry).map((change) => (
+        {changes.map((change) => (
           <Text key={change} kind="small">
             {change}
           </Text>

@@ -2,6 +2,8 @@ import { router } from 'expo-router'
 import { Fragment } from 'react'
 import type { ReactNode } from 'react'
 
+import { opDefinition } from '@film-crew/domain/ops'
+
 import { Card, Section } from '@/components/layout/section.tsx'
 import { Button } from '@/components/ui/button.tsx'
 import { Text } from '@/components/ui/text.tsx'
@@ -9,7 +11,7 @@ import { requestPathOf, retryPathOf } from '@/lib/navigate.ts'
 import { announceProblem } from '@/lib/prompts.ts'
 import { canRetryAsItIs } from '@/lib/queue/queue-entry.ts'
 import { useQueueContents } from '@/hooks/use-queue.ts'
-import { useSignedIn } from '@/hooks/use-session.ts'
+import { useMayAccess, useSignedIn } from '@/hooks/use-session.ts'
 import type { QueueEntry } from '@/lib/queue/queue-entry.ts'
 import type { UnreadableEntry } from '@/lib/queue/queue-store.ts'
 import { DiscardButton, EntryCard, confirmDiscard } from './entry-card.tsx'
@@ -22,7 +24,10 @@ export function FailedCard({
   onOpen?: (path: string, entry: QueueEntry) => void
 }): ReactNode {
   const { outbox } = useSignedIn()
-  const [editPath, requestPath] = [retryPathOf(entry), requestPathOf(entry)]
+  // Without the permission no form would open, and a retry's refusal says whom to ask.
+  const [editPath, requestPath] = useMayAccess(opDefinition(entry.type).access)
+    ? [retryPathOf(entry), requestPathOf(entry)]
+    : []
   return (
     <EntryCard entry={entry}>
       <DiscardButton entry={entry} />

@@ -2,6 +2,7 @@ import { QueryCache, QueryClient } from '@tanstack/react-query'
 
 import { NoConnectionError, UpdateNeededError } from '@film-crew/api-client'
 
+export const FRESH_MS = 5000
 const OFFLINE_RETRY_MS = 8000
 
 export interface ReadCache {
@@ -21,7 +22,7 @@ export function createReadCache(onUpdateNeeded: () => void): ReadCache {
       queries: {
         networkMode: 'always',
         retry: false,
-        staleTime: 5000,
+        staleTime: FRESH_MS,
         gcTime: 30 * 60_000,
         refetchOnWindowFocus: false,
         refetchInterval: (query) =>

@@ -150,12 +150,12 @@ export function CallForm({
             timeZone={planning.timeZone}
             onEnter={isWide ? form.save : undefined}
           />
+        </View>
+        <View className={clsx('gap-6', isWide && 'flex-1')}>
           <PlaceFields
             {...form}
             recentPlaces={recentPlaces(planning.calls, draft.shootId)}
           />
-        </View>
-        <View className={clsx('gap-6', isWide && 'flex-1')}>
           <CrewField
             people={planning.people}
             userIds={draft.userIds}

@@ -27,13 +27,15 @@ function UnloggedRow({ call }: { call: DayCall }): ReactNode {
           {call.shootName}
         </Text>
       </Pressable>
-      <DeclineButton call={call} />
-      <Button
-        kind="secondary"
-        label="Log"
-        spokenLabel={`Log it: ${formatDay(call.date)}`}
-        onPress={() => logCall(call)}
-      />
+      <View className="flex-row">
+        <DeclineButton call={call} />
+        <Button
+          kind="secondary"
+          label="Log"
+          spokenLabel={`Log it: ${formatDay(call.date)}`}
+          onPress={() => logCall(call)}
+        />
+      </View>
     </View>
   )
 }
