@@ -90,6 +90,7 @@ test('a week of days and nights, logged from Home with and without a signal, is 
   await openAt(page, sat, '05:40')
   await expect(shown(page, '1 day not logged')).toBeVisible()
   await expectAccessible(page, 'home-two-calls')
+  await page.clock.setSystemTime(new Date(inMadrid(sat, '05:40')))
   await button(page, 'Wrap now').click()
   await saveAndLeave()
   await button(page, `Log it: ${formatDay(thu)}`).click()

@@ -62,7 +62,7 @@ function proposeShoot(
 }
 
 /** Like the last day before it. A split, a note and "counts for the day before" belong to their own day. */
-export function likeLastDay(date: string, context: FillingContext): DayDraft {
+function likeLastDay(date: string, context: FillingContext): DayDraft {
   const { now, days } = context
   const until = date || localDateOf(now)
   const earlier = days.filter((day) => day.date <= until)
