@@ -4,6 +4,7 @@ import {
   expect,
   expectAccessible,
   shown,
+  signOut,
   test,
 } from './harness.ts'
 import { expectAccessibleAtBothWidths } from './people-steps.ts'
@@ -127,11 +128,7 @@ test('with no answer, a password may have changed, and a sign-out is told later'
   await expect(shown(page, /the password may have changed/)).toBeVisible()
 
   await button(page, 'Back').click()
-  await button(page, 'Sign out').click()
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: 'Sign out' })
-    .click()
+  await signOut(page)
   await page.reload()
   await expect(button(page, 'Sign in')).toBeVisible()
   expect(await status()).toBe(200)

@@ -118,8 +118,8 @@ export function storedEntries(page: Page) {
   )
 }
 
+/** From Settings. */
 export async function signOut(page: Page) {
-  await page.goto('/settings')
   await button(page, 'Sign out').click()
   await page
     .getByRole('dialog')

@@ -1,7 +1,14 @@
 import { devices } from '@playwright/test'
 import type { Locator, Page } from '@playwright/test'
 
-import { button, expect, expectAccessible, shown, test } from './harness.ts'
+import {
+  button,
+  expect,
+  expectAccessible,
+  shown,
+  signOut,
+  test,
+} from './harness.ts'
 import { crewOnServer, saveButton, setPhoneClock } from './hours-steps.ts'
 import { choosePassword, field } from './people-steps.ts'
 
@@ -41,11 +48,7 @@ test('an invitation is pasted at Sign-in, after someone else has used the app', 
   const link = `${company.url}/join#${token}`
   await signIn('tech')
   await button(page, 'Settings').click()
-  await button(page, 'Sign out').click()
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: 'Sign out' })
-    .click()
+  await signOut(page)
 
   await button(page, 'I have an invitation').click()
   await field(page, 'Invitation link').fill(link.slice(0, -5))

@@ -67,6 +67,7 @@ test('the office logs, corrects and deletes a day at a desk, and the person sees
   await button(page, 'Delete').click()
   await expect.poll(days).toHaveLength(2)
 
+  await page.goto('/settings')
   await signOut(page)
   await signIn('crew')
   await openHours(page)

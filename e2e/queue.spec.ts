@@ -4,6 +4,7 @@ import {
   expect,
   expectAccessible,
   shown,
+  signOut,
   storedEntries,
   test,
 } from './harness.ts'
@@ -143,11 +144,7 @@ test('an ended session returns to Sign-in, and the queue waits for its owner', a
   await signIn('warehouse')
   await button(page, 'Settings').click()
   await expect(shown(page, 'Nothing is waiting.')).toBeVisible()
-  await button(page, 'Sign out').click()
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: 'Sign out' })
-    .click()
+  await signOut(page)
   expect(await days()).toEqual([])
   await signIn('crew')
   await expect.poll(days).toHaveLength(1)

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test'
 
-import { button, expect, test } from './harness.ts'
+import { button, expect, signOut, test } from './harness.ts'
 import {
   crewOnServer,
   pickShoot,
@@ -41,11 +41,7 @@ test('two tabs share one queue and one session', async ({
   expect(await (await crewOnServer(company)).days()).toHaveLength(2)
 
   await button(page, 'Settings').click()
-  await button(page, 'Sign out').click()
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: 'Sign out' })
-    .click()
+  await signOut(page)
   await expect(button(other, 'Sign in')).toBeVisible()
   await signIn('fleet')
   await expect(other.getByRole('link', { name: /Fleet/ })).toBeVisible()

@@ -1,6 +1,6 @@
 import {
+  callOfEntry,
   isSameShootingDay,
-  settleCall,
 } from '@film-crew/domain/calls/call-rules'
 import { termsOfShoot } from '@film-crew/domain/hours/figures'
 import { minutesBetween } from '@film-crew/domain/hours/stamp'
@@ -21,16 +21,10 @@ export function withCallEntries(
     'call.save': {
       idOf: ({ id }) => id,
       apply: (call, { payload }) => {
-        const { id, shootId, date, userIds } = payload
-        const shoot = shoots.find((one) => one.id === shootId)
+        const { base: _base, ...entered } = callOfEntry(payload, call)
+        const shoot = shoots.find(({ id }) => id === entered.shootId)
         return {
-          ...settleCall(payload),
-          id,
-          shootId,
-          date,
-          userIds,
-          place: payload.place ?? call?.place ?? '',
-          note: payload.note ?? call?.note ?? '',
+          ...entered,
           shootName: shoot?.name ?? 'Shoot',
           minTurnaroundMinutes: shoot
             ? termsOfShoot(shoot).minTurnaroundMinutes

@@ -1,7 +1,6 @@
 import {
-  agreeOn,
   formatGroup,
-  givenIn,
+  groupsChangedBy,
   valuesOf,
 } from '@film-crew/domain/corrections'
 import { opDefinition } from '@film-crew/domain/ops'
@@ -36,15 +35,12 @@ export function explainUnsent(
 /** What a correction changes, a line for each part, so that none is discarded unseen. */
 export function listChanges({ type, payload, about }: QueueEntry): string[] {
   const { corrects } = opDefinition(type)
-  const { base } = payload as HasBase
-  if (!corrects || !base) return []
-  const wanted = valuesOf(corrects, payload as HasBase)
-  return corrects.record.groups
-    .filter((group) => !agreeOn(givenIn(group, wanted), wanted, base))
-    .map(
-      (group) =>
-        `${group.label}: ${excerptOf(formatGroup(group, { ...wanted, about }))}`,
-    )
+  const entered = payload as HasBase
+  if (!corrects || !entered.base) return []
+  const values = { ...valuesOf(corrects, entered), about }
+  return groupsChangedBy(corrects, entered).map(
+    (group) => `${group.label}: ${excerptOf(formatGroup(group, values))}`,
+  )
 }
 
 export function explainDiscard(

@@ -118,12 +118,12 @@ export async function openQueueStore({
 
   async function readDisk(): Promise<void> {
     const gone = new Set(texts.keys())
-    for (const [key, text] of await disk.readAll(prefix)) {
+    for (const [key, read] of await disk.readAll(prefix)) {
       const slot = key.slice(prefix.length)
       const known = texts.get(slot)
+      const text = read ?? known ?? ''
       gone.delete(slot)
-      if (known === undefined || (text ?? known) !== known)
-        remember(slot, text ?? '')
+      if (text !== known) remember(slot, text)
     }
     for (const slot of gone) remember(slot, null)
   }

@@ -89,7 +89,7 @@ export function pickFields(fields: readonly string[], from: object): Values {
   )
 }
 
-export const givenIn = ({ fields }: LinkedFields, values: Values): string[] =>
+const givenIn = ({ fields }: LinkedFields, values: Values): string[] =>
   fields.filter((field) => values[field] !== undefined)
 
 /** What a form sends as `base`: the record as it opened. */
@@ -103,6 +103,17 @@ export function baseOf({ groups }: RecordKind, record: object): Values {
 export function valuesOf(correction: Correction, payload: HasBase): Values {
   if (correction.removes) return {}
   return correction.values?.(payload) ?? { ...payload }
+}
+
+/** The groups in which an entry asks for something other than what its author saw. */
+export function groupsChangedBy(
+  correction: Correction,
+  payload: HasBase,
+): LinkedFields[] {
+  const wanted = valuesOf(correction, payload)
+  return correction.record.groups.filter(
+    (group) => !agreeOn(givenIn(group, wanted), wanted, payload.base ?? {}),
+  )
 }
 
 export function formatGroup(group: LinkedFields, values: object): string {
@@ -164,11 +175,7 @@ export function settleClashes<TPayload extends HasBase>(
   if (Object.keys(givenWayTo).length === 0) return { ...payload, base }
   const settled = withValues(correction, { ...payload, base }, givenWayTo)
   if (!settled || correction.removes) return null
-  const wanted = valuesOf(correction, settled)
-  const changesNothing = correction.record.groups.every((group) =>
-    agreeOn(givenIn(group, wanted), wanted, base),
-  )
-  return changesNothing ? null : settled
+  return groupsChangedBy(correction, settled).length > 0 ? settled : null
 }
 
 /** What someone else changed in a group that clashed, if the author changed only other fields of it and both fit. */
@@ -199,20 +206,21 @@ export function carriesChangesOf(
   earlier: EnteredChange,
 ): boolean {
   const { removes } = later.correction
+  if (earlier.correction.removes) return removes === true
   // With no base, a removal is of whatever the record holds.
-  if (removes && (earlier.correction.removes ?? !later.payload.base))
-    return true
-  if (earlier.correction.removes) return false
+  if (removes && !later.payload.base) return true
   const promised = valuesOf(earlier.correction, earlier.payload)
   const wanted = valuesOf(later.correction, later.payload)
-  return earlier.correction.record.groups.every((group) => {
+  return groupsChangedBy(earlier.correction, earlier.payload).every((group) => {
     const asked = givenIn(group, promised)
-    const agreesWith = (values: Values | null | undefined): boolean =>
-      agreeOn(asked, promised, values ?? {})
-    if (agreesWith(earlier.payload.base)) return true
     const hasLastWord =
       removes ?? asked.every((field) => wanted[field] !== undefined)
-    return hasLastWord && (agreesWith(later.payload.base) || agreesWith(wanted))
+    return (
+      hasLastWord &&
+      [later.payload.base ?? {}, wanted].some((values) =>
+        agreeOn(asked, promised, values),
+      )
+    )
   })
 }
 

@@ -1,11 +1,11 @@
 import { formatDay } from '@film-crew/domain/calendar'
 import {
   CALL_RECORD,
+  callOfEntry,
   findCallProblem,
   findDoubleCall,
   formatCall,
   isSameShootingDay,
-  settleCall,
 } from '@film-crew/domain/calls/call-rules'
 import { RefusalError, brokenRule, noSuch } from '@film-crew/domain/refusal'
 import { counted } from '@film-crew/domain/text'
@@ -80,12 +80,7 @@ export async function saveCall(
   stored?: Call,
 ): Promise<void> {
   const { db, user, now } = scope
-  const call = {
-    ...entry,
-    ...settleCall(entry),
-    place: entry.place ?? stored?.place ?? '',
-    note: entry.note ?? stored?.note ?? '',
-  }
+  const call = callOfEntry(entry, stored)
   const problem = findCallProblem(call)
   if (problem) throw new RefusalError(400, problem.code, problem.message)
   if (stored?.cancelledAt)

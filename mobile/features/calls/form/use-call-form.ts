@@ -2,9 +2,9 @@ import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react'
 
 import {
   CALL_RECORD,
+  callOfEntry,
   findDoubleCall,
   formatCall,
-  settleCall,
 } from '@film-crew/domain/calls/call-rules'
 import { baseOf } from '@film-crew/domain/corrections'
 import { dateField } from '@film-crew/domain/fields'
@@ -67,14 +67,7 @@ function openingDraft({
   call,
   retried,
 }: CallFormProps): CallDraft {
-  const entered = retried
-    ? {
-        ...retried,
-        ...settleCall(retried),
-        place: retried.place ?? call?.place ?? '',
-        note: retried.note ?? call?.note ?? '',
-      }
-    : call
+  const entered = retried ? callOfEntry(retried, call) : call
   if (entered) return draftOfCall(entered, planning.timeZone)
   const open = shoots.filter(({ active }) => active).map(({ id }) => id)
   const now = new Date()

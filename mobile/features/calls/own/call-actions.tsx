@@ -27,10 +27,8 @@ export function showCall({ id }: DayCall): void {
 
 export function DeclineButton({
   call: { id, date, shootName },
-  className,
 }: {
   call: DayCall
-  className?: string
 }): ReactNode {
   const saveEntry = useSaveEntry()
   const day = formatDay(date)
@@ -54,7 +52,6 @@ export function DeclineButton({
       kind="quiet"
       label="I didn’t work"
       spokenLabel={`I didn’t work on ${day}`}
-      className={className}
       onPress={decline}
     />
   )

@@ -43,6 +43,24 @@ export function settleCall({
   }
 }
 
+interface CallDetails {
+  place: string
+  note: string
+}
+
+/** The call that an entry asks for. A place or note that it leaves out stays as stored. */
+export function callOfEntry<
+  TEntry extends EnteredTimes &
+    Partial<Record<keyof CallDetails, string | null>>,
+>(entry: TEntry, stored?: CallDetails): TEntry & CallTimes & CallDetails {
+  return {
+    ...entry,
+    ...settleCall(entry),
+    place: entry.place ?? stored?.place ?? '',
+    note: entry.note ?? stored?.note ?? '',
+  }
+}
+
 export function callOverAt({ startAt, endAt }: CallTimes): string {
   return endAt ?? laterBy(startAt, DAY_MINUTES)
 }
