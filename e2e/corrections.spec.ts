@@ -143,3 +143,22 @@ test('a night call counts for the day before, and stays on it when its start is 
     },
   ])
 })
+
+test('"Log today" asks before replacing a day, also one that changed as it opened', async ({
+  page,
+  company,
+  signIn,
+}) => {
+  const { log } = await crewOnServer(company)
+  const { id } = (await log('2026-05-07', '08:00', '14:00')).result.day
+  await signIn('crew')
+  await expect(button(page, /^Last logged.*08:00–14:00/)).toBeVisible()
+  await log('2026-05-07', '08:00', '14:30', { id })
+  await setPhoneClock(page, '22:00')
+  await button(page, 'Log today').click()
+  await expect(timeBox(page, 'End')).toHaveValue('14:30')
+  await typeDay(page, '14', '22')
+  await saveButton(page).click()
+  await expect(shown(page, 'Replace 08:00–14:30?')).toBeVisible()
+  await expectAccessible(page, 'editor-replace')
+})

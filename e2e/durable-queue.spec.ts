@@ -146,3 +146,43 @@ test('entries that 0.1.0 and 0.2.0 left are moved over and arrive, also from a t
   await expect.poll(() => storedEntries(page)).toEqual([])
   await expect.poll(keysInOldTab).toEqual(['session'])
 })
+
+test('an entry that a full disk keeps from being moved is still shown, and arrives', async ({
+  page,
+  company,
+  signIn,
+}) => {
+  const { days, user, get } = await crewOnServer(company)
+  const { installationId } = await get('/health')
+  await signIn('crew')
+  await page.goto('/health')
+  const [released] = Object.values(formatTwo)
+  const payload = {
+    id: randomUUID(),
+    startAt: inMadrid('2026-05-04', '08:00'),
+    endAt: inMadrid('2026-05-04', '18:00'),
+    mealMinutes: 30,
+    shootName: 'Marea Baja',
+  }
+  await page.evaluate(
+    ([key, text]) => localStorage.setItem(key!, text!),
+    [
+      `queue/${installationId}/${user.id}/${released!.slot}`,
+      JSON.stringify({ ...released, failure: null, payload }),
+    ],
+  )
+  await page.addInitScript(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('Full', 'QuotaExceededError')
+    }
+  })
+  const reconnect = await cutOffApi(page)
+  await page.goto('/')
+  await expect(button(page, '1 waiting to be sent')).toBeVisible()
+
+  await reconnect()
+  await expect.poll(days).toHaveLength(1)
+  await expect
+    .poll(() => page.evaluate(() => Object.keys(localStorage)))
+    .toEqual(['session'])
+})

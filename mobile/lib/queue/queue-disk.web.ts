@@ -14,10 +14,13 @@ const store = durableStore('queue', 'entries')
 const photosKeyOf = (key: string): string => `photos-of/${key}`
 
 /** Those releases kept entries in localStorage, and a tab of theirs may still be adding more. */
-async function moveEntriesOver(): Promise<void> {
-  const found = Object.entries<string>(localStorage).filter(([key]) =>
+const entriesLeft = (): [string, string][] =>
+  Object.entries<string>(localStorage).filter(([key]) =>
     key.startsWith(QUEUE_PREFIX),
   )
+
+async function moveEntriesOver(): Promise<void> {
+  const found = entriesLeft()
   if (found.length === 0) return
   const moved = placeMovedEntries(found, await entries<string, string>(store))
   await setMany(moved, store)
@@ -31,15 +34,15 @@ async function moveEntriesOver(): Promise<void> {
 
 export const queueDisk: QueueDisk = {
   readAll: async (prefix) => {
-    // On a full disk they stay where they are, until the next read.
-    await moveEntriesOver().catch(() => undefined)
-    const all = await entries<string, string>(store)
-    return all.filter(([key]) => key.startsWith(prefix))
+    // On a full disk they can't be moved, and must still be sent and keep their photos.
+    const unmoved = await moveEntriesOver().then(() => [], entriesLeft)
+    const all = new Map([...unmoved, ...(await entries<string, string>(store))])
+    return [...all].filter(([key]) => key.startsWith(prefix))
   },
   setItem: (key, text) => set(key, text, store).then(tellOtherTabs),
   removeItem: async (key) => {
     await del(key, store)
-    localStorage.removeItem(photosKeyOf(key))
+    for (const left of [key, photosKeyOf(key)]) localStorage.removeItem(left)
     tellOtherTabs()
   },
 }

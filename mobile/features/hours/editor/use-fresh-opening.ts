@@ -18,7 +18,10 @@ export function useFreshOpening(
     if (!isUntouched) return
     const stored = days.find(({ id }) => id === opening.id)
     if (stored && !isSameDraft(draftOfDay(stored), opening.draft))
-      return onOutdated(correctionOfDay(stored))
+      return onOutdated({
+        ...correctionOfDay(stored),
+        meansToLog: opening.meansToLog,
+      })
     const fresh = hasNewCalls ? openAfresh() : undefined
     if (fresh && JSON.stringify(fresh.call) !== JSON.stringify(opening.call))
       onOutdated(fresh)
