@@ -81,7 +81,9 @@ test('a long history pages, filters and jumps to a date, and long names break no
   )
   await page.mouse.move(200, 600)
   await expect(async () => {
-    await page.mouse.wheel(0, 1200)
+    // A busy machine can scroll past the row before drawing it, and the list drops rows far from view.
+    const isAtEnd = (await shown(page, 'Odometer 1000 km').count()) > 0
+    await page.mouse.wheel(0, isAtEnd ? -1200 : 1200)
     await expect(onThirdPage).toHaveCount(1, { timeout: 300 })
   }).toPass({ intervals: [50] })
   await expectAccessible(page, 'long-history-scrolled')
