@@ -14,6 +14,8 @@ const onPlatform = (platform) => ({
   // All that has no screen (*.test.ts) runs under Vitest instead.
   testMatch: ['**/*.test.tsx'],
   setupFilesAfterEnv: ['./testing/phone-mocks.ts', './testing/fleet-mocks.ts'],
+  // renderRouter fakes timers for its first render, and Node hangs once it has cleared a faked immediate.
+  fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
   moduleNameMapper: {
     '\\.css$': '<rootDir>/testing/no-styles.js',
     '^@/(.*)$': '<rootDir>/$1',

@@ -1,7 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import {
+  cleanupAsync,
+  fireEvent,
+  screen,
+  waitFor,
+} from '@testing-library/react-native'
 import * as LocalAuthentication from 'expo-local-authentication'
 
+import { sessionState } from '@/lib/session/session.ts'
 import { loadStoredSession } from '@/lib/session/stored-session.ts'
 import {
   killApp,
@@ -124,6 +130,23 @@ test('biometric sign-in is offered once, and can be turned on later in Settings'
   await screen.findByRole('link', { name: 'Devices' })
   expect(sensor.authenticateAsync).toHaveBeenCalledTimes(2)
 })
+
+test.each([false, true])(
+  'mounted again with biometrics %s, the app keeps its session or is unlocked anew',
+  async (biometric) => {
+    await rememberSession(company, 'crew', biometric)
+    const sessions = new Set()
+    for (let mounts = 0; mounts < 2; mounts++) {
+      launchApp()
+      await screen.findByRole('button', { name: /^Last logged/ })
+      const session = sessionState.get()
+      sessions.add(session.phase === 'signed-in' && session.outbox)
+      await cleanupAsync()
+    }
+    expect(sessions.size).toBe(biometric ? 2 : 1)
+    expect(sensor.authenticateAsync).toHaveBeenCalledTimes(biometric ? 2 : 0)
+  },
+)
 
 test('three failed tries fall back to the password; cancelling is not a try', async () => {
   await rememberSession(company, 'crew', true)

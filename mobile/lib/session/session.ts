@@ -117,7 +117,17 @@ async function leave(token: string, reason?: string): Promise<void> {
   await saveStoredSession(stored)
 }
 
+/**
+ * Called whenever the app is mounted, which the router repeats on some steps through a browser's history, and Android
+ * on reopening it. The screens must keep their session, since they would go on reading from it beside a second one.
+ */
 export async function resumeSession(): Promise<void> {
+  const present = sessionState.get()
+  if (present.phase === 'signed-in' && present.stored.biometric) {
+    present.close()
+    return sessionState.set({ phase: 'locked', stored: present.stored })
+  }
+  if (present.phase !== 'starting') return
   const stored = await loadStoredSession()
   const token = stored?.token
   if (!token) sessionState.set({ phase: 'signed-out', stored })
