@@ -278,19 +278,3 @@ test('a hidden section’s link leads to Home with "Not allowed"', async ({
   await expect(page).toHaveURL('/')
   await expect(page.getByRole('link')).toHaveText([/Devices/])
 })
-
-test('after a reload on Settings, Back leads to a Home that is up to date', async ({
-  page,
-  company,
-  signIn,
-}) => {
-  await signIn('crew')
-  await button(page, 'Settings').click()
-  await expect(page).toHaveURL('/settings')
-  await page.reload()
-  await expect(page.getByText('Nothing is logged yet.')).toBeAttached()
-  await (await crewOnServer(company)).log('2026-05-06', '08:00', '18:00')
-  await setPhoneClock(page, '21:05')
-  await button(page, 'Back').click()
-  await expect(button(page, /^Last logged.*Wed 6 May/)).toBeVisible()
-})

@@ -3,6 +3,7 @@ import { readFile, rename, rm, writeFile } from 'node:fs/promises'
 import { createRequire } from 'node:module'
 import { join, resolve } from 'node:path'
 
+import { run } from './set-up.js'
 import { compressFiles } from './web/compress.js'
 import { writeFonts } from './web/fonts.js'
 import { writeManifest } from './web/manifest.js'
@@ -13,6 +14,8 @@ const expo = createRequire(resolve('mobile/package.json')).resolve(
   'expo/bin/cli',
 )
 
+// Here, since the scripts install with --ignore-scripts, and only browsers run what is patched.
+run('npx', ['--no-install', 'patch-package', '--error-on-fail'])
 execFileSync(
   process.execPath,
   [expo, 'export', '--platform', 'web', '--output-dir', draft],

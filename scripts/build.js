@@ -17,7 +17,13 @@ const BUILDS = {
     output: 'dist/film-crew.js',
   },
   web: {
-    inputs: [...SHARED, 'mobile', 'scripts/build-web.js', 'scripts/web'],
+    inputs: [
+      ...SHARED,
+      'mobile',
+      'patches',
+      'scripts/build-web.js',
+      'scripts/web',
+    ],
     output: 'dist/web/index.html',
     notice: 'Building the web app, which takes about a minute…',
   },
