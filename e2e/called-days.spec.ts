@@ -10,6 +10,7 @@ import {
   expect,
   expectAccessible,
   shown,
+  storedEntries,
   test,
 } from './harness.ts'
 import {
@@ -237,6 +238,7 @@ test('a called day takes two taps, follows its call, and opens from its link', a
     ])
   await page.goto(`/hours/day?call=${missed}`)
   await expect(shown(page, 'Correct day')).toBeVisible()
+  await expect.poll(() => storedEntries(page)).toEqual([])
 
   await cutOffApi(page)
   await page.reload()

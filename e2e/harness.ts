@@ -9,6 +9,7 @@ import {
   serveCompany,
 } from '../src/testing/served-company.ts'
 import type { Role, ServedCompany } from '../src/testing/served-company.ts'
+import { waitForHistorySteps } from './history-steps.ts'
 
 export { expect }
 
@@ -69,6 +70,7 @@ export const test = base.extend<Fixtures, { preparedFolder: string }>({
           true,
         ),
       )
+    await waitForHistorySteps(context)
     const problems: string[] = []
     context.on('weberror', (error) => problems.push(error.error().message))
     context.on('request', (request) => {
