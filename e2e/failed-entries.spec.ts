@@ -79,7 +79,7 @@ test('a call’s clash comes before its form, which then opens with the choice',
   await saveButton(page).click()
 
   await button(page, /wrap|Spot Otoño · 1 person/).click()
-  await button(page, 'Edit and retry').click()
+  await button(page, 'Choose what to keep').click()
   await radio(page, '2 people').click()
   await button(page, 'Save').click()
   await expect(

@@ -47,14 +47,14 @@ test('a stale document form keeps a colleague’s expiry, and a clash lets the u
   await button(page, 'Back').click()
   await button(page, 'Change insurance').click()
   await answer(page, 'Correct')
-  await button(page, 'Edit and retry').click()
+  await button(page, 'Choose what to keep').click()
   await button(page, 'Save').click()
   await expect(shown(page, 'Choose one')).toHaveCount(2)
   await radio(page, '1 Jul 2031').click()
   await radio(page, 'P-3').click()
   await expectAccessible(page, 'clash')
   await button(page, 'Save').click()
-  await expect(page.getByLabel('Number')).toHaveValue('P-3')
+  await expect(page.getByRole('textbox', { name: 'Number' })).toHaveValue('P-3')
   await expect.poll(stored).toMatchObject({
     expiresOn: '2031-07-01',
     number: 'P-3',

@@ -28,11 +28,14 @@ export function FailedCard({
   const [editPath, requestPath] = useMayAccess(opDefinition(entry.type).access)
     ? [retryPathOf(entry), requestPathOf(entry)]
     : []
+  const editLabel = entry.failure?.clashes
+    ? 'Choose what to keep'
+    : 'Edit and retry'
   return (
     <EntryCard entry={entry}>
       <DiscardButton entry={entry} />
       <Button
-        label={editPath ? 'Edit and retry' : 'Retry'}
+        label={editPath ? editLabel : 'Retry'}
         kind={requestPath ? 'secondary' : 'primary'}
         className="grow"
         onPress={() =>
