@@ -60,6 +60,39 @@ test('the date follows the times, and the editor asks about a shoot, a length an
   ])
 })
 
+test('a part that is added by its button has its own meal, and a stored day one for all', async ({
+  page,
+  company,
+  signIn,
+}) => {
+  const { log, days } = await crewOnServer(company)
+  await log('2026-05-07', '07:00', '11:00')
+  await setPhoneClock(page, '22:00')
+  await signIn('crew')
+  await button(page, 'Log today').click()
+  await button(page, 'Add a second part').click()
+  await page.getByRole('textbox', { name: 'Start 2' }).fill('17')
+  await page.getByRole('textbox', { name: 'End 2' }).fill('22')
+  await page
+    .getByRole('radiogroup', { name: 'Meal break of part 2' })
+    .getByRole('radio', { name: '45' })
+    .click()
+  await expect(figure(page, 'Worked 7:45')).toBeVisible()
+  await expectAccessible(page, 'editor-part-meals')
+  await saveButton(page).click()
+  await expect
+    .poll(days)
+    .toMatchObject([{ mealMinutes: 75, correctedAt: null }])
+
+  await button(page, 'Log today').click()
+  await expect(
+    page.getByRole('textbox', {
+      name: 'Meal breaks of parts 1 and 2 together',
+    }),
+  ).toHaveValue('75')
+  await expectAccessible(page, 'editor-shared-meal')
+})
+
 test('a second block is a second part, in the editor and from the failed list', async ({
   page,
   company,
@@ -91,6 +124,7 @@ test('a second block is a second part, in the editor and from the failed list', 
   await page.goto('/hours/day?date=2026-05-05')
   await typeDay(page, '15', '22')
   await saveButton(page).click()
+  await expect(shown(page, /^Saved Tue 5 May/)).toBeVisible()
   await reconnect()
   await page.goto('/hours')
   await expect(button(page, /Not saved: Already logged/)).toBeVisible()

@@ -71,15 +71,16 @@ export function callOn(
   return dated.filter((call) => hasBegun(call, now)).at(-1) ?? dated[0]
 }
 
-/** A meal that the call leaves open stays as in `usual`. An end doesn't, since no other day can tell it. */
-export function draftOfCall(call: DayCall, usual: DayDraft): DayDraft {
+/** No other day can tell an end or a meal that the call leaves out. */
+export function draftOfCall(call: DayCall): DayDraft {
   return {
-    ...usual,
     date: call.date,
     countsForDayBefore: call.date !== dateOfStamp(call.startAt),
     times: [call.startAt, call.endAt].map(typedTimeOf),
-    meal: String(call.mealMinutes ?? usual.meal),
+    meal: String(call.mealMinutes ?? 0),
+    addedMeals: [],
     shoot: shootOfCall(call),
+    note: '',
   }
 }
 

@@ -41,7 +41,10 @@ export interface DayDraft {
   countsForDayBefore: boolean
   /** The start and the end of each part, in order. */
   times: TypedTime[]
+  /** For all parts but those that were added in this form. */
   meal: string
+  /** One for each of those, which come last. */
+  addedMeals: string[]
   shoot: ShootChoice | null
   note: string
 }
@@ -67,6 +70,7 @@ export function draftOfDay(day: LoggedDay): DayDraft {
     countsForDayBefore: day.date !== dateOfStamp(day.startAt),
     times: stampsOf(day).map(typedTimeOf),
     meal: String(day.mealMinutes),
+    addedMeals: [],
     shoot: day.shoot,
     note: day.note,
   }
@@ -168,6 +172,14 @@ function shiftOf(
   return { ...joinParts(parts), mealMinutes }
 }
 
+/** Not a number while any of them isn't. */
+function sumOfMeals({ meal, addedMeals }: DayDraft): number {
+  return [meal, ...addedMeals].reduce(
+    (sum, typed) => sum + (readTypedWhole(typed) ?? NaN),
+    0,
+  )
+}
+
 const PARTS_OUT_OF_ORDER =
   'Each part must come after the one before it, all within 24 hours'
 
@@ -183,7 +195,7 @@ export function readDraft(
   const startDate =
     offersDayBefore && draft.countsForDayBefore ? shiftDate(date, 1) : date
   const times = placeTimes(draft.times, startDate, kept)
-  const meal = mealField.safeParse(readTypedWhole(draft.meal))
+  const meal = mealField.safeParse(sumOfMeals(draft))
   const errors = {
     date: date ? undefined : 'Choose the date',
     meal: meal.error?.issues[0]?.message,
@@ -237,13 +249,24 @@ export function pickDate(draft: DayDraft, date: string): DayDraft {
 }
 
 export function addPart(draft: DayDraft): DayDraft {
-  return { ...draft, times: [...draft.times, { text: '' }, { text: '' }] }
+  return {
+    ...draft,
+    times: [...draft.times, { text: '' }, { text: '' }],
+    addedMeals: [...draft.addedMeals, '0'],
+  }
+}
+
+/** How many parts the draft's `meal` is for. */
+export function partsSharingMeal({ times, addedMeals }: DayDraft): number {
+  return times.length / 2 - addedMeals.length
 }
 
 export function removePart(draft: DayDraft, part: number): DayDraft {
+  const added = part - partsSharingMeal(draft)
   return {
     ...draft,
     times: draft.times.filter((_time, index) => Math.floor(index / 2) !== part),
+    addedMeals: draft.addedMeals.filter((_meal, index) => index !== added),
   }
 }
 

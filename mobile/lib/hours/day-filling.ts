@@ -11,10 +11,12 @@ import {
   dayOfCall,
   draftOfCall,
   hasBegun,
+  shootOfCall,
 } from './day-calls.ts'
 import { dateFromTimes, readDraft, stampsOf } from './day-draft.ts'
-import { GIVEN_FIELDS } from './day-form.ts'
-import { SAME_AS_LAST } from './logged-days.ts'
+import { GIVEN_FIELDS, isSameShoot } from './day-form.ts'
+import { asSecondDay } from './day-joining.ts'
+import { SAME_AS_LAST, lastDayOf } from './logged-days.ts'
 import type { DayCall } from './day-calls.ts'
 import type { DayDraft } from './day-draft.ts'
 import type { DayFormContext, DayFormState, GivenField } from './day-form.ts'
@@ -30,7 +32,8 @@ export interface FillingContext extends DayFormContext {
   newId: () => string
 }
 
-const NO_TIMES = [{ text: '' }, { text: '' }]
+/** A meal is copied only with the times that it belongs to. */
+const NO_SHIFT = { times: [{ text: '' }, { text: '' }], meal: '0' }
 
 /** Logging a declined call's date is how "I didn't work" is taken back, so that call comes second. */
 export function callToLogOn(
@@ -61,23 +64,23 @@ function proposeShoot(
   return needsNamedShoot && shoot?.kind === 'last' ? null : shoot
 }
 
-/** Like the last day before it. A split, a note and "counts for the day before" belong to their own day. */
+/** Like the last day before it. A split day's times, a note and "counts for the day before" belong to their own day. */
 function likeLastDay(date: string, context: FillingContext): DayDraft {
   const { now, days } = context
   const until = date || localDateOf(now)
-  const earlier = days.filter((day) => day.date <= until)
-  const last = earlier.at(-1) ?? days[0]
-  const usual =
-    earlier.filter(({ pauses }) => pauses.length === 0).at(-1) ?? last
+  const last = lastDayOf(days.filter((day) => day.date <= until)) ?? days[0]
+  const shift =
+    last?.pauses.length === 0
+      ? {
+          times: stampsOf(last).map((stamp) => ({ text: clockOfStamp(stamp) })),
+          meal: String(last.mealMinutes),
+        }
+      : NO_SHIFT
   return {
     date,
     countsForDayBefore: false,
-    times: usual
-      ? stampsOf(usual)
-          .slice(0, 2)
-          .map((stamp) => ({ text: clockOfStamp(stamp) }))
-      : NO_TIMES,
-    meal: String(usual?.mealMinutes ?? 0),
+    ...shift,
+    addedMeals: [],
     shoot: proposeShoot(last, until, context),
     note: '',
   }
@@ -97,30 +100,33 @@ export function proposeDraft(
   call: DayCall | undefined,
   context: FillingContext,
 ): DayDraft {
+  if (call) return draftOfCall(call)
   const usual = likeLastDay(date, context)
-  if (call) return draftOfCall(call, usual)
-  return canCopyTimes(usual, context) ? usual : { ...usual, times: NO_TIMES }
+  return canCopyTimes(usual, context) ? usual : { ...usual, ...NO_SHIFT }
 }
 
 /** With neither a date nor a call to go by, the date follows the times. */
 export function proposeUndated(context: FillingContext): DayDraft {
   const usual = likeLastDay(localDateOf(context.now), context)
   const dated = { ...usual, date: dateFromTimes(usual.times, context.now) }
-  return canCopyTimes(dated, context) ? dated : { ...usual, times: NO_TIMES }
+  return canCopyTimes(dated, context) ? dated : { ...usual, ...NO_SHIFT }
 }
 
-/** A date that only follows the times brings a call only if that began on it. */
+/** A chosen shoot brings only its own call. A date that only follows the times brings one only if that began on it. */
 function callBroughtBy(
-  { draft: { date }, given }: DayFormState,
+  { draft: { date, shoot }, given }: DayFormState,
   context: FillingContext,
 ): DayCall | undefined {
-  const call = callToLogOn(date, context)
+  const calls = context.calls?.filter(
+    (call) => !given.includes('shoot') || isSameShoot(shootOfCall(call), shoot),
+  )
+  const call = callToLogOn(date, { ...context, calls })
   const hasBegunOnIt =
     call && hasBegun(call, context.now) && dateOfStamp(call.startAt) === date
   return given.includes('date') || hasBegunOnIt ? call : undefined
 }
 
-/** A new date brings its call, and takes back what the old date's call filled in. */
+/** A new date or shoot brings its call, and takes back what the old call filled in. */
 function refill(form: DayFormState, context: FillingContext): DayFormState {
   const call = callBroughtBy(form, context)
   if (!call && !form.call) return form
@@ -159,6 +165,20 @@ function fieldsChanged(before: DayDraft, after: DayDraft): GivenField[] {
   })
 }
 
+/** From a day that "Log today" opened, another shoot that is logged too means more work for that one. */
+function leaveForTwin(
+  form: DayFormState,
+  { days, newId }: FillingContext,
+): DayFormState {
+  const { saved, draft, meansToLog } = form
+  if (!meansToLog || saved?.date !== draft.date) return form
+  const hasTwin = days.some(
+    ({ id, date, shoot }) =>
+      id !== saved.id && date === draft.date && isSameShoot(shoot, draft.shoot),
+  )
+  return hasTwin ? asSecondDay(form, saved, newId()) : form
+}
+
 /** The form once the person has made it this draft. `chosen` is a field that they set, even if to what it was. */
 export function withEdit(
   form: DayFormState,
@@ -170,7 +190,7 @@ export function withEdit(
   const given = GIVEN_FIELDS.filter((field) =>
     [...form.given, ...changed, chosen].includes(field),
   )
-  if (form.isCorrection) return { ...form, draft, given }
+  if (form.isCorrection) return leaveForTwin({ ...form, draft, given }, context)
   const followsTimes =
     !given.includes('date') &&
     (changed.includes('start') || changed.includes('end'))
@@ -178,5 +198,7 @@ export function withEdit(
     ? dateFromTimes(draft.times, context.now)
     : draft.date
   const edited = { ...form, draft: { ...draft, date }, given }
-  return date === form.draft.date ? edited : refill(edited, context)
+  return date === form.draft.date && !changed.includes('shoot')
+    ? edited
+    : refill(edited, context)
 }

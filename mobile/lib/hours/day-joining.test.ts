@@ -4,6 +4,8 @@ import { formatShift, workedIn } from '@film-crew/domain/hours/figures'
 
 import { SHOOT, logged } from '../../testing/day-fixtures.ts'
 import { at, editorAt } from '../../testing/editor-rig.ts'
+import { addPart, removePart } from './day-draft.ts'
+import { checkDay } from './day-form.ts'
 import { openAnother, openDate, openToday } from './day-opening.ts'
 
 beforeEach(() => vi.stubEnv('TZ', 'Europe/Madrid'))
@@ -65,6 +67,51 @@ test('a meal that was only filled in is added if the person says so', () => {
   const form = retype(openToday(context), '17', '23')
   expect(answer(form, /second part/).draft.meal).toBe('30')
   expect(answer(form, /its own 30 min meal/).draft.meal).toBe('60')
+})
+
+test('a part that is added by its button has its own meal, which goes when it does', () => {
+  const first = logged(at(6, '07:00'), at(6, '11:00'), { mealMinutes: 30 })
+  const { context, payload, retype, edit } = editorAt(at(6, '23:00'), [first])
+  const opened = openToday(context)
+  const added = edit(opened, addPart(addPart(opened.draft)))
+  const form = retype(added, '7', '11', '12', '16', '17', '22')
+  expect(payload(form)?.mealMinutes).toBe(30)
+
+  const withMeals = edit(form, { addedMeals: ['45', '15'] })
+  expect(payload(withMeals)?.mealMinutes).toBe(90)
+  const without = (part: number) =>
+    payload(edit(withMeals, removePart(withMeals.draft, part)))?.mealMinutes
+  expect([1, 2].map(without)).toEqual([45, 75])
+  for (const typed of ['', 'x', '-30', '211'])
+    expect(
+      checkDay(edit(form, { addedMeals: [typed, '0'] }), context).errors.meal,
+    ).toMatch(/240/)
+})
+
+test('with two shoots logged today, "Log today" adds a part to either', () => {
+  const other = { ...SHOOT, id: 'b' }
+  const days = [
+    logged(at(6, '06:30'), at(6, '09:00'), { mealMinutes: 15 }),
+    logged(at(6, '10:00'), at(6, '13:00'), {
+      shoot: other,
+      mealMinutes: 30,
+      note: 'Rain',
+    }),
+  ]
+  const { context, payload, answer, retype, edit } = editorAt(
+    at(6, '23:05'),
+    days,
+  )
+  const opened = openToday(context)
+  for (const form of [
+    edit(retype(opened, '19', '23'), { shoot: SHOOT }),
+    retype(edit(opened, { shoot: SHOOT }), '19', '23'),
+  ]) {
+    const day = payload(answer(form, /second part/))!
+    expect(day).toMatchObject({ id: days[0]!.id, mealMinutes: 15, note: '' })
+    expect(formatShift(day)).toBe('06:30–09:00, 19:00–23:00')
+    expect(payload(answer(form, /^Correct/))?.mealMinutes).toBe(15)
+  }
 })
 
 test('"Log today" asks before all new times replace those that they overlap', () => {

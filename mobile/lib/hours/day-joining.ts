@@ -91,8 +91,12 @@ export function asSecondDay(
   logged: LoggedDay,
   id: string,
 ): DayFormState {
-  const { draft, given } = form
-  const meal = given.includes('meal') ? draft.meal : '0'
+  const { draft } = form
+  const hasMeal = form.given.includes('meal')
   const note = draft.note === logged.note ? '' : draft.note
-  return asNewDay({ ...form, draft: { ...draft, meal, note } }, id)
+  return {
+    ...asNewDay(form, id),
+    draft: { ...draft, meal: hasMeal ? draft.meal : '0', note },
+    given: GIVEN_FIELDS.filter((field) => hasMeal || field !== 'meal'),
+  }
 }

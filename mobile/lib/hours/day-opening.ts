@@ -6,7 +6,7 @@ import { dayOfCall, hasBegun } from './day-calls.ts'
 import { draftOfDay, typedTimeOf } from './day-draft.ts'
 import { callToLogOn, proposeDraft, proposeUndated } from './day-filling.ts'
 import { GIVEN_FIELDS, correctionOfDay } from './day-form.ts'
-import { dayFromEntry } from './logged-days.ts'
+import { dayFromEntry, lastDayOf } from './logged-days.ts'
 import type { QueueEntry } from '../queue/queue-entry.ts'
 import type { DayCall } from './day-calls.ts'
 import type { FillingContext } from './day-filling.ts'
@@ -63,11 +63,11 @@ export function openAnother(context: FillingContext): DayOpening {
     : openNew({ draft: proposeUndated(context), given: [] }, context)
 }
 
-/** "Log today". If today is logged, and has no other call that has begun, it opens that day. */
+/** "Log today". If today is logged, and has no other call that has begun, it opens its last day. */
 export function openToday(context: FillingContext): DayOpening {
   const today = localDateOf(context.now)
   const fresh = openAnother(context)
-  const logged = context.days.filter(({ date }) => date === today).at(-1)
+  const logged = lastDayOf(context.days.filter(({ date }) => date === today))
   return logged && (!fresh.call || fresh.call.state === 'declined')
     ? { ...correctionOfDay(logged), meansToLog: true }
     : fresh

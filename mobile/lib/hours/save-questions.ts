@@ -266,7 +266,16 @@ const askAboutLongGone: Asker = (form, { date, shift }, { now }) => {
   }
 }
 
-const ABOUT_TIMES = [askAboutLength, askAboutAhead, askAboutLongGone]
+/** The length of a shift that was not meant is not worth a question. */
+const askAboutNotBegun: Asker = (form, day, context) =>
+  hasBegun(day.shift, context.now) ? null : askAboutAhead(form, day, context)
+
+const ABOUT_TIMES = [
+  askAboutNotBegun,
+  askAboutLength,
+  askAboutAhead,
+  askAboutLongGone,
+]
 const ABOUT_LOGGED_TIMES = [askAboutSecondPart, askAboutMove]
 
 /** The first question that has no answer yet. None while a field is wrong. */

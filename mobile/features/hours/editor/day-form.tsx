@@ -26,7 +26,7 @@ import { LiveFigures } from '../day-figures.tsx'
 import { DayHistory } from '../day-history.tsx'
 import { ReasonField } from '../reason-field.tsx'
 import { CallTag, ClosedNotices, ReplacedNotice } from './day-notices.tsx'
-import { MealField } from './meal-field.tsx'
+import { PartMeals } from './part-meals.tsx'
 import { ShiftFields } from './shift-fields.tsx'
 import { ShootField } from './shoot-field.tsx'
 import { useDayForm } from './use-day-form.ts'
@@ -147,10 +147,11 @@ export function DayForm(props: DayFormProps): ReactNode {
       </>
     ),
     meal: (
-      <MealField
-        typed={draft.meal}
-        error={triedSaving || draft.meal !== '' ? errors.meal : undefined}
-        onChange={(meal) => edit((current) => ({ ...current, meal }), 'meal')}
+      <PartMeals
+        draft={draft}
+        error={errors.meal}
+        showAllErrors={triedSaving}
+        onEdit={edit}
       />
     ),
     shoot: (

@@ -12,10 +12,12 @@ const CHOICES = [
 ]
 
 export function MealField({
+  name = 'Meal break',
   typed,
   error,
   onChange,
 }: {
+  name?: string
   typed: string
   error?: string
   onChange: (typed: string) => void
@@ -23,9 +25,9 @@ export function MealField({
   const [choseOther, setChoseOther] = useState(false)
   const isOther = choseOther || !USUAL.includes(typed)
   return (
-    <Field label="Meal break, in minutes" error={error}>
+    <Field label={`${name}, in minutes`} error={error}>
       <ChipGroup
-        label="Meal break"
+        label={name}
         choices={CHOICES}
         value={isOther ? 'other' : typed}
         onChange={(value) => {
@@ -35,7 +37,7 @@ export function MealField({
       />
       {isOther && (
         <TextBox
-          label="Meal minutes"
+          label={`${name}, in minutes`}
           value={typed}
           error={error}
           inputMode="numeric"
