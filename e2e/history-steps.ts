@@ -12,7 +12,8 @@ function markSteps() {
 
 function waitBeforeNavigating(page: Page) {
   const [goto, reload] = [page.goto.bind(page), page.reload.bind(page)]
-  const stepEnds = () => page.waitForFunction('!window.isStepping')
+  const stepEnds = () =>
+    page.waitForFunction(() => !Reflect.get(window, 'isStepping'))
   page.goto = (...args) => stepEnds().then(() => goto(...args))
   page.reload = (...args) => stepEnds().then(() => reload(...args))
 }
