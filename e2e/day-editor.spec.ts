@@ -60,6 +60,30 @@ test('the date follows the times, and the editor asks about a shoot, a length an
   ])
 })
 
+test('a time replaces the old one whole, also when a busy browser runs its timers between two digits', async ({
+  page,
+  company,
+  signIn,
+}) => {
+  await (await crewOnServer(company)).log('2026-05-06', '08:00', '20:00')
+  await signIn('crew')
+  await button(page, 'Log today').click()
+  await expect(timeBox(page, 'End')).toHaveValue('20:00')
+  await page.clock.pauseAt(new Date('2026-05-07T22:00:00+02:00'))
+  for (const [before, after] of [
+    ['', '17'],
+    ['1', '9'],
+    ['18', ''],
+  ]) {
+    await timeBox(page, 'End').click()
+    await page.keyboard.type(before!)
+    await page.clock.runFor(100)
+    await page.keyboard.type(after!)
+    await timeBox(page, 'End').blur()
+    await expect(timeBox(page, 'End')).toHaveValue(`${before}${after}:00`)
+  }
+})
+
 test('a part that is added by its button has its own meal, and a stored day one for all', async ({
   page,
   company,

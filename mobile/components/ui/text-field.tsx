@@ -5,6 +5,7 @@ import type { TextInputProps } from 'react-native'
 
 import { usePalette } from '@/hooks/use-palette.ts'
 import { Field, controlFrame } from './field.tsx'
+import { selectOnFocus } from './select-on-focus'
 import type { FieldProps } from './field.tsx'
 
 interface BoxProps extends TextInputProps {
@@ -25,6 +26,7 @@ export function TextBox({
   error,
   large,
   className,
+  selectTextOnFocus,
   ...input
 }: BoxProps): ReactNode {
   const palette = usePalette()
@@ -37,6 +39,7 @@ export function TextBox({
       // It grows instead: iOS keeps only a field that doesn't scroll above the keyboard.
       scrollEnabled={input.multiline ? false : undefined}
       {...input}
+      {...(selectTextOnFocus && selectOnFocus(input.onFocus))}
       style={[input.multiline && GROWING, input.style]}
       className={clsx(
         controlFrame(error),
