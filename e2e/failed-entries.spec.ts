@@ -53,6 +53,7 @@ test('a clash comes before its day’s editor, outlasts another edit, and names 
   await radio(page, '07:00–22:00').click()
   await expectAccessible(page, 'clash-both')
   await button(page, 'Save').click()
+  await expect(shown(page, 'Saved your choice')).toBeVisible()
   await expect
     .poll(days)
     .toMatchObject([

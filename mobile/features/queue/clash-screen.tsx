@@ -14,7 +14,7 @@ import { Icon } from '@/components/ui/icon.tsx'
 import { pressOnSpace } from '@/components/ui/press-keys.ts'
 import { Text } from '@/components/ui/text.tsx'
 import { leaveScreen } from '@/lib/navigate.ts'
-import { announceProblem } from '@/lib/prompts.ts'
+import { announce, announceProblem } from '@/lib/prompts.ts'
 import { choicesOf, settleEntry } from '@/lib/queue/clash-form.ts'
 import { describeEntry } from '@/lib/queue/queue-entry.ts'
 import { useEntryForm, useRetriedEntry } from '@/hooks/use-entry-form.ts'
@@ -75,8 +75,8 @@ function ClashForm({ entry }: { entry: QueueEntry }): ReactNode {
     setTried(true)
     if (clashes.some((_clash, index) => !choices[index])) return
     const settled = settleEntry(entry, choices)
-    if (settled) await form.submit(settled)
-    else await outbox.discard(entry).then(leaveScreen, announceProblem)
+    if (!settled) await outbox.discard(entry).then(leaveScreen, announceProblem)
+    else if (await form.submit(settled)) announce('Saved your choice')
   }
 
   return (
