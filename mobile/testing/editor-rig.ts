@@ -1,6 +1,6 @@
 import { formatShift } from '@film-crew/domain/hours/figures'
 
-import { pickDate, typeTime } from '../lib/hours/day-draft.ts'
+import { pickDate, typeTime } from '../lib/hours/draft-edits.ts'
 import { withEdit } from '../lib/hours/day-filling.ts'
 import { checkDay, payloadOfDay } from '../lib/hours/day-form.ts'
 import { nextQuestion } from '../lib/hours/save-questions.ts'

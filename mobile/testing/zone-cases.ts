@@ -15,7 +15,8 @@ import { readTypedTime } from '@film-crew/domain/hours/typed-time'
 import { setDeviceOffsets } from '@film-crew/domain/time-zone'
 
 import { placeEnd, placeStart } from '../lib/hours/clock-placing.ts'
-import { dateFromTimes, stepTime } from '../lib/hours/day-draft.ts'
+import { dateFromTimes } from '../lib/hours/day-draft.ts'
+import { stepTime } from '../lib/hours/draft-edits.ts'
 import { draftOf, timesOf } from './day-fixtures.ts'
 
 // Run on both Hermes and Node, by hermes.test.ts.

@@ -3,7 +3,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest'
 import { weekRange } from '@film-crew/domain/calendar'
 
 import { logged } from '../../testing/day-fixtures.ts'
-import { pickDate } from './day-draft.ts'
+import { pickDate } from './draft-edits.ts'
 import { asDayEntry, judgeDay } from './day-entry.ts'
 import { correctionOfDay, payloadOfDay } from './day-form.ts'
 import { openAnother, openRetry } from './day-opening.ts'

@@ -4,7 +4,7 @@ import { formatShift, workedIn } from '@film-crew/domain/hours/figures'
 
 import { SHOOT, logged } from '../../testing/day-fixtures.ts'
 import { at, editorAt } from '../../testing/editor-rig.ts'
-import { addPart, removePart } from './day-draft.ts'
+import { addPart, removePart } from './draft-edits.ts'
 import { checkDay } from './day-form.ts'
 import { openAnother, openDate, openToday } from './day-opening.ts'
 

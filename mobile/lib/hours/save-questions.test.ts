@@ -5,7 +5,7 @@ import { deviceStamp, laterBy } from '@film-crew/domain/hours/stamp'
 
 import { SHOOT, logged } from '../../testing/day-fixtures.ts'
 import { at, editorAt, shoot } from '../../testing/editor-rig.ts'
-import { pickDate } from './day-draft.ts'
+import { pickDate } from './draft-edits.ts'
 import { correctionOfDay } from './day-form.ts'
 import { openDate, openRetry, openToday } from './day-opening.ts'
 import type { LoggedDay } from './logged-days.ts'

@@ -17,14 +17,8 @@ import {
 import type { Shift } from '@film-crew/domain/hours/figures'
 
 import { hasBegun } from './day-calls.ts'
-import {
-  WRAP_WINDOW,
-  minutesSince,
-  pickDate,
-  readDraft,
-  stampsOf,
-  typeTime,
-} from './day-draft.ts'
+import { WRAP_WINDOW, minutesSince, readDraft, stampsOf } from './day-draft.ts'
+import { pickDate, typeTime } from './draft-edits.ts'
 import { withEdit } from './day-filling.ts'
 import { checkDay, firstFieldInError, isSameShoot } from './day-form.ts'
 import {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 
 import { readTypedWhole } from '@film-crew/domain/typed-number'
 
-import { partsSharingMeal } from '@/lib/hours/day-draft.ts'
+import { partsSharingMeal } from '@/lib/hours/draft-edits.ts'
 import type { DayDraft } from '@/lib/hours/day-draft.ts'
 import { MealField } from './meal-field.tsx'
 import type { EditDraft } from './use-day-form.ts'

@@ -22,7 +22,7 @@ import {
   removePart,
   stepTime,
   typeTime,
-} from '@/lib/hours/day-draft.ts'
+} from '@/lib/hours/draft-edits.ts'
 import type { PlacedTime } from '@/lib/hours/clock-placing.ts'
 import type { DayDraft, ReadDraft } from '@/lib/hours/day-draft.ts'
 import { ClockField } from './clock-field.tsx'
