@@ -1,5 +1,5 @@
 import {
-  findCombinable,
+  findCombined,
   formatGroup,
   settleClashes,
   valuesOf,
@@ -17,8 +17,8 @@ export type ClashChoices = Partial<Record<number, Side>>
 export interface ClashChoice extends Clash {
   /** What the entry asked for. */
   mineText: string
-  /** When one changed the start and the other the end, say: their part of it, and how the whole then reads. */
-  both?: { theirs: Values; text: string }
+  /** When one changed the start and the other the end, say: the values with both changes, and how they read. */
+  both?: { values: Values; text: string }
 }
 
 const storedIn = (clashes: Clash[]): Values =>
@@ -46,6 +46,7 @@ export function choicesOf(entry: QueueEntry): ClashChoice[] {
     ]
   const wanted = valuesOf(correction, entry.payload as HasBase)
   const base = (entry.payload as HasBase).base ?? {}
+  const stored = { ...base, ...storedIn(clashes) }
   return clashes.map((clash) => {
     const group = correction.record.groups.find(({ fields }) =>
       fields.some((field) => field in clash.stored),
@@ -53,8 +54,8 @@ export function choicesOf(entry: QueueEntry): ClashChoice[] {
     if (!group) return { ...clash, mineText: 'Yours' }
     const format = (more?: Values): string =>
       formatGroup(group, { ...wanted, ...more, about: entry.about })
-    const theirs = findCombinable(group, { base, wanted, stored: clash.stored })
-    const both = theirs ? { theirs, text: format(theirs) } : undefined
+    const values = findCombined(group, { base, wanted, stored })
+    const both = values ? { values, text: format(values) } : undefined
     return { ...clash, mineText: format(), both }
   })
 }
@@ -68,7 +69,7 @@ export function settleEntry(
   const clashes = choicesOf(entry)
   const givenWayTo = clashes.map(
     ({ stored, both }, index) =>
-      ({ mine: {}, theirs: stored, both: both?.theirs })[
+      ({ mine: {}, theirs: stored, both: both?.values })[
         choices[index] ?? 'mine'
       ],
   )

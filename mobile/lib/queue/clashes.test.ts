@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 
 import { baseOf } from '@film-crew/domain/corrections'
+import { formatShift, joinParts } from '@film-crew/domain/hours/figures'
 import { correctionOf } from '@film-crew/domain/ops'
 
 import { serverForFile } from '#/testing/test-server.ts'
@@ -33,9 +34,9 @@ async function setUp() {
   const { payload } = dayEntry(1, { shootId: (await server.addShoot()).id })
   await user.op('workday.save', payload)
   const day = async () => (await user.get(`/workdays/${payload.id}`)).body.day
-  async function settle(side: Side) {
+  async function settle(...sides: Side[]) {
     const [failed] = phone.unsent()
-    const settled = settleEntry(failed!, { 0: side })
+    const settled = settleEntry(failed!, { ...sides })
     await (settled ? phone.add(settled, failed!.slot) : phone.discard(failed!))
     expect(await phone.enter()).toEqual([])
   }
@@ -81,7 +82,76 @@ test.each([
   expect(choicesOf(phone.unsent()[0]!)).toMatchObject([{ both: undefined }])
 })
 
-test('so does a call’s, and the person who was added is called', async () => {
+const on5th = (clock: string) => `2026-05-05T${clock}:00+02:00`
+/** From "08:00–13:00, 17:00–23:00". */
+const timesOf = (text: string) =>
+  joinParts(
+    text.split(', ').map((part) => {
+      const [startAt, endAt] = part.split('–').map(on5th)
+      return { startAt: startAt!, endAt: endAt! }
+    }),
+  )
+
+test.each([
+  ['07:00–13:00, 17:00–23:00', '07:00–14:00', '07:00–14:00, 17:00–23:00'],
+  ['07:00–14:00', '07:00–13:00, 17:00–23:00', '07:00–14:00, 17:00–23:00'],
+  ['03:00–05:00, 07:00–13:00', '06:30–12:00', '03:00–05:00, 06:30–12:00'],
+  ['07:00–13:00, 17:00–23:00', '07:00–18:00', undefined],
+  ['07:00–13:00, 17:00–23:00', '07:00–13:00, 18:00–22:00', undefined],
+  ['07:00–14:00', '06:00–14:00', undefined],
+])('07:00–13:00 made %s and %s combines as %s', async (mine, theirs, both) => {
+  const { user, phone, payload, day, settle } = await setUp()
+  await user.op('workday.save', { ...payload, ...timesOf('07:00–13:00') })
+  const offline = edit('workday.save', await day(), timesOf(mine))
+  await user.op('workday.save', { ...payload, ...timesOf(theirs) })
+  expect(await phone.enter(offline)).toEqual(['failed'])
+  expect(choicesOf(phone.unsent()[0]!)[0]!.both?.text).toBe(
+    both && `Tue 5 May, ${both}`,
+  )
+  await settle(both ? 'both' : 'mine')
+  expect(formatShift(await day())).toBe(both ?? mine)
+})
+
+async function addPartWhile(theirs: object) {
+  const rig = await setUp()
+  const first = { ...rig.payload, ...timesOf('07:00–13:00'), mealMinutes: 30 }
+  await rig.user.op('workday.save', first)
+  const offline = edit('workday.save', await rig.day(), {
+    ...timesOf('07:00–13:00, 17:00–23:00'),
+    mealMinutes: 60,
+  })
+  await rig.user.op('workday.save', { ...first, ...theirs })
+  return { ...rig, states: await rig.phone.enter(offline) }
+}
+
+test.each([
+  [45, 'both', 75],
+  [60, 'both', 90],
+  [60, 'mine', 60],
+  [60, 'theirs', 60],
+] as const)(
+  'a second part’s 30 min meal meets a first that was made %s: %s gives %s',
+  async (mealMinutes, side, total) => {
+    const { states, settle, day } = await addPartWhile({ mealMinutes })
+    expect(states).toEqual(['failed'])
+    await settle(side)
+    expect(await day()).toMatchObject({
+      mealMinutes: total,
+      workedMinutes: 720 - total,
+    })
+  },
+)
+
+test('a part and its meal that two people both added count once', async () => {
+  const { states, day } = await addPartWhile({
+    ...timesOf('07:00–13:00, 17:00–23:00'),
+    mealMinutes: 60,
+  })
+  expect(states).toEqual([])
+  expect((await day()).mealMinutes).toBe(60)
+})
+
+test('a call’s clash outlasts its next edit, and the person who was added is called', async () => {
   const { user, phone, payload, settle } = await setUp()
   const [ana, ben] = [
     await server.addUser(['hours']),

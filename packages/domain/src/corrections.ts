@@ -13,14 +13,22 @@ export interface HasBase {
   base?: Values | null
 }
 
+/** A record as the author saw it, as they want it, and as it is now. */
+export type Versions<TValues = Values> = Record<
+  'base' | 'wanted' | 'stored',
+  TValues
+>
+
 /** Fields that only make sense together, and so are judged together. */
 export interface LinkedFields {
   label: string
   fields: readonly string[]
   /** Gets a stored record, or an entry's values with its `about`. */
   format: (values: never) => string
-  /** Whether values that two people changed apart make sense together. Without it, they never do. */
-  fitTogether?: (values: never) => boolean
+  /** The values with both people's changes, if those make sense together. Without it, they never do. */
+  combine?: (versions: never) => Values | null
+  /** Whether the author added to an amount. Someone who set it to the same total has then made another change. */
+  isAddition?: (versions: Versions) => boolean
 }
 
 export interface RecordKind {
@@ -153,7 +161,10 @@ export function mergeWithStored<TPayload extends HasBase>(
     const isAsSeen = agreeOn(givenIn(group, base), base, stored)
     if (correction.removes) return !isAsSeen
     const asked = givenIn(group, wanted)
-    if (isAsSeen || agreeOn(asked, wanted, stored)) return false
+    const isSameChange =
+      agreeOn(asked, wanted, stored) &&
+      !group.isAddition?.({ base, wanted, stored })
+    if (isAsSeen || isSameChange) return false
     const isLeftAlone = agreeOn(asked, wanted, { ...stored, ...base })
     if (isLeftAlone) Object.assign(kept, pickFields(group.fields, stored))
     return !isLeftAlone
@@ -178,17 +189,31 @@ export function settleClashes<TPayload extends HasBase>(
   return groupsChangedBy(correction, settled).length > 0 ? settled : null
 }
 
-/** What someone else changed in a group that clashed, if the author changed only other fields of it and both fit. */
-export function findCombinable(
-  group: LinkedFields,
-  { base, wanted, stored }: Record<'base' | 'wanted' | 'stored', Values>,
+/** Each field from whoever changed it. Null when two people changed one differently. */
+export function combineFields(
+  fields: readonly string[],
+  { base, wanted, stored }: Versions,
 ): Values | null {
   const changedIn = (values: Values): string[] =>
-    givenIn(group, values).filter((field) => !agreeOn([field], base, values))
-  const theirs = changedIn(stored)
-  if (changedIn(wanted).some((field) => theirs.includes(field))) return null
-  const values = pickFields(theirs, stored)
-  return group.fitTogether?.({ ...wanted, ...values } as never) ? values : null
+    fields.filter((field) => !agreeOn([field], base, values))
+  const mine = pickFields(changedIn(wanted), wanted)
+  const contested = changedIn(stored).filter((field) => field in mine)
+  return agreeOn(contested, wanted, stored)
+    ? { ...pickFields(fields, stored), ...mine }
+    : null
+}
+
+/** A third way to settle a clash, beside the author's values and the stored ones. */
+export function findCombined(
+  group: LinkedFields,
+  versions: Versions,
+): Values | null {
+  const both = group.combine?.(versions as never)
+  if (!both) return null
+  const isOneSide = [versions.wanted, versions.stored].some((side) =>
+    agreeOn(group.fields, both, side),
+  )
+  return isOneSide ? null : both
 }
 
 /** An entry's payload, with the correction of its op. */

@@ -1,5 +1,5 @@
 import { formatDay } from '../calendar.ts'
-import { singleField } from '../corrections.ts'
+import { combineFields, singleField } from '../corrections.ts'
 import { formatShift } from '../hours/figures.ts'
 import {
   datesOpenTo,
@@ -13,7 +13,7 @@ import {
   laterBy,
 } from '../hours/stamp.ts'
 import { counted, excerptOf } from '../text.ts'
-import type { RecordKind, Values } from '../corrections.ts'
+import type { RecordKind, Values, Versions } from '../corrections.ts'
 import type { ShiftProblem } from '../hours/shift-rules.ts'
 
 export interface CallTimes {
@@ -137,16 +137,25 @@ export function formatCall(call: EnteredTimes & { date: string }): string {
   return `${formatDay(call.date)}, ${formatCallTimes(call)}${night}`
 }
 
+const TIME_FIELDS = ['date', 'startAt', 'endAt']
+
+function combineCallTimes(
+  versions: Versions<CallTimes & { date: string } & Values>,
+): Values | null {
+  const times = combineFields(TIME_FIELDS, versions)
+  const call = { ...versions.stored, ...times, mealMinutes: null }
+  return findCallProblem(call) ? null : times
+}
+
 export const CALL_RECORD: RecordKind = {
   name: 'call',
   isRemoved: ({ cancelledAt }: Values) => Boolean(cancelledAt),
   groups: [
     {
       label: 'Times',
-      fields: ['date', 'startAt', 'endAt'],
+      fields: TIME_FIELDS,
       format: formatCall,
-      fitTogether: (call: CallTimes & { date: string }) =>
-        !findCallProblem({ ...call, mealMinutes: null }),
+      combine: combineCallTimes,
     },
     {
       label: 'Meal',

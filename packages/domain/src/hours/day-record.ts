@@ -1,7 +1,12 @@
 import { formatDay } from '../calendar.ts'
 import { agreeOn, pendingValue, singleField } from '../corrections.ts'
+import {
+  addsMealOfPart,
+  combineDayTimes,
+  combineMeals,
+} from './day-combining.ts'
 import { formatShift } from './figures.ts'
-import { datesOpenTo, findShiftProblem, settleShift } from './shift-rules.ts'
+import { settleShift } from './shift-rules.ts'
 import { dateOfStamp } from './stamp.ts'
 import type { HasBase, RecordKind, Values } from '../corrections.ts'
 import type { Shift } from './figures.ts'
@@ -23,14 +28,14 @@ export const DAY_RECORD: RecordKind = {
       fields: ['date', 'startAt', 'endAt', 'pauses'],
       format: (day: EnteredDay) =>
         `${formatDay(day.date ?? dateOfStamp(day.startAt))}, ${formatShift(day)}`,
-      fitTogether: (day: EnteredDay) =>
-        datesOpenTo(day.startAt).includes(day.date ?? '') &&
-        !findShiftProblem({ ...day, mealMinutes: 0 }, new Date(day.startAt)),
+      combine: combineDayTimes,
     },
     {
       label: 'Meal',
       fields: ['mealMinutes'],
       format: ({ mealMinutes }: Shift) => `${mealMinutes} min`,
+      combine: combineMeals,
+      isAddition: addsMealOfPart,
     },
     {
       label: 'Shoot',
