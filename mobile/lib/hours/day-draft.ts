@@ -195,7 +195,7 @@ export function readDraft(
   const meal = mealField.safeParse(sumOfMeals(draft))
   const errors = {
     date: date ? undefined : 'Choose the date',
-    meal: meal.error?.issues[0]?.message,
+    meal: draft.meal ? meal.error?.issues[0]?.message : 'Choose the meal break',
     shoot: shootError(draft.shoot),
     note: textField.safeParse(draft.note).error?.issues[0]?.message,
   }

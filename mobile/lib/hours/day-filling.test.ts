@@ -66,6 +66,12 @@ test('"Wrap now" ends the day at the minute of the tap', () => {
   expect(outcome(form)).toBe('06 07:00–17:12 0 b')
 })
 
+test('the minute of "Wrap now" does not follow to another date', () => {
+  const { context, outcome, pick } = editor(at(6, '17:40'), [night, noWrap])
+  const form = openCall(noWrap, context, '2026-05-06T15:12:41.000Z')
+  expect(outcome(pick(form, '2026-05-05'))).toBe('05 18:00–04:00 60 b')
+})
+
 test('a day that overran midnight stays on its call’s date', () => {
   const calls = [5, 6].map((date) =>
     called(at(date, '08:00'), at(date, '18:00')),

@@ -126,28 +126,31 @@ function callBroughtBy(
   return given.includes('date') || hasBegunOnIt ? call : undefined
 }
 
+/** The proposal, in every field that the person has not entered. */
+function fillFrom(
+  proposal: DayDraft,
+  { draft, given }: DayFormState,
+): DayDraft {
+  const sourceOf = (field: GivenField): DayDraft =>
+    given.includes(field) ? draft : proposal
+  return {
+    ...draft,
+    countsForDayBefore: sourceOf('start').countsForDayBefore,
+    times: [
+      ...sourceOf('start').times.slice(0, 1),
+      ...sourceOf('end').times.slice(1),
+    ],
+    meal: sourceOf('meal').meal,
+    shoot: sourceOf('shoot').shoot,
+  }
+}
+
 /** A new date or shoot brings its call, and takes back what the old call filled in. */
 function refill(form: DayFormState, context: FillingContext): DayFormState {
   const call = callBroughtBy(form, context)
   if (!call && !form.call) return form
-  const { draft, given } = form
-  const proposal = proposeDraft(draft.date, call, context)
-  const sourceOf = (field: GivenField): DayDraft =>
-    given.includes(field) ? draft : proposal
-  return {
-    ...form,
-    call,
-    draft: {
-      ...draft,
-      countsForDayBefore: sourceOf('start').countsForDayBefore,
-      times: [
-        ...sourceOf('start').times.slice(0, 1),
-        ...sourceOf('end').times.slice(1),
-      ],
-      meal: sourceOf('meal').meal,
-      shoot: sourceOf('shoot').shoot,
-    },
-  }
+  const proposal = proposeDraft(form.draft.date, call, context)
+  return { ...form, call, draft: fillFrom(proposal, form) }
 }
 
 const FIELD_VALUES: Record<GivenField, (draft: DayDraft) => unknown> = {
@@ -176,7 +179,9 @@ function leaveForTwin(
     ({ id, date, shoot }) =>
       id !== saved.id && date === draft.date && isSameShoot(shoot, draft.shoot),
   )
-  return hasTwin ? asSecondDay(form, saved, newId()) : form
+  if (!hasTwin) return form
+  const typed = fillFrom({ ...draft, ...NO_SHIFT }, form)
+  return asSecondDay({ ...form, draft: typed }, saved, newId())
 }
 
 /** The form once the person has made it this draft. `chosen` is a field that they set, even if to what it was. */

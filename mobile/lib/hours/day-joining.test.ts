@@ -2,10 +2,10 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest'
 
 import { formatShift, workedIn } from '@film-crew/domain/hours/figures'
 
-import { SHOOT, logged } from '../../testing/day-fixtures.ts'
+import { SHOOT, logged, timesOf } from '../../testing/day-fixtures.ts'
 import { at, editorAt } from '../../testing/editor-rig.ts'
 import { addPart, removePart } from './draft-edits.ts'
-import { checkDay } from './day-form.ts'
+import { checkDay, correctionOfDay } from './day-form.ts'
 import { openAnother, openDate, openToday } from './day-opening.ts'
 
 beforeEach(() => vi.stubEnv('TZ', 'Europe/Madrid'))
@@ -80,12 +80,51 @@ test('a part that is added by its button has its own meal, which goes when it do
   const withMeals = edit(form, { addedMeals: ['45', '15'] })
   expect(payload(withMeals)?.mealMinutes).toBe(90)
   const without = (part: number) =>
-    payload(edit(withMeals, removePart(withMeals.draft, part)))?.mealMinutes
-  expect([1, 2].map(without)).toEqual([45, 75])
+    payload(edit(withMeals, removePart(withMeals.draft, part, context.now)))
+      ?.mealMinutes
+  expect([0, 1, 2].map(without)).toEqual([60, 45, 75])
   for (const typed of ['', 'x', '-30', '211'])
     expect(
       checkDay(edit(form, { addedMeals: [typed, '0'] }), context).errors.meal,
     ).toMatch(/240/)
+})
+
+test.each([0, 1])(
+  'removing part %s of a day with one meal for both asks for the meal',
+  (part) => {
+    const split = (mealMinutes: number) =>
+      logged(at(6, '07:00'), at(6, '23:00'), {
+        pauses: [{ startAt: at(6, '11:00'), endAt: at(6, '17:00') }],
+        mealMinutes,
+      })
+    const { context, edit } = editorAt(at(6, '23:00'), [])
+    const [withMeal, withNone] = [75, 0].map((meal) => {
+      const form = correctionOfDay(split(meal))
+      const left = edit(form, removePart(form.draft, part, context.now))
+      return checkDay(left, context)
+    })
+    expect(withMeal!.shift).toBeUndefined()
+    expect(withMeal!.errors.meal).toBe('Choose the meal break')
+    expect(formatShift(withNone!.shift!)).toBe(
+      ['17:00–23:00', '07:00–11:00'][part],
+    )
+  },
+)
+
+test('a part after midnight keeps its night when the first is removed', () => {
+  const night = logged(at(5, '18:00'), at(6, '04:00'), {
+    pauses: [{ startAt: at(5, '22:00'), endAt: at(6, '01:00') }],
+    mealMinutes: 0,
+  })
+  const { context, payload, edit } = editorAt(at(6, '09:00'), [night])
+  const form = correctionOfDay(night)
+  expect(
+    payload(edit(form, removePart(form.draft, 0, context.now))),
+  ).toMatchObject({
+    date: '2026-05-05',
+    startAt: at(6, '01:00'),
+    endAt: at(6, '04:00'),
+  })
 })
 
 test('with two shoots logged today, "Log today" adds a part to either', () => {
@@ -103,6 +142,7 @@ test('with two shoots logged today, "Log today" adds a part to either', () => {
     days,
   )
   const opened = openToday(context)
+  expect(edit(opened, { shoot: SHOOT }).draft.times).toEqual(timesOf('', ''))
   for (const form of [
     edit(retype(opened, '19', '23'), { shoot: SHOOT }),
     retype(edit(opened, { shoot: SHOOT }), '19', '23'),

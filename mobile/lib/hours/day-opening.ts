@@ -3,7 +3,7 @@ import { localDateOf } from '@film-crew/domain/calendar'
 import { deviceStamp } from '@film-crew/domain/hours/stamp'
 
 import { dayOfCall, hasBegun } from './day-calls.ts'
-import { draftOfDay, typedTimeOf } from './day-draft.ts'
+import { draftOfDay } from './day-draft.ts'
 import { callToLogOn, proposeDraft, proposeUndated } from './day-filling.ts'
 import { GIVEN_FIELDS, correctionOfDay } from './day-form.ts'
 import { dayFromEntry, lastDayOf } from './logged-days.ts'
@@ -43,16 +43,9 @@ export function openCall(
 ): DayOpening {
   const logged = dayOfCall(call, context.days)
   if (logged) return correctionOfDay(logged)
-  const opening = openDate(call.date, context, call)
-  if (!wrappedAt) return opening
-  const times = [call.startAt, deviceStamp(Date.parse(wrappedAt))].map(
-    typedTimeOf,
-  )
-  return {
-    ...opening,
-    draft: { ...opening.draft, times },
-    given: ['date', 'end'],
-  }
+  // The tap is that call's wrap, so it goes when the call does.
+  const endAt = wrappedAt ? deviceStamp(Date.parse(wrappedAt)) : call.endAt
+  return openDate(call.date, context, { ...call, endAt })
 }
 
 /** A new day: today's call if it has begun, or else one whose date follows its times. */

@@ -2,11 +2,13 @@
 import { shiftDate } from '@film-crew/domain/calendar'
 import {
   DAY_MINUTES,
+  dateOfStamp,
   deviceStamp,
   formatClock,
   minutesIntoDayOf,
 } from '@film-crew/domain/hours/stamp'
 import { readTypedTime } from '@film-crew/domain/hours/typed-time'
+import { readTypedWhole } from '@film-crew/domain/typed-number'
 
 import { readDraft } from './day-draft.ts'
 import type { DayDraft } from './day-draft.ts'
@@ -55,12 +57,31 @@ export function partsSharingMeal({ times, addedMeals }: DayDraft): number {
   return times.length / 2 - addedMeals.length
 }
 
-export function removePart(draft: DayDraft, part: number): DayDraft {
-  const added = part - partsSharingMeal(draft)
+/** Only the person can tell how much of a shared meal was in that part, so they choose it again. */
+function mealsWithout(draft: DayDraft, part: number): string[] {
+  const { meal, addedMeals } = draft
+  const shared = partsSharingMeal(draft)
+  if (shared > 1 && part < shared)
+    return [readTypedWhole(meal) === 0 ? meal : '', ...addedMeals]
+  return [meal, ...addedMeals].filter(
+    (_meal, index) => index !== part - shared + 1,
+  )
+}
+
+export function removePart(draft: DayDraft, part: number, now: Date): DayDraft {
+  const isKept = (_time: unknown, index: number): boolean =>
+    Math.floor(index / 2) !== part
+  const [meal = '', ...addedMeals] = mealsWithout(draft, part)
+  const startAt = readDraft(draft, now).times.find(isKept)?.stamp
   return {
     ...draft,
-    times: draft.times.filter((_time, index) => Math.floor(index / 2) !== part),
-    addedMeals: draft.addedMeals.filter((_meal, index) => index !== added),
+    // A part after midnight stays in its night when it becomes the first.
+    countsForDayBefore: startAt
+      ? dateOfStamp(startAt) !== draft.date
+      : draft.countsForDayBefore,
+    times: draft.times.filter(isKept),
+    meal,
+    addedMeals,
   }
 }
 

@@ -23,7 +23,7 @@ export function MealField({
   onChange: (typed: string) => void
 }): ReactNode {
   const [choseOther, setChoseOther] = useState(false)
-  const isOther = choseOther || !USUAL.includes(typed)
+  const isOther = choseOther || (typed !== '' && !USUAL.includes(typed))
   return (
     <Field label={`${name}, in minutes`} error={error}>
       <ChipGroup

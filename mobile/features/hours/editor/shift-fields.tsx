@@ -221,14 +221,17 @@ export function ShiftFields(props: Props): ReactNode {
             onPress={() => onEdit(addPart)}
           />
         )}
-        {parts.slice(1).map((part) => (
-          <Chip
-            key={part}
-            icon="close"
-            label={`Remove part ${part + 1}`}
-            onPress={() => onEdit((current) => removePart(current, part))}
-          />
-        ))}
+        {parts.length > 1 &&
+          parts.map((part) => (
+            <Chip
+              key={part}
+              icon="close"
+              label={`Remove part ${part + 1}`}
+              onPress={() =>
+                onEdit((current) => removePart(current, part, new Date()))
+              }
+            />
+          ))}
       </View>
     </View>
   )
