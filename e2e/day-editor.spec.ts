@@ -115,6 +115,16 @@ test('a part that is added by its button has its own meal, and a stored day one 
     }),
   ).toHaveValue('75')
   await expectAccessible(page, 'editor-shared-meal')
+
+  await button(page, 'Remove part 1').click()
+  await saveButton(page).click()
+  await expect(shown(page, 'Choose the meal break')).toBeInViewport()
+  await expectAccessible(page, 'editor-meal-again')
+  await chip(page, '45').click()
+  await saveButton(page).click()
+  await expect
+    .poll(days)
+    .toMatchObject([{ startAt: '2026-05-07T17:00:00+02:00', mealMinutes: 45 }])
 })
 
 test('a second block is a second part, in the editor and from the failed list', async ({
