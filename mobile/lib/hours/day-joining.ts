@@ -1,11 +1,6 @@
 // What typed times become on a date that is already logged.
 import { joinParts, partsOf } from '@film-crew/domain/hours/figures'
-import {
-  PAUSE_LIMIT,
-  byStart,
-  datesOpenTo,
-  findShiftProblem,
-} from '@film-crew/domain/hours/shift-rules'
+import { byStart, fitsOneDay } from '@film-crew/domain/hours/shift-rules'
 import { minutesBetween } from '@film-crew/domain/hours/stamp'
 import type { ShiftTimes, TimeSpan } from '@film-crew/domain/hours/figures'
 
@@ -27,7 +22,7 @@ function combineTimes(
     if (last && gap === 0) last.endAt = part.endAt
     else parts.push(part)
   }
-  return parts.length > PAUSE_LIMIT + 1 ? null : joinParts(parts)
+  return joinParts(parts)
 }
 
 function bothNotes({ draft, id }: DayFormState, logged: LoggedDay): string {
@@ -45,8 +40,7 @@ export function addAsPart(
 ): DayFormState | null {
   const { shift } = readDraft(form.draft, now, logged)
   const times = shift && combineTimes(logged, shift)
-  if (!times || !datesOpenTo(times.startAt).includes(logged.date)) return null
-  if (findShiftProblem({ ...times, mealMinutes: 0 }, now)) return null
+  if (!times || !fitsOneDay(times, logged.date, now)) return null
   // A meal that was only filled in from the first part is not a second meal.
   const secondMeal = form.given.includes('meal') ? shift.mealMinutes : 0
   return {

@@ -1,12 +1,7 @@
 // A day with the changes that two people made to it apart.
 import { combineFields } from '../corrections.ts'
 import { joinParts, partsOf } from './figures.ts'
-import {
-  MEAL_LIMIT_MINUTES,
-  PAUSE_LIMIT,
-  datesOpenTo,
-  findShiftProblem,
-} from './shift-rules.ts'
+import { MEAL_LIMIT_MINUTES, fitsOneDay } from './shift-rules.ts'
 import { minutesBetween } from './stamp.ts'
 import type { Values, Versions } from '../corrections.ts'
 import type { Shift, TimeSpan } from './figures.ts'
@@ -37,9 +32,7 @@ export function combineDayTimes(versions: DayVersions): Values | null {
   )
   const date = combineFields(['date'], versions)?.date
   const isValid =
-    times.pauses.length <= PAUSE_LIMIT &&
-    datesOpenTo(times.startAt).some((open) => open === date) &&
-    !findShiftProblem({ ...times, mealMinutes: 0 }, new Date(times.startAt))
+    typeof date === 'string' && fitsOneDay(times, date, new Date(times.startAt))
   return isValid ? { ...times, date } : null
 }
 

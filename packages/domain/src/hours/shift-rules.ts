@@ -128,6 +128,19 @@ export function datesOpenTo(startAt: string): string[] {
     : [date]
 }
 
+/** Whether times that were put together can be one day on that date, whatever its meal. */
+export function fitsOneDay(
+  times: ShiftTimes,
+  date: string,
+  now: Date,
+): boolean {
+  return (
+    (times.pauses ?? []).length <= PAUSE_LIMIT &&
+    datesOpenTo(times.startAt).includes(date) &&
+    !findShiftProblem({ ...times, mealMinutes: 0 }, now)
+  )
+}
+
 /** Only time on the clock counts, so another shoot's day fits in a pause. */
 export function shiftsOverlap(one: ShiftTimes, other: ShiftTimes): boolean {
   return partsOf(one).some((part) =>
